@@ -1,0 +1,49 @@
+import type { Action } from '@/lib/records/changeSet';
+import { activeReturnVisits } from '@/lib/records/due';
+import { refuseIfAny } from '@/lib/records/limits';
+import { mustGet } from '@/lib/records/records';
+import type { Instant } from '@/lib/records/types';
+
+import { combine } from './combine';
+import { closeReturnVisit } from './returnVisits';
+
+/** The user's answers to the questions that setting or losing a do-not-call raises. */
+export interface FlagChoices {
+  closeReturnVisits?: boolean;
+  clearFlag?: boolean;
+}
+
+export function setDoNotCall(
+  houseId: string,
+  { closeReturnVisits }: FlagChoices = {},
+  since?: Instant,
+): Action {
+  return (records, context) => {
+    const house = mustGet(records, 'houses', houseId);
+    const doNotCallSince = (house.doNotCall ? house.doNotCallSince : undefined) ?? since ?? context.now;
+    const toClose = closeReturnVisits ? activeReturnVisits(records, houseId) : [];
+    return combine(
+      {
+        put: { houses: [{ ...house, doNotCall: true, doNotCallSince }] },
+        // Being asked again must outrank a clearing made meanwhile on another device.
+        restated: { [houseId]: ['doNotCall', 'doNotCallSince'] },
+      },
+      ...toClose.map(({ id }) => closeReturnVisit(id)(records, context)),
+    );
+  };
+}
+
+export function clearDoNotCall(houseId: string): Action {
+  return (records) => ({
+    put: {
+      houses: [{ ...mustGet(records, 'houses', houseId), doNotCall: false, doNotCallSince: undefined }],
+    },
+  });
+}
+
+export function dateDoNotCall(houseId: string, doNotCallSince: Instant): Action {
+  return (records, { now }) => {
+    refuseIfAny({ doNotCallSince: doNotCallSince > now ? 'That date is in the future' : undefined });
+    return { put: { houses: [{ ...mustGet(records, 'houses', houseId), doNotCallSince }] } };
+  };
+}

@@ -1,0 +1,56 @@
+import { houseLabel } from '@/lib/records/address';
+import type { Action, ActionContext } from '@/lib/records/changeSet';
+import { findSame, houseKey } from '@/lib/records/identity';
+import { latestOf, strictlyAfter } from '@/lib/records/instants';
+import { refuseIfAny, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { mustGet, type Records } from '@/lib/records/records';
+import { trimmedOrAbsent } from '@/lib/records/text';
+import type { House, HouseNumber } from '@/lib/records/types';
+
+/** A house for each number that the street does not have yet. */
+export function newHouses(
+  records: Records,
+  streetId: string,
+  numbers: readonly HouseNumber[],
+  { now, newId }: ActionContext,
+): House[] {
+  const siblings = records.childrenOf('houses', streetId);
+  const taken = new Set(siblings.map(houseKey));
+  let createdAt = latestOf(siblings.map((house) => house.createdAt));
+  return numbers.flatMap(({ number, unit }) => {
+    const key = houseKey({ number, unit });
+    if (taken.has(key)) return [];
+    taken.add(key);
+    // Houses with no number are listed by this time, so no two may share it.
+    createdAt = strictlyAfter(createdAt, now);
+    return {
+      id: newId(),
+      streetId,
+      number: number.trim(),
+      unit: trimmedOrAbsent(unit),
+      doNotCall: false,
+      createdAt,
+    };
+  });
+}
+
+export function addHouses(streetId: string, numbers: readonly HouseNumber[]): Action {
+  return (records, context) => ({ put: { houses: newHouses(records, streetId, numbers, context) } });
+}
+
+export function repeatedHouseProblem(siblings: readonly House[], wanted: HouseNumber): string | undefined {
+  const twin = findSame(siblings, houseKey, wanted);
+  return twin && `${houseLabel(twin)} is already on this street`;
+}
+
+export function renumberHouse(id: string, { number, unit = '' }: HouseNumber): Action {
+  return (records) => {
+    const house = mustGet(records, 'houses', id);
+    const others = records.childrenOf('houses', house.streetId).filter((other) => other !== house);
+    refuseIfAny({
+      number: textProblem(TEXT_RULES.houseNumber, number) ?? repeatedHouseProblem(others, { number, unit }),
+      unit: textProblem(TEXT_RULES.unit, unit),
+    });
+    return { put: { houses: [{ ...house, number: number.trim(), unit: trimmedOrAbsent(unit) }] } };
+  };
+}

@@ -1,0 +1,134 @@
+import { coordinatesOf } from '@/lib/records/address';
+import { blankTerritory } from '@/lib/records/blanks';
+import type { Action, ActionContext, ChangeSet } from '@/lib/records/changeSet';
+import { refuseIfAny, TEXT_RULES, textProblem, type FieldProblems } from '@/lib/records/limits';
+import { MissingRecordError, mustGet, type Records } from '@/lib/records/records';
+import { settingsOf } from '@/lib/records/settings';
+import { findPlace, OTHER_CALLS, type TypedAddress } from '@/lib/records/typedAddress';
+import type { House, Instant, ReturnVisit } from '@/lib/records/types';
+
+import { combine } from './combine';
+import { newHouses } from './houses';
+import { newStreet } from './streets';
+
+export type ReturnVisitInput = Partial<
+  Pick<
+    ReturnVisit,
+    | 'personLabel'
+    | 'interests'
+    | 'requests'
+    | 'nextVisitAt'
+    | 'reminderOn'
+    | 'reminderLeadMin'
+    | 'lat'
+    | 'lng'
+  >
+>;
+
+export function returnVisitProblems(input: ReturnVisitInput, address?: TypedAddress): FieldProblems {
+  return {
+    personLabel: textProblem(TEXT_RULES.personLabel, input.personLabel ?? ''),
+    street: address && textProblem(TEXT_RULES.streetName, address.street),
+    number: address && textProblem(TEXT_RULES.houseNumber, address.number),
+    unit: address && textProblem(TEXT_RULES.unit, address.unit ?? ''),
+    interests: textProblem(TEXT_RULES.interests, input.interests ?? ''),
+    requests: textProblem(TEXT_RULES.requests, input.requests ?? ''),
+  };
+}
+
+/** The first pin chosen at a house becomes the house's too, and correcting that pin corrects both. */
+function putWithPin(house: House, person: ReturnVisit, before?: ReturnVisit): ChangeSet {
+  const { personLabel, interests, requests } = person;
+  const trimmed = { personLabel: personLabel.trim(), interests: interests.trim(), requests: requests.trim() };
+  const followsPin = !coordinatesOf(house) || (house.lat === before?.lat && house.lng === before?.lng);
+  return {
+    put: {
+      houses: [followsPin ? { ...house, ...coordinatesOf(person) } : house],
+      returnVisits: [{ ...person, ...trimmed }],
+    },
+  };
+}
+
+function fileAddress(records: Records, address: TypedAddress, context: ActionContext): [House, ChangeSet] {
+  const found = findPlace(records, address);
+  if (address.territoryId && !found.territory) throw new MissingRecordError();
+  const territory = found.territory ?? blankTerritory(context.newId(), OTHER_CALLS, context.now);
+  const street = found.street ?? newStreet(records, territory.id, address.street, context);
+  const house = found.house ?? (newHouses(records, street.id, [address], context)[0] as House);
+  return [house, { put: { territories: [territory], streets: [street] } }];
+}
+
+/** `where` is a house's id or a typed address. `firstCallId` is the visit at which they were met. */
+export function addReturnVisit(
+  where: string | TypedAddress,
+  input: ReturnVisitInput,
+  firstCallId?: string,
+): Action {
+  return (records, context) => {
+    refuseIfAny(returnVisitProblems(input, typeof where === 'string' ? undefined : where));
+    const [house, filing] =
+      typeof where === 'string' ? [mustGet(records, 'houses', where)] : fileAddress(records, where, context);
+    const person: ReturnVisit = {
+      id: context.newId(),
+      houseId: house.id,
+      personLabel: '',
+      interests: '',
+      requests: '',
+      reminderOn: true,
+      reminderLeadMin: settingsOf(records).defaultLeadMin,
+      ...input,
+      state: 'active',
+      createdAt: context.now,
+    };
+    const firstCall = firstCallId ? records.get('visits', firstCallId) : undefined;
+    return combine(
+      filing,
+      putWithPin(house, person),
+      firstCall?.houseId === house.id && { put: { visits: [{ ...firstCall, returnVisitId: person.id }] } },
+    );
+  };
+}
+
+export function editReturnVisit(id: string, input: ReturnVisitInput): Action {
+  return (records) => {
+    const before = mustGet(records, 'returnVisits', id);
+    const after = { ...before, ...input };
+    refuseIfAny(returnVisitProblems(after));
+    return putWithPin(mustGet(records, 'houses', before.houseId), after, before);
+  };
+}
+
+function amend(id: string, change: (now: Instant) => Partial<ReturnVisit>): Action {
+  return (records, { now }) => ({
+    put: { returnVisits: [{ ...mustGet(records, 'returnVisits', id), ...change(now) }] },
+  });
+}
+
+export function scheduleReturnVisit(id: string, nextVisitAt: Instant | undefined): Action {
+  return amend(id, () => ({ nextVisitAt }));
+}
+
+export function closeReturnVisit(id: string): Action {
+  return amend(id, (now) => ({ state: 'closed', closedAt: now }));
+}
+
+export function reopenReturnVisit(id: string): Action {
+  return amend(id, () => ({ state: 'active', closedAt: undefined }));
+}
+
+/** The person's calls stay in the house's history, with or without their text. */
+export function deleteReturnVisit(id: string, { eraseCallText = false } = {}): Action {
+  return (records) => {
+    const { houseId } = mustGet(records, 'returnVisits', id);
+    const calls = eraseCallText
+      ? records.childrenOf('visits', houseId).filter(({ returnVisitId }) => returnVisitId === id)
+      : [];
+    return {
+      put: { visits: calls.map((call) => ({ ...call, notes: '', interests: '', requests: '' })) },
+      remove: {
+        returnVisits: [id],
+        drafts: calls.flatMap((call) => records.childrenOf('drafts', call.id)).map((draft) => draft.id),
+      },
+    };
+  };
+}

@@ -1,0 +1,86 @@
+import type { Action } from '@/lib/records/changeSet';
+import { latestOf, strictlyAfter } from '@/lib/records/instants';
+import { InputError, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { mustGet } from '@/lib/records/records';
+import type { Instant, Outcome, Visit } from '@/lib/records/types';
+
+import { combine } from './combine';
+import { clearDoNotCall, dateDoNotCall, setDoNotCall, type FlagChoices } from './doNotCall';
+
+export interface VisitInput {
+  outcome?: Outcome;
+  /** Left out, a new visit is dated now and an edited one keeps its instant. */
+  at?: Instant;
+  notes?: string;
+  interests?: string;
+  requests?: string;
+}
+
+/** Throws unless the input can be saved. Forms call it before they ask the user anything. */
+export function checkedVisit(
+  { outcome, at, notes = '', interests = '', requests = '' }: VisitInput,
+  now: Instant,
+): Pick<Visit, 'outcome' | 'notes' | 'interests' | 'requests'> {
+  const problems = {
+    outcome: outcome ? undefined : 'Choose an outcome',
+    at: at !== undefined && at > now ? 'A visit cannot be in the future' : undefined,
+    notes: textProblem(TEXT_RULES.notes, notes),
+    interests: textProblem(TEXT_RULES.interests, interests),
+    requests: textProblem(TEXT_RULES.requests, requests),
+  };
+  if (!outcome || Object.values(problems).some(Boolean)) throw new InputError(problems);
+  return { outcome, notes: notes.trim(), interests: interests.trim(), requests: requests.trim() };
+}
+
+/** With a `returnVisitId` it is a call on that person, which clears their next date. */
+export function logVisit(
+  houseId: string,
+  input: VisitInput & { returnVisitId?: string },
+  choices?: FlagChoices,
+): Action {
+  return (records, context) => {
+    const { returnVisitId, at = context.now } = input;
+    const sameInstant = records.childrenOf('visits', houseId).filter((visit) => visit.at === at);
+    const visit: Visit = {
+      id: context.newId(),
+      houseId,
+      returnVisitId,
+      at,
+      ...checkedVisit(input, context.now),
+      // Of two visits at one instant, the one entered later decides the status.
+      createdAt: strictlyAfter(latestOf(sameInstant.map(({ createdAt }) => createdAt)), context.now),
+    };
+    const flagging =
+      visit.outcome === 'do_not_call' ? setDoNotCall(houseId, choices, at)(records, context) : undefined;
+    const logging = combine({ put: { visits: [visit] } }, flagging);
+    if (returnVisitId === undefined) return logging;
+
+    const justClosed = flagging?.put?.returnVisits?.find(({ id }) => id === returnVisitId);
+    const person = justClosed ?? mustGet(records, 'returnVisits', returnVisitId);
+    return combine(logging, { put: { returnVisits: [{ ...person, nextVisitAt: undefined }] } });
+  };
+}
+
+export function editVisit(id: string, input: VisitInput, choices: FlagChoices = {}): Action {
+  return (records, context) => {
+    const before = mustGet(records, 'visits', id);
+    const movedTo = input.at === before.at ? undefined : input.at;
+    const checked = checkedVisit({ ...before, ...input, at: movedTo }, context.now);
+    const after: Visit = { ...before, ...checked, at: movedTo ?? before.at };
+    const house = mustGet(records, 'houses', before.houseId);
+
+    let flagChange: Action | undefined;
+    if (after.outcome !== 'do_not_call')
+      flagChange = choices.clearFlag ? clearDoNotCall(house.id) : undefined;
+    else if (before.outcome !== 'do_not_call') flagChange = setDoNotCall(house.id, choices, after.at);
+    else if (movedTo && house.doNotCallSince === before.at) flagChange = dateDoNotCall(house.id, movedTo);
+    return combine({ put: { visits: [after] } }, flagChange?.(records, context));
+  };
+}
+
+export function deleteVisit(id: string, { clearFlag }: FlagChoices = {}): Action {
+  return (records, context) => {
+    const { houseId } = mustGet(records, 'visits', id);
+    return combine({ remove: { visits: [id] } }, clearFlag && clearDoNotCall(houseId)(records, context));
+  };
+}

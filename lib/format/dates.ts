@@ -1,0 +1,71 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import type { Instant } from '@/lib/records/types';
+
+const STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  weekday: { weekday: 'short' },
+  day: { day: 'numeric', month: 'short' },
+  dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayAndDayWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const NEAR_DAYS: Readonly<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function inStyle(style: keyof typeof STYLES, instant: Instant): string {
+  const date = new Date(instant);
+  // A formatter keeps the time zone it was made in, so travelling must make a new one.
+  const key = style + date.getTimezoneOffset();
+  let formatter = formatters.get(key);
+  if (!formatter) formatters.set(key, (formatter = new Intl.DateTimeFormat(undefined, STYLES[style])));
+  return formatter.format(date);
+}
+
+function daysFrom(now: Instant, instant: Instant): number {
+  return differenceInCalendarDays(new Date(instant), new Date(now));
+}
+
+function isThisYear(instant: Instant, now?: Instant): boolean {
+  return now !== undefined && new Date(instant).getFullYear() === new Date(now).getFullYear();
+}
+
+// The examples are British. Each follows the phone's locale.
+
+/** "Mar 2025". */
+export function formatMonth(instant: Instant): string {
+  return inStyle('month', instant);
+}
+
+/** "14 Jul 2026", or "14 Jul" in the year of `now`. */
+export function formatDate(instant: Instant, now?: Instant): string {
+  return inStyle(isThisYear(instant, now) ? 'day' : 'dayWithYear', instant);
+}
+
+/** "today" or "19 Dec", to end a sentence. */
+export function formatNearDate(instant: Instant, now: Instant): string {
+  return NEAR_DAYS[daysFrom(now, instant)]?.toLowerCase() ?? formatDate(instant, now);
+}
+
+/** "Sat 15:40". */
+export function formatWeekdayTime(instant: Instant): string {
+  return `${inStyle('weekday', instant)} ${inStyle('time', instant)}`;
+}
+
+/** "Tue 14 Jul 2026, 18:20". Given `now`, "Today 10:06" or "Sat 2 Jan, 15:32" where they fit. */
+export function formatDateTime(instant: Instant, now?: Instant): string {
+  const nearDay = now && NEAR_DAYS[daysFrom(now, instant)];
+  if (nearDay) return `${nearDay} ${inStyle('time', instant)}`;
+  const day = inStyle(isThisYear(instant, now) ? 'weekdayAndDay' : 'weekdayAndDayWithYear', instant);
+  return `${day}, ${inStyle('time', instant)}`;
+}
+
+/** As short as stays clear, for a row: "Today 10:02", "Sat 15:40" within a week, then "19 Dec". */
+export function formatBrief(instant: Instant, now: Instant): string {
+  const days = daysFrom(now, instant);
+  if (days === 0) return formatDateTime(instant, now);
+  return Math.abs(days) < 7 ? formatWeekdayTime(instant) : formatDate(instant, now);
+}

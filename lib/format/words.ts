@@ -1,0 +1,68 @@
+import type { HouseSummary } from '@/lib/records/status';
+import type { TreeCollection } from '@/lib/records/tree';
+import type { TimeOfWeek } from '@/lib/records/tries';
+import type { HouseStatus, LeadMinutes, Outcome } from '@/lib/records/types';
+
+export const OUTCOME_LABELS: Record<Outcome, string> = {
+  conversation: 'Conversation',
+  literature_left: 'Literature left',
+  not_at_home: 'Not at home',
+  not_interested: 'Not interested',
+  do_not_call: 'Do not call',
+};
+
+export const STATUS_LABELS: Record<HouseStatus, string> = {
+  unvisited: 'Unvisited',
+  not_at_home: 'Not at home',
+  contacted: 'Contacted',
+  return_visit: 'Return visit',
+  do_not_call: 'Do not call',
+};
+
+export const LEAD_LABELS: Record<LeadMinutes, string> = {
+  0: 'At the time',
+  60: '1 hour before',
+  1440: '1 day before',
+};
+
+export const TIME_OF_WEEK_LABELS: Record<TimeOfWeek, string> = {
+  weekday_evening: 'weekday evening',
+  weekend: 'weekend',
+  weekday_daytime: 'weekday daytime',
+};
+
+const RECORD_NOUNS: Record<TreeCollection, [one: string, many?: string]> = {
+  territories: ['territory', 'territories'],
+  streets: ['street'],
+  houses: ['house'],
+  returnVisits: ['return visit'],
+  visits: ['visit'],
+};
+
+const wholeNumbers = new Intl.NumberFormat('en');
+
+export function formatCount(count: number): string {
+  return wholeNumbers.format(count);
+}
+
+/** "1 house" or "1,200 houses". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
+export function countedRecords(count: number, collection: TreeCollection): string {
+  return counted(count, ...RECORD_NOUNS[collection]);
+}
+
+/** "a, b and c". */
+export function listed(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** The chip's text, such as "Not at home ×2". */
+export function statusLabel({
+  status,
+  notAtHomeCount,
+}: Pick<HouseSummary, 'status' | 'notAtHomeCount'>): string {
+  return status === 'not_at_home' ? `${STATUS_LABELS[status]} ×${notAtHomeCount}` : STATUS_LABELS[status];
+}

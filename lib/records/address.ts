@@ -1,0 +1,42 @@
+import { mustGet, type Records } from './records';
+import type { Coordinates, House, HouseNumber, Street, Territory } from './types';
+
+export interface Place {
+  house: House;
+  street: Street;
+  territory: Territory;
+}
+
+export function placeOf(records: Records, houseId: string): Place {
+  const house = mustGet(records, 'houses', houseId);
+  const street = mustGet(records, 'streets', house.streetId);
+  return { house, street, territory: mustGet(records, 'territories', street.territoryId) };
+}
+
+/** "12" or "12 unit 4". */
+export function houseLabel({ number, unit }: HouseNumber): string {
+  return unit ? `${number} unit ${unit}` : number;
+}
+
+/** "12 Elm Street", "12 Elm Street, unit 4" or "Blue farmhouse, Mill Road". */
+export function streetAddress({
+  house,
+  street,
+}: {
+  house: HouseNumber;
+  street: Pick<Street, 'name'>;
+}): string {
+  const building = `${house.number}${/^\d/.test(house.number) ? ' ' : ', '}${street.name}`;
+  return house.unit ? `${building}, unit ${house.unit}` : building;
+}
+
+/** With the territory's town, for lookup and sharing. */
+export function fullAddress(
+  place: Parameters<typeof streetAddress>[0] & { territory?: Pick<Territory, 'town'> },
+): string {
+  return [streetAddress(place), place.territory?.town].filter(Boolean).join(', ');
+}
+
+export function coordinatesOf({ lat, lng }: Partial<Coordinates> = {}): Coordinates | undefined {
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}

@@ -1,0 +1,43 @@
+import { addDays } from 'date-fns/addDays';
+
+import { toInstant } from './instants';
+import { cachedByIdentity, type Records } from './records';
+import { sortedBy } from './text';
+import type { Instant, ReturnVisit } from './types';
+
+export type DueState = 'due' | 'upcoming' | 'no_date' | 'closed';
+
+export function dueStateOf({ state, nextVisitAt }: ReturnVisit, now: Instant): DueState {
+  if (state === 'closed') return 'closed';
+  if (nextVisitAt === undefined) return 'no_date';
+  return nextVisitAt <= now ? 'due' : 'upcoming';
+}
+
+const soonestFirst = cachedByIdentity((returnVisits: readonly ReturnVisit[]) =>
+  sortedBy(returnVisits, ({ nextVisitAt = 'undated', createdAt, id }) => nextVisitAt + createdAt + id),
+);
+
+/** Active ones soonest first, and closed ones most recently closed first. */
+export function groupByDueState(
+  returnVisits: readonly ReturnVisit[],
+  now: Instant,
+): Record<DueState, ReturnVisit[]> {
+  const groups: Record<DueState, ReturnVisit[]> = { due: [], upcoming: [], no_date: [], closed: [] };
+  for (const returnVisit of soonestFirst(returnVisits))
+    groups[dueStateOf(returnVisit, now)].push(returnVisit);
+  return { ...groups, closed: sortedBy(groups.closed, ({ closedAt = '' }) => closedAt).reverse() };
+}
+
+const activeOnly = cachedByIdentity((returnVisits: readonly ReturnVisit[]) =>
+  soonestFirst(returnVisits).filter(({ state }) => state === 'active'),
+);
+
+/** Soonest first. */
+export function activeReturnVisits(records: Records, houseId: string): readonly ReturnVisit[] {
+  return activeOnly(records.childrenOf('returnVisits', houseId));
+}
+
+/** The same time of day, to the minute, some days on. */
+export function daysLater(from: Instant, days: number): Instant {
+  return toInstant(addDays(new Date(from), days).setSeconds(0, 0));
+}

@@ -1,0 +1,52 @@
+import { cachedByIdentity, type Records } from './records';
+import { compareStrings, naturalKey, sortedBy } from './text';
+import type { House, Street, Territory, Visit } from './types';
+
+// The app's order for each list. Every order is total, so it never depends on how records were stored.
+
+function joinKeys(...keys: string[]): string {
+  return keys.join('\u0000');
+}
+
+function houseSortKey(house: House): string {
+  const number = naturalKey(house.number);
+  return /\d/.test(number)
+    ? joinKeys('numbered', number, house.unit ? naturalKey(house.unit) : '', house.id)
+    : joinKeys('unnumbered', house.createdAt, house.id);
+}
+
+/** Negative when `a` is the newer visit. */
+export function newestFirst(a: Visit, b: Visit): number {
+  if (a.at !== b.at) return a.at > b.at ? -1 : 1;
+  return compareStrings(b.createdAt, a.createdAt) || compareStrings(b.id, a.id);
+}
+
+const sortTerritories = cachedByIdentity((territories: readonly Territory[]) =>
+  sortedBy(territories, ({ name, number = '', id }) => joinKeys(naturalKey(name), naturalKey(number), id)),
+);
+const sortStreetsByName = cachedByIdentity((streets: readonly Street[]) =>
+  sortedBy(streets, ({ name, id }) => joinKeys(naturalKey(name), id)),
+);
+const sortStreetsByHand = cachedByIdentity((streets: readonly Street[]) =>
+  [...streets].sort((a, b) => a.sortIndex - b.sortIndex || compareStrings(a.id, b.id)),
+);
+const sortHouses = cachedByIdentity((houses: readonly House[]) => sortedBy(houses, houseSortKey));
+const sortVisits = cachedByIdentity((visits: readonly Visit[]) => [...visits].sort(newestFirst));
+
+export function orderedTerritories(records: Records): readonly Territory[] {
+  return sortTerritories(records.list('territories'));
+}
+
+export function orderedStreets(records: Records, territoryId: string): readonly Street[] {
+  const byName = records.get('territories', territoryId)?.streetOrder === 'alphabetical';
+  return (byName ? sortStreetsByName : sortStreetsByHand)(records.childrenOf('streets', territoryId));
+}
+
+export function orderedHouses(records: Records, streetId: string): readonly House[] {
+  return sortHouses(records.childrenOf('houses', streetId));
+}
+
+/** Newest first. */
+export function orderedVisits(records: Records, houseId: string): readonly Visit[] {
+  return sortVisits(records.childrenOf('visits', houseId));
+}

@@ -1,0 +1,8 @@
+import type { Records } from './records';
+import type { Settings } from './types';
+
+export const DEFAULT_SETTINGS: Settings = { id: 'settings', defaultLeadMin: 60, theme: 'system' };
+
+export function settingsOf(records: Records): Settings {
+  return records.get('settings', DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
+}

@@ -1,0 +1,53 @@
+import { NO_PARENT, type AnyRecord, type Collection, type RecordOf } from './types';
+
+/** The collections that nest in one another and travel in exports, parents first. */
+export const TREE_COLLECTIONS = ['territories', 'streets', 'houses', 'returnVisits', 'visits'] as const;
+export type TreeCollection = (typeof TREE_COLLECTIONS)[number];
+export type TreeRecord = RecordOf[TreeCollection];
+
+export const COLLECTIONS: readonly Collection[] = [...TREE_COLLECTIONS, 'settings', 'drafts', 'deleted'];
+
+export const PARENT_COLLECTION: Partial<Record<Collection, TreeCollection>> = {
+  streets: 'territories',
+  houses: 'streets',
+  returnVisits: 'houses',
+  visits: 'houses',
+};
+
+export const PARENT_FIELD: Partial<Record<Collection, string>> = {
+  streets: 'territoryId',
+  houses: 'streetId',
+  returnVisits: 'houseId',
+  visits: 'houseId',
+  drafts: 'ownerId',
+};
+
+/** Fields that only make sense together, so they are stamped and merged as one. */
+export const FIELD_GROUPS: Partial<Record<Collection, readonly (readonly string[])[]>> = {
+  houses: [
+    ['number', 'unit'],
+    ['lat', 'lng'],
+  ],
+  returnVisits: [
+    ['state', 'closedAt'],
+    ['lat', 'lng'],
+  ],
+};
+
+export function isTreeCollection(collection: Collection): collection is TreeCollection {
+  return collection === 'territories' || collection in PARENT_COLLECTION;
+}
+
+/** A record seen as named values, for rules that treat every field alike. */
+export function fieldsOf(record: AnyRecord): Readonly<Record<string, unknown>> {
+  return record as Record<string, unknown>;
+}
+
+export function parentIdOf(collection: Collection, record: AnyRecord): string {
+  const field = PARENT_FIELD[collection];
+  return field ? (fieldsOf(record)[field] as string) : NO_PARENT;
+}
+
+export function perCollection<T>(make: (collection: Collection) => T): Record<Collection, T> {
+  return Object.fromEntries(COLLECTIONS.map((name) => [name, make(name)])) as Record<Collection, T>;
+}

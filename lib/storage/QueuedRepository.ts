@@ -1,0 +1,131 @@
+import type { Action, Change } from '@/lib/records/changeSet';
+import { toInstant } from '@/lib/records/instants';
+import { COLLECTIONS } from '@/lib/records/tree';
+
+import { inverseOf } from './inverse';
+import type { PartWriter } from './PartWriter';
+import type { RecordIndex } from './RecordIndex';
+import type { Receipt, Repository } from './repository';
+import { resolveChanges } from './resolveChanges';
+
+export interface Sources {
+  newId: () => string;
+  clock?: () => number;
+}
+
+interface PendingSave {
+  plan: () => readonly Change[];
+  write: (changes: readonly Change[]) => Promise<void>;
+  changes: readonly Change[];
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
+/** Shows each change at once, and stores them one at a time, in order. */
+export class QueuedRepository implements Repository {
+  private queue: PendingSave[] = [];
+  private draining: Promise<void> | undefined;
+  private readonly changeListeners = new Set<() => void>();
+  private readonly storedListeners = new Set<(changes: readonly Change[]) => void>();
+
+  constructor(
+    readonly records: RecordIndex,
+    private readonly writer: PartWriter,
+    private readonly sources: Sources,
+  ) {}
+
+  save(action: Action): Receipt {
+    const now = toInstant((this.sources.clock ?? Date.now)());
+    // A second run must make the same ids, which screens and later actions may already hold.
+    const ids: string[] = [];
+    const plan = (): Change[] => {
+      let used = 0;
+      const newId = (): string => (ids[used++] ??= this.sources.newId());
+      return resolveChanges(this.records, action(this.records, { now, newId }), now);
+    };
+    return this.enqueue(plan, async (changes) =>
+      changes.length > 0 ? this.writer.write(changes) : undefined,
+    );
+  }
+
+  eraseAll(): Promise<void> {
+    const plan = (): Change[] =>
+      COLLECTIONS.flatMap((collection) =>
+        this.records
+          .list(collection)
+          .map((before) => ({ collection, id: before.id, before, after: undefined })),
+      );
+    return this.enqueue(plan, () => this.writer.erase()).stored;
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  };
+
+  onStored(listener: (changes: readonly Change[]) => void): () => void {
+    this.storedListeners.add(listener);
+    return () => this.storedListeners.delete(listener);
+  }
+
+  async settled(): Promise<void> {
+    while (this.draining) await this.draining;
+  }
+
+  private enqueue(plan: PendingSave['plan'], write: PendingSave['write']): Receipt {
+    const changes = plan();
+    let pending: PendingSave;
+    const stored = new Promise<void>((resolve, reject) => {
+      pending = { plan, write, changes, resolve, reject };
+      this.queue.push(pending);
+    });
+    this.records.apply(changes);
+    this.draining ??= this.drain();
+    this.announceChange();
+    return { changes, stored, undo: (records) => inverseOf(pending.changes, records) };
+  }
+
+  private async drain(): Promise<void> {
+    for (let head = this.queue[0]; head; head = this.queue[0]) {
+      try {
+        await head.write(head.changes);
+      } catch (error) {
+        this.dropHead();
+        head.reject(error);
+        continue;
+      }
+      this.queue.shift();
+      head.resolve();
+      const { changes } = head;
+      // Each on its own, so that a listener which throws cannot stop later saves.
+      for (const listener of this.storedListeners) void Promise.resolve(changes).then(listener);
+    }
+    this.draining = undefined;
+  }
+
+  /** Winds back to what is stored, then runs the later actions again without the failed one. */
+  private dropHead(): void {
+    const waiting = this.queue;
+    for (const pending of [...waiting].reverse()) {
+      this.records.apply(
+        pending.changes.map((change) => ({ ...change, before: change.after, after: change.before })),
+      );
+      pending.changes = [];
+    }
+    this.queue = waiting.slice(1).filter((pending) => {
+      try {
+        pending.changes = pending.plan();
+      } catch (error) {
+        pending.reject(error);
+        return false;
+      }
+      this.records.apply(pending.changes);
+      return true;
+    });
+    this.announceChange();
+  }
+
+  private announceChange(): void {
+    this.changeListeners.forEach((listener) => listener());
+  }
+}

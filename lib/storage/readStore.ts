@@ -1,0 +1,88 @@
+import * as v from 'valibot';
+
+import { COLLECTIONS } from '@/lib/records/tree';
+import type { AnyRecord } from '@/lib/records/types';
+import type { KeyValueStore } from '@/lib/services/keyValue';
+
+import {
+  partKey,
+  partsAmong,
+  ROOT_KEY,
+  serialAfter,
+  STORAGE_VERSION,
+  type Part,
+  type PartName,
+} from './layout';
+import type { StoredState } from './PartWriter';
+
+const PARTS_PER_READ = 64;
+
+const VersionSchema = v.object({ version: v.number() });
+const RootSchema = v.object({
+  version: v.literal(STORAGE_VERSION),
+  next: v.number(),
+  parts: v.record(v.picklist(COLLECTIONS), v.array(v.number())),
+  unread: v.array(v.string()),
+});
+
+export interface DamagedStore extends Pick<StoredState, 'parts' | 'rootText' | 'next'> {
+  condition: 'damaged';
+}
+
+export type StoreReading =
+  { condition: 'blank' } | { condition: 'newer' } | DamagedStore | ({ condition: 'whole' } & StoredState);
+
+/** Reads everything and writes nothing. Only a store with no root and no parts is blank. */
+export async function readStore(store: KeyValueStore): Promise<StoreReading> {
+  let present: PartName[] = [];
+  try {
+    const keys = await store.getAllKeys();
+    present = partsAmong(keys);
+    const rootText = (await store.multiGet([ROOT_KEY]))[0]?.[1] ?? undefined;
+    if (rootText === undefined && present.length === 0 && !keys.includes(ROOT_KEY))
+      return { condition: 'blank' };
+
+    const stored: unknown = JSON.parse(rootText ?? '');
+    if (v.parse(VersionSchema, stored).version > STORAGE_VERSION) return { condition: 'newer' };
+    const root = v.parse(RootSchema, stored);
+
+    const listed = COLLECTIONS.flatMap((collection) =>
+      (root.parts[collection] ?? []).map((serial) => ({ collection, serial })),
+    );
+    const found = { rootText, parts: await readParts(store, listed), next: serialAfter(present, root.next) };
+    if (found.parts.length < listed.length) return { condition: 'damaged', ...found };
+
+    const needed = new Set([...listed.map(partKey), ...root.unread]);
+    const leftovers = present.map(partKey).filter((key) => !needed.has(key));
+    return { condition: 'whole', ...found, unread: root.unread, leftovers };
+  } catch {
+    return { condition: 'damaged', parts: await readParts(store, present), next: serialAfter(present) };
+  }
+}
+
+/** Those of the named parts that can be read. */
+async function readParts(
+  store: KeyValueStore,
+  names: readonly PartName[],
+  perRead = PARTS_PER_READ,
+): Promise<Part[]> {
+  const parts: Part[] = [];
+  for (let start = 0; start < names.length; start += perRead) {
+    const batch = names.slice(start, start + perRead);
+    try {
+      const texts = new Map(await store.multiGet(batch.map(partKey)));
+      parts.push(...batch.map((name) => ({ ...name, records: parseRecords(texts.get(partKey(name))) })));
+    } catch {
+      // One bad value fails its whole batch, so ask for the others one by one.
+      if (batch.length > 1) parts.push(...(await readParts(store, batch, 1)));
+    }
+  }
+  return parts;
+}
+
+function parseRecords(text: string | null | undefined): AnyRecord[] {
+  const records: unknown = JSON.parse(text ?? '');
+  if (Array.isArray(records) && records.every((record?: AnyRecord) => typeof record?.id === 'string'))
+    return records;
+  throw new Error('The part is not a list of records.');
+}
