@@ -38,17 +38,33 @@ export function addHouses(streetId: string, numbers: readonly HouseNumber[]): Ac
   return (records, context) => ({ put: { houses: newHouses(records, streetId, numbers, context) } });
 }
 
-export function repeatedHouseProblem(siblings: readonly House[], wanted: HouseNumber): string | undefined {
-  const twin = findSame(siblings, houseKey, wanted);
-  return twin && `${houseLabel(twin)} is already on this street`;
+function alreadyThere(number: HouseNumber): string {
+  return `${houseLabel(number)} is already on this street`;
+}
+
+/** Unlike a range, a typed list names each house on purpose, so a repeat is a slip to point out. */
+export function addListedHouses(streetId: string, numbers: readonly HouseNumber[]): Action {
+  return (records, context) => {
+    const taken = new Set(records.childrenOf('houses', streetId).map(houseKey));
+    const keys = numbers.map(houseKey);
+    const problems = numbers.map((number, index) => {
+      if (taken.has(houseKey(number))) return alreadyThere(number);
+      return keys.indexOf(houseKey(number)) < index
+        ? `${houseLabel(number)} is in the list twice`
+        : undefined;
+    });
+    refuseIfAny({ list: problems.find(Boolean) });
+    return addHouses(streetId, numbers)(records, context);
+  };
 }
 
 export function renumberHouse(id: string, { number, unit = '' }: HouseNumber): Action {
   return (records) => {
     const house = mustGet(records, 'houses', id);
     const others = records.childrenOf('houses', house.streetId).filter((other) => other !== house);
+    const twin = findSame(others, houseKey, { number, unit });
     refuseIfAny({
-      number: textProblem(TEXT_RULES.houseNumber, number) ?? repeatedHouseProblem(others, { number, unit }),
+      number: textProblem(TEXT_RULES.houseNumber, number) ?? (twin && alreadyThere(twin)),
       unit: textProblem(TEXT_RULES.unit, unit),
     });
     return { put: { houses: [{ ...house, number: number.trim(), unit: trimmedOrAbsent(unit) }] } };

@@ -1,7 +1,8 @@
 import { coordinatesOf } from '@/lib/records/address';
 import { blankTerritory } from '@/lib/records/blanks';
 import type { Action, ActionContext, ChangeSet } from '@/lib/records/changeSet';
-import { refuseIfAny, TEXT_RULES, textProblem, type FieldProblems } from '@/lib/records/limits';
+import { asStored, refuseIfAny, TEXT_RULES, textProblem, type FieldProblems } from '@/lib/records/limits';
+import { callsOn } from '@/lib/records/order';
 import { MissingRecordError, mustGet, type Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
 import { findPlace, OTHER_CALLS, type TypedAddress } from '@/lib/records/typedAddress';
@@ -39,7 +40,11 @@ export function returnVisitProblems(input: ReturnVisitInput, address?: TypedAddr
 /** The first pin chosen at a house becomes the house's too, and correcting that pin corrects both. */
 function putWithPin(house: House, person: ReturnVisit, before?: ReturnVisit): ChangeSet {
   const { personLabel, interests, requests } = person;
-  const trimmed = { personLabel: personLabel.trim(), interests: interests.trim(), requests: requests.trim() };
+  const trimmed = {
+    personLabel: personLabel.trim(),
+    interests: asStored(TEXT_RULES.interests, interests),
+    requests: asStored(TEXT_RULES.requests, requests),
+  };
   const followsPin = !coordinatesOf(house) || (house.lat === before?.lat && house.lng === before?.lng);
   return {
     put: {
@@ -119,10 +124,7 @@ export function reopenReturnVisit(id: string): Action {
 /** The person's calls stay in the house's history, with or without their text. */
 export function deleteReturnVisit(id: string, { eraseCallText = false } = {}): Action {
   return (records) => {
-    const { houseId } = mustGet(records, 'returnVisits', id);
-    const calls = eraseCallText
-      ? records.childrenOf('visits', houseId).filter(({ returnVisitId }) => returnVisitId === id)
-      : [];
+    const calls = eraseCallText ? callsOn(records, mustGet(records, 'returnVisits', id)) : [];
     return {
       put: { visits: calls.map((call) => ({ ...call, notes: '', interests: '', requests: '' })) },
       remove: {

@@ -14,3 +14,11 @@ export function rememberWalk(streetId: string, order: WalkingOrder): Action {
     return isKnown ? {} : changeSettings({ lastWalk })(records, context);
   };
 }
+
+/** A phone cannot tell a finished share from a cancelled one, so this records only that a file was made. */
+export function noteExport({ isBackup }: { isBackup: boolean }): Action {
+  return (records, context) => {
+    const backup = isBackup ? { lastBackupAt: context.now, changedSince: undefined } : {};
+    return changeSettings({ lastExportAt: context.now, ...backup })(records, context);
+  };
+}

@@ -1,7 +1,7 @@
 import { blankTerritory } from '@/lib/records/blanks';
 import type { Action } from '@/lib/records/changeSet';
 import { findSame, territoryKey } from '@/lib/records/identity';
-import { refuseIfAny, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { asStored, refuseIfAny, TEXT_RULES, textProblem } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
 import { trimmedOrAbsent } from '@/lib/records/text';
 import type { Territory } from '@/lib/records/types';
@@ -34,7 +34,7 @@ export function saveTerritory(
       name: name.trim(),
       number: trimmedOrAbsent(number),
       town: trimmedOrAbsent(town),
-      notes: notes.trim(),
+      notes: asStored(TEXT_RULES.territoryNotes, notes),
     };
     return { put: { territories: [territory] } };
   };

@@ -1,6 +1,6 @@
 import type { Action } from '@/lib/records/changeSet';
 import { latestOf, strictlyAfter } from '@/lib/records/instants';
-import { InputError, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { asStored, InputError, TEXT_RULES, textProblem } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
 import type { Instant, Outcome, Visit } from '@/lib/records/types';
 
@@ -29,7 +29,12 @@ export function checkedVisit(
     requests: textProblem(TEXT_RULES.requests, requests),
   };
   if (!outcome || Object.values(problems).some(Boolean)) throw new InputError(problems);
-  return { outcome, notes: notes.trim(), interests: interests.trim(), requests: requests.trim() };
+  return {
+    outcome,
+    notes: asStored(TEXT_RULES.notes, notes),
+    interests: asStored(TEXT_RULES.interests, interests),
+    requests: asStored(TEXT_RULES.requests, requests),
+  };
 }
 
 /** With a `returnVisitId` it is a call on that person, which clears their next date. */

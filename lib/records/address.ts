@@ -40,3 +40,8 @@ export function fullAddress(
 export function coordinatesOf({ lat, lng }: Partial<Coordinates> = {}): Coordinates | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
+
+/** "North 4" or "North 4, No. 12". */
+export function territoryTitle({ name, number }: Pick<Territory, 'name' | 'number'>): string {
+  return number ? `${name}, No. ${number}` : name;
+}

@@ -14,3 +14,10 @@ export function blankTerritory(id: string, name: string, now: Instant): Territor
     updatedAt: now,
   };
 }
+
+/** The name of a parent that a recovery made up in place of one it could not read. */
+export const RECOVERED = 'Recovered';
+
+export function isRecoveredName(name: unknown, createdAt: Instant): boolean {
+  return createdAt === EPOCH && typeof name === 'string' && name.startsWith(RECOVERED);
+}

@@ -1,17 +1,21 @@
 import type { Records } from './records';
 import { PARENT_COLLECTION, TREE_COLLECTIONS, type TreeCollection, type TreeRecord } from './tree';
+import type { RecordOf } from './types';
 
-export type Subtree = Record<TreeCollection, readonly TreeRecord[]>;
+export type TreeLists = { [C in TreeCollection]: RecordOf[C][] };
+
+export function emptyTreeLists(): TreeLists {
+  return { territories: [], streets: [], houses: [], returnVisits: [], visits: [] };
+}
 
 /** A record and everything beneath it: what deleting it would take. */
-export function subtreeOf(records: Records, collection: TreeCollection, id: string): Subtree {
-  const subtree: Subtree = { territories: [], streets: [], houses: [], returnVisits: [], visits: [] };
+export function subtreeOf(records: Records, collection: TreeCollection, id: string): TreeLists {
+  const subtree: Record<TreeCollection, TreeRecord[]> = emptyTreeLists();
   const top = records.get(collection, id);
-  if (!top) return subtree;
   for (const level of TREE_COLLECTIONS) {
     const parent = PARENT_COLLECTION[level];
-    if (level === collection) subtree[level] = [top];
+    if (top && level === collection) subtree[level] = [top];
     else if (parent) subtree[level] = subtree[parent].flatMap((above) => records.childrenOf(level, above.id));
   }
-  return subtree;
+  return subtree as TreeLists;
 }

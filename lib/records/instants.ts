@@ -18,3 +18,7 @@ export function latestOf(instants: readonly (Instant | undefined)[]): Instant | 
   }
   return latest;
 }
+
+export function currentInstant(): Instant {
+  return toInstant(Date.now());
+}

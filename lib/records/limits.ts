@@ -4,6 +4,8 @@ export interface TextRule {
   label: string;
   max: number;
   required?: boolean;
+  /** A note has several lines and is kept exactly as typed. Other text loses its outer spaces. */
+  isNote?: boolean;
 }
 
 /** The one statement of each text field's rules, for forms, actions and import. */
@@ -11,21 +13,26 @@ export const TEXT_RULES = {
   territoryName: { label: 'Name', max: 60, required: true },
   territoryNumber: { label: 'Number', max: 20 },
   town: { label: 'Town', max: 80 },
-  territoryNotes: { label: 'Notes', max: 4000 },
+  territoryNotes: { label: 'Notes', max: 4000, isNote: true },
   streetName: { label: 'Street name', max: 80, required: true },
   houseNumber: { label: 'House number', max: 40, required: true },
   building: { label: 'Building', max: 40, required: true },
   unit: { label: 'Unit', max: 20 },
   personLabel: { label: 'Person label', max: 80, required: true },
-  notes: { label: 'Conversation notes', max: 4000 },
-  interests: { label: 'Interests', max: 4000 },
-  requests: { label: 'Requests', max: 4000 },
+  notes: { label: 'Conversation notes', max: 4000, isNote: true },
+  interests: { label: 'Interests', max: 4000, isNote: true },
+  requests: { label: 'Requests', max: 4000, isNote: true },
 } as const satisfies Record<string, TextRule>;
 
 export const MAX_HOUSES_AT_ONCE = 500;
 
+export function asStored(rule: TextRule, text: string): string {
+  const trimmed = text.trim();
+  return rule.isNote && trimmed !== '' ? text : trimmed;
+}
+
 export function textProblem(rule: TextRule, text: string): string | undefined {
-  const kept = text.trim();
+  const kept = asStored(rule, text);
   if (rule.required && kept === '') return `${rule.label} required`;
   const excess = kept.length > rule.max ? characterCount(kept) - rule.max : 0;
   if (excess <= 0) return undefined;

@@ -1,6 +1,6 @@
 import { cachedByIdentity, type Records } from './records';
 import { compareStrings, naturalKey, sortedBy } from './text';
-import type { House, Street, Territory, Visit } from './types';
+import type { House, ReturnVisit, Street, Territory, Visit } from './types';
 
 // The app's order for each list. Every order is total, so it never depends on how records were stored.
 
@@ -49,4 +49,9 @@ export function orderedHouses(records: Records, streetId: string): readonly Hous
 /** Newest first. */
 export function orderedVisits(records: Records, houseId: string): readonly Visit[] {
   return sortVisits(records.childrenOf('visits', houseId));
+}
+
+/** One person's calls, newest first. */
+export function callsOn(records: Records, { id, houseId }: ReturnVisit): Visit[] {
+  return orderedVisits(records, houseId).filter(({ returnVisitId }) => returnVisitId === id);
 }

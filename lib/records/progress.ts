@@ -1,6 +1,7 @@
+import { subtreeOf } from './descendants';
 import { cachedById, type Records } from './records';
 import { houseSummary, isToDo, newerVisit } from './status';
-import type { Visit } from './types';
+import type { Instant, Territory, Visit } from './types';
 
 export interface Progress {
   houses: number;
@@ -55,4 +56,18 @@ export function lastWorkedVisit(records: Records): Visit | undefined {
     if (!archived) newest = newerVisit(territoryProgress(records, id).lastWorked, newest);
   }
   return newest;
+}
+
+/** The first and last visits of the campaign, leaving out calls on return visits. */
+export function datesWorked(
+  records: Records,
+  territory: Territory,
+): { first: Instant; last: Instant } | undefined {
+  const last = territoryProgress(records, territory.id).lastWorked?.at;
+  if (last === undefined || last < territory.campaignStartedAt) return undefined;
+  let first = last;
+  for (const { at, returnVisitId } of subtreeOf(records, 'territories', territory.id).visits) {
+    if (!returnVisitId && at >= territory.campaignStartedAt && at < first) first = at;
+  }
+  return { first, last };
 }

@@ -1,3 +1,5 @@
+import type { Visit } from './types';
+
 /** Counts an emoji as one character, as a person would. */
 export function characterCount(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
@@ -38,4 +40,8 @@ export function sortedBy<T>(items: readonly T[], keyOf: (item: T) => string): T[
 
 export function trimmedOrAbsent(text: string | undefined): string | undefined {
   return text?.trim() || undefined;
+}
+
+export function hasText({ notes, interests, requests }: Visit): boolean {
+  return notes !== '' || interests !== '' || requests !== '';
 }

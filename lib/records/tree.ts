@@ -23,7 +23,7 @@ export const PARENT_FIELD: Partial<Record<Collection, string>> = {
 };
 
 /** Fields that only make sense together, so they are stamped and merged as one. */
-export const FIELD_GROUPS: Partial<Record<Collection, readonly (readonly string[])[]>> = {
+const FIELD_GROUPS: Partial<Record<Collection, readonly (readonly string[])[]>> = {
   houses: [
     ['number', 'unit'],
     ['lat', 'lng'],
@@ -33,6 +33,17 @@ export const FIELD_GROUPS: Partial<Record<Collection, readonly (readonly string[
     ['lat', 'lng'],
   ],
 };
+
+/** Each field with those that belong together with it, and no group twice. */
+export function groupsOf(collection: Collection, fields: readonly string[]): (readonly string[])[] {
+  const groups = FIELD_GROUPS[collection] ?? [];
+  return [...new Set(fields.map((field) => groups.find((group) => group.includes(field)) ?? [field]))];
+}
+
+/** Every id that a record has gone by. */
+export function idsOf({ id, formerIds }: TreeRecord): string[] {
+  return formerIds ? [id, ...formerIds] : [id];
+}
 
 export function isTreeCollection(collection: Collection): collection is TreeCollection {
   return collection === 'territories' || collection in PARENT_COLLECTION;

@@ -1,8 +1,7 @@
-import { orderedHouses } from './order';
 import type { Records } from './records';
 import { houseSummary, isToDo } from './status';
 import { naturalKey } from './text';
-import type { House, HouseStatus, WalkingOrder } from './types';
+import type { House, WalkingOrder } from './types';
 
 export const WHOLE_STREET: WalkingOrder = { filter: 'all', side: 'both', reversed: false };
 
@@ -12,25 +11,28 @@ function isOnSide({ number }: House, side: WalkingOrder['side']): boolean {
   return lastDigit === undefined || (Number(lastDigit) % 2 === 1) === (side === 'odd');
 }
 
-function passesFilter(status: HouseStatus, filter: WalkingOrder['filter']): boolean {
-  // A do-not-call is a warning to whoever walks the street, so no status filter hides it.
-  if (status === 'do_not_call') return true;
-  return filter === 'to_do' ? isToDo(status) : status === filter;
-}
-
-/** The doors to walk, in order. `keptId` stays in whatever its status, as a place to resume from. */
-export function housesToWalk(
+/** The houses that a status filter leaves out, as things stand now. */
+export function hiddenByFilter(
   records: Records,
   streetId: string,
-  { filter, side, reversed }: WalkingOrder,
-  keptId?: string,
+  filter: WalkingOrder['filter'],
+): Set<string> {
+  const houses = filter === 'all' ? [] : records.childrenOf('houses', streetId);
+  const isHidden = (id: string): boolean => {
+    const { status } = houseSummary(records, id);
+    return status !== 'do_not_call' && !(filter === 'to_do' ? isToDo(status) : status === filter);
+  };
+  return new Set(houses.map(({ id }) => id).filter(isHidden));
+}
+
+/** A do-not-call is a warning to whoever walks the street, so it shows even if flagged after filtering. */
+export function housesToWalk(
+  houses: readonly House[],
+  order: WalkingOrder,
+  hidden: ReadonlySet<string>,
 ): House[] {
-  const houses = orderedHouses(records, streetId).filter(
-    (house) =>
-      isOnSide(house, side) &&
-      (filter === 'all' ||
-        house.id === keptId ||
-        passesFilter(houseSummary(records, house.id).status, filter)),
+  const shown = houses.filter(
+    (house) => (house.doNotCall || !hidden.has(house.id)) && isOnSide(house, order.side),
   );
-  return reversed ? houses.reverse() : houses;
+  return order.reversed ? shown.reverse() : shown;
 }

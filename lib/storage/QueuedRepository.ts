@@ -1,3 +1,6 @@
+import type { ExportOptions } from '@/lib/exchange/export/scope';
+import { exportTree, type ExportTree } from '@/lib/exchange/export/tree';
+import { applyMerge, type Merge } from '@/lib/exchange/import/mergeFile';
 import type { Action, Change } from '@/lib/records/changeSet';
 import { toInstant } from '@/lib/records/instants';
 import { COLLECTIONS } from '@/lib/records/tree';
@@ -46,6 +49,14 @@ export class QueuedRepository implements Repository {
     return this.enqueue(plan, async (changes) =>
       changes.length > 0 ? this.writer.write(changes) : undefined,
     );
+  }
+
+  exportTree(options: ExportOptions): ExportTree {
+    return exportTree(this.records, options);
+  }
+
+  importTree(merge: Merge): Receipt {
+    return this.save(applyMerge(merge));
   }
 
   eraseAll(): Promise<void> {

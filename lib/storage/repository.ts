@@ -1,3 +1,6 @@
+import type { ExportOptions } from '@/lib/exchange/export/scope';
+import type { ExportTree } from '@/lib/exchange/export/tree';
+import type { Merge } from '@/lib/exchange/import/mergeFile';
 import type { Action, Change } from '@/lib/records/changeSet';
 import type { Records } from '@/lib/records/records';
 import type { Collection } from '@/lib/records/types';
@@ -15,6 +18,9 @@ export interface Repository {
   readonly records: Records;
   /** Adds, edits and deletes; deleting cascades. Throws, changing nothing, if the action refuses. */
   save(action: Action): Receipt;
+  exportTree(options: ExportOptions): ExportTree;
+  /** Merges a file into the records, as one save. */
+  importTree(merge: Merge): Receipt;
   /** Removes everything, including drafts, settings and the ids of deleted records. */
   eraseAll(): Promise<void>;
   /** Called whenever `records` changes, which is before the write. Returns how to stop. */

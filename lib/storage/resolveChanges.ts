@@ -4,6 +4,7 @@ import { MissingRecordError, type Records } from '@/lib/records/records';
 import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import {
   COLLECTIONS,
+  idsOf,
   isTreeCollection,
   PARENT_COLLECTION,
   parentIdOf,
@@ -77,10 +78,6 @@ export function resolveChanges(records: Records, changeSet: ChangeSet, now: Inst
     return changes;
   staging.set('settings', settings.id, { ...settings, changedSince: now });
   return staging.changes();
-}
-
-function idsOf(record: TreeRecord): string[] {
-  return [record.id, ...(record.formerIds ?? [])];
 }
 
 function putInTree(staging: Staging, collection: TreeCollection, record: TreeRecord): void {

@@ -1,4 +1,4 @@
-import { blankTerritory } from '@/lib/records/blanks';
+import { blankTerritory, RECOVERED } from '@/lib/records/blanks';
 import { houseKey, streetKey, territoryKey } from '@/lib/records/identity';
 import { EPOCH } from '@/lib/records/instants';
 import { TEXT_RULES, type TextRule } from '@/lib/records/limits';
@@ -6,8 +6,6 @@ import { perCollection, TREE_COLLECTIONS } from '@/lib/records/tree';
 import type { AnyRecord, Collection, House, RecordLists, RecordOf, Street } from '@/lib/records/types';
 
 import type { Part } from './layout';
-
-const RECOVERED = 'Recovered';
 
 type Found = { [C in Collection]: Map<string, RecordOf[C]> };
 
@@ -58,7 +56,7 @@ function adoptOrphans(found: Found, newId: () => string): void {
       id,
       territoryId,
       name: RECOVERED,
-      sortIndex: found.streets.size,
+      sortIndex: 0,
       createdAt: EPOCH,
     };
     if (!found.streets.has(id)) found.streets.set(id, street);

@@ -1,5 +1,5 @@
 import { latestOf, strictlyAfter } from '@/lib/records/instants';
-import { FIELD_GROUPS, fieldsOf, type TreeCollection, type TreeRecord } from '@/lib/records/tree';
+import { fieldsOf, groupsOf, type TreeCollection, type TreeRecord } from '@/lib/records/tree';
 import type { AnyRecord, Instant } from '@/lib/records/types';
 
 const BOOKKEEPING = new Set(['editedAt', 'formerIds', 'updatedAt', 'notificationId']);
@@ -16,8 +16,7 @@ function editedGroups(
       !BOOKKEEPING.has(field) &&
       (fieldsOf(before)[field] !== fieldsOf(after)[field] || restated.includes(field)),
   );
-  const groups = FIELD_GROUPS[collection] ?? [];
-  return [...new Set(edited.map((field) => groups.find((group) => group.includes(field)) ?? [field]))];
+  return groupsOf(collection, edited);
 }
 
 /** `after` with a time on each edited field, or `before` itself if nothing was edited. */

@@ -1,0 +1,67 @@
+import { formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
+import { OUTCOME_LABELS } from '@/lib/format/words';
+import { fullAddress, houseLabel, placeOf, territoryTitle } from '@/lib/records/address';
+import { callsOn, orderedHouses, orderedStreets } from '@/lib/records/order';
+import { mustGet, type Records } from '@/lib/records/records';
+import { houseSummary } from '@/lib/records/status';
+import { hasText } from '@/lib/records/text';
+import { triesAt } from '@/lib/records/tries';
+import type { House, HouseStatus, Visit } from '@/lib/records/types';
+
+import { withWishes } from './noteLines';
+
+function paragraphs(...blocks: (string | undefined)[][]): string {
+  return blocks
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+function callLine(call: Visit): string {
+  const heading = `${formatDateTime(call.at)}: ${OUTCOME_LABELS[call.outcome]}`;
+  return hasText(call) ? `${heading}. ${withWishes(call.notes, call)}` : heading;
+}
+
+/** One person, and nothing about anyone else at their house. */
+export function returnVisitMessage(
+  records: Records,
+  id: string,
+  { withCalls }: { withCalls: boolean },
+): string {
+  const person = mustGet(records, 'returnVisits', id);
+  const nextVisitAt = person.state === 'active' ? person.nextVisitAt : undefined;
+  return paragraphs(
+    [
+      person.personLabel,
+      fullAddress(placeOf(records, person.houseId)),
+      nextVisitAt && `Next visit: ${formatDateTime(nextVisitAt)}`,
+      person.interests && `Interests: ${person.interests}`,
+      person.requests && `Requests: ${person.requests}`,
+    ],
+    withCalls ? callsOn(records, person).map(callLine) : [],
+  );
+}
+
+/** The not-at-homes of a territory or one of its streets, followed by its do-not-calls. */
+export function notAtHomeMessage(records: Records, territoryId: string, streetId?: string): string {
+  const territory = mustGet(records, 'territories', territoryId);
+  const streets = streetId ? [mustGet(records, 'streets', streetId)] : orderedStreets(records, territoryId);
+  const byStreet = (status: HouseStatus, lineOf: (house: House) => string): string[][] =>
+    streets.flatMap((street) => {
+      const houses = orderedHouses(records, street.id).filter(
+        ({ id }) => houseSummary(records, id).status === status,
+      );
+      return houses.length > 0 ? [[street.name, ...houses.map(lineOf)]] : [];
+    });
+  const notAtHome = byStreet(
+    'not_at_home',
+    (house) => `${houseLabel(house)} (tried ${triesAt(records, house.id).map(formatWeekdayTime).join(', ')})`,
+  );
+  const doNotCall = byStreet('do_not_call', houseLabel);
+  return paragraphs(
+    [`Not at home: ${territoryTitle(territory)}`, territory.town],
+    ...(notAtHome.length > 0 ? notAtHome : [['None']]),
+    doNotCall.length > 0 ? ['Do not call:'] : [],
+    ...doNotCall,
+  );
+}

@@ -1,0 +1,43 @@
+import { countedRecords } from '@/lib/format/words';
+import { orderedStreets, orderedTerritories } from '@/lib/records/order';
+import { mustGet, type Records } from '@/lib/records/records';
+import type { Instant, Street, Territory } from '@/lib/records/types';
+
+export interface ExportOptions {
+  /** Left out, every territory goes, archived ones too. */
+  territoryId?: string;
+  /** Only `backup` adds the settings. */
+  contents: 'no_notes' | 'with_notes' | 'backup';
+  now: Instant;
+}
+
+export type ExportScope = Omit<ExportOptions, 'now'>;
+
+export function includesNotes({ contents }: ExportScope): boolean {
+  return contents !== 'no_notes';
+}
+
+export function territoriesIn(records: Records, { territoryId }: ExportScope): readonly Territory[] {
+  return territoryId === undefined
+    ? orderedTerritories(records)
+    : [mustGet(records, 'territories', territoryId)];
+}
+
+export function streetsIn(records: Records, scope: ExportScope): { territory: Territory; street: Street }[] {
+  return territoriesIn(records, scope).flatMap((territory) =>
+    orderedStreets(records, territory.id).map((street) => ({ territory, street })),
+  );
+}
+
+/** "1 territory, 84 houses, no notes". */
+export function describeScope(records: Records, scope: ExportScope): string {
+  const houses = streetsIn(records, scope).reduce(
+    (sum, { street }) => sum + records.childrenOf('houses', street.id).length,
+    0,
+  );
+  return [
+    countedRecords(territoriesIn(records, scope).length, 'territories'),
+    countedRecords(houses, 'houses'),
+    includesNotes(scope) ? 'with notes' : 'no notes',
+  ].join(', ');
+}

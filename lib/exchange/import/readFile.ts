@@ -1,0 +1,84 @@
+import type { TreeLists } from '@/lib/records/descendants';
+import type { Instant } from '@/lib/records/types';
+
+import {
+  FileError,
+  MAX_FILE_BYTES,
+  MAX_FILE_MEGABYTES,
+  SCHEMA_VERSION,
+  type BackedUpSettings,
+} from '../format';
+import { within, type Steps } from '../steps';
+import { checkRecord } from './checkRecord';
+import { FileSchema } from './schemas';
+import { TreeReader } from './TreeReader';
+
+/** A file that passed every check, as flat lists of records. */
+export interface CheckedFile {
+  exportedAt: Instant | undefined;
+  notesIncluded: boolean;
+  settings: BackedUpSettings | undefined;
+  lists: TreeLists;
+}
+
+const WHAT_TO_PICK = 'Choose a backup or a JSON export from Doorbook.';
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > MAX_FILE_BYTES)
+    throw new FileError(`The file is over ${MAX_FILE_MEGABYTES} MB, which is too large to import.`);
+}
+
+export function decodeFile(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new FileError(`The file is not JSON text in UTF-8, or it was cut short. ${WHAT_TO_PICK}`);
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    if (text.trim() === '') throw new FileError(`The file is empty. ${WHAT_TO_PICK}`);
+    throw new FileError(`The file is not JSON, or it was cut short. ${WHAT_TO_PICK}`);
+  }
+}
+
+function checkVersion(json: unknown): void {
+  const version = (json as { schemaVersion?: unknown } | null)?.schemaVersion;
+  if (typeof version === 'number' && version > SCHEMA_VERSION) {
+    throw new FileError(
+      `The file is from a newer version of Doorbook (schemaVersion ${version}). Update the app first.`,
+    );
+  }
+  if (version !== SCHEMA_VERSION) {
+    throw new FileError(
+      `The file is not a Doorbook export: it lacks "schemaVersion": ${SCHEMA_VERSION}. ${WHAT_TO_PICK}`,
+    );
+  }
+}
+
+/** Throws a `FileError` at the first fault. */
+export function* readFile(text: string): Steps<CheckedFile> {
+  const json = parseJson(text);
+  checkVersion(json);
+  const { exportedAt, notesIncluded, settings, territories } = checkRecord(FileSchema, json, 'The file');
+
+  const reader = new TreeReader();
+  for (const [index, entry] of territories.entries()) {
+    yield* within(
+      index / territories.length,
+      (index + 1) / territories.length,
+      reader.readTerritory(entry, index),
+    );
+  }
+  return {
+    exportedAt: exportedAt ?? undefined,
+    notesIncluded,
+    settings: settings
+      ? Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== null))
+      : undefined,
+    lists: reader.lists,
+  };
+}

@@ -1,0 +1,46 @@
+/** Long work that pauses now and then, yielding how far it has come from 0 to 1. */
+export type Steps<T> = Generator<number, T, void>;
+
+const LONGEST_STALL_MS = 80;
+
+export function finish<T>(steps: Steps<T>): T {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Lets the screen draw between steps. Work that ends within a moment reports no progress at all. */
+export async function finishGently<T>(steps: Steps<T>, onProgress?: (done: number) => void): Promise<T> {
+  let resumedAt = Date.now();
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (Date.now() - resumedAt < LONGEST_STALL_MS) continue;
+    onProgress?.(step.value);
+    await new Promise((resolve) => setTimeout(resolve));
+    resumedAt = Date.now();
+  }
+}
+
+/** Runs `steps` as the stretch from `start` to `end` of a longer job. */
+export function* within<T>(start: number, end: number, steps: Steps<T>): Steps<T> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    yield start + step.value * (end - start);
+  }
+}
+
+export function* mapInSteps<T, Result>(
+  items: readonly T[],
+  perStep: number,
+  map: (item: T) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += perStep) {
+    items.slice(start, start + perStep).forEach((item) => results.push(map(item)));
+    yield results.length / items.length;
+  }
+  return results;
+}

@@ -1,0 +1,42 @@
+import Fuse from 'fuse.js';
+
+import type { Records } from './records';
+import { folded } from './text';
+import type { Territory } from './types';
+
+/** No name is longer, and fuzzy matching slows with every character. */
+const LONGEST_QUERY = 80;
+
+/** Finds territories by name, number or street. Only when nothing matches as typed does it allow for slips. */
+export function territorySearch(
+  records: Records,
+  territories: readonly Territory[],
+): (query: string) => Territory[] {
+  const entries = territories.map((territory) => ({
+    territory,
+    title: folded(`${territory.name} ${territory.number ?? ''}`),
+    streets: folded(
+      records
+        .childrenOf('streets', territory.id)
+        .map(({ name }) => name)
+        .join('\n'),
+    ),
+  }));
+  const fuzzy = new Fuse(entries, {
+    keys: [{ name: 'title', weight: 2 }, 'streets'],
+    threshold: 0.34,
+    ignoreLocation: true,
+  });
+  return (typed) => {
+    const query = folded(typed).trim();
+    if (query.length > LONGEST_QUERY) return [];
+    const byTitle = entries.filter(({ title }) => title.includes(query));
+    const byStreet = entries.filter(
+      ({ title, streets }) => !title.includes(query) && streets.includes(query),
+    );
+    const exact = [...byTitle, ...byStreet];
+    return (exact.length > 0 ? exact : fuzzy.search(query).map(({ item }) => item)).map(
+      ({ territory }) => territory,
+    );
+  };
+}

@@ -1,0 +1,30 @@
+import { createContext, type ComponentType } from 'react';
+
+import type { DateInputProps } from './dateInput';
+import type { FileService, SafetyCopy } from './files';
+import type { KeyValueStore } from './keyValue';
+import type { AddressLookup, LocationService } from './location';
+import type { MapCanvasProps } from './map';
+import type { ReminderService } from './reminders';
+
+/** Everything native that the app uses. An entry point hands these in. */
+export interface Services {
+  store: KeyValueStore;
+  safetyCopy?: SafetyCopy;
+  newId: () => string;
+  files: FileService;
+  reminders: ReminderService;
+  location: LocationService;
+  lookup: AddressLookup;
+  haptics: { tick(): void; alarm(): void };
+  /** Says something through the screen reader, if one is on. */
+  announce: (message: string) => void;
+  useIsOnline: () => boolean;
+  /** The system's text size, where 1 is normal. */
+  useFontScale: () => number;
+  /** Absent in a build without a map key. */
+  MapCanvas?: ComponentType<MapCanvasProps>;
+  DateInput: ComponentType<DateInputProps>;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -1,0 +1,62 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { writeJson } from '@/lib/exchange/export/json';
+import { readFile } from '@/lib/exchange/import/readFile';
+import { finishGently } from '@/lib/exchange/steps';
+import { toInstant } from '@/lib/records/instants';
+import type { Records } from '@/lib/records/records';
+import { DEFAULT_SETTINGS } from '@/lib/records/settings';
+import { isTreeCollection } from '@/lib/records/tree';
+import type { SafetyCopy } from '@/lib/services/files';
+
+import { RecordIndex } from './RecordIndex';
+import type { Repository } from './repository';
+
+export interface SafetyCopyWatch {
+  /** Renews the copy if anything has changed since. For when the app leaves the screen. Never rejects. */
+  catchUp(): Promise<void>;
+  stop(): void;
+}
+
+/** Renews the copy at the first change of each day, and removes it when no record is left. */
+export function watchSafetyCopy(repository: Repository, copy: SafetyCopy, clock = Date.now): SafetyCopyWatch {
+  let isStale = false;
+  let lastTry: number | undefined;
+  let work = Promise.resolve();
+  const isEmpty = (): boolean => repository.records.list('territories').length === 0;
+
+  const renew = async (): Promise<void> => {
+    if (!isStale) return;
+    await repository.settled();
+    isStale = false;
+    lastTry = clock();
+    const text = await finishGently(
+      writeJson(repository.exportTree({ contents: 'backup', now: toInstant(lastTry) })),
+    );
+    // Everything may have been erased while the text was being made.
+    await repository.settled();
+    await (isEmpty() ? copy.remove() : copy.write(text));
+  };
+  const inTurn = (job: () => Promise<void>): Promise<void> =>
+    (work = work.then(job).catch(() => {
+      isStale = true;
+    }));
+
+  const stop = repository.onStored((changes) => {
+    if (!changes.some(({ collection }) => isTreeCollection(collection))) return;
+    isStale = true;
+    void inTurn(async () => {
+      lastTry ??= await copy.writtenAt();
+      if (isEmpty() || lastTry === undefined || !isSameDay(lastTry, clock())) await renew();
+    });
+  });
+  return { catchUp: () => inTurn(renew), stop };
+}
+
+export async function readSafetyCopy(
+  copy: SafetyCopy,
+  onProgress?: (done: number) => void,
+): Promise<Records> {
+  const { lists, settings } = await finishGently(readFile(await copy.read()), onProgress);
+  return new RecordIndex({ ...lists, settings: [{ ...DEFAULT_SETTINGS, ...settings }] });
+}
