@@ -1,0 +1,43 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+import type { AddressLookup, LocationService } from '@/lib/services/location';
+import { withTimeLimit } from '@/lib/services/timeLimit';
+
+const LOOKUP_LIMIT_MS = 8_000;
+const POSITION_LIMIT_MS = 15_000;
+
+async function isAllowed(): Promise<boolean> {
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  return granted || (canAskAgain && (await Location.requestForegroundPermissionsAsync()).granted);
+}
+
+export const deviceLocation: LocationService = {
+  async permission() {
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'unasked' : 'denied';
+  },
+
+  async currentPosition() {
+    try {
+      if (!(await isAllowed())) return 'denied';
+      const finding = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+      const { coords } = await withTimeLimit(POSITION_LIMIT_MS, finding);
+      return { lat: coords.latitude, lng: coords.longitude };
+    } catch {
+      return 'unavailable';
+    }
+  },
+};
+
+export const deviceLookup: AddressLookup = async (addressText) => {
+  try {
+    // Android's geocoder needs the location permission, although it reads no location.
+    if (Platform.OS === 'android' && !(await isAllowed())) return null;
+    const [found] = await withTimeLimit(LOOKUP_LIMIT_MS, Location.geocodeAsync(addressText));
+    return found ? { lat: found.latitude, lng: found.longitude } : null;
+  } catch {
+    return null;
+  }
+};

@@ -1,0 +1,45 @@
+import type { Change } from '@/lib/records/changeSet';
+import { currentInstant } from '@/lib/records/instants';
+import type { ReturnVisit } from '@/lib/records/types';
+import type { ReminderService } from '@/lib/services/reminders';
+import type { Repository } from '@/lib/storage/repository';
+
+import { matchReminders, type ReminderStatus } from './matchReminders';
+import { reminderFor } from './wanted';
+
+export interface ReminderWatch {
+  /** For launch and each return to the foreground. Never rejects. */
+  match(): Promise<void>;
+  stop(): void;
+}
+
+function movesReminder({ collection, before, after }: Change): boolean {
+  return (
+    collection === 'returnVisits' &&
+    reminderFor(before as ReturnVisit)?.at !== reminderFor(after as ReturnVisit)?.at
+  );
+}
+
+/** Matches the reminders after each stored change that bears on one, and never twice at once. */
+export function watchReminders(
+  repository: Repository,
+  service: ReminderService,
+  onStatus: (status: ReminderStatus) => void,
+  clock = currentInstant,
+): ReminderWatch {
+  let latest = Promise.resolve();
+  let isQueued = false;
+  const match = (): Promise<void> => {
+    if (isQueued) return latest;
+    isQueued = true;
+    latest = latest.then(async () => {
+      isQueued = false;
+      onStatus(await matchReminders(repository, service, clock).catch(() => 'failed' as const));
+    });
+    return latest;
+  };
+  const stop = repository.onStored((changes) => {
+    if (changes.some(movesReminder)) void match();
+  });
+  return { match, stop };
+}
