@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const SHIPPED = ['index.tsx', '{app,components,constants,hooks,lib}/**'];
+const SHIPPED = ['index.tsx', 'Doorbook.tsx', '{app,components,constants,hooks,lib}/**'];
 
 const ban = (message, ...group) => ({ group, message });
 const layers = (...names) => names.flatMap((name) => [`@/${name}/**`, `../**/${name}/**`]);
@@ -98,7 +98,7 @@ module.exports = defineConfig([
     },
   },
   restrictImports(['index.tsx']),
-  restrictImports(['app/**'], NATIVE, DEVICE),
+  restrictImports(['Doorbook.tsx', 'app/**'], NATIVE, DEVICE),
   restrictImports(['components/**'], NATIVE, DEVICE, above('app')),
   restrictImports(['hooks/**'], NATIVE, DEVICE, above('app', 'components')),
   restrictImports(['{lib,constants}/**'], NATIVE, DEVICE, above('app', 'components', 'hooks')),

@@ -1,6 +1,5 @@
 import type { Action } from '@/lib/records/changeSet';
 import { activeReturnVisits } from '@/lib/records/due';
-import { refuseIfAny } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
 import type { Instant } from '@/lib/records/types';
 
@@ -42,8 +41,5 @@ export function clearDoNotCall(houseId: string): Action {
 }
 
 export function dateDoNotCall(houseId: string, doNotCallSince: Instant): Action {
-  return (records, { now }) => {
-    refuseIfAny({ doNotCallSince: doNotCallSince > now ? 'That date is in the future' : undefined });
-    return { put: { houses: [{ ...mustGet(records, 'houses', houseId), doNotCallSince }] } };
-  };
+  return (records) => ({ put: { houses: [{ ...mustGet(records, 'houses', houseId), doNotCallSince }] } });
 }

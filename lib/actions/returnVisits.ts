@@ -26,7 +26,8 @@ export type ReturnVisitInput = Partial<
   >
 >;
 
-export function returnVisitProblems(input: ReturnVisitInput, address?: TypedAddress): FieldProblems {
+export function returnVisitProblems(input: ReturnVisitInput, where?: string | TypedAddress): FieldProblems {
+  const address = typeof where === 'string' ? undefined : where;
   return {
     personLabel: textProblem(TEXT_RULES.personLabel, input.personLabel ?? ''),
     street: address && textProblem(TEXT_RULES.streetName, address.street),
@@ -70,7 +71,7 @@ export function addReturnVisit(
   firstCallId?: string,
 ): Action {
   return (records, context) => {
-    refuseIfAny(returnVisitProblems(input, typeof where === 'string' ? undefined : where));
+    refuseIfAny(returnVisitProblems(input, where));
     const [house, filing] =
       typeof where === 'string' ? [mustGet(records, 'houses', where)] : fileAddress(records, where, context);
     const person: ReturnVisit = {

@@ -1,5 +1,5 @@
 import type { HouseSummary } from '@/lib/records/status';
-import type { TreeCollection } from '@/lib/records/tree';
+import { TREE_COLLECTIONS, type TreeCollection } from '@/lib/records/tree';
 import type { TimeOfWeek } from '@/lib/records/tries';
 import type { HouseStatus, LeadMinutes, Outcome } from '@/lib/records/types';
 
@@ -19,7 +19,7 @@ export const STATUS_LABELS: Record<HouseStatus, string> = {
   do_not_call: 'Do not call',
 };
 
-export const LEAD_LABELS: Record<LeadMinutes, string> = {
+export const LEAD_LABELS: Record<`${LeadMinutes}`, string> = {
   0: 'At the time',
   60: '1 hour before',
   1440: '1 day before',
@@ -31,7 +31,7 @@ export const TIME_OF_WEEK_LABELS: Record<TimeOfWeek, string> = {
   weekday_daytime: 'weekday daytime',
 };
 
-const RECORD_NOUNS: Record<TreeCollection, [one: string, many?: string]> = {
+export const RECORD_NOUNS: Record<TreeCollection, [one: string, many?: string]> = {
   territories: ['territory', 'territories'],
   streets: ['street'],
   houses: ['house'],
@@ -65,4 +65,25 @@ export function statusLabel({
   notAtHomeCount,
 }: Pick<HouseSummary, 'status' | 'notAtHomeCount'>): string {
   return status === 'not_at_home' ? `${STATUS_LABELS[status]} ×${notAtHomeCount}` : STATUS_LABELS[status];
+}
+
+/** "7 Elm Street: not at home". */
+export function loggedMessage(address: string, outcome: Outcome): string {
+  return `${address}: ${OUTCOME_LABELS[outcome].toLowerCase()}`;
+}
+
+/** A house's number leaves the phone even when notes are off. */
+export const HOUSE_NUMBER_HINT = 'Describe the house, not the person';
+
+export const QUICK_DATES = [
+  { label: 'Tomorrow', days: 1 },
+  { label: 'Next week', days: 7 },
+];
+
+export const FLAG_WARNING = 'This house is marked do not call';
+
+/** "1 territory, 4 streets and 84 houses", leaving out the kinds that number none. */
+export function describeCounts(countOf: (collection: TreeCollection) => number): string {
+  const present = TREE_COLLECTIONS.filter((collection) => countOf(collection) > 0);
+  return listed(present.map((collection) => countedRecords(countOf(collection), collection))) || 'no records';
 }

@@ -45,3 +45,7 @@ export function coordinatesOf({ lat, lng }: Partial<Coordinates> = {}): Coordina
 export function territoryTitle({ name, number }: Pick<Territory, 'name' | 'number'>): string {
   return number ? `${name}, No. ${number}` : name;
 }
+
+export function addressOf(records: Records, houseId: string): string {
+  return streetAddress(placeOf(records, houseId));
+}

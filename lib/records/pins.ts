@@ -1,17 +1,20 @@
 import { coordinatesOf, placeOf, type Place } from './address';
-import { dueStateOf, groupByDueState, type DueState } from './due';
+import type { DueState } from './due';
 import type { Records } from './records';
-import type { Coordinates, Instant, ReturnVisit } from './types';
+import type { Coordinates, ReturnVisit } from './types';
 
 /** Four decimal places are about 11 metres. Pins closer than that would hide one another. */
 const SAME_SPOT_DIGITS = 4;
 const SMALLEST_SPAN = 0.005;
 const MARGIN = 1.8;
 
+/** Most pressing first. */
+export const PINNED_STATES = ['due', 'upcoming', 'no_date'] as const;
+
 export interface Spot extends Coordinates {
   id: string;
   /** That of the most pressing person here. */
-  dueState: DueState;
+  dueState: (typeof PINNED_STATES)[number];
   people: ReturnVisit[];
 }
 
@@ -23,23 +26,22 @@ export interface Region extends Coordinates {
 /** Active return visits by where they are pinned, and those with no pin. */
 export function spotsOf(
   records: Records,
-  now: Instant,
+  groups: Record<DueState, ReturnVisit[]>,
   territoryId?: string,
 ): { spots: Spot[]; unplaced: ReturnVisit[] } {
-  const { due, upcoming, no_date: undated } = groupByDueState(records.list('returnVisits'), now);
   const spots = new Map<string, Spot>();
   const unplaced: ReturnVisit[] = [];
-  for (const person of [...due, ...upcoming, ...undated]) {
-    if (territoryId && placeOf(records, person.houseId).territory.id !== territoryId) continue;
+  const add = (person: ReturnVisit, dueState: Spot['dueState']): unknown => {
     const pin = coordinatesOf(person);
-    if (!pin) {
-      unplaced.push(person);
-      continue;
-    }
+    if (!pin) return unplaced.push(person);
     const id = `${pin.lat.toFixed(SAME_SPOT_DIGITS)},${pin.lng.toFixed(SAME_SPOT_DIGITS)}`;
-    const spot = spots.get(id);
-    if (spot) spot.people.push(person);
-    else spots.set(id, { id, ...pin, dueState: dueStateOf(person, now), people: [person] });
+    return spots.get(id)?.people.push(person) ?? spots.set(id, { id, ...pin, dueState, people: [person] });
+  };
+  for (const dueState of PINNED_STATES) {
+    for (const person of groups[dueState]) {
+      if (!territoryId || placeOf(records, person.houseId).territory.id === territoryId)
+        add(person, dueState);
+    }
   }
   return { spots: [...spots.values()], unplaced };
 }

@@ -1,26 +1,22 @@
 import Fuse from 'fuse.js';
 
-import type { Records } from './records';
+import { groupBy } from './groupBy';
 import { folded } from './text';
-import type { Territory } from './types';
+import type { Street, Territory } from './types';
 
 /** No name is longer, and fuzzy matching slows with every character. */
 const LONGEST_QUERY = 80;
 
 /** Finds territories by name, number or street. Only when nothing matches as typed does it allow for slips. */
 export function territorySearch(
-  records: Records,
   territories: readonly Territory[],
+  allStreets: readonly Street[],
 ): (query: string) => Territory[] {
+  const streetsOf = groupBy(allStreets, ({ territoryId }) => territoryId);
   const entries = territories.map((territory) => ({
     territory,
     title: folded(`${territory.name} ${territory.number ?? ''}`),
-    streets: folded(
-      records
-        .childrenOf('streets', territory.id)
-        .map(({ name }) => name)
-        .join('\n'),
-    ),
+    streets: folded((streetsOf.get(territory.id) ?? []).map(({ name }) => name).join('\n')),
   }));
   const fuzzy = new Fuse(entries, {
     keys: [{ name: 'title', weight: 2 }, 'streets'],

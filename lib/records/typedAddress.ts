@@ -1,7 +1,8 @@
 import type { Place } from './address';
+import { groupBy } from './groupBy';
 import { findSame, houseKey, streetKey, territoryKey } from './identity';
-import type { Records } from './records';
-import type { HouseNumber } from './types';
+import { cachedByIdentity, mustGet, type Records } from './records';
+import type { HouseNumber, Street, Territory } from './types';
 
 export const OTHER_CALLS = 'Other calls';
 
@@ -20,4 +21,32 @@ export function findPlace(records: Records, address: TypedAddress): Partial<Plac
     territory && findSame(records.childrenOf('streets', territory.id), streetKey, { name: address.street });
   const house = street && findSame(records.childrenOf('houses', street.id), houseKey, address);
   return { territory, street, house };
+}
+
+const streetsByName = cachedByIdentity((streets: readonly Street[]) => groupBy(streets, streetKey));
+
+/** Those with a street of this name, other than "Other calls". */
+export function territoriesWithStreet(records: Records, name: string): Territory[] {
+  const namesakes = streetsByName(records.list('streets')).get(streetKey({ name })) ?? [];
+  return namesakes
+    .map(({ territoryId }) => mustGet(records, 'territories', territoryId))
+    .filter((territory) => territoryKey(territory) !== territoryKey({ name: OTHER_CALLS }));
+}
+
+/**
+ * `choice` is a territory's id or `OTHER_CALLS`. Without one, the address goes to a territory that has
+ * the house, or else one that has the street.
+ */
+export function fileAddressUnder(records: Records, address: TypedAddress, choice: string): TypedAddress {
+  if (choice === OTHER_CALLS) return address;
+  const options = territoriesWithStreet(records, address.street).map(({ id }) => ({
+    ...address,
+    territoryId: id,
+  }));
+  return (
+    options.find(({ territoryId }) => territoryId === choice) ??
+    options.find((option) => findPlace(records, option).house) ??
+    options[0] ??
+    address
+  );
 }

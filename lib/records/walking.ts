@@ -1,7 +1,7 @@
 import type { Records } from './records';
 import { houseSummary, isToDo } from './status';
 import { naturalKey } from './text';
-import type { House, WalkingOrder } from './types';
+import type { House, Settings, WalkingOrder } from './types';
 
 export const WHOLE_STREET: WalkingOrder = { filter: 'all', side: 'both', reversed: false };
 
@@ -35,4 +35,10 @@ export function housesToWalk(
     (house) => (house.doNotCall || !hidden.has(house.id)) && isOnSide(house, order.side),
   );
   return order.reversed ? shown.reverse() : shown;
+}
+
+/** The order last used on this house's street, widened to both sides if it would leave the house out. */
+export function resumedOrder({ lastWalk }: Settings, house: House): WalkingOrder {
+  if (lastWalk?.streetId !== house.streetId) return WHOLE_STREET;
+  return isOnSide(house, lastWalk.order.side) ? lastWalk.order : { ...lastWalk.order, side: 'both' };
 }

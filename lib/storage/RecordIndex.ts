@@ -34,6 +34,10 @@ export class RecordIndex implements Records {
     this.tables = perCollection((collection) => tableOf(collection, lists[collection]));
   }
 
+  static copyOf(records: Records): RecordIndex {
+    return new RecordIndex(perCollection((collection) => records.list(collection)));
+  }
+
   get<C extends Collection>(collection: C, id: string): RecordOf[C] | undefined {
     return this.tables[collection].byId.get(id) as RecordOf[C] | undefined;
   }

@@ -80,8 +80,7 @@ function offerRecovery(
         records.list(collection).map((after) => ({ collection, id: after.id, before: undefined, after })),
       ),
     );
-    const index = new RecordIndex(perCollection((collection) => records.list(collection)));
-    return new QueuedRepository(index, writer, options);
+    return new QueuedRepository(RecordIndex.copyOf(records), writer, options);
   };
 
   return {

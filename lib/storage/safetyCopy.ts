@@ -1,16 +1,17 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { writeJson } from '@/lib/exchange/export/json';
+import { mergeFile } from '@/lib/exchange/import/mergeFile';
 import { readFile } from '@/lib/exchange/import/readFile';
-import { finishGently } from '@/lib/exchange/steps';
-import { toInstant } from '@/lib/records/instants';
+import { finish, finishGently, type Steps } from '@/lib/exchange/steps';
+import { currentInstant, toInstant } from '@/lib/records/instants';
 import type { Records } from '@/lib/records/records';
-import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import { isTreeCollection } from '@/lib/records/tree';
 import type { SafetyCopy } from '@/lib/services/files';
 
 import { RecordIndex } from './RecordIndex';
 import type { Repository } from './repository';
+import { resolveChanges } from './resolveChanges';
 
 export interface SafetyCopyWatch {
   /** Renews the copy if anything has changed since. For when the app leaves the screen. Never rejects. */
@@ -25,14 +26,12 @@ export function watchSafetyCopy(repository: Repository, copy: SafetyCopy, clock 
   let work = Promise.resolve();
   const isEmpty = (): boolean => repository.records.list('territories').length === 0;
 
-  const renew = async (): Promise<void> => {
+  const renew = async (run: (steps: Steps<string>) => string | Promise<string>): Promise<void> => {
     if (!isStale) return;
     await repository.settled();
     isStale = false;
     lastTry = clock();
-    const text = await finishGently(
-      writeJson(repository.exportTree({ contents: 'backup', now: toInstant(lastTry) })),
-    );
+    const text = await run(writeJson(repository.exportTree({ contents: 'backup', now: toInstant(lastTry) })));
     // Everything may have been erased while the text was being made.
     await repository.settled();
     await (isEmpty() ? copy.remove() : copy.write(text));
@@ -47,16 +46,26 @@ export function watchSafetyCopy(repository: Repository, copy: SafetyCopy, clock 
     isStale = true;
     void inTurn(async () => {
       lastTry ??= await copy.writtenAt();
-      if (isEmpty() || lastTry === undefined || !isSameDay(lastTry, clock())) await renew();
+      if (isEmpty() || lastTry === undefined || !isSameDay(lastTry, clock())) await renew(finishGently);
     });
   });
-  return { catchUp: () => inTurn(renew), stop };
+  // Android stops timers in the background, so this one runs without pauses.
+  return { catchUp: () => inTurn(() => renew(finish)), stop };
 }
 
-export async function readSafetyCopy(
+/** The safety copy merged into what the store still held, which may be newer. Nothing is written. */
+export async function withSafetyCopy(
+  readable: Records,
   copy: SafetyCopy,
+  newId: () => string,
   onProgress?: (done: number) => void,
 ): Promise<Records> {
-  const { lists, settings } = await finishGently(readFile(await copy.read()), onProgress);
-  return new RecordIndex({ ...lists, settings: [{ ...DEFAULT_SETTINGS, ...settings }] });
+  const file = await finishGently(readFile(await copy.read()), onProgress);
+  const now = currentInstant();
+  const records = RecordIndex.copyOf(readable);
+  const { changeSet } = await finishGently(
+    mergeFile(records, { file, restoreDeleted: false }, { now, newId }),
+  );
+  records.apply(resolveChanges(records, changeSet, now));
+  return records;
 }

@@ -41,3 +41,5 @@ export function describeScope(records: Records, scope: ExportScope): string {
     includesNotes(scope) ? 'with notes' : 'no notes',
   ].join(', ');
 }
+
+export const BACKUP: ExportScope = { contents: 'backup' };

@@ -12,15 +12,16 @@ export const NOTICES = [
   'arrivesArchived',
   'joined',
 ] as const;
-export type Notice = (typeof NOTICES)[number];
+export type NoticeKind = (typeof NOTICES)[number];
 
-export type Effect = 'added' | 'updated' | 'unchanged';
+export const EFFECTS = ['added', 'updated', 'unchanged'] as const;
+export type Effect = (typeof EFFECTS)[number];
 
 /** What an import would do, for the user to confirm. */
 export interface Preview {
   counts: Record<TreeCollection, Record<Effect, number>>;
   /** For each thing that deserves a second look, the places where it happens. */
-  notices: Partial<Record<Notice, Set<string>>>;
+  notices: Partial<Record<NoticeKind, Set<string>>>;
   /** Records left out because they, or something above them, were deleted on this phone. */
   keptOut: number;
 }
@@ -44,8 +45,8 @@ export function outgoingText(
   });
 }
 
-export function noticesOf(collection: TreeCollection, { merged, local }: Match): Notice[] {
-  const notices: Notice[] = [];
+export function noticesOf(collection: TreeCollection, { merged, local }: Match): NoticeKind[] {
+  const notices: NoticeKind[] = [];
   if ((merged as Territory).archived && !local.some((own) => (own as Territory).archived))
     notices.push('arrivesArchived');
   for (const own of local) {
@@ -57,4 +58,8 @@ export function noticesOf(collection: TreeCollection, { merged, local }: Match):
     if (collection !== 'streets' && own.formerIds !== merged.formerIds) notices.push('joined');
   }
   return notices;
+}
+
+export function totalOf({ counts }: Preview, effect: Effect): number {
+  return Object.values(counts).reduce((sum, count) => sum + count[effect], 0);
 }

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState, type EmptyStateProps } from '@/components/shared/EmptyState';
+import { Column } from '@/components/ui/Stack';
+
+import { Page } from './Page';
+import { Screen } from './Screen';
+
+/** A whole screen for one message, which needs neither the router nor the records. */
+export function MessageScreen(props: EmptyStateProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Screen>
+      <Column fill style={{ paddingTop: top, paddingBottom: bottom }}>
+        <Page>
+          <EmptyState {...props} />
+        </Page>
+      </Column>
+    </Screen>
+  );
+}

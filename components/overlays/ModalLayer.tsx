@@ -1,0 +1,41 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useServices } from '@/hooks/useServices';
+import { useLook } from '@/lib/theme/useLook';
+
+interface ModalLayerProps extends ViewProps {
+  title: string;
+  onDismiss: () => void;
+}
+
+/** Dims the app. A tap outside, Android's Back and VoiceOver's escape all dismiss what is on it. */
+export function ModalLayer({ title, onDismiss, style, children, ...rest }: ModalLayerProps): ReactNode {
+  const backgroundColor = useLook().colors.scrim;
+  const { announce } = useServices();
+  useAndroidBack(onDismiss);
+  useEffect(() => {
+    Keyboard.dismiss();
+    announce(title);
+  }, [announce, title]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, style]}
+      {...rest}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor }]}
+      />
+      {children}
+    </View>
+  );
+}

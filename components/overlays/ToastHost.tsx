@@ -1,0 +1,97 @@
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { readable } from '@/components/layout/readable';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CHROME_SCALE, RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import { hideToast, useToastStore, type ToastAction } from '@/lib/stores/toast.store';
+import { themedStyles } from '@/lib/theme/themedStyles';
+import { useLook } from '@/lib/theme/useLook';
+
+/** Long enough to notice a slip on the way to the next door. */
+const SHOWN_FOR_MS = 10_000;
+const MESSAGE_LINES = 2;
+const MARGIN = SPACE.sm;
+const CONFIG: ToastConfig = { success: () => <ToastCard /> };
+
+/** The height that a toast takes with its margins. A list of doors keeps this much free beneath it. */
+export function useToastRoom(): number {
+  const scale = Math.min(Math.max(useLook().fontScale, 1), MAX_CHROME_SCALE);
+  return TYPE.small.lineHeight * scale * MESSAGE_LINES + SPACE.md + MARGIN * 2;
+}
+
+function ToastCard(): ReactNode {
+  const styles = useStyles();
+  const toast = useToastStore((state) => state.toast);
+  const height = useToastRoom() - MARGIN * 2;
+  if (!toast) return null;
+
+  const take = (action: ToastAction): void => {
+    hideToast();
+    action.onPress();
+  };
+  return (
+    <View style={readable}>
+      <View testID="toast" style={[styles.card, { height }]}>
+        <Text size="small" color="onInverse" numberOfLines={MESSAGE_LINES} isChrome style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.actions.map((action) => (
+          <Touchable key={action.label} onPress={() => take(action)} style={styles.action}>
+            <Text size="small" weight="semibold" color="onInverse" isChrome>
+              {action.label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  const { announce } = useServices();
+  const insets = useSafeAreaInsets();
+  const bottom = useToastStore(({ bar }) => bar?.height ?? insets.bottom);
+
+  useEffect(
+    () =>
+      useToastStore.subscribe(({ toast }, before) => {
+        if (toast === before.toast) return;
+        if (!toast) return Toast.hide();
+        announce(toast.message);
+        Toast.show({ onHide: () => hideToast(toast) });
+      }),
+    [announce],
+  );
+
+  return (
+    <View style={[useStyles().layer, { bottom }]}>
+      <Toast
+        config={CONFIG}
+        position="bottom"
+        bottomOffset={MARGIN}
+        avoidKeyboard={false}
+        visibilityTime={SHOWN_FOR_MS}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Clipped, so that a toast sliding in never passes over the bar's buttons.
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inverse,
+  },
+  message: { flex: 1 },
+  action: { paddingHorizontal: SPACE.sm },
+}));

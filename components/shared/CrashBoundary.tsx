@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from 'react';
+
+import { MessageScreen } from '@/components/layout/MessageScreen';
+import { closeSheet } from '@/lib/stores/overlay.store';
+
+/** Shows nothing of the error itself, whose message could quote a record. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError(): { hasCrashed: boolean } {
+    return { hasCrashed: true };
+  }
+
+  private startAgain = (): void => {
+    closeSheet();
+    this.setState({ hasCrashed: false });
+  };
+
+  render(): ReactNode {
+    if (!this.state.hasCrashed) return this.props.children;
+    return (
+      <MessageScreen
+        glyph="warning"
+        tone="danger"
+        title="Something went wrong"
+        message="This screen could not be shown. Everything that you saved is still on this phone."
+        actions={[{ label: 'Try again', onPress: this.startAgain }]}
+      />
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import type { FormControls } from '@/hooks/useForm';
+import { useRecords } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
+import { discardDrafts } from '@/lib/actions/drafts';
+import { formatDate } from '@/lib/format/dates';
+import { EARLIER_VERSION, type Draft } from '@/lib/records/types';
+import { confirm } from '@/lib/stores/overlay.store';
+
+/** What a form holds besides its record: a restored draft, and text that an import replaced. */
+export function DraftNotices({ form }: { form: FormControls }): ReactNode {
+  const save = useSave();
+  const drafts = useRecords((records) => records.childrenOf('drafts', form.ownerId));
+  const earlierVersions = drafts.filter(
+    (draft) => draft.form === EARLIER_VERSION && draft.id !== form.takenVersionId,
+  );
+
+  const discard = async ({ id, savedAt }: Draft): Promise<void> => {
+    const message = `An import replaced this text on ${formatDate(savedAt)}. It is kept nowhere else on this phone.`;
+    if (
+      await confirm({ title: 'Discard the earlier version?', message, label: 'Discard', destructive: true })
+    ) {
+      await save(discardDrafts([id]), { subject: 'Discarding the earlier version' });
+    }
+  };
+
+  return (
+    <>
+      {form.isRestored && (
+        <Notice title="Draft restored" actions={[{ label: 'Discard draft', onPress: form.discardDraft }]} />
+      )}
+      {earlierVersions.map((earlier) => (
+        <Notice
+          key={earlier.id}
+          tone="warning"
+          title="Earlier version"
+          message={Object.values(earlier.values).join('\n')}
+          actions={[
+            { label: 'Use this version', onPress: () => form.takeEarlierVersion(earlier) },
+            { label: 'Discard this version', onPress: () => discard(earlier) },
+          ]}
+        />
+      ))}
+    </>
+  );
+}

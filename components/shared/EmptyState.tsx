@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { IconTile, type IconTileProps } from '@/components/ui/IconTile';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+
+export interface EmptyStateProps extends Pick<IconTileProps, 'glyph' | 'tone'> {
+  title: string;
+  message: string;
+  /** The first is the main one. */
+  actions?: readonly ButtonProps[];
+}
+
+export function EmptyState({ glyph, tone, title, message, actions = [] }: EmptyStateProps): ReactNode {
+  return (
+    <Column gap="sm" style={styles.frame}>
+      <IconTile glyph={glyph} tone={tone} size={64} />
+      <Text role="heading" centered size="heading" weight="semibold" style={styles.title}>
+        {title}
+      </Text>
+      <Text centered size="small" color="secondary">
+        {message}
+      </Text>
+      <Column gap="sm" style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button key={action.label} variant={index === 0 ? 'filled' : 'bare'} {...action} />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    maxWidth: 340,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingVertical: SPACE.xl,
+  },
+  title: { marginTop: SPACE.sm },
+  actions: { alignSelf: 'stretch', marginTop: SPACE.sm },
+});

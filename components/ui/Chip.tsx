@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/lib/theme/themedStyles';
+
+import { Icon, type Glyph } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  glyph?: Glyph;
+  isOn?: boolean;
+  isChrome?: boolean;
+}
+
+export function Chip({ label, glyph, isOn, isChrome, style, ...rest }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isOn ? 'brand' : 'secondary';
+  return (
+    <Touchable style={[styles.target, style]} {...rest}>
+      <Row gap="xs" style={[styles.pill, isOn && styles.on]}>
+        {glyph && <Icon glyph={glyph} size={16} color={color} />}
+        <Text size="small" weight="medium" color={color} isChrome={isChrome} numberOfLines={1}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { maxWidth: '100%', paddingVertical: SPACE.xs },
+  pill: {
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  on: { borderColor: colors.brand, backgroundColor: colors.tint },
+}));

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+import { Icon, type Glyph } from './Icon';
+import { IconTile, type IconTileProps } from './IconTile';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends Pick<IconTileProps, 'glyph' | 'tone'> {
+  label: string;
+  detail?: string;
+  trailing?: Glyph;
+  onPress: () => unknown;
+}
+
+export function ListRow({ glyph, tone, label, detail, trailing, onPress }: ListRowProps): ReactNode {
+  return (
+    <Touchable aria-label={label} accessibilityHint={detail} onPress={onPress} style={styles.row}>
+      <IconTile glyph={glyph} tone={tone} />
+      <Column fill>
+        <Text weight="semibold">{label}</Text>
+        {detail !== undefined && (
+          <Text size="small" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {trailing && <Icon glyph={trailing} color="quiet" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+}
+
+export function Column({ gap, fill, style, ...rest }: StackProps): ReactNode {
+  return <View style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} {...rest} />;
+}
+
+interface RowProps extends StackProps {
+  wrap?: boolean;
+  /** Pushes the children to the two ends. */
+  spread?: boolean;
+}
+
+export function Row({ gap = 'sm', wrap, spread, style, ...rest }: RowProps): ReactNode {
+  return (
+    <Column gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

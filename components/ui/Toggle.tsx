@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/lib/theme/themedStyles';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ToggleProps {
+  label: string;
+  detail?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => unknown;
+}
+
+/** The whole row is the switch, which the platform's own is too small to be. */
+export function Toggle({ label, detail, isOn, onChange }: ToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      accessibilityHint={detail}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <Text weight="medium">{label}</Text>
+        {detail !== undefined && (
+          <Text size="caption" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <View style={[styles.thumb, isOn && styles.thumbOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    maxWidth: '100%',
+  },
+  words: { flexShrink: 1 },
+  track: {
+    width: 48,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.quiet,
+    backgroundColor: colors.sunken,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.brand, backgroundColor: colors.brandFill },
+  thumb: { width: 20, height: 20, borderRadius: RADIUS.pill, backgroundColor: colors.quiet },
+  thumbOn: { backgroundColor: colors.onBrand },
+}));

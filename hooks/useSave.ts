@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import type { Action } from '@/lib/records/changeSet';
+import { MissingRecordError } from '@/lib/records/records';
+import type { Services } from '@/lib/services/services';
+import type { Receipt, Repository } from '@/lib/storage/repository';
+import { reportProblem } from '@/lib/stores/overlay.store';
+import { hideToast, showToast, type ToastAction, type ToastContent } from '@/lib/stores/toast.store';
+
+import { useRepository } from './useRepository';
+import { useServices } from './useServices';
+
+export interface SaveOptions {
+  /** Names the change if it fails, as in "Not saved: 3 Elm Street". */
+  subject: string;
+  /** A toast to show at once. It has Undo. */
+  done?: string | ((receipt: Receipt) => string);
+  offer?: (receipt: Receipt) => ToastAction;
+  /** An earlier save that this one completes, so that Undo takes back both. */
+  follows?: Receipt;
+}
+
+/** Resolves once stored, or with undefined after telling the user that it failed. Refused input throws. */
+export type Save = (action: Action, options: SaveOptions) => Promise<Receipt | undefined>;
+
+function makeSave(repository: Repository, { haptics, announce }: Services): Save {
+  const undo = (subject: string, receipts: (Receipt | undefined)[]): ToastAction => ({
+    label: 'Undo',
+    onPress: () => {
+      for (const receipt of receipts) if (receipt) void save(receipt.undo, { subject: `Undo at ${subject}` });
+      announce('Undone');
+    },
+  });
+
+  const save: Save = async (action, { subject, done, offer, follows }) => {
+    let toast: ToastContent | undefined;
+    const fail = (cause = ''): undefined => {
+      if (toast) hideToast(toast);
+      haptics.alarm();
+      announce(`Not saved: ${subject}`);
+      reportProblem(subject + cause);
+    };
+
+    let receipt: Receipt;
+    try {
+      receipt = repository.save(action);
+    } catch (error) {
+      if (error instanceof MissingRecordError) return fail(` (${error.message})`);
+      throw error;
+    }
+    // An Undo is only offered for the latest change.
+    hideToast();
+    if (done) {
+      const message = typeof done === 'string' ? done : done(receipt);
+      toast = showToast(message, [...(offer ? [offer(receipt)] : []), undo(subject, [receipt, follows])]);
+    }
+    return receipt.stored.then(
+      () => receipt,
+      () => fail(),
+    );
+  };
+  return save;
+}
+
+export function useSave(): Save {
+  const repository = useRepository();
+  const services = useServices();
+  return useMemo(() => makeSave(repository, services), [repository, services]);
+}

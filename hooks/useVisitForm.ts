@@ -1,0 +1,84 @@
+import { checkedVisit, deleteVisit, editVisit, logVisit } from '@/lib/actions/visits';
+import { loggedMessage } from '@/lib/format/words';
+import { addressOf } from '@/lib/records/address';
+import { currentInstant } from '@/lib/records/instants';
+import { hasText } from '@/lib/records/text';
+import type { Outcome, ReturnVisit, Visit } from '@/lib/records/types';
+import type { Receipt } from '@/lib/storage/repository';
+import { confirm, ignoreSecondTap } from '@/lib/stores/overlay.store';
+
+import { goBack } from './navigation';
+import { useFlagQuestions } from './useFlagQuestions';
+import { useForm, type Form } from './useForm';
+import { useRecords } from './useRecords';
+import { useSave } from './useSave';
+
+export interface VisitTarget {
+  houseId: string;
+  /** The visit to edit. */
+  visit?: Visit;
+  /** The person whom a new visit is a call on. */
+  person?: ReturnVisit;
+}
+
+interface VisitValues extends Pick<Visit, 'at' | 'notes' | 'interests' | 'requests'> {
+  outcome: Outcome | '';
+}
+
+interface VisitFormState {
+  form: Form<VisitValues>;
+  submit: (after: (receipt: Receipt) => void) => Promise<void>;
+  remove: (visit: Visit) => Promise<void>;
+}
+
+export function useVisitForm({ houseId, visit, person }: VisitTarget): VisitFormState {
+  const address = useRecords((records) => addressOf(records, houseId));
+  const { beforeOutcomeChange } = useFlagQuestions();
+  const save = useSave();
+  const { outcome = '', at = currentInstant(), notes = '', interests = '', requests = '' } = visit ?? {};
+  const form = useForm<VisitValues>({
+    form: 'visit',
+    ownerId: visit?.id ?? person?.id ?? houseId,
+    initial: { outcome, at, notes, interests, requests },
+    picked: ['outcome', 'at'],
+    remembered: visit ? [] : ['at'],
+  });
+
+  const submit: VisitFormState['submit'] = (after) =>
+    form.submit(async () => {
+      const { values } = form;
+      const input = {
+        ...values,
+        outcome: values.outcome || undefined,
+        at: values.at === visit?.at ? undefined : values.at,
+      };
+      const checked = checkedVisit(input, currentInstant());
+      const choices = await beforeOutcomeChange(houseId, visit?.outcome, checked.outcome);
+      return (
+        choices && {
+          action: visit
+            ? editVisit(visit.id, input, choices)
+            : logVisit(houseId, { ...input, returnVisitId: person?.id }, choices),
+          subject: address,
+          done: visit ? `${address}: visit updated` : loggedMessage(address, checked.outcome),
+          after,
+        }
+      );
+    });
+
+  const remove: VisitFormState['remove'] = async (doomed) => {
+    const message = 'Its notes are deleted with it.';
+    if (
+      hasText(doomed) &&
+      !(await confirm({ title: 'Delete this visit?', message, label: 'Delete', destructive: true }))
+    )
+      return;
+    const choices = await beforeOutcomeChange(houseId, doomed.outcome, undefined);
+    if (!choices) return;
+    ignoreSecondTap();
+    goBack();
+    await save(deleteVisit(doomed.id, choices), { subject: address, done: `${address}: visit deleted` });
+  };
+
+  return { form, submit, remove };
+}

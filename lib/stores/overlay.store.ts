@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
+
+const DOUBLE_TAP_MS = 300;
+
+export interface Sheet {
+  title: string;
+  content: ReactNode;
+  /** Called when the user dismisses it, rather than choosing something in it. */
+  onDismiss?: () => void;
+}
+
+export interface Question<T> {
+  title: string;
+  message: string;
+  answers: { label: string; value: T; destructive?: boolean }[];
+  dismissLabel?: string;
+}
+
+interface OverlayState {
+  sheet?: Sheet;
+  dialog?: Question<unknown> & { answer: (value: unknown) => void };
+  progress?: { label: string; done: number };
+  /** Failures stay on screen until dismissed, since a later toast must not sweep one away. */
+  problems: readonly string[];
+  ignoresTaps: boolean;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({ problems: [], ignoresTaps: false }));
+
+let shieldTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** The second half of a double tap must not land on whatever has just appeared under the thumb. */
+export function ignoreSecondTap(): void {
+  clearTimeout(shieldTimer);
+  useOverlayStore.setState({ ignoresTaps: true });
+  shieldTimer = setTimeout(() => useOverlayStore.setState({ ignoresTaps: false }), DOUBLE_TAP_MS);
+}
+
+function swap(change: Partial<OverlayState>): void {
+  useOverlayStore.setState(change);
+  ignoreSecondTap();
+}
+
+export function openSheet(sheet: Sheet): void {
+  swap({ sheet });
+}
+
+export function closeSheet(): void {
+  swap({ sheet: undefined });
+}
+
+/** Resolves with the chosen answer's value, or undefined if the dialog is dismissed. */
+export function ask<T>(question: Question<T>): Promise<T | undefined> {
+  useOverlayStore.getState().dialog?.answer(undefined);
+  return new Promise((resolve) => {
+    const answer = (value: unknown): void => {
+      swap({ dialog: undefined });
+      resolve(value as T | undefined);
+    };
+    swap({ dialog: { ...question, answer } });
+  });
+}
+
+export async function confirm(question: {
+  title: string;
+  message: string;
+  label: string;
+  destructive?: boolean;
+}): Promise<boolean> {
+  const { title, message, label, destructive } = question;
+  return (await ask({ title, message, answers: [{ label, value: true, destructive }] })) ?? false;
+}
+
+export async function tell(title: string, message: string): Promise<void> {
+  await ask({ title, message, answers: [], dismissLabel: 'OK' });
+}
+
+export function reportProblem(problem: string): void {
+  useOverlayStore.setState(({ problems }) => ({ problems: [...problems, problem] }));
+}

@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface ToastContent {
+  message: string;
+  actions: readonly ToastAction[];
+}
+
+interface ToastState {
+  toast?: ToastContent;
+  /** The bar of buttons at the foot of the screen in view, which a toast must stay above. */
+  bar?: { height: number };
+}
+
+export const useToastStore = create<ToastState>(() => ({}));
+
+export function showToast(message: string, actions: readonly ToastAction[] = []): ToastContent {
+  const toast = { message, actions };
+  useToastStore.setState({ toast });
+  return toast;
+}
+
+/** Hides whichever toast is showing or, given one, only that one. */
+export function hideToast(only?: ToastContent): void {
+  if (!only || useToastStore.getState().toast === only) useToastStore.setState({ toast: undefined });
+}

@@ -1,0 +1,20 @@
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { DARK, LIGHT } from '@/constants/theme';
+import type { ThemeChoice } from '@/lib/records/types';
+
+import { LookContext } from './useLook';
+
+interface LookProviderProps {
+  choice: ThemeChoice;
+  fontScale: number;
+  children: ReactNode;
+}
+
+export function LookProvider({ choice, fontScale, children }: LookProviderProps): ReactNode {
+  const system = useColorScheme();
+  const colors = (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
+  const look = useMemo(() => ({ colors, fontScale }), [colors, fontScale]);
+  return <LookContext value={look}>{children}</LookContext>;
+}
