@@ -1,0 +1,27 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Launch } from '@/components/layout/Launch';
+import { ServicesContext, type Services } from '@/lib/services/services';
+
+import { routes } from './routes';
+
+/** The whole app, over whichever services its entry point hands in. */
+export function Doorbook({ services }: { services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <Launch>
+              <ExpoRoot context={routes} />
+            </Launch>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Upkeep } from '@/components/layout/Upkeep';
+import { useLook } from '@/lib/theme/useLook';
+
+export default function RootLayout(): ReactNode {
+  const backgroundColor = useLook().colors.background;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <Upkeep />
+    </>
+  );
+}

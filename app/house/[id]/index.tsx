@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { HouseScreen } from '@/components/houses/HouseScreen';
+import { RouteRecord } from '@/components/shared/RouteRecord';
+
+export default function HouseRoute(): ReactNode {
+  return <RouteRecord collection="houses">{(house) => <HouseScreen house={house} />}</RouteRecord>;
+}

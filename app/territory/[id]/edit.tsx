@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { RouteRecord } from '@/components/shared/RouteRecord';
+import { TerritoryForm } from '@/components/territories/TerritoryForm';
+
+export default function EditTerritoryRoute(): ReactNode {
+  return (
+    <RouteRecord collection="territories">
+      {(territory) => <TerritoryForm territory={territory} />}
+    </RouteRecord>
+  );
+}

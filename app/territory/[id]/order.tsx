@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { RouteRecord } from '@/components/shared/RouteRecord';
+import { StreetOrderScreen } from '@/components/territories/StreetOrderScreen';
+
+export default function StreetOrderRoute(): ReactNode {
+  return (
+    <RouteRecord collection="territories">
+      {(territory) => <StreetOrderScreen territory={territory} />}
+    </RouteRecord>
+  );
+}

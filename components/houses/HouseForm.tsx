@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { TextField } from '@/components/ui/TextField';
+import { useForm } from '@/hooks/useForm';
+import { useRecords } from '@/hooks/useRecords';
+import { renumberHouse } from '@/lib/actions/houses';
+import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
+import { addressOf } from '@/lib/records/address';
+import { TEXT_RULES } from '@/lib/records/limits';
+import type { House } from '@/lib/records/types';
+
+export function HouseForm({ house }: { house: House }): ReactNode {
+  const { id, number, unit = '' } = house;
+  const address = useRecords((records) => addressOf(records, id));
+  const form = useForm({ form: 'house', ownerId: id, initial: { number, unit } });
+  const submit = (): Promise<void> =>
+    form.submit(() => ({ action: renumberHouse(id, form.values), subject: address }));
+
+  return (
+    <FormScreen
+      title="Edit house"
+      subtitle={address}
+      form={form}
+      buttons={[{ label: 'Save', onPress: submit }]}
+    >
+      <TextField rule={TEXT_RULES.houseNumber} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
+      <TextField rule={TEXT_RULES.unit} placeholder="Optional" {...form.field('unit')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+
+import { ButtonBar } from '@/components/layout/ButtonBar';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
+import { MenuButton } from '@/components/shared/Menu';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Timeline } from '@/components/visits/Timeline';
+import { goBack, goTo } from '@/hooks/navigation';
+import { useDeletePlace } from '@/hooks/useDeletePlace';
+import { useFlagQuestions } from '@/hooks/useFlagQuestions';
+import { useQuickLog } from '@/hooks/useQuickLog';
+import { useRecords } from '@/hooks/useRecords';
+import { placeOf, streetAddress } from '@/lib/records/address';
+import { activeReturnVisits } from '@/lib/records/due';
+import { orderedVisits } from '@/lib/records/order';
+import type { House } from '@/lib/records/types';
+
+import { HouseStatusCard } from './HouseStatusCard';
+
+export function HouseScreen({ house }: { house: House }): ReactNode {
+  const { id } = house;
+  const place = useRecords((records) => placeOf(records, id));
+  const visits = useRecords((records) => orderedVisits(records, id));
+  const people = useRecords((records) => [
+    ...activeReturnVisits(records, id),
+    ...records.childrenOf('returnVisits', id).filter(({ state }) => state === 'closed'),
+  ]);
+  const { mayProceed } = useFlagQuestions();
+  const log = useQuickLog();
+  const remove = useDeletePlace();
+  const address = streetAddress(place);
+
+  const menu = (
+    <MenuButton
+      label="House options"
+      title={address}
+      items={[
+        { glyph: 'edit', label: 'Edit house', onPress: () => goTo('/house/[id]/edit', { id }) },
+        {
+          glyph: 'delete',
+          tone: 'danger',
+          label: 'Delete house',
+          onPress: () => remove('houses', id, address, goBack),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <Screen>
+      <TopBar title={address} subtitle={place.territory.name} action={menu} />
+      <Timeline
+        visits={visits}
+        campaignStartedAt={place.territory.campaignStartedAt}
+        emptyText="No visits yet. Log the first one below."
+      >
+        <HouseStatusCard house={house} address={address} />
+        <SectionTitle>Return visits</SectionTitle>
+        {people.map((person) => (
+          <ReturnVisitCard key={person.id} person={person} hidesAddress />
+        ))}
+        <Button
+          variant="quiet"
+          glyph="addPerson"
+          label="Add return visit"
+          onPress={() => goTo('/house/[id]/add-return-visit', { id })}
+        />
+        <SectionTitle>Visits</SectionTitle>
+      </Timeline>
+      <ButtonBar
+        buttons={[
+          {
+            label: 'Not at home',
+            variant: 'outlined',
+            onPress: async () => (await mayProceed(id, 'Log anyway')) && log(id, 'not_at_home'),
+          },
+          {
+            label: 'Log visit',
+            onPress: async () => (await mayProceed(id, 'Log anyway')) && goTo('/visit/new', { houseId: id }),
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { ChoiceField } from '@/components/ui/Choices';
+import { TextField } from '@/components/ui/TextField';
+import type { Form } from '@/hooks/useForm';
+import { useRecords } from '@/hooks/useRecords';
+import type { ReturnVisitValues } from '@/hooks/useReturnVisitForm';
+import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
+import { territoryTitle } from '@/lib/records/address';
+import { TEXT_RULES } from '@/lib/records/limits';
+import { OTHER_CALLS, territoriesWithStreet, type TypedAddress } from '@/lib/records/typedAddress';
+
+export function AddressFields({
+  form,
+  typed,
+}: {
+  form: Form<ReturnVisitValues>;
+  typed: TypedAddress;
+}): ReactNode {
+  const territories = useRecords((records) => territoriesWithStreet(records, typed.street));
+  const options = Object.fromEntries([
+    ...territories.map((territory) => [territory.id, territoryTitle(territory)] as const),
+    [OTHER_CALLS, OTHER_CALLS] as const,
+  ]);
+
+  return (
+    <>
+      <TextField
+        rule={TEXT_RULES.streetName}
+        autoCapitalize="words"
+        hint={`A street in none of your territories is filed under “${OTHER_CALLS}”.`}
+        {...form.field('street')}
+      />
+      <TextField rule={TEXT_RULES.houseNumber} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
+      <TextField rule={TEXT_RULES.unit} placeholder="Optional" {...form.field('unit')} />
+      {territories.length > 0 && (
+        <ChoiceField
+          label="Territory"
+          options={options}
+          value={typed.territoryId ?? OTHER_CALLS}
+          onChange={(filedUnder) => form.set({ filedUnder })}
+        />
+      )}
+    </>
+  );
+}

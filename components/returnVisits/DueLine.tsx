@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { ColorName } from '@/constants/theme';
+import { useNow } from '@/hooks/useClock';
+import { formatDateTime, formatNearDate } from '@/lib/format/dates';
+import { dueStateOf, type DueState } from '@/lib/records/due';
+import type { Instant, ReturnVisit } from '@/lib/records/types';
+
+const LOOKS: Record<DueState, { glyph: Glyph; color: ColorName }> = {
+  due: { glyph: 'bell', color: 'danger' },
+  upcoming: { glyph: 'calendar', color: 'brand' },
+  no_date: { glyph: 'calendar', color: 'quiet' },
+  closed: { glyph: 'check', color: 'quiet' },
+};
+
+function dueText({ state, nextVisitAt, closedAt }: ReturnVisit, now: Instant): string {
+  if (state === 'closed') return closedAt ? `Closed ${formatNearDate(closedAt, now)}` : 'Closed';
+  if (!nextVisitAt) return 'Not scheduled';
+  return `${nextVisitAt <= now ? 'Due' : 'Next'}: ${formatDateTime(nextVisitAt, now)}`;
+}
+
+export function DueLine({ person }: { person: ReturnVisit }): ReactNode {
+  const now = useNow();
+  const { glyph, color } = LOOKS[dueStateOf(person, now)];
+  return (
+    <Row>
+      <Icon glyph={glyph} size={16} color={color} />
+      <Text size="small" weight="medium" color={color}>
+        {dueText(person, now)}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { goTo } from '@/hooks/navigation';
+import { useRecords } from '@/hooks/useRecords';
+import { addressOf } from '@/lib/records/address';
+import type { ReturnVisit } from '@/lib/records/types';
+
+import { DueLine } from './DueLine';
+
+interface ReturnVisitCardProps {
+  person: ReturnVisit;
+  hidesAddress?: boolean;
+}
+
+export const ReturnVisitCard = memo(function ReturnVisitCard({
+  person,
+  hidesAddress,
+}: ReturnVisitCardProps): ReactNode {
+  const address = useRecords(
+    (records) => records.get('houses', person.houseId) && addressOf(records, person.houseId),
+  );
+  return (
+    <Card onPress={() => goTo('/return-visit/[id]', { id: person.id })}>
+      <Row>
+        <Column fill gap="xs">
+          <Text weight="semibold">{person.personLabel}</Text>
+          {!hidesAddress && (
+            <Text size="small" color="secondary">
+              {address}
+            </Text>
+          )}
+          <DueLine person={person} />
+        </Column>
+        <Icon glyph="next" color="quiet" />
+      </Row>
+    </Card>
+  );
+});

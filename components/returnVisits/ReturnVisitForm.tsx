@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { LocationField } from '@/components/map/LocationField';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { useReturnVisitForm, type ReturnVisitTarget } from '@/hooks/useReturnVisitForm';
+import { FLAG_WARNING } from '@/lib/format/words';
+import { coordinatesOf, fullAddress, streetAddress } from '@/lib/records/address';
+import { TEXT_RULES } from '@/lib/records/limits';
+
+import { AddressFields } from './AddressFields';
+import { ScheduleFields } from './ScheduleFields';
+
+export function ReturnVisitForm(target: ReturnVisitTarget): ReactNode {
+  const { form, input, place, typed, submit } = useReturnVisitForm(target);
+  const address = {
+    ...place,
+    house: place.house ?? form.values,
+    street: place.street ?? { name: form.values.street },
+  };
+
+  return (
+    <FormScreen
+      title={target.person ? 'Edit return visit' : 'New return visit'}
+      subtitle={typed ? undefined : streetAddress(address)}
+      form={form}
+      buttons={[{ label: 'Save', onPress: submit }]}
+    >
+      <TextField
+        rule={TEXT_RULES.personLabel}
+        placeholder="Such as “Older man, blue door”"
+        {...form.field('personLabel')}
+      />
+      {typed && <AddressFields form={form} typed={typed} />}
+      {place.house?.doNotCall && <Notice tone="danger" title={FLAG_WARNING} />}
+      <ScheduleFields form={form} choice={input} />
+      <TextField rule={TEXT_RULES.interests} {...form.field('interests')} />
+      <TextField rule={TEXT_RULES.requests} {...form.field('requests')} />
+      <LocationField
+        pin={coordinatesOf(input)}
+        place={place}
+        address={fullAddress(address)}
+        onChange={(pin) => form.set({ lat: String(pin?.lat ?? ''), lng: String(pin?.lng ?? '') })}
+      />
+    </FormScreen>
+  );
+}

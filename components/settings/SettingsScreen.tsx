@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { TabTopBar } from '@/components/layout/TopBar';
+import { openExportSheet } from '@/components/sharing/ExportSheet';
+import { Card } from '@/components/ui/Card';
+import { ChoiceField } from '@/components/ui/Choices';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useClock';
+import { useErase } from '@/hooks/useErase';
+import { useExport } from '@/hooks/useExport';
+import { useImport } from '@/hooks/useImport';
+import { useNewCampaign } from '@/hooks/useNewCampaign';
+import { useRecords } from '@/hooks/useRecords';
+import { useRepository } from '@/hooks/useRepository';
+import { useSave } from '@/hooks/useSave';
+import { changeSettings } from '@/lib/actions/settings';
+import { BACKUP } from '@/lib/exchange/export/scope';
+import { formatNearDate } from '@/lib/format/dates';
+import { describeCounts, LEAD_LABELS } from '@/lib/format/words';
+import { settingsOf } from '@/lib/records/settings';
+import type { LeadMinutes, Settings, ThemeChoice } from '@/lib/records/types';
+
+import { ReminderPermission } from './ReminderPermission';
+
+const THEMES: Record<ThemeChoice, string> = { system: 'System', light: 'Light', dark: 'Dark' };
+
+export function SettingsScreen(): ReactNode {
+  const repository = useRepository();
+  const { defaultLeadMin, theme, lastBackupAt, lastExportAt } = useRecords(settingsOf);
+  const today = useToday();
+  const save = useSave();
+  const exportRecords = useExport();
+  const { pickFile } = useImport();
+  const startNewCampaign = useNewCampaign();
+  const erase = useErase();
+
+  const change = (settings: Partial<Settings>): void =>
+    void save(changeSettings(settings), { subject: 'Settings' });
+  const eraseAll = (): Promise<void> =>
+    erase(
+      describeCounts((collection) => repository.records.list(collection).length),
+      () => repository.eraseAll(),
+    );
+
+  return (
+    <Screen>
+      <TabTopBar title="Settings" />
+      <Page>
+        <SectionTitle>Records</SectionTitle>
+        <Card variant="rows">
+          <ListRow
+            glyph="backup"
+            label="Back up everything"
+            detail={
+              lastBackupAt
+                ? `Backup file last created ${formatNearDate(lastBackupAt, today)}`
+                : 'No backup file created yet'
+            }
+            onPress={() => exportRecords('json', BACKUP)}
+          />
+          <ListRow
+            glyph="share"
+            label="Export"
+            detail={
+              lastExportAt ? `Last file made ${formatNearDate(lastExportAt, today)}` : 'CSV, JSON or PDF'
+            }
+            onPress={() => openExportSheet()}
+          />
+          <ListRow glyph="import" label="Import" detail="From a backup or a JSON export" onPress={pickFile} />
+          <ListRow
+            glyph="campaign"
+            label="Start a new campaign"
+            detail="Resets progress and keeps history"
+            onPress={() => startNewCampaign()}
+          />
+        </Card>
+
+        <SectionTitle>Reminders</SectionTitle>
+        <Card>
+          <ReminderPermission />
+          <ChoiceField
+            label="Default lead time"
+            options={LEAD_LABELS}
+            value={`${defaultLeadMin}`}
+            onChange={(lead) => change({ defaultLeadMin: Number(lead) as LeadMinutes })}
+          />
+        </Card>
+
+        <SectionTitle>Appearance</SectionTitle>
+        <Card>
+          <ChoiceField
+            grow
+            label="Theme"
+            options={THEMES}
+            value={theme}
+            onChange={(chosen) => change({ theme: chosen })}
+          />
+        </Card>
+
+        <SectionTitle>Privacy</SectionTitle>
+        <Card>
+          <Text size="small" color="secondary">
+            Doorbook has no account and uploads nothing. This phone holds the only copy of your records, and a
+            backup file is the way to move them to a new one.
+          </Text>
+          <ListRow glyph="delete" tone="danger" label="Erase all data" onPress={eraseAll} />
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

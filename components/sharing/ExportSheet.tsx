@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+
+import { ALL_TERRITORIES, TerritoryOptions } from '@/components/shared/TerritoryOptions';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Toggle } from '@/components/ui/Toggle';
+import { Touchable } from '@/components/ui/Touchable';
+import { ValueBox } from '@/components/ui/ValueBox';
+import { useExport } from '@/hooks/useExport';
+import { useRecords } from '@/hooks/useRecords';
+import { BACKUP, type ExportScope } from '@/lib/exchange/export/scope';
+import type { FileFormat } from '@/lib/services/files';
+import { closeSheet, ignoreSecondTap, openSheet } from '@/lib/stores/overlay.store';
+
+import { ExportPreview } from './ExportPreview';
+
+const FORMATS: Record<FileFormat, string> = { csv: 'CSV', json: 'JSON', pdf: 'PDF' };
+
+const FORMAT_HINTS: Record<FileFormat, string> = {
+  csv: 'A spreadsheet, with one row for each house.',
+  json: 'Every visit, for Doorbook on another phone.',
+  pdf: 'A page to hand back: progress, do-not-calls and not-at-homes.',
+};
+
+function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNode {
+  const [territoryId, setTerritoryId] = useState(openingId);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [format, setFormat] = useState<FileFormat>('csv');
+  const [withNotes, setWithNotes] = useState(false);
+  const name = useRecords(
+    (records) => records.get('territories', territoryId ?? '')?.name ?? ALL_TERRITORIES,
+  );
+  const exportRecords = useExport();
+  const scope: ExportScope = { territoryId, contents: withNotes ? 'with_notes' : 'no_notes' };
+
+  const choose = (chosenId: string | undefined): void => {
+    setTerritoryId(chosenId);
+    setIsChoosing(false);
+    ignoreSecondTap();
+  };
+  const share = async (chosen: ExportScope): Promise<void> => {
+    if (await exportRecords(format, chosen)) closeSheet();
+  };
+
+  if (isChoosing) return <TerritoryOptions chosenId={territoryId} onChoose={choose} />;
+  return (
+    <>
+      <Field label="Territory">
+        <Touchable aria-label={`Territory: ${name}`} onPress={() => setIsChoosing(true)}>
+          <ValueBox text={name} glyph="down" />
+        </Touchable>
+      </Field>
+      <ChoiceField
+        grow
+        label="Format"
+        options={FORMATS}
+        value={format}
+        onChange={setFormat}
+        hint={FORMAT_HINTS[format]}
+      />
+      <Toggle
+        label="Include notes"
+        detail="Notes, interests, requests and person labels"
+        isOn={withNotes}
+        onChange={setWithNotes}
+      />
+      <ExportPreview scope={scope} />
+      {format === 'json' && !withNotes && (
+        <Notice
+          tone="warning"
+          title="This file is not a backup"
+          message="A backup holds every territory with all its notes. Keep it to yourself."
+          actions={[{ label: 'Back up everything', onPress: () => share(BACKUP) }]}
+        />
+      )}
+      <Button glyph="share" label="Share" onPress={() => share(scope)} />
+    </>
+  );
+}
+
+/** Notes start off each time, so that they leave the phone only on purpose. */
+export function openExportSheet(territoryId?: string): void {
+  openSheet({ title: 'Export', content: <ExportSheet openingId={territoryId} /> });
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { PageList } from '@/components/layout/PageList';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { useRecords } from '@/hooks/useRecords';
+import { orderedTerritories } from '@/lib/records/order';
+
+import { TerritoryCard } from './TerritoryCard';
+
+export function ArchivedScreen(): ReactNode {
+  const archived = useRecords((records) =>
+    orderedTerritories(records).filter((territory) => territory.archived),
+  );
+  return (
+    <Screen>
+      <TopBar title="Archived" />
+      <PageList
+        items={archived}
+        renderItem={(territory) => <TerritoryCard territory={territory} />}
+        empty={
+          <EmptyState
+            glyph="archive"
+            title="Nothing is archived"
+            message="Archive a territory from its menu when you hand it back. Its history is kept."
+          />
+        }
+      />
+    </Screen>
+  );
+}

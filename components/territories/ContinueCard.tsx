@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { goTo } from '@/hooks/navigation';
+import { useRecords } from '@/hooks/useRecords';
+import { formatCount } from '@/lib/format/words';
+import { houseLabel, placeOf } from '@/lib/records/address';
+import { lastWorkedVisit, streetProgress } from '@/lib/records/progress';
+
+export function ContinueCard(): ReactNode {
+  const resume = useRecords((records) => {
+    const visit = lastWorkedVisit(records);
+    const place = visit && placeOf(records, visit.houseId);
+    return place && { ...place, toDo: streetProgress(records, place.street.id).toDo };
+  });
+  if (!resume) return null;
+
+  const { house, street, territory, toDo } = resume;
+  return (
+    <Card variant="brand" onPress={() => goTo('/street/[id]', { id: street.id, resumeAt: house.id })}>
+      <Row>
+        <Column fill>
+          <Text size="small" color="onBrand">
+            Continue
+          </Text>
+          <Text size="heading" weight="semibold" color="onBrand">
+            {street.name}, at {houseLabel(house)}
+          </Text>
+          <Text size="small" color="onBrand">
+            {territory.name} · {formatCount(toDo)} to do
+          </Text>
+        </Column>
+        <Icon glyph="forward" size={24} color="onBrand" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+
+import { PageList } from '@/components/layout/PageList';
+import { Screen } from '@/components/layout/Screen';
+import { TabTopBar } from '@/components/layout/TopBar';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { goTo } from '@/hooks/navigation';
+import { useImport } from '@/hooks/useImport';
+import { useRecords } from '@/hooks/useRecords';
+import { useTerritorySearch } from '@/hooks/useTerritorySearch';
+import { orderedTerritories } from '@/lib/records/order';
+
+import { BackupReminder } from './BackupReminder';
+import { ContinueCard } from './ContinueCard';
+import { DueBanner } from './DueBanner';
+import { SearchBox } from './SearchBox';
+import { TerritoryCard } from './TerritoryCard';
+
+const createTerritory = (): void => goTo('/territory/new');
+
+export function HomeScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  const shown = useTerritorySearch(query);
+  const all = useRecords(orderedTerritories);
+  const { pickFile } = useImport();
+  const isSearching = query.trim() !== '';
+  const archivedCount = all.filter(({ archived }) => archived).length;
+
+  const nothingYet = (
+    <EmptyState
+      glyph="map"
+      title={archivedCount > 0 ? 'No territories in use' : 'No territories yet'}
+      message="Create one, then add its streets and houses. Everything stays on this phone."
+      actions={[
+        { label: 'Create territory', onPress: createTerritory },
+        { label: 'Import', onPress: pickFile },
+      ]}
+    />
+  );
+  const noMatch = (
+    <EmptyState glyph="search" title="Nothing found" message="Try part of a name, a number or a street." />
+  );
+
+  return (
+    <Screen>
+      <TabTopBar
+        title="Territories"
+        action={<IconButton glyph="add" label="New territory" color="brand" onPress={createTerritory} />}
+      >
+        {(all.length > 0 || isSearching) && <SearchBox query={query} onChange={setQuery} />}
+      </TabTopBar>
+      <PageList
+        items={shown}
+        renderItem={(territory) => <TerritoryCard territory={territory} />}
+        header={
+          !isSearching && (
+            <>
+              <ContinueCard />
+              <DueBanner />
+              <BackupReminder />
+            </>
+          )
+        }
+        empty={isSearching ? noMatch : nothingYet}
+        footer={
+          !isSearching &&
+          archivedCount > 0 && (
+            <Button
+              variant="bare"
+              glyph="archive"
+              label={`Archived (${archivedCount})`}
+              onPress={() => goTo('/territory/archived')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

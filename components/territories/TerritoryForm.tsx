@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { goHome } from '@/hooks/navigation';
+import { useDeletePlace } from '@/hooks/useDeletePlace';
+import { useForm } from '@/hooks/useForm';
+import { saveTerritory } from '@/lib/actions/territories';
+import { TEXT_RULES } from '@/lib/records/limits';
+import { NO_PARENT, type Territory } from '@/lib/records/types';
+
+export function TerritoryForm({ territory }: { territory?: Territory }): ReactNode {
+  const { name = '', number = '', town = '', notes = '' } = territory ?? {};
+  const form = useForm({
+    form: 'territory',
+    ownerId: territory?.id ?? NO_PARENT,
+    initial: { name, number, town, notes },
+  });
+  const remove = useDeletePlace();
+  const submit = (): Promise<void> =>
+    form.submit(() => ({ action: saveTerritory(form.values, territory?.id), subject: form.values.name }));
+
+  return (
+    <FormScreen
+      title={territory ? 'Edit territory' : 'New territory'}
+      form={form}
+      buttons={[{ label: 'Save', onPress: submit }]}
+    >
+      <TextField
+        rule={TEXT_RULES.territoryName}
+        autoFocus={!territory}
+        autoCapitalize="words"
+        {...form.field('name')}
+      />
+      <TextField rule={TEXT_RULES.territoryNumber} placeholder="Optional" {...form.field('number')} />
+      <TextField
+        rule={TEXT_RULES.town}
+        placeholder="Optional"
+        hint="Completes the address for lookup and sharing"
+        autoCapitalize="words"
+        {...form.field('town')}
+      />
+      <TextField rule={TEXT_RULES.territoryNotes} {...form.field('notes')} />
+      {territory && (
+        <Button
+          variant="outlined"
+          destructive
+          label="Delete territory"
+          onPress={() => remove('territories', territory.id, name, goHome)}
+        />
+      )}
+    </FormScreen>
+  );
+}

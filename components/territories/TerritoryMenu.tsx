@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { MenuButton } from '@/components/shared/Menu';
+import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
+import { goHome, goTo } from '@/hooks/navigation';
+import { useArchive } from '@/hooks/useArchive';
+import { useDeletePlace } from '@/hooks/useDeletePlace';
+import { useNewCampaign } from '@/hooks/useNewCampaign';
+import type { Territory } from '@/lib/records/types';
+
+export function TerritoryMenu({ territory }: { territory: Territory }): ReactNode {
+  const { id, name, archived } = territory;
+  const toggleArchived = useArchive(territory);
+  const startNewCampaign = useNewCampaign();
+  const remove = useDeletePlace();
+
+  return (
+    <MenuButton
+      label="Territory options"
+      title={name}
+      items={[
+        { glyph: 'edit', label: 'Edit territory', onPress: () => goTo('/territory/[id]/edit', { id }) },
+        { glyph: 'order', label: 'Sort streets', onPress: () => goTo('/territory/[id]/order', { id }) },
+        { glyph: 'share', label: 'Share not-at-homes', onPress: () => openNotAtHomeMessage(id) },
+        { glyph: 'campaign', label: 'Start a new campaign', onPress: () => startNewCampaign(id) },
+        {
+          glyph: archived ? 'restore' : 'archive',
+          label: archived ? 'Restore' : 'Archive',
+          onPress: toggleArchived,
+        },
+        {
+          glyph: 'delete',
+          tone: 'danger',
+          label: 'Delete territory',
+          onPress: () => remove('territories', id, name, goHome),
+        },
+      ]}
+    />
+  );
+}

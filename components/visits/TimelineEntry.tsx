@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Wishes } from '@/components/shared/Wishes';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/theme';
+import { goTo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { findDraft } from '@/lib/actions/drafts';
+import { formatDateTime } from '@/lib/format/dates';
+import { OUTCOME_LABELS } from '@/lib/format/words';
+import { EARLIER_VERSION, type Visit } from '@/lib/records/types';
+
+import { OUTCOME_LOOKS } from './outcomeLooks';
+
+export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Visit }): ReactNode {
+  const { id, outcome, at, notes, returnVisitId = '' } = visit;
+  const personLabel = useRecords((records) => records.get('returnVisits', returnVisitId)?.personLabel);
+  const hasEarlierVersion = useRecords(
+    (records) => findDraft(records, { ownerId: id, form: EARLIER_VERSION }) !== undefined,
+  );
+  const today = useToday();
+
+  return (
+    <Touchable
+      testID="visit"
+      accessibilityHint="Edits or deletes this visit"
+      onPress={() => goTo('/visit/[id]', { id })}
+      style={styles.entry}
+    >
+      <IconTile {...OUTCOME_LOOKS[outcome]} />
+      <Column fill>
+        <Row spread>
+          <Text weight="semibold" isChrome>
+            {OUTCOME_LABELS[outcome]}
+          </Text>
+          <Icon glyph="edit" size={16} color="quiet" />
+        </Row>
+        <Text size="caption" color="quiet">
+          {formatDateTime(at, today)}
+        </Text>
+        {personLabel !== undefined && (
+          <Text size="small" weight="medium" color="brand">
+            Call on {personLabel}
+          </Text>
+        )}
+        {notes !== '' && (
+          <Text size="small" color="secondary">
+            {notes}
+          </Text>
+        )}
+        <Wishes of={visit} />
+        {hasEarlierVersion && (
+          <Text size="caption" tone="warning">
+            An import replaced text here. Tap to compare.
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { useNextDatePrompt } from '@/components/returnVisits/useNextDatePrompt';
+import type { ButtonProps } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/Choices';
+import { DateField } from '@/components/ui/DateField';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { goBack } from '@/hooks/navigation';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useVisitForm, type VisitTarget } from '@/hooks/useVisitForm';
+import { withWishes } from '@/lib/exchange/export/noteLines';
+import { formatDate } from '@/lib/format/dates';
+import { OUTCOME_LABELS } from '@/lib/format/words';
+import { placeOf, streetAddress } from '@/lib/records/address';
+import { TEXT_RULES } from '@/lib/records/limits';
+import { orderedVisits } from '@/lib/records/order';
+import { hasText } from '@/lib/records/text';
+import { addedIds, type Receipt } from '@/lib/storage/repository';
+
+function titleOf({ visit, person }: VisitTarget): string {
+  if (visit) return 'Edit visit';
+  return person ? 'Log call' : 'Log visit';
+}
+
+export function VisitForm(target: VisitTarget): ReactNode {
+  const { houseId, visit, person } = target;
+  const { form, submit, remove } = useVisitForm(target);
+  const place = useRecords((records) => placeOf(records, houseId));
+  const lastNote = useRecords((records) =>
+    orderedVisits(records, houseId).find((other) => other.id !== visit?.id && hasText(other)),
+  );
+  const askNextDate = useNextDatePrompt();
+  const today = useToday();
+
+  const leave = (receipt: Receipt): void => {
+    goBack();
+    if (person) askNextDate(person, receipt);
+  };
+  const addPerson = (receipt: Receipt): void => {
+    const firstCall = visit?.id ?? addedIds(receipt, 'visits')[0];
+    router.replace({ pathname: '/house/[id]/add-return-visit', params: { id: houseId, firstCall } });
+  };
+  const buttons: ButtonProps[] = [{ label: 'Save', onPress: () => submit(leave) }];
+  if (!person && !visit?.returnVisitId) {
+    buttons.push({ label: 'Save and add return visit', variant: 'bare', onPress: () => submit(addPerson) });
+  }
+
+  return (
+    <FormScreen
+      title={titleOf(target)}
+      subtitle={[person?.personLabel, streetAddress(place)].filter(Boolean).join(' · ')}
+      action={
+        visit && (
+          <IconButton glyph="delete" label="Delete visit" color="danger" onPress={() => remove(visit)} />
+        )
+      }
+      form={form}
+      buttons={buttons}
+    >
+      {lastNote && (
+        <Notice
+          title={`Last note, ${formatDate(lastNote.at, today)}`}
+          message={withWishes(lastNote.notes, lastNote)}
+          maxLines={4}
+        />
+      )}
+      <ChoiceField label="Outcome" options={OUTCOME_LABELS} {...form.field('outcome')} />
+      <DateField
+        label="Date and time"
+        hint={
+          form.values.at < place.territory.campaignStartedAt
+            ? 'This is before the campaign began, so it will not change the status.'
+            : undefined
+        }
+        {...form.field('at')}
+      />
+      <TextField rule={TEXT_RULES.notes} {...form.field('notes')} />
+      <TextField rule={TEXT_RULES.interests} {...form.field('interests')} />
+      <TextField rule={TEXT_RULES.requests} {...form.field('requests')} />
+    </FormScreen>
+  );
+}
