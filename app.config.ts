@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+const APP_ID = 'app.doorbook.mobile';
+const VIOLET = '#5f09fe';
+/** Android's AsyncStorage stops at 6 MB unless told otherwise. An import briefly needs room for two copies. */
+const STORE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '1024' } as const;
+
+const config: ExpoConfig = {
+  name: 'Doorbook',
+  slug: 'doorbook',
+  scheme: 'doorbook',
+  version: '1.0.0',
+  platforms: ['android', 'ios'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: VIOLET,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    // Otherwise Android uploads the records to Google Drive.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: VIOLET,
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 140,
+        backgroundColor: VIOLET,
+        dark: { backgroundColor: '#0f1115' },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: VIOLET }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Doorbook uses your location only when you ask it to pin a return visit where you are standing.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_KEY_ANDROID,
+        iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_KEY_IOS,
+      },
+    ],
+  ],
+};
+
+export default withGradleProperties(config, (gradle) => {
+  gradle.modResults = [
+    ...gradle.modResults.filter((line) => !('key' in line) || line.key !== STORE_SIZE.key),
+    STORE_SIZE,
+  ];
+  return gradle;
+});

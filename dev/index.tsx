@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { Doorbook } from '@/Doorbook';
+
+import { Panel } from './panel/Panel';
+import { ReminderBanner, SharedTextDialog } from './panel/SystemSurfaces';
+import { useSampleLoading } from './samples/loadSample';
+import { standInServices } from './standIns/standInServices';
+
+function DevApp(): ReactNode {
+  // The store has one writer at a time, so the app steps aside while a sample is written.
+  const isLoadingSample = useSampleLoading();
+  return (
+    <>
+      <Panel />
+      {isLoadingSample ? <p>Loading the sample…</p> : <Doorbook services={standInServices} />}
+      <ReminderBanner />
+      <SharedTextDialog />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,16 @@
+import type { RecordLists } from '@/lib/records/types';
+import type { KeyValueStore } from '@/lib/services/keyValue';
+import { openRepository } from '@/lib/storage/openRepository';
+import type { Repository } from '@/lib/storage/repository';
+
+/** Writes ready-made records into a store through the real repository. */
+export async function storeRecords(
+  store: KeyValueStore,
+  put: Partial<RecordLists>,
+  newId: () => string,
+): Promise<Repository> {
+  const opening = await openRepository({ store, newId });
+  if (opening.state !== 'ready') throw new Error(`The store opened as ${opening.state}.`);
+  await opening.repository.save(() => ({ kind: 'verbatim', put })).stored;
+  return opening.repository;
+}

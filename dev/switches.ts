@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+export const SWITCH_LABELS = {
+  offline: 'Offline',
+  denyReminders: 'Deny notifications',
+  denyLocation: 'Deny location',
+  failWrites: 'Fail writes',
+  slowWrites: 'Slow writes',
+  largeText: 'Twice the text size',
+};
+
+export type Switches = Partial<Record<keyof typeof SWITCH_LABELS, boolean>>;
+
+export const useSwitches = create<Switches>()(persist(() => ({}), { name: 'doorbook-switches' }));
+
+export const usePanelIsOpen = create<boolean>(() => false);
