@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
+import { Column } from '@/components/ui/Stack';
 import { Doorbook } from '@/Doorbook';
 
 import { Panel } from './panel/Panel';
@@ -14,12 +15,12 @@ function DevApp(): ReactNode {
   // The store has one writer at a time, so the app steps aside while a sample is written.
   const isLoadingSample = useSampleLoading();
   return (
-    <>
+    <Column fill>
       <Panel />
       {isLoadingSample ? <p>Loading the sample…</p> : <Doorbook services={standInServices} />}
       <ReminderBanner />
       <SharedTextDialog />
-    </>
+    </Column>
   );
 }
 

@@ -1,0 +1,80 @@
+import { noteExport } from '@/lib/actions/settings';
+import { houseLabel } from '@/lib/records/address';
+import { toInstant } from '@/lib/records/instants';
+import { orderedHouses } from '@/lib/records/order';
+import { percentVisited, streetProgress } from '@/lib/records/progress';
+import { isBackupOverdue, settingsOf } from '@/lib/records/settings';
+import { houseSummary, type HouseSummary } from '@/lib/records/status';
+import { untriedTimes } from '@/lib/records/tries';
+import type { House, WalkingOrder } from '@/lib/records/types';
+import { hiddenByFilter, housesToWalk, WHOLE_STREET } from '@/lib/records/walking';
+import { RecordIndex } from '@/lib/storage/RecordIndex';
+import { caseRecords, CASES_TEXT } from '@/test/support/fixtures';
+import { openReady, setUpStreet } from '@/test/support/repository';
+
+const records = new RecordIndex(caseRecords());
+const [street] = JSON.parse(CASES_TEXT).territories[0].streets;
+const houses: (House & HouseSummary)[] = street.houses;
+
+test.each(houses.map((house) => [houseLabel(house), house] as const))('case house %s', (_label, expected) => {
+  const { status, notAtHomeCount, lastVisitAt = null } = houseSummary(records, expected.id);
+  expect([status, notAtHomeCount, lastVisitAt]).toEqual([
+    expected.status,
+    expected.notAtHomeCount,
+    expected.lastVisitAt,
+  ]);
+});
+
+test('the case street has 13 of 18 visited, 6 not at home and 8 to do', () => {
+  expect(streetProgress(records, street.id)).toMatchObject({
+    visited: 13,
+    houses: 18,
+    notAtHome: 6,
+    toDo: 8,
+  });
+});
+
+test.each([
+  [0, 0, 0],
+  [0, 500, 0],
+  [1, 500, 1],
+  [13, 18, 72],
+  [499, 500, 99],
+  [500, 500, 100],
+])('%i of %i reads %i%%', (visited, total, percent) => {
+  expect(percentVisited({ visited, houses: total })).toBe(percent);
+});
+
+test.each<[Partial<WalkingOrder>, string]>([
+  [{ filter: 'to_do' }, '1,2,4,7,8,9,12,12A,14,15'],
+  [{ filter: 'not_at_home', side: 'even', reversed: true }, '14,12A,12,8,4,2'],
+  [{ side: 'odd' }, '1,3,5,7,9,11,15,Blue farmhouse'],
+])('walking %j keeps do-not-calls in view', (change, labels) => {
+  const order = { ...WHOLE_STREET, ...change };
+  const walk = housesToWalk(
+    orderedHouses(records, street.id),
+    order,
+    hiddenByFilter(records, street.id, order.filter),
+  );
+  expect(walk.map(houseLabel).join()).toBe(labels);
+});
+
+test.each([
+  [['2027-01-07T16:59'], ['weekday_evening', 'weekend']],
+  [['2027-01-07T17:00'], ['weekend', 'weekday_daytime']],
+  [['2027-01-09T18:00', '2027-01-08T09:00', '2027-01-08T19:00'], []],
+])('tries at %j leave %j untried', (tries, untried) => {
+  expect(untriedTimes(tries.map((time) => toInstant(new Date(time))))).toEqual(untried);
+});
+
+test('the backup reminder comes after 30 days of changes, and a backup resets it', async () => {
+  const repository = await openReady(undefined, { clock: () => Date.UTC(2027, 0, 1) });
+  const isOverdue = (day: string) =>
+    isBackupOverdue(settingsOf(repository.records), `2027-${day}T12:00:00.000Z`);
+  expect(isOverdue('12-01')).toBe(false);
+  await setUpStreet(repository);
+  repository.save(noteExport({ isBackup: false }));
+  expect([isOverdue('01-30'), isOverdue('01-31')]).toEqual([false, true]);
+  repository.save(noteExport({ isBackup: true }));
+  expect(isOverdue('12-01')).toBe(false);
+});
