@@ -32,6 +32,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
       transform: { '\\.mjs$': babel },
       transformIgnorePatterns: [
         `/node_modules/(?!${UNCOMPILED.join('|')})`,

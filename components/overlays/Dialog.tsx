@@ -86,6 +86,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 400,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   content: { gap: SPACE.md, padding: 20 },

@@ -53,7 +53,7 @@ export function SheetFrame({ sheet, isCovered }: { sheet: Sheet; isCovered: bool
         <BottomSheetScrollView>
           <Column gap="md" style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
             <Row spread style={styles.title}>
-              <Text role="heading" size="heading" weight="semibold" isChrome>
+              <Text role="heading" size="heading" weight="semibold" numberOfLines={3} isChrome>
                 {sheet.title}
               </Text>
               <IconButton glyph="close" label="Close" color="quiet" onPress={dismiss} />

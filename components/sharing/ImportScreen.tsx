@@ -38,7 +38,7 @@ function ImportPreview({ merge }: { merge: Merge }): ReactNode {
 
   return (
     <Screen>
-      <TopBar title="Import" subtitle={exportedAt && `File made ${formatDateTime(exportedAt)}`} />
+      <TopBar title="Import" subtitle={exportedAt && `Made ${formatDateTime(exportedAt)}`} />
       <Page>
         <Card>
           <Text size="heading" weight="semibold">

@@ -12,7 +12,9 @@ import { floorsOfUnits, listOfHouses, rangeOfHouses, rangeOfUnits } from '@/lib/
 import { TEXT_RULES } from '@/lib/records/limits';
 import type { HouseNumber, Street } from '@/lib/records/types';
 import { addedIds } from '@/lib/storage/repository';
+import { useLook } from '@/lib/theme/useLook';
 
+const NUMBER_FIELD_WIDTH = 110;
 const METHODS = { range: 'Range', list: 'List', flats: 'Flats' };
 const STEPS = { '1': '1 · Every number', '2': '2 · One side' };
 const NUMBERINGS = { run: 'In a run', floors: 'By floors' };
@@ -56,6 +58,7 @@ export function AddHousesForm({
     picked: ['method', 'step', 'numbering'],
   });
   const { method, numbering } = form.values;
+  const { fontScale } = useLook();
 
   const submit = (): Promise<void> =>
     form.submit(() => {
@@ -71,9 +74,9 @@ export function AddHousesForm({
     });
 
   const numberPair = (...fields: [name: 'from' | 'to' | 'floors' | 'doors', label: string][]): ReactNode => (
-    <Row gap="md" style={styles.pair}>
+    <Row wrap gap="md" style={styles.pair}>
       {fields.map(([name, label], index) => (
-        <Column key={name} fill>
+        <Column key={name} fill style={{ minWidth: NUMBER_FIELD_WIDTH * fontScale }}>
           <TextField
             rule={{ label }}
             inputMode="numeric"

@@ -47,4 +47,4 @@ export function TextField({ rule: given, value, onChange, hint, error, ...rest }
   );
 }
 
-const styles = StyleSheet.create({ note: { minHeight: 92, maxHeight: 220, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ note: { minHeight: 80, maxHeight: 220, textAlignVertical: 'top' } });

@@ -66,6 +66,8 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
       .slice(1);
   const newId = (): string => [hex(), '0000-4000-8000', hex() + hex().slice(4)].join('-');
   const daysAgo = (days: number): Instant => toInstant(now - Math.round(days * DAY_MS));
+  const inDaytime = (days: number): Instant =>
+    toInstant(new Date(daysAgo(days)).setHours(9, random() * 600, 0, 0));
   const named = (text: string, { max }: TextRule): string =>
     shape.longNames ? text.padEnd(max, ' beyond the Llanfairpwllgwyngyll roundabout').trim() : text;
   const noted = (text: string): string => text.padEnd(shape.noteLength ?? 0, '夕方が良いそうです。');
@@ -103,7 +105,7 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
     personLabel: named(nth(PEOPLE, index), TEXT_RULES.personLabel),
     interests: noted(pick(INTERESTS)),
     requests: noted(pick(REQUESTS)),
-    nextVisitAt: index % 5 === 3 ? undefined : daysAgo(index % 4 === 0 ? 1 + random() : -1 - random() * 20),
+    nextVisitAt: index % 5 === 3 ? undefined : inDaytime(index % 4 === 0 ? 1 + random() : -1 - random() * 20),
     reminderOn: true,
     reminderLeadMin: 60,
     ...(index % 6 !== 2 && { lat: 51.49 + random() / 40, lng: -0.11 + random() / 40 }),
@@ -115,10 +117,7 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
     const outcome = person ? 'conversation' : pick(OUTCOME_MIX);
     const said = (texts: string[]): string =>
       noted(outcome === 'conversation' || outcome === 'literature_left' ? pick(texts) : '');
-    const day = new Date(
-      daysAgo(1 + random() * (index < houses.length * 0.7 ? CAMPAIGN_DAYS - 2 : HISTORY_DAYS - 2)),
-    );
-    const at = toInstant(day.setHours(9, random() * 600));
+    const at = inDaytime(1 + random() * (index < houses.length * 0.7 ? CAMPAIGN_DAYS - 2 : HISTORY_DAYS - 2));
     const houseId = person?.houseId ?? pick(houses).id;
     return {
       id: newId(),

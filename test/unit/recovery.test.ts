@@ -63,8 +63,9 @@ test.each(['t', 's', 'h', 'r'])(
     const repository = await recovery.keep(recovery.readable);
     await importInto(repository, backup);
     // A lost house with a do-not-call visit comes back flagged, and this file has no dated clearing to undo that.
-if (prefix === 'h') Object.assign(whole.houses.at(-1), { doNotCall: true, doNotCallSince: '2026-12-05T10:00:00.000Z' });
-const mended = treeOf(repository.records);
+    if (prefix === 'h')
+      Object.assign(whole.houses.at(-1), { doNotCall: true, doNotCallSince: '2026-12-05T10:00:00.000Z' });
+    const mended = treeOf(repository.records);
     for (const collection of TREE_COLLECTIONS)
       expect(mended[collection]).toEqual(expect.arrayContaining(whole[collection]));
   },

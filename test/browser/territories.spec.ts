@@ -1,0 +1,86 @@
+import { sampleRecords } from '@/dev/samples/sampleRecords';
+import { SAMPLES } from '@/dev/samples/shapes';
+import { orderedStreets } from '@/lib/records/order';
+import { aPerson, elmStreet } from '@/test/support/fixtures';
+
+import { NOW, test } from './app';
+
+const sample = () => sampleRecords(SAMPLES.Small, Date.parse(NOW));
+
+test('search finds a territory by one of its streets', async ({ app }) => {
+  await app.open('/', sample());
+  await app.fill({ 'Search territories': 'chapel' });
+  await expect(app.control(/not at home/)).toHaveText([/^Riverside/]);
+});
+
+test('an archived territory keeps its return visits live, and can be restored', async ({ app }) => {
+  await app.open('/', { ...elmStreet(), returnVisits: [aPerson('h1', { nextVisitAt: NOW })] });
+  await app.tap(/^North 4/, 'Territory options', 'Archive', 'Back');
+  await expect(app.text('No territories in use')).toBeVisible();
+  await expect(app.control(/^Due return visits/)).toContainText('1');
+  await app.tap('Archived (1)', /^North 4/, 'Restore', 'Back');
+  await expect(app.text('Nothing is archived')).toBeVisible();
+});
+
+test('streets are renamed, deleted and sorted, and A–Z keeps the manual order for later', async ({ app }) => {
+  const records = sample();
+  const order = async () =>
+    orderedStreets(await app.stored(), records.territories[0].id)
+      .map(({ name }) => name[0])
+      .join('');
+  await app.open('/', records);
+  await app.tap(/^North 4/, /^Elm Street/, 'Street options', 'Rename street');
+  await app.fill({ 'Street name': 'Yew Street' });
+  await app.tap('Save', /^House 2:/, 'House options', 'Delete house', 'Delete');
+  await expect(app.part('totals')).toContainText('of 19 visited');
+  await app.tap('Back', /^Orchard Close/, 'Street options', 'Delete street');
+  await expect(app.dialog).toContainText('20 houses');
+  await app.tap('Delete', 'Territory options', 'Sort streets', 'Move up, Station Lane');
+  await expect.poll(order).toBe('YSH');
+  await app.tap('A–Z');
+  await expect.poll(order).toBe('HSY');
+  await app.tap('Manual order');
+  await expect.poll(order).toBe('YSH');
+});
+
+test('a tablet shows streets beside the doors, and keeps the street and its filter when turned', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 960, height: 600 });
+  await app.open('/', sample());
+  await app.tap(/^North 4/, /^Harbour Road/, 'To do');
+  for (const [width, height, lists] of [
+    [600, 960, 0],
+    [960, 600, 1],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(app.control(/^Elm Street/)).toHaveCount(lists);
+    await expect(page.getByRole('heading', { name: 'Harbour Road' })).toBeVisible();
+    await expect(app.control('To do')).toBeChecked();
+  }
+});
+
+test('the theme and default lead time last, and the permission status follows the phone', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings', elmStreet());
+  await expect(app.control('Reminder permission')).toContainText('Allowed');
+  await app.tap('Dark', '1 day before');
+  await app.flip('Deny notifications');
+  await expect(app.control('Reminder permission')).toContainText('Not allowed');
+  await page.goto('/house/h1/add-return-visit');
+  await expect(app.control('1 day before')).toBeChecked();
+  await expect(page.getByRole('heading')).toHaveCSS('color', 'rgb(241, 243, 247)');
+});
+
+test('a link to a deleted record says so, and leads home', async ({ app, page }) => {
+  await app.open();
+  for (const noun of ['territory', 'street', 'house', 'visit', 'return visit']) {
+    await page.goto(`/${noun.replace(' ', '-')}/gone`);
+    await expect(app.text(`This ${noun} has been deleted`)).toBeVisible();
+  }
+  await app.tap('Go to Territories');
+  await expect(app.text('No territories yet')).toBeVisible();
+});
