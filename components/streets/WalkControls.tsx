@@ -83,5 +83,5 @@ export function WalkControls({ order, onChoose }: WalkControlsProps): ReactNode 
 
 const styles = StyleSheet.create({
   scroller: { paddingHorizontal: 0 },
-  controls: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs, paddingHorizontal: SPACE.md },
+  controls: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs, paddingHorizontal: SPACE.sm },
 });

@@ -50,7 +50,11 @@ export function TerritoryScreen({ territory }: { territory: Territory }): ReactN
         )}
         {isSplit && !chosen && (
           <View style={styles.placeholder}>
-            <EmptyState glyph="notAtHome" title="Choose a street" message="Its doors will show here." />
+            <EmptyState
+              glyph="notAtHome"
+              title={streets.length > 0 ? 'Choose a street' : 'Start with a street'}
+              message="Its doors will show here."
+            />
           </View>
         )}
       </View>

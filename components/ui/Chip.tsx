@@ -35,7 +35,7 @@ const useStyles = themedStyles((colors) => ({
   pill: {
     minHeight: 40,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -1,9 +1,10 @@
 import type { Instant } from '@/lib/records/types';
 
-/** "2027-01-07 10:42" on the phone's clock. date-fns takes ten times as long, once for every visit. */
+const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+
+/** "2027-01-07 10:42" on the phone's clock. An export calls it for every note, and date-fns is too slow for that. */
 export function localTime(instant: Instant): string {
   const date = new Date(instant);
-  date.setTime(date.getTime() - date.getTimezoneOffset() * 60_000);
-  const shifted = date.toISOString();
-  return `${shifted.slice(0, 10)} ${shifted.slice(11, 16)}`;
+  const day = `${date.getFullYear()}-${TWO_DIGITS[date.getMonth() + 1]}-${TWO_DIGITS[date.getDate()]}`;
+  return `${day} ${TWO_DIGITS[date.getHours()]}:${TWO_DIGITS[date.getMinutes()]}`;
 }

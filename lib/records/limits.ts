@@ -27,7 +27,7 @@ export const TEXT_RULES = {
 export const MAX_HOUSES_AT_ONCE = 500;
 
 export function asStored(rule: TextRule, text: string): string {
-  const trimmed = text.trim();
+  const trimmed = text && text.trim();
   return rule.isNote && trimmed !== '' ? text : trimmed;
 }
 

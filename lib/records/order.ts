@@ -11,7 +11,7 @@ function joinKeys(...keys: string[]): string {
 function houseSortKey(house: House): string {
   const number = naturalKey(house.number);
   return /\d/.test(number)
-    ? joinKeys('numbered', number, house.unit ? naturalKey(house.unit) : '', house.id)
+    ? `numbered${number}\u0000${house.unit ? naturalKey(house.unit) : ''}\u0000${house.id}`
     : joinKeys('unnumbered', house.createdAt, house.id);
 }
 

@@ -1,5 +1,7 @@
 import type { Visit } from './types';
 
+const PLAIN_NUMBER = /^[1-9]\d{0,8}$/;
+
 /** Counts an emoji as one character, as a person would. */
 export function characterCount(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
@@ -20,6 +22,7 @@ export function folded(text: string): string {
 
 /** A key whose plain string order is natural order. `localeCompare` is too slow on Hermes. */
 export function naturalKey(text: string): string {
+  if (PLAIN_NUMBER.test(text)) return `0${text.length}${text}`;
   // A space keeps the ½ of "12½" from joining the 12 when it is spelled out.
   return folded(text.trim().replace(/[¼-¾]/g, ' $&')).replace(
     /0*(\d+)/g,

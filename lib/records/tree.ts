@@ -56,7 +56,7 @@ export function fieldsOf(record: AnyRecord): Readonly<Record<string, unknown>> {
 
 export function parentIdOf(collection: Collection, record: AnyRecord): string {
   const field = PARENT_FIELD[collection];
-  return field ? (fieldsOf(record)[field] as string) : NO_PARENT;
+  return field ? ((record as Record<string, unknown>)[field] as string) : NO_PARENT;
 }
 
 export function perCollection<T>(make: (collection: Collection) => T): Record<Collection, T> {

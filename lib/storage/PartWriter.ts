@@ -4,8 +4,8 @@ import { COLLECTIONS, perCollection } from '@/lib/records/tree';
 import type { Collection } from '@/lib/records/types';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 
-import { CollectionParts } from './CollectionParts';
 import { partKey, ROOT_KEY, STORAGE_VERSION, type Part, type Root } from './layout';
+import { rewriteParts, type CollectionParts } from './rewriteParts';
 
 export interface StoredState {
   /** The root as stored, to put back when a save fails. Absent if there is none worth keeping. */
@@ -37,28 +37,27 @@ export class PartWriter {
   }
 
   async write(changes: readonly Change[]): Promise<void> {
-    const plans = [...groupBy(changes, ({ collection }) => collection)].map(([collection, own]) => ({
-      own,
-      rewrite: this.collections[collection].plan(own, () => this.next++),
-    }));
-    const parts: Root['parts'] = {};
-    for (const collection of COLLECTIONS) parts[collection] = this.collections[collection].serials;
+    const collections = { ...this.collections };
     const entries: [string, string][] = [];
-    const replaced: string[] = [];
-    for (const { rewrite } of plans) {
-      parts[rewrite.collection] = rewrite.serials;
-      for (const part of rewrite.written) entries.push([partKey(part), part.text]);
-      for (const part of rewrite.replaced) replaced.push(partKey(part));
+    const replacedKeys: string[] = [];
+    for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
+      const rewrite = rewriteParts(collection, collections[collection], own, () => this.next++);
+      collections[collection] = rewrite.after;
+      entries.push(...rewrite.entries);
+      replacedKeys.push(...rewrite.replacedKeys);
     }
 
-    await this.commit(entries, { parts, unread: this.unread });
-    for (const { own, rewrite } of plans) this.collections[rewrite.collection].commit(rewrite, own);
-    await this.sweep(replaced);
+    await this.commit(entries, {
+      parts: perCollection((name) => collections[name].serials),
+      unread: this.unread,
+    });
+    this.collections = collections;
+    await this.sweep(replacedKeys);
   }
 
   async erase(): Promise<void> {
     const everything = COLLECTIONS.flatMap((collection) =>
-      this.collections[collection].serials.map((serial) => partKey({ collection, serial })),
+      this.collections[collection].parts.map(partKey),
     ).concat(this.unread);
     await this.commit([], { parts: {}, unread: [] });
     this.collections = splitByCollection([]);
@@ -118,6 +117,8 @@ export class PartWriter {
 }
 
 function splitByCollection(parts: readonly Part[]): Record<Collection, CollectionParts> {
-  const groups = groupBy(parts, ({ collection }) => collection);
-  return perCollection((collection) => new CollectionParts(collection, groups.get(collection) ?? []));
+  return perCollection((collection) => {
+    const own = parts.filter((part) => part.collection === collection);
+    return { parts: own, serials: own.map(({ serial }) => serial) };
+  });
 }

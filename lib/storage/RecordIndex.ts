@@ -1,41 +1,43 @@
 import type { Change } from '@/lib/records/changeSet';
 import { groupBy } from '@/lib/records/groupBy';
 import type { Derivation, Records } from '@/lib/records/records';
-import { PARENT_COLLECTION, parentIdOf, perCollection } from '@/lib/records/tree';
+import { COLLECTIONS, PARENT_COLLECTION, PARENT_FIELD, parentIdOf, perCollection } from '@/lib/records/tree';
 import type { AnyRecord, Collection, RecordOf, Territory } from '@/lib/records/types';
 
 interface Table {
   byId: Map<string, AnyRecord>;
-  byParent: Map<string, readonly AnyRecord[]>;
+  byParent: Map<string, AnyRecord[]>;
   /** Made on demand, since copying every visit on each save would cost more than the save. */
   all?: readonly AnyRecord[];
 }
 
 const NONE: readonly never[] = [];
 
-/** Deleted ids only grow, and nothing asks for them by parent. */
-function hasParentIndex(collection: Collection): boolean {
-  return collection !== 'deleted';
-}
-
-function tableOf(collection: Collection, records: readonly AnyRecord[] = NONE): Table {
-  const byId = new Map<string, AnyRecord>();
-  records.forEach((record) => byId.set(record.id, record));
-  const indexed = hasParentIndex(collection) ? records : NONE;
-  return { byId, byParent: groupBy(indexed, (record) => parentIdOf(collection, record)) };
-}
-
 /** The records in memory. Applying a change costs as much as its parent's children, however many records there are. */
 export class RecordIndex implements Records {
-  private readonly tables: Record<Collection, Table>;
+  private readonly tables = perCollection((): Table => ({ byId: new Map(), byParent: new Map() }));
   private readonly derived = new Map<Derivation<unknown>, Map<string, unknown>>();
 
   constructor(lists: Partial<Record<Collection, readonly AnyRecord[]>> = {}) {
-    this.tables = perCollection((collection) => tableOf(collection, lists[collection]));
+    for (const collection of COLLECTIONS) this.load(collection, lists[collection] ?? NONE);
   }
 
   static copyOf(records: Records): RecordIndex {
     return new RecordIndex(perCollection((collection) => records.list(collection)));
+  }
+
+  /** Only for filling a new index. It is one pass with no helper calls, since every launch waits for it. */
+  load(collection: Collection, records: readonly AnyRecord[]): void {
+    const { byId, byParent } = this.tables[collection];
+    const parentField = PARENT_FIELD[collection];
+    records.forEach((record) => {
+      byId.set(record.id, record);
+      if (!parentField) return;
+      const parentId = (record as Record<string, unknown>)[parentField] as string;
+      const siblings = byParent.get(parentId);
+      if (siblings) siblings.push(record);
+      else byParent.set(parentId, [record]);
+    });
   }
 
   get<C extends Collection>(collection: C, id: string): RecordOf[C] | undefined {
@@ -64,18 +66,18 @@ export class RecordIndex implements Records {
     for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
       const table = this.tables[collection];
       table.all = undefined;
-      for (const { id, after } of own) {
+      own.forEach(({ id, after }) => {
         if (after) table.byId.set(id, after);
         else table.byId.delete(id);
-      }
-      if (hasParentIndex(collection)) this.regroup(collection, own);
+      });
+      if (collection in PARENT_FIELD) this.regroup(collection, own);
     }
     const forgotten = new Set<string>();
-    for (const { collection, before, after } of changes) {
+    changes.forEach(({ collection, before, after }) => {
       if (before) this.forgetUpwards(collection, before, forgotten);
       if (after) this.forgetUpwards(collection, after, forgotten);
       if (before && after && changesCampaign(collection, before, after)) this.forgetDownwards(after.id);
-    }
+    });
   }
 
   /** Gives each parent that the changes touch a new list, so screens can tell by identity. */
@@ -108,10 +110,11 @@ export class RecordIndex implements Records {
   private forgetUpwards(collection: Collection, record: AnyRecord, forgotten: Set<string>): void {
     this.forget(record.id);
     const above = PARENT_COLLECTION[collection];
-    const parent = above && this.get(above, parentIdOf(collection, record));
-    if (!above || !parent || forgotten.has(parent.id)) return;
-    forgotten.add(parent.id);
-    this.forgetUpwards(above, parent, forgotten);
+    const parentId = parentIdOf(collection, record);
+    if (!above || forgotten.has(parentId)) return;
+    forgotten.add(parentId);
+    const parent = this.get(above, parentId);
+    if (parent) this.forgetUpwards(above, parent, forgotten);
   }
 
   private forgetDownwards(id: string): void {

@@ -1,6 +1,5 @@
 import type { Records } from '@/lib/records/records';
-import { COLLECTIONS, perCollection } from '@/lib/records/tree';
-import type { AnyRecord } from '@/lib/records/types';
+import { COLLECTIONS } from '@/lib/records/tree';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 
 import { partKey, partsAmong, serialAfter } from './layout';
@@ -40,12 +39,9 @@ export async function openRepository(options: OpenOptions): Promise<Opening> {
   const writer = new PartWriter(options.store, reading);
   // Writing the root again proves that it is the stored one, after which leftovers can go.
   if (reading.leftovers.length > 0) await writer.write([]).catch(() => undefined);
-  const lists = perCollection((collection) =>
-    ([] as AnyRecord[]).concat(
-      ...reading.parts.filter((part) => part.collection === collection).map(({ records }) => records),
-    ),
-  );
-  return { state: 'ready', repository: new QueuedRepository(new RecordIndex(lists), writer, options) };
+  const index = new RecordIndex();
+  for (const { collection, records } of reading.parts) index.load(collection, records);
+  return { state: 'ready', repository: new QueuedRepository(index, writer, options) };
 }
 
 async function startAfresh(options: OpenOptions): Promise<Opening> {

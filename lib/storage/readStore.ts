@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { COLLECTIONS } from '@/lib/records/tree';
-import type { AnyRecord } from '@/lib/records/types';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 
 import {
@@ -49,8 +48,9 @@ export async function readStore(store: KeyValueStore): Promise<StoreReading> {
     const listed = COLLECTIONS.flatMap((collection) =>
       (root.parts[collection] ?? []).map((serial) => ({ collection, serial })),
     );
-    const found = { rootText, parts: await readParts(store, listed), next: serialAfter(present, root.next) };
-    if (found.parts.length < listed.length) return { condition: 'damaged', ...found };
+    const parts = await readParts(store, listed);
+    const found = { rootText, parts, next: serialAfter(present, root.next) };
+    if (parts.length < listed.length) return { condition: 'damaged', ...found };
 
     const needed = new Set([...listed.map(partKey), ...root.unread]);
     const leftovers = present.map(partKey).filter((key) => !needed.has(key));
@@ -60,29 +60,38 @@ export async function readStore(store: KeyValueStore): Promise<StoreReading> {
   }
 }
 
-/** Those of the named parts that can be read. */
-async function readParts(
+async function readTexts(
   store: KeyValueStore,
-  names: readonly PartName[],
-  perRead = PARTS_PER_READ,
-): Promise<Part[]> {
+  keys: readonly string[],
+): ReturnType<KeyValueStore['multiGet']> {
+  try {
+    return await store.multiGet(keys);
+  } catch {
+    // One bad value fails its whole batch, so ask for each by itself.
+    return keys.length > 1 ? (await Promise.all(keys.map((key) => readTexts(store, [key])))).flat() : [];
+  }
+}
+
+/** Those of the named parts that can be read. */
+async function readParts(store: KeyValueStore, names: readonly PartName[]): Promise<Part[]> {
   const parts: Part[] = [];
-  for (let start = 0; start < names.length; start += perRead) {
-    const batch = names.slice(start, start + perRead);
-    try {
-      const texts = new Map(await store.multiGet(batch.map(partKey)));
-      parts.push(...batch.map((name) => ({ ...name, records: parseRecords(texts.get(partKey(name))) })));
-    } catch {
-      // One bad value fails its whole batch, so ask for the others one by one.
-      if (batch.length > 1) parts.push(...(await readParts(store, batch, 1)));
+  for (let start = 0; start < names.length; start += PARTS_PER_READ) {
+    const batch = names.slice(start, start + PARTS_PER_READ);
+    const texts = new Map(await readTexts(store, batch.map(partKey)));
+    for (const name of batch) {
+      const part = parsePart(name, texts.get(partKey(name)));
+      if (part) parts.push(part);
     }
   }
   return parts;
 }
 
-function parseRecords(text: string | null | undefined): AnyRecord[] {
-  const records: unknown = JSON.parse(text ?? '');
-  if (Array.isArray(records) && records.every((record?: AnyRecord) => typeof record?.id === 'string'))
-    return records;
-  throw new Error('The part is not a list of records.');
+function parsePart(name: PartName, text: string | null | undefined): Part | undefined {
+  try {
+    const records: unknown = JSON.parse(text ?? '');
+    const isSound = Array.isArray(records) && !records.includes(null) && typeof records[0]?.id === 'string';
+    return isSound ? { ...name, records } : undefined;
+  } catch {
+    return undefined;
+  }
 }

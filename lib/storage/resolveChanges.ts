@@ -76,8 +76,14 @@ export function resolveChanges(records: Records, changeSet: ChangeSet, now: Inst
   const settings = staging.get('settings', DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
   if (settings.changedSince || !changes.some(({ collection }) => isTreeCollection(collection)))
     return changes;
-  staging.set('settings', settings.id, { ...settings, changedSince: now });
-  return staging.changes();
+  const { id } = settings;
+  const noted: Change = {
+    collection: 'settings',
+    id,
+    before: records.get('settings', id),
+    after: { ...settings, changedSince: now },
+  };
+  return [...changes.filter(({ collection }) => collection !== 'settings'), noted];
 }
 
 function putInTree(staging: Staging, collection: TreeCollection, record: TreeRecord): void {

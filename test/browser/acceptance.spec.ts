@@ -2,7 +2,7 @@ import { coordinatesOf } from '@/lib/records/address';
 import { settingsOf } from '@/lib/records/settings';
 import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 
-import { App, NOW, test } from './app';
+import { expect, App, NOW, test } from './app';
 
 const dueCount = (app: App) => app.control(/^Due return visits/);
 const PINNED = { id: 'man', lat: 51.5, lng: -0.1, nextVisitAt: '2027-01-09T10:30:00.000Z' };

@@ -4,7 +4,7 @@ import { OUTCOME_LABELS } from '@/lib/format/words';
 import { settingsOf } from '@/lib/records/settings';
 import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 
-import { App, NOW, test } from './app';
+import { expect, App, NOW, test } from './app';
 
 const SATURDAY = '2027-01-02T15:40:00.000Z';
 

@@ -1,7 +1,7 @@
 import { treeOf } from '@/test/support/exchange';
 import { aVisit, elmStreet } from '@/test/support/fixtures';
 
-import { test } from './app';
+import { expect, test } from './app';
 
 test('bad input gets a message at its field, and loses nothing typed', async ({ app, page }) => {
   await app.open('/', elmStreet());

@@ -1,7 +1,7 @@
 import { ROOT_KEY } from '@/lib/storage/layout';
 import { treeOf } from '@/test/support/exchange';
 
-import { test } from './app';
+import { expect, test } from './app';
 import { copyBrowserStore } from './indexedDb';
 
 // Like every browser test, this fails if a request leaves for another host or anything is logged.

@@ -4,7 +4,7 @@ import type { ReturnVisit } from '@/lib/records/types';
 import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 import { snapshot } from '@/test/support/repository';
 
-import { NOW, test } from './app';
+import { expect, NOW, test } from './app';
 
 const SATURDAY = '2027-01-09T10:30:00.000Z';
 const withPerson = (details: Partial<ReturnVisit> = {}) => ({

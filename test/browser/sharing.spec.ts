@@ -7,7 +7,7 @@ import { aPerson, aVisit, caseRecords, CASES_TEXT, elmStreet } from '@/test/supp
 import { MemoryStore } from '@/test/support/MemoryStore';
 import { snapshot } from '@/test/support/repository';
 
-import { NOW, test } from './app';
+import { expect, NOW, test } from './app';
 import { copyBrowserStore } from './indexedDb';
 
 test('notes are off each time the sheet opens, and the summary says what will leave', async ({ app }) => {

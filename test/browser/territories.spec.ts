@@ -3,7 +3,7 @@ import { SAMPLES } from '@/dev/samples/shapes';
 import { orderedStreets } from '@/lib/records/order';
 import { aPerson, elmStreet } from '@/test/support/fixtures';
 
-import { NOW, test } from './app';
+import { expect, NOW, test } from './app';
 
 const sample = () => sampleRecords(SAMPLES.Small, Date.parse(NOW));
 

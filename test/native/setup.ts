@@ -16,7 +16,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { scheme: 'doorbook' } },
+  default: { linkingUri: 'doorbook://', expoConfig: { scheme: 'doorbook' } },
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -40,6 +40,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Metro takes this library from its source. Its prebuilt worklets do not run under Jest.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 // Metro gathers the route files for a build. Here the router's own helper reads the same folder.
 jest.mock('@/routes', () => ({

@@ -81,9 +81,9 @@ test('on a street of 500 houses, a tap draws only its row, the totals and the to
 });
 
 test('after Android wipes the store, the safety copy is offered, and Erase removes every file', async () => {
-  await storeRecords(AsyncStorage, caseRecords(), nextId);
+  await storeRecords(AsyncStorage, elmStreet(), nextId);
   await launchOnAndroid();
-  await press(/North 4, No|^No\. 12$/, /Elm Street/, 'Not at home, 1');
+  await press(/North 4/, /Elm Street/, 'Not at home, 1');
   await waitFor(() => expect(disk.files.size).toBe(1));
   screen.unmount();
 

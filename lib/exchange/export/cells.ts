@@ -1,6 +1,8 @@
+import { unparse } from 'papaparse';
+
 import { folded } from '@/lib/records/text';
 
-// Keeps users' text from being run or reinterpreted by a spreadsheet.
+// Users' text as CSV cells that a spreadsheet will neither run nor reinterpret.
 
 const FORMULA = /^\s*[=+\-@＝＋－＠]/;
 /** Shown as typed. From twelve digits on, Excel switches to an exponent. */
@@ -17,12 +19,14 @@ function readsAsValue(text: string): boolean {
   return /\d/.test(plain) && ONLY_VALUE_CHARACTERS.test(plain.replace(VALUE_WORDS, ''));
 }
 
+const ALWAYS_QUOTED = { quotes: true };
+
 export function textCell(text: string): string {
-  return FORMULA.test(text) ? `'${text}` : text;
+  return text && unparse([[FORMULA.test(text) ? `'${text}` : text]]);
 }
 
 /** For a name, number or unit, which may also look like a date or another number. */
 export function nameCell(text: string): string {
   if (text === '' || PLAIN_NUMBER.test(text)) return text;
-  return !FORMULA.test(text) && readsAsValue(text) ? `\t${text}` : textCell(text);
+  return !FORMULA.test(text) && readsAsValue(text) ? unparse([[`\t${text}`]], ALWAYS_QUOTED) : textCell(text);
 }

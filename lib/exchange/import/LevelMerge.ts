@@ -10,7 +10,7 @@ import {
   type TreeCollection,
   type TreeRecord,
 } from '@/lib/records/tree';
-import { NO_PARENT, type House, type Street, type Territory } from '@/lib/records/types';
+import type { House, Street, Territory } from '@/lib/records/types';
 
 import { excerpt, refuse } from './checkRecord';
 import { mergeCopies } from './mergeCopies';
@@ -35,6 +35,7 @@ export class LevelMerge {
   keptOut = 0;
   private readonly all: Match[] = [];
   private readonly byId = new Map<string, Match>();
+  private readonly otherKinds: TreeCollection[];
 
   constructor(
     private readonly records: Records,
@@ -42,10 +43,13 @@ export class LevelMerge {
     private readonly above: LevelMerge | undefined,
     private readonly restoreDeleted: boolean,
   ) {
+    this.otherKinds = TREE_COLLECTIONS.filter((kind) => kind !== collection && records.list(kind).length > 0);
     // Only what lies beneath the file's own places can change, so a small file is quick on a large phone.
-    const parentIds = above ? above.touched().flatMap(({ local }) => local.map(({ id }) => id)) : [NO_PARENT];
-    for (const parentId of parentIds)
-      records.childrenOf(collection, parentId).forEach((own) => this.add(own, false));
+    const parents = above?.touched().flatMap(({ local }) => local);
+    const families = parents?.map(({ id }) => records.childrenOf(collection, id)) ?? [
+      records.list(collection),
+    ];
+    for (const siblings of families) siblings.forEach((own) => this.add(own, false));
   }
 
   find(id: string): Match | undefined {
@@ -64,21 +68,20 @@ export class LevelMerge {
 
   takeFromFile(record: TreeRecord): void {
     const ids = idsOf(record);
-    const isOnPhone = ids.filter((id) => this.byId.has(id) || this.addFromElsewhere(id)).length > 0;
-    if (!isOnPhone) {
-      const parentIsOut = this.above && !this.above.find(parentIdOf(this.collection, record));
-      if (parentIsOut || (!this.restoreDeleted && ids.some((id) => this.records.get('deleted', id)))) {
+    const parent = this.parentOf(record);
+    if (ids.filter(this.isKnown).length === 0) {
+      if ((this.above && !parent) || (!this.restoreDeleted && ids.some(this.wasDeleted))) {
         this.keptOut += 1;
         return;
       }
-      if (TREE_COLLECTIONS.some((other) => other !== this.collection && this.records.get(other, record.id))) {
+      if (this.otherKinds.some((kind) => this.records.get(kind, record.id))) {
         refuse(
           'The file',
           `repeated id '${excerpt(record.id)}': another kind of record on this phone has it`,
         );
       }
     }
-    this.add(record, true);
+    this.add(record, true, ids, parent);
   }
 
   /** Siblings with the same name become one. */
@@ -95,18 +98,29 @@ export class LevelMerge {
     }
   }
 
-  /** After a recovery, the phone may hold a record under another parent than the file does. */
-  private addFromElsewhere(id: string): boolean {
+  private readonly wasDeleted = (id: string): boolean => this.records.get('deleted', id) !== undefined;
+
+  private readonly isKnown = (id: string): boolean => {
+    if (this.byId.has(id)) return true;
+    // After a recovery, the phone may hold a record under another parent than the file does.
     const own = this.records.get(this.collection, id);
     if (own) this.add(own, false);
     return own !== undefined;
+  };
+
+  private parentOf(record: TreeRecord): TreeRecord | undefined {
+    return this.above?.find(parentIdOf(this.collection, record))?.merged;
   }
 
-  private add(record: TreeRecord, inFile: boolean): void {
-    const parent = this.above?.find(parentIdOf(this.collection, record))?.merged;
+  private add(
+    record: TreeRecord,
+    inFile: boolean,
+    ids = idsOf(record),
+    parent = this.parentOf(record),
+  ): void {
     let match: Match = { merged: this.placedUnder(parent, record), local: inFile ? [] : [record], inFile };
     const added = match;
-    idsOf(record).forEach((id) => {
+    ids.forEach((id) => {
       const known = this.find(id);
       if (!known) this.byId.set(id, match);
       else if (known !== match) match = this.join(known, match);

@@ -1,8 +1,10 @@
+import type { InferOutput } from 'valibot';
+
 import { houseLabel } from '@/lib/records/address';
 import { emptyTreeLists } from '@/lib/records/descendants';
 import { toInstant } from '@/lib/records/instants';
 import type { TreeCollection } from '@/lib/records/tree';
-import type { RecordOf } from '@/lib/records/types';
+import type { RecordOf, Visit } from '@/lib/records/types';
 
 import type { Steps } from '../steps';
 import { checkRecord, excerpt, refuse } from './checkRecord';
@@ -66,12 +68,33 @@ export class TreeReader {
           `a call names '${excerpt(visit.returnVisitId)}', which is no return visit of this house`,
         );
       }
-      this.add(
-        'visits',
-        Object.assign(visit, { houseId: house.id, createdAt: visit.createdAt ?? visit.at }),
-        place,
-      );
+      this.addVisit(visit, house.id, place);
     }
+  }
+
+  /** Spelled out, because visits are most of any file and the general way is slower. */
+  private addVisit(read: InferOutput<typeof VisitSchema>, houseId: string, place: string): void {
+    const { id, at, outcome, notes, interests, requests } = read;
+    const visit: Visit = {
+      id,
+      houseId,
+      at,
+      outcome,
+      notes,
+      interests,
+      requests,
+      createdAt: read.createdAt ?? at,
+    };
+    if (read.returnVisitId) visit.returnVisitId = read.returnVisitId;
+    if (read.editedAt) visit.editedAt = read.editedAt;
+    if (read.formerIds) visit.formerIds = read.formerIds;
+    this.claim(id, place);
+    this.lists.visits.push(visit);
+  }
+
+  private claim(id: string, place: string): void {
+    if (this.ids.has(id)) refuse(place, `repeated id '${excerpt(id)}'`);
+    this.ids.add(id);
   }
 
   private add<C extends TreeCollection>(
@@ -79,8 +102,7 @@ export class TreeReader {
     read: AsRead<RecordOf[C]> & { id: string },
     place: string,
   ): void {
-    if (this.ids.has(read.id)) refuse(place, `repeated id '${excerpt(read.id)}'`);
-    this.ids.add(read.id);
+    this.claim(read.id, place);
 
     const fields: Record<string, unknown> = read;
     for (const field in fields) {

@@ -27,7 +27,7 @@ function converted(
   read: (text: string) => string | undefined,
   problem: (text: string) => string,
 ): v.GenericSchema<string> {
-  return v.pipe(
+  const converting = v.pipe(
     anyText,
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
       const value = read(dataset.value);
@@ -35,6 +35,8 @@ function converted(
       return value ?? NEVER;
     }),
   );
+  // Nearly every value is right as it stands, and skipping the pipe for those halves the time.
+  return v.lazy((input) => (typeof input === 'string' && read(input) === input ? anyText : converting));
 }
 
 const instant = converted(readInstant, instantProblem);
