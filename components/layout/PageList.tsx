@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
+import { useFirstFew } from '@/hooks/useFirstFew';
 
 import { readable } from './readable';
 
@@ -30,9 +31,10 @@ export function PageList<T extends { id: string }>({
   footer,
 }: PageListProps<T>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
+  const shown = useFirstFew(items);
   return (
     <FlashList
-      data={items}
+      data={shown}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
+import { useFirstFew } from '@/hooks/useFirstFew';
 import { useServices } from '@/hooks/useServices';
 import type { MapCanvasProps } from '@/lib/services/map';
 import { themedStyles } from '@/lib/theme/themedStyles';
@@ -19,11 +20,14 @@ export function MapSurface({ children, ...canvas }: MapSurfaceProps): ReactNode 
   const { colors } = useLook();
   const { MapCanvas, useIsOnline } = useServices();
   const isOnline = useIsOnline();
+  const pins = useFirstFew(canvas.pins);
   const [hasTiles, setHasTiles] = useState(true);
 
   return (
     <View style={styles.ground}>
-      {MapCanvas && <MapCanvas {...canvas} blank={!isOnline} dark={colors.isDark} onTiles={setHasTiles} />}
+      {MapCanvas && (
+        <MapCanvas {...canvas} pins={pins} blank={!isOnline} dark={colors.isDark} onTiles={setHasTiles} />
+      )}
       <View style={styles.floating}>
         {children}
         {!(isOnline && hasTiles) && <Notice tone="warning" title="Map unavailable offline" />}

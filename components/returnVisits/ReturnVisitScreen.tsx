@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ButtonBar } from '@/components/layout/ButtonBar';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { Folded } from '@/components/shared/LongText';
 import { Wishes } from '@/components/shared/Wishes';
 import { openReturnVisitMessage } from '@/components/sharing/MessageSheets';
 import { Button } from '@/components/ui/Button';
@@ -87,7 +88,9 @@ export function ReturnVisitScreen({ person }: { person: ReturnVisit }): ReactNod
               Reminder: {LEAD_LABELS[person.reminderLeadMin].toLowerCase()}
             </Text>
           )}
-          <Wishes of={person} />
+          <Folded texts={[person.interests, person.requests]}>
+            {(shown) => <Wishes of={person} shown={shown} />}
+          </Folded>
           <ListRow
             glyph="house"
             label={address}

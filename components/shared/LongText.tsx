@@ -2,22 +2,33 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { openingOf } from '@/lib/format/opening';
 
-/** Up to ten lines or 400 characters, never ending inside an emoji. */
-const OPENING = /^(?:[^\n]*\n?){0,10}/;
-const OPENING_LENGTH = 400;
+interface FoldedProps {
+  texts: readonly string[];
+  children: (shown: (text: string) => string) => ReactNode;
+}
 
-/** Text that may run to pages. It shows its opening, so that what follows stays within reach. */
-export function LongText({ text }: { text: string }): ReactNode {
+/** Shows only the opening of each long text until asked, so that what follows stays within reach. */
+export function Folded({ texts, children }: FoldedProps): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
-  const opening = [...(OPENING.exec(text)?.[0] ?? '')].slice(0, OPENING_LENGTH).join('');
-  const isCut = !showsAll && opening.length < text.length;
+  const isCut = !showsAll && texts.some((text) => openingOf(text) !== text);
   return (
     <>
-      <Text size="small" color="secondary">
-        {isCut ? `${opening.trimEnd()}…` : text}
-      </Text>
+      {children(isCut ? openingOf : String)}
       {isCut && <Button variant="bare" label="Show all" onPress={() => setShowsAll(true)} />}
     </>
+  );
+}
+
+export function LongText({ text }: { text: string }): ReactNode {
+  return (
+    <Folded texts={[text]}>
+      {(shown) => (
+        <Text size="small" color="secondary">
+          {shown(text)}
+        </Text>
+      )}
+    </Folded>
   );
 }

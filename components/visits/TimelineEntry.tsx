@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Folded } from '@/components/shared/LongText';
 import { Wishes } from '@/components/shared/Wishes';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -27,41 +28,45 @@ export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Vis
   const today = useToday();
 
   return (
-    <Touchable
-      testID="visit"
-      accessibilityHint="Edits or deletes this visit"
-      onPress={() => goTo('/visit/[id]', { id })}
-      style={styles.entry}
-    >
-      <IconTile {...OUTCOME_LOOKS[outcome]} />
-      <Column fill>
-        <Row spread>
-          <Text weight="semibold" isChrome>
-            {OUTCOME_LABELS[outcome]}
-          </Text>
-          <Icon glyph="edit" size={16} color="quiet" />
-        </Row>
-        <Text size="caption" color="quiet">
-          {formatDateTime(at, today)}
-        </Text>
-        {personLabel !== undefined && (
-          <Text size="small" weight="medium" color="brand">
-            Call on {personLabel}
-          </Text>
-        )}
-        {notes !== '' && (
-          <Text size="small" color="secondary">
-            {notes}
-          </Text>
-        )}
-        <Wishes of={visit} />
-        {hasEarlierVersion && (
-          <Text size="caption" tone="warning">
-            An import replaced text here. Tap to compare.
-          </Text>
-        )}
-      </Column>
-    </Touchable>
+    <Folded texts={[notes, visit.interests, visit.requests]}>
+      {(shown) => (
+        <Touchable
+          testID="visit"
+          accessibilityHint="Edits or deletes this visit"
+          onPress={() => goTo('/visit/[id]', { id })}
+          style={styles.entry}
+        >
+          <IconTile {...OUTCOME_LOOKS[outcome]} />
+          <Column fill>
+            <Row spread>
+              <Text weight="semibold" isChrome>
+                {OUTCOME_LABELS[outcome]}
+              </Text>
+              <Icon glyph="edit" size={16} color="quiet" />
+            </Row>
+            <Text size="caption" color="quiet">
+              {formatDateTime(at, today)}
+            </Text>
+            {personLabel !== undefined && (
+              <Text size="small" weight="medium" color="brand">
+                Call on {personLabel}
+              </Text>
+            )}
+            {notes !== '' && (
+              <Text size="small" color="secondary">
+                {shown(notes)}
+              </Text>
+            )}
+            <Wishes of={visit} shown={shown} />
+            {hasEarlierVersion && (
+              <Text size="caption" tone="warning">
+                An import replaced text here. Tap to compare.
+              </Text>
+            )}
+          </Column>
+        </Touchable>
+      )}
+    </Folded>
   );
 });
 

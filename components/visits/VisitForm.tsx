@@ -15,6 +15,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useVisitForm, type VisitTarget } from '@/hooks/useVisitForm';
 import { withWishes } from '@/lib/exchange/export/noteLines';
 import { formatDate } from '@/lib/format/dates';
+import { openingOf } from '@/lib/format/opening';
 import { OUTCOME_LABELS } from '@/lib/format/words';
 import { placeOf, streetAddress } from '@/lib/records/address';
 import { TEXT_RULES } from '@/lib/records/limits';
@@ -65,7 +66,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
       {lastNote && (
         <Notice
           title={`Last note, ${formatDate(lastNote.at, today)}`}
-          message={withWishes(lastNote.notes, lastNote)}
+          message={openingOf(withWishes(lastNote.notes, lastNote))}
           maxLines={4}
         />
       )}

@@ -112,13 +112,18 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
     ...(index % 7 === 5 ? { state: 'closed', closedAt: daysAgo(9) } : { state: 'active' }),
     createdAt,
   }));
+  let door = 0;
   const visits = times(shape.visits, (index): Visit => {
     const person = returnVisits[index];
     const outcome = person ? 'conversation' : pick(OUTCOME_MIX);
     const said = (texts: string[]): string =>
       noted(outcome === 'conversation' || outcome === 'literature_left' ? pick(texts) : '');
-    const at = inDaytime(1 + random() * (index < houses.length * 0.7 ? CAMPAIGN_DAYS - 2 : HISTORY_DAYS - 2));
-    const houseId = person?.houseId ?? pick(houses).id;
+    const at = inDaytime(
+      1 + random() * (index < houses.length && random() < 0.7 ? CAMPAIGN_DAYS - 2 : HISTORY_DAYS - 2),
+    );
+    // Round after round of the streets in order, passing some doors by and trying some twice.
+    door += Math.floor(random() * 3);
+    const houseId = person?.houseId ?? houses[door % houses.length]?.id ?? '';
     return {
       id: newId(),
       houseId,
