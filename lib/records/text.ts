@@ -7,9 +7,11 @@ export function characterCount(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
 }
 
-/** Equal for names that differ only in case, outer spaces or how an accent was encoded. */
+/** Equal for names that differ only in case, spacing or how an accent was encoded. */
 export function nameKey(...parts: (string | undefined)[]): string {
-  return parts.map((part = '') => part.trim().normalize('NFC').toUpperCase()).join('\u0000');
+  return parts
+    .map((part = '') => part.trim().replace(/\s+/g, ' ').normalize('NFC').toUpperCase())
+    .join('\u0000');
 }
 
 /** Lower case, without accents, and with full-width digits as plain ones. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isDeepStrictEqual } from 'node:util';
 import { saveTerritory } from '@/lib/actions/territories';
 import { openRepository } from '@/lib/storage/openRepository';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { ExportScope } from '@/lib/exchange/export/scope';
 import { houseKey, streetKey, territoryKey } from '@/lib/records/identity';
 import type { Records } from '@/lib/records/records';

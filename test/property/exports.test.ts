@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addReturnVisit } from '@/lib/actions/returnVisits';
 import { changeSettings } from '@/lib/actions/settings';
 import { logVisit } from '@/lib/actions/visits';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { editReturnVisit } from '@/lib/actions/returnVisits';
 import { toInstant } from '@/lib/records/instants';
 import { LEAD_MINUTES } from '@/lib/records/types';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
 import { addHouses } from '@/lib/actions/houses';
 import { addReturnVisit, closeReturnVisit, reopenReturnVisit } from '@/lib/actions/returnVisits';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deletePlace } from '@/lib/actions/deletePlace';
 import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
 import { keepDraft } from '@/lib/actions/drafts';

@@ -26,8 +26,8 @@ test('the notes cell has a line for each visit with text and each return visit',
     header: true,
   });
   expect(data.find(({ unit }) => unit === '2')?.notes.split('\n')).toEqual([
-    '2026-12-05 10:00: Asked us to come back.',
-    'Return visit, next 2027-01-09 10:30: Older man, blue door | Interests: Family life | Requests: Large print',
+    '2026-12-05 10:00 | Asked us to come back.',
+    'Return visit, next 2027-01-09 10:30 | Older man, blue door | Interests: Family life | Requests: Large print',
   ]);
 });
 

@@ -89,7 +89,7 @@ test.each<[Action, FieldProblems]>([
   [saveTerritory({ name: '🏠'.repeat(60) }), {}],
   [saveTerritory({ name: 'NORTH 4 ' }), { name: 'A territory with this name and number already exists' }],
   [saveTerritory({ name: 'North 4', number: '2' }), {}],
-  [addStreet('north', ' elm street'), { name: 'This territory already has a street with this name' }],
+  [addStreet('north', ' elm\u00a0street'), { name: 'This territory already has a street with this name' }],
   [renumberHouse('h1', { number: '2' }), { number: '2 is already on this street' }],
   [addListedHouses('elm', listOfHouses('8, 2')), { list: '2 is already on this street' }],
   [addListedHouses('elm', listOfHouses('8a\n8A')), { list: '8A is in the list twice' }],

@@ -21,11 +21,12 @@ export function noteLines(
     .childrenOf('visits', houseId)
     .filter(hasText)
     .sort(newestFirst)
-    .map((visit) => `${showTime(visit.at)}: ${withWishes(visit.notes, visit)}`);
+    // After a colon, a spreadsheet would read the note "007" as the time's seconds.
+    .map((visit) => `${showTime(visit.at)} | ${withWishes(visit.notes, visit)}`);
   records.childrenOf('returnVisits', houseId).forEach((person) => {
     const next = person.nextVisitAt ? `, next ${showTime(person.nextVisitAt)}` : '';
     lines.push(
-      `Return visit${person.state === 'closed' ? ', closed' : next}: ${withWishes(person.personLabel, person)}`,
+      `Return visit${person.state === 'closed' ? ', closed' : next} | ${withWishes(person.personLabel, person)}`,
     );
   });
   return lines;

@@ -87,8 +87,8 @@ ${table(
     ),
   ],
 )}
-${houseTable('Do not call', 'Since', flaggedSince)}
-${houseTable('Not at home', 'Tries', tries)}
+${houseTable('Do not call', 'Do not call since', flaggedSince)}
+${houseTable('Not at home', 'Not at home on', tries)}
 ${withNotes && houseTable('Notes', 'Notes', ({ id }) => noteLines(records, id, formatDate).join('\n'))}
 <footer>Made with Doorbook on ${formatDate(options.now)}${withNotes && '. Holds private notes.'}</footer>
 </section>`;

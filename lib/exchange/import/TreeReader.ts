@@ -17,7 +17,7 @@ const OPTIONAL_TEXT = new Set(['number', 'unit', 'town']);
 
 /** A field of an entry that has not been checked yet, to say where a fault lies. */
 function peek(entry: unknown, field: string): string {
-  return excerpt((entry as Record<string, unknown> | null)?.[field]);
+  return excerpt((entry as Record<string, unknown> | null)?.[field]).trim();
 }
 
 /** Checks a file's nested entries and flattens them into records. Nesting says whose child each is. */

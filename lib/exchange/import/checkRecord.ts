@@ -8,7 +8,7 @@ const STOP_AT_FIRST = { abortEarly: true };
 /** Enough of a value from the file to find it by. */
 export function excerpt(value: unknown): string {
   if (typeof value === 'object' || value === undefined) return '';
-  const text = String(value).trim();
+  const text = String(value);
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }
 

@@ -39,9 +39,11 @@ export function decodeFile(bytes: Uint8Array): string {
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
     if (text.trim() === '') throw new FileError(`The file is empty. ${WHAT_TO_PICK}`);
-    throw new FileError(`The file is not JSON, or it was cut short. ${WHAT_TO_PICK}`);
+    // The parser's own words help someone who has edited an export by hand.
+    const detail = text.includes('schemaVersion') ? ` (${(error as Error).message})` : '';
+    throw new FileError(`The file is not JSON, or it was cut short${detail}. ${WHAT_TO_PICK}`);
   }
 }
 
@@ -54,7 +56,7 @@ function checkVersion(json: unknown): void {
   }
   if (version !== SCHEMA_VERSION) {
     throw new FileError(
-      `The file is not a Doorbook export: it lacks "schemaVersion": ${SCHEMA_VERSION}. ${WHAT_TO_PICK}`,
+      `The file is not a Doorbook export: its schemaVersion is not the number ${SCHEMA_VERSION}. ${WHAT_TO_PICK}`,
     );
   }
 }
