@@ -6,45 +6,50 @@ import { useScreensStore } from '@/lib/stores/screens.store';
 
 import { useRepository } from './useRepository';
 
-type Values = Draft['values'];
+type Typed = Pick<Draft, 'values' | 'base'>;
 
 interface DraftHandle {
-  read: () => Values;
-  keep: (values: Values) => void;
+  read: () => Typed | undefined;
+  keep: (typed: Typed) => void;
   /** Resolves once every keystroke so far has been dealt with. */
   flushed: () => Promise<void>;
   /** The latest text is held in memory alone. */
   isUnstored: boolean;
+  forgetUnstored: () => void;
 }
 
 /** Stores a form's text as it is typed: at once, and then as often as the store can keep up with. */
 export function useDraft(key: DraftKey): DraftHandle {
   const repository = useRepository();
   const name = `${key.form} ${key.ownerId}`;
-  const isUnstored = useScreensStore(({ unstoredDrafts }) => unstoredDrafts[name] !== undefined);
-  const waiting = useRef<Values>(undefined);
+  const unstored = useScreensStore(({ unstoredDrafts }) => unstoredDrafts[name]);
+  const waiting = useRef<Typed>(undefined);
   const writing = useRef<Promise<void>>(undefined);
 
+  const holdInMemory = (typed?: Typed): void =>
+    useScreensStore.setState(({ unstoredDrafts }) => ({
+      unstoredDrafts: { ...unstoredDrafts, [name]: typed },
+    }));
+
   const writeWaiting = async (): Promise<void> => {
-    for (let values = waiting.current; values; values = waiting.current) {
+    for (let typed = waiting.current; typed; typed = waiting.current) {
       waiting.current = undefined;
-      const [result] = await Promise.allSettled([repository.save(keepDraft(key, values)).stored]);
-      const unstored = result.status === 'rejected' ? values : undefined;
-      useScreensStore.setState(({ unstoredDrafts }) => ({
-        unstoredDrafts: { ...unstoredDrafts, [name]: unstored },
-      }));
+      const [result] = await Promise.allSettled([
+        repository.save(keepDraft(key, typed.values, typed.base)).stored,
+      ]);
+      holdInMemory(result.status === 'rejected' ? typed : undefined);
     }
     writing.current = undefined;
   };
 
   return {
-    read: () =>
-      useScreensStore.getState().unstoredDrafts[name] ?? findDraft(repository.records, key)?.values ?? {},
-    keep: (values) => {
-      waiting.current = values;
+    read: () => unstored ?? findDraft(repository.records, key),
+    keep: (typed) => {
+      waiting.current = typed;
       writing.current ??= writeWaiting();
     },
     flushed: async () => writing.current,
-    isUnstored,
+    isUnstored: unstored !== undefined,
+    forgetUnstored: () => holdInMemory(),
   };
 }

@@ -9,17 +9,9 @@ import type { Receipt } from '@/lib/storage/repository';
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 
 import { goBack } from './navigation';
-import { useDraft } from './useDraft';
+import { useFormValues, type FormOptions, type RestoredDraft } from './useFormValues';
 import { useSave, type SaveOptions } from './useSave';
 import { useServices } from './useServices';
-
-interface FormOptions<Values> extends DraftKey {
-  initial: Values;
-  /** Fields that are picked, not typed. They go into a draft only beside typed text. */
-  picked?: readonly (keyof Values)[];
-  /** Picked fields whose starting value differs at each opening, so a draft always holds them. */
-  remembered?: readonly (keyof Values)[];
-}
 
 export interface Submission extends SaveOptions {
   action: Action;
@@ -33,7 +25,8 @@ export interface FormControls {
   /** Counts the times that Save was refused. */
   refusals: number;
   hasProblems: boolean;
-  isRestored: boolean;
+  hasTyped: boolean;
+  restored: RestoredDraft | undefined;
   isDraftUnstored: boolean;
   discardDraft: () => void;
   takeEarlierVersion: (earlier: Draft) => void;
@@ -53,27 +46,17 @@ export interface Form<Values> extends FormControls {
 export function useForm<Values extends Record<keyof Values, string>>(
   options: FormOptions<Values>,
 ): Form<Values> {
-  const { ownerId, picked = [], remembered = [] } = options;
   const save = useSave();
   const { announce } = useServices();
-  const draft = useDraft(options);
-  const [initial] = useState(options.initial);
-  const [values, setValues] = useState<Values>(() => ({ ...initial, ...draft.read() }));
-  const [isRestored, setIsRestored] = useState(() => Object.keys(draft.read()).length > 0);
+  const { values, hasTyped, restored, draft, change, reset } = useFormValues(options);
   const [problems, setProblems] = useState<FieldProblems>({});
   const [refusals, setRefusals] = useState(0);
   const [takenVersionId, setTakenVersionId] = useState<string>();
-  const latest = useRef(values);
   const isSubmitting = useRef(false);
 
-  const set = (change: Partial<Values>): void => {
-    const next = (latest.current = { ...latest.current, ...change });
-    setValues(next);
-    setProblems((before) => Object.fromEntries(Object.entries(before).filter(([name]) => !(name in change))));
-    if (isSubmitting.current) return;
-    const changed = (Object.keys(next) as (keyof Values)[]).filter((name) => next[name] !== initial[name]);
-    const worthKeeping = changed.some((name) => !picked.includes(name)) ? [...changed, ...remembered] : [];
-    draft.keep(Object.fromEntries(worthKeeping.map((name) => [name, next[name]])));
+  const set = (edits: Partial<Values>): void => {
+    change(edits, { keepsDraft: !isSubmitting.current });
+    setProblems((before) => Object.fromEntries(Object.entries(before).filter(([name]) => !(name in edits))));
   };
 
   const store = async ({ action, after = goBack, ...saveOptions }: Submission): Promise<boolean> => {
@@ -81,7 +64,7 @@ export function useForm<Values extends Record<keyof Values, string>>(
     const tidying = [keepDraft(options, {}), discardDrafts(takenVersionId ? [takenVersionId] : [])];
     const receipt = await save(together(action, ...tidying), saveOptions);
     if (!receipt) return false;
-    draft.keep({});
+    draft.forgetUnstored();
     ignoreSecondTap();
     after(receipt);
     return true;
@@ -93,6 +76,8 @@ export function useForm<Values extends Record<keyof Values, string>>(
     try {
       const submission = await prepare();
       isSubmitting.current = submission !== undefined && (await store(submission));
+      // Whatever was typed while the save was under way is not in the draft yet.
+      if (!isSubmitting.current) set({});
     } catch (error) {
       isSubmitting.current = false;
       if (!(error instanceof InputError)) throw error;
@@ -103,12 +88,13 @@ export function useForm<Values extends Record<keyof Values, string>>(
   };
 
   return {
-    ownerId,
+    ownerId: options.ownerId,
     values,
     set,
     submit,
     refusals,
-    isRestored,
+    hasTyped,
+    restored,
     takenVersionId,
     hasProblems: Object.values(problems).some(Boolean),
     isDraftUnstored: draft.isUnstored,
@@ -118,8 +104,8 @@ export function useForm<Values extends Record<keyof Values, string>>(
       error: problems[name],
     }),
     discardDraft: () => {
-      set(initial);
-      setIsRestored(false);
+      reset();
+      setProblems({});
       setTakenVersionId(undefined);
     },
     takeEarlierVersion: (earlier) => {

@@ -15,6 +15,8 @@ interface RecoveryChoices {
   /** Undefined if there is no safety copy. */
   safetyCopyAt: Instant | undefined;
   restoreSafetyCopy: () => Promise<void>;
+  /** Not while a safety copy is untried, since carrying on would overwrite it. */
+  mayKeepReadable: boolean;
   keepReadable: () => Promise<void>;
 }
 
@@ -24,6 +26,7 @@ export function useRecovery(
 ): RecoveryChoices {
   const { safetyCopy, newId } = useServices();
   const [safetyCopyAt, setSafetyCopyAt] = useState<Instant>();
+  const [hasFailed, setHasFailed] = useState(false);
   const isBusy = useRef(false);
 
   useEffect(() => {
@@ -43,6 +46,7 @@ export function useRecovery(
       });
     } catch {
       isBusy.current = false;
+      setHasFailed(true);
       await tell(
         'That did not work',
         'Nothing was removed. Check that the phone has free space, and try again.',
@@ -52,6 +56,7 @@ export function useRecovery(
 
   return {
     safetyCopyAt,
+    mayKeepReadable: safetyCopyAt === undefined || hasFailed,
     async restoreSafetyCopy() {
       if (safetyCopy)
         await carryOnWith((report) => withSafetyCopy(recovery.readable, safetyCopy, newId, report));

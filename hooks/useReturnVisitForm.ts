@@ -33,7 +33,7 @@ export interface ReturnVisitTarget {
 type TextName = 'personLabel' | 'interests' | 'requests' | 'street' | 'number' | 'unit';
 
 export interface ReturnVisitValues extends Record<
-  TextName | 'nextVisitAt' | 'lat' | 'lng' | 'filedUnder',
+  TextName | 'nextVisitAt' | 'lat' | 'lng' | 'filedUnder' | 'firstCallId',
   string
 > {
   reminder: 'on' | 'off';
@@ -69,6 +69,7 @@ function initialValues(
     number: '',
     unit: '',
     filedUnder: '',
+    firstCallId,
   };
 }
 
@@ -95,14 +96,15 @@ function toInput({
 }
 
 export function useReturnVisitForm(target: ReturnVisitTarget): ReturnVisitFormState {
-  const { person, house, firstCallId } = target;
+  const { person, house } = target;
   const { records } = useRepository();
   const { mayProceed } = useFlagQuestions();
   const form = useForm<ReturnVisitValues>({
     form: 'return visit',
     ownerId: person?.id ?? house?.id ?? NO_PARENT,
     initial: initialValues(records, target),
-    picked: ['nextVisitAt', 'reminder', 'lead', 'lat', 'lng', 'filedUnder'],
+    picked: ['nextVisitAt', 'reminder', 'lead', 'lat', 'lng', 'filedUnder', 'firstCallId'],
+    remembered: target.firstCallId ? ['firstCallId', 'interests', 'requests'] : [],
   });
 
   const { street, number, unit, filedUnder } = form.values;
@@ -128,7 +130,11 @@ export function useReturnVisitForm(target: ReturnVisitTarget): ReturnVisitFormSt
       });
       goBack();
     };
-    return { action: addReturnVisit(where, input, firstCallId), subject, after: houseId ? undefined : after };
+    return {
+      action: addReturnVisit(where, input, form.values.firstCallId),
+      subject,
+      after: houseId ? undefined : after,
+    };
   };
 
   return {

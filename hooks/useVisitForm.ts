@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { checkedVisit, deleteVisit, editVisit, logVisit } from '@/lib/actions/visits';
 import { loggedMessage } from '@/lib/format/words';
 import { addressOf } from '@/lib/records/address';
@@ -35,7 +37,8 @@ export function useVisitForm({ houseId, visit, person }: VisitTarget): VisitForm
   const address = useRecords((records) => addressOf(records, houseId));
   const { beforeOutcomeChange } = useFlagQuestions();
   const save = useSave();
-  const { outcome = '', at = currentInstant(), notes = '', interests = '', requests = '' } = visit ?? {};
+  const [openedAt] = useState(currentInstant);
+  const { outcome = '', at = openedAt, notes = '', interests = '', requests = '' } = visit ?? {};
   const form = useForm<VisitValues>({
     form: 'visit',
     ownerId: visit?.id ?? person?.id ?? houseId,

@@ -21,7 +21,10 @@ interface RecoveryScreenProps {
 
 export function RecoveryScreen({ recovery, onRetry, onRecovered }: RecoveryScreenProps): ReactNode {
   const { readable } = recovery;
-  const { safetyCopyAt, restoreSafetyCopy, keepReadable } = useRecovery(recovery, onRecovered);
+  const { safetyCopyAt, restoreSafetyCopy, mayKeepReadable, keepReadable } = useRecovery(
+    recovery,
+    onRecovered,
+  );
   const { shareFile } = useShare();
   const erase = useErase();
 
@@ -47,14 +50,12 @@ export function RecoveryScreen({ recovery, onRetry, onRecovered }: RecoveryScree
       onPress: () => shareFile(readable, 'json', BACKUP),
     });
   }
-  actions.push(
-    { label: 'Keep what was read', onPress: keepReadable },
-    {
-      label: 'Erase all data',
-      destructive: true,
-      onPress: () => erase('every record, readable or not', async () => onRecovered(await recovery.erase())),
-    },
-  );
+  if (mayKeepReadable) actions.push({ label: 'Keep what was read', onPress: keepReadable });
+  actions.push({
+    label: 'Erase all data',
+    destructive: true,
+    onPress: () => erase('every record, readable or not', async () => onRecovered(await recovery.erase())),
+  });
 
   return (
     <MessageScreen

@@ -26,10 +26,24 @@ export function DraftNotices({ form }: { form: FormControls }): ReactNode {
     }
   };
 
+  const take = async (earlier: Draft): Promise<void> => {
+    const question = {
+      title: 'Replace what you have typed?',
+      message: 'The earlier version takes its place.',
+      label: 'Replace',
+    };
+    if (!form.hasTyped || (await confirm(question))) form.takeEarlierVersion(earlier);
+  };
+  const newerText = form.restored?.newerText.join('\n') || undefined;
+
   return (
     <>
-      {form.isRestored && (
-        <Notice title="Draft restored" actions={[{ label: 'Discard draft', onPress: form.discardDraft }]} />
+      {form.restored && (
+        <Notice
+          title="Draft restored"
+          message={newerText && `Saving it replaces this newer text:\n${newerText}`}
+          actions={[{ label: 'Discard draft', onPress: form.discardDraft }]}
+        />
       )}
       {earlierVersions.map((earlier) => (
         <Notice
@@ -38,7 +52,7 @@ export function DraftNotices({ form }: { form: FormControls }): ReactNode {
           title="Earlier version"
           message={Object.values(earlier.values).join('\n')}
           actions={[
-            { label: 'Use this version', onPress: () => form.takeEarlierVersion(earlier) },
+            { label: 'Use this version', onPress: () => take(earlier) },
             { label: 'Discard this version', onPress: () => discard(earlier) },
           ]}
         />

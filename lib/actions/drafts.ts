@@ -13,11 +13,11 @@ export function discardDrafts(ids: readonly string[]): Action {
 }
 
 /** Keeps what has been typed in a form. With no values, or an owner since deleted, it drops the draft. */
-export function keepDraft(key: DraftKey, values: Draft['values']): Action {
+export function keepDraft(key: DraftKey, values: Draft['values'], base?: Draft['base']): Action {
   return (records, { now, newId }) => {
     const id = findDraft(records, key)?.id ?? newId();
     if (Object.keys(values).length === 0 || records.get('deleted', key.ownerId))
       return { remove: { drafts: [id] } };
-    return { put: { drafts: [{ id, ownerId: key.ownerId, form: key.form, values, savedAt: now }] } };
+    return { put: { drafts: [{ id, ownerId: key.ownerId, form: key.form, values, base, savedAt: now }] } };
   };
 }

@@ -1,5 +1,6 @@
 import { EPOCH } from './instants';
-import type { Instant, Territory } from './types';
+import { fieldsOf } from './tree';
+import type { AnyRecord, Instant, Territory } from './types';
 
 /** Its campaign starts at the epoch, so that visits copied from last week's paper notes count. */
 export function blankTerritory(id: string, name: string, now: Instant): Territory {
@@ -20,4 +21,9 @@ export const RECOVERED = 'Recovered';
 
 export function isRecoveredName(name: unknown, createdAt: Instant): boolean {
   return createdAt === EPOCH && typeof name === 'string' && name.startsWith(RECOVERED);
+}
+
+export function isMadeUp(record: AnyRecord): boolean {
+  const { name, number } = fieldsOf(record);
+  return 'createdAt' in record && isRecoveredName(name ?? number, record.createdAt);
 }

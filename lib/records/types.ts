@@ -115,6 +115,8 @@ export interface Draft {
   /** The form it was typed in, or `EARLIER_VERSION` for text that an import replaced. */
   form: string;
   values: Readonly<Record<string, string>>;
+  /** What those fields held when the typing began, to tell whether they have changed since. */
+  base?: Readonly<Record<string, string>>;
   savedAt: Instant;
 }
 

@@ -27,6 +27,8 @@ export async function matchReminders(
   repository: Repository,
   service: ReminderService,
   clock: () => Instant,
+  /** After a force stop, Android still lists reminders whose alarms are gone. */
+  { trustsList = true } = {},
 ): Promise<ReminderStatus> {
   const { records } = repository;
   let permission = await service.permission();
@@ -39,7 +41,7 @@ export async function matchReminders(
   const now = clock();
   const wanted = permission === 'granted' ? wantedReminders(records, now) : [];
   const wantedIds = new Set(wanted.map(({ id }) => id));
-  const scheduledAt = new Map(existing.map(({ id, at }) => [id, at]));
+  const scheduledAt = new Map(trustsList ? existing.map(({ id, at }) => [id, at]) : []);
   // Android may deliver late, and a reminder that is merely late should still come.
   const isLate = ({ returnVisitId, at }: Reminder): boolean =>
     at <= now && reminderFor(records.get('returnVisits', returnVisitId))?.at === at;

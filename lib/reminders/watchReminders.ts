@@ -29,17 +29,24 @@ export function watchReminders(
 ): ReminderWatch {
   let latest = Promise.resolve();
   let isQueued = false;
+  let trustsList = true;
   const match = (): Promise<void> => {
     if (isQueued) return latest;
     isQueued = true;
     latest = latest.then(async () => {
+      const options = { trustsList };
       isQueued = false;
-      onStatus(await matchReminders(repository, service, clock).catch(() => 'failed' as const));
+      trustsList = true;
+      onStatus(await matchReminders(repository, service, clock, options).catch(() => 'failed' as const));
     });
     return latest;
   };
   const stop = repository.onStored((changes) => {
     if (changes.some(movesReminder)) void match();
   });
-  return { match, stop };
+  const matchAfresh = (): Promise<void> => {
+    trustsList = false;
+    return match();
+  };
+  return { match: matchAfresh, stop };
 }

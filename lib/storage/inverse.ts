@@ -1,17 +1,19 @@
 import type { Change, ChangeSet } from '@/lib/records/changeSet';
 import type { Records } from '@/lib/records/records';
-import { fieldsOf, isTreeCollection, parentIdOf, perCollection, type TreeRecord } from '@/lib/records/tree';
-import type { AnyRecord, RecordLists } from '@/lib/records/types';
+import { fieldsOf, isTreeCollection, perCollection, type TreeRecord } from '@/lib/records/tree';
+import type { AnyRecord, Draft, RecordLists } from '@/lib/records/types';
 
 /** Takes `changes` back, and leaves alone whatever has been edited since. */
 export function inverseOf(changes: readonly Change[], records: Records): ChangeSet {
   const put = perCollection((): AnyRecord[] => []);
   const remove = perCollection((): string[] => []);
   const removedIds = new Set(changes.filter(({ after }) => !after).map(({ id }) => id));
+  // Undoing a save gives its text back as a draft, so a stray tap on Undo loses nothing.
+  const mayReturn = ({ ownerId }: Draft): boolean =>
+    removedIds.has(ownerId) || !records.get('deleted', ownerId);
 
   for (const { collection, id, before, after } of changes) {
-    if (collection === 'drafts' && before && removedIds.has(parentIdOf(collection, before)))
-      put.drafts.push(before);
+    if (collection === 'drafts' && !after && mayReturn(before as Draft)) put.drafts.push(before as Draft);
     if (!isTreeCollection(collection)) continue;
     const current = records.get(collection, id);
     if (!before) remove[collection].push(id);

@@ -2,13 +2,13 @@ import type { Records } from '@/lib/records/records';
 import { COLLECTIONS } from '@/lib/records/tree';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 
-import { partKey, partsAmong, serialAfter } from './layout';
+import { partKey, partsAmong, serialAfter, type Part } from './layout';
 import { PartWriter, type StoredState } from './PartWriter';
 import { QueuedRepository, type Sources } from './QueuedRepository';
 import { readStore, type DamagedStore } from './readStore';
 import { RecordIndex } from './RecordIndex';
 import type { Repository } from './repository';
-import { salvage } from './salvage';
+import { salvage, withoutDeleted } from './salvage';
 
 /** A store that did not open whole. Nothing is written until one of the two choices is made. */
 export interface Recovery {
@@ -35,6 +35,7 @@ export async function openRepository(options: OpenOptions): Promise<Opening> {
   if (reading.condition === 'newer') return { state: 'newer' };
   if (reading.condition === 'damaged') return offerRecovery(reading, options);
   if (reading.condition === 'blank') return startAfresh(options);
+  if (reading.revived.length > 0) return takeBack(reading, reading.revived, options);
 
   const writer = new PartWriter(options.store, reading);
   // Writing the root again proves that it is the stored one, after which leftovers can go.
@@ -55,10 +56,26 @@ async function startAfresh(options: OpenOptions): Promise<Opening> {
   return { state: 'ready', repository: new QueuedRepository(new RecordIndex(), writer, options) };
 }
 
+/** A failure that has passed must not strand its records, so they rejoin those that the user carried on with. */
+async function takeBack(
+  stored: StoredState,
+  revived: readonly Part[],
+  options: OpenOptions,
+): Promise<Opening> {
+  const offer = offerRecovery(
+    { ...stored, parts: [...withoutDeleted(revived, stored.parts), ...stored.parts] },
+    options,
+  );
+  return offer.recovery.keep(offer.recovery.readable).then(
+    (repository) => ({ state: 'ready', repository }),
+    () => offer,
+  );
+}
+
 function offerRecovery(
   { parts, rootText, next }: Omit<DamagedStore, 'condition'>,
   options: OpenOptions,
-): Opening {
+): Opening & { state: 'damaged' } {
   const readKeys = new Set(parts.map(partKey));
 
   const replaceWith = async (records: Records, mayRemove: (key: string) => boolean): Promise<Repository> => {

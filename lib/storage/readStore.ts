@@ -29,7 +29,13 @@ export interface DamagedStore extends Pick<StoredState, 'parts' | 'rootText' | '
 }
 
 export type StoreReading =
-  { condition: 'blank' } | { condition: 'newer' } | DamagedStore | ({ condition: 'whole' } & StoredState);
+  | { condition: 'blank' }
+  | { condition: 'newer' }
+  | DamagedStore
+  | ({
+      condition: 'whole';
+      /** Parts that an earlier recovery could not read, and that now can be. */ revived: readonly Part[];
+    } & StoredState);
 
 /** Reads everything and writes nothing. Only a store with no root and no parts is blank. */
 export async function readStore(store: KeyValueStore): Promise<StoreReading> {
@@ -54,7 +60,8 @@ export async function readStore(store: KeyValueStore): Promise<StoreReading> {
 
     const needed = new Set([...listed.map(partKey), ...root.unread]);
     const leftovers = present.map(partKey).filter((key) => !needed.has(key));
-    return { condition: 'whole', ...found, unread: root.unread, leftovers };
+    const revived = await readParts(store, partsAmong(root.unread));
+    return { condition: 'whole', ...found, revived, unread: root.unread, leftovers };
   } catch {
     return { condition: 'damaged', parts: await readParts(store, present), next: serialAfter(present) };
   }

@@ -21,7 +21,8 @@ export interface SafetyCopyWatch {
 
 /** Renews the copy at the first change of each day, and removes it when no record is left. */
 export function watchSafetyCopy(repository: Repository, copy: SafetyCopy, clock = Date.now): SafetyCopyWatch {
-  let isStale = false;
+  // The app may have been killed before it last caught up.
+  let isStale = true;
   let lastTry: number | undefined;
   let work = Promise.resolve();
   const isEmpty = (): boolean => repository.records.list('territories').length === 0;

@@ -1,8 +1,8 @@
-import { blankTerritory, RECOVERED } from '@/lib/records/blanks';
+import { blankTerritory, isMadeUp, RECOVERED } from '@/lib/records/blanks';
 import { houseKey, streetKey, territoryKey } from '@/lib/records/identity';
 import { EPOCH } from '@/lib/records/instants';
 import { TEXT_RULES, type TextRule } from '@/lib/records/limits';
-import { perCollection, TREE_COLLECTIONS } from '@/lib/records/tree';
+import { parentIdOf, perCollection, TREE_COLLECTIONS } from '@/lib/records/tree';
 import type { AnyRecord, Collection, House, RecordLists, RecordOf, Street } from '@/lib/records/types';
 
 import type { Part } from './layout';
@@ -12,9 +12,11 @@ type Found = { [C in Collection]: Map<string, RecordOf[C]> };
 /** Makes a sound tree of whichever parts could be read, leaving no record out. */
 export function salvage(parts: readonly Part[], newId: () => string): RecordLists {
   const byId = perCollection(() => new Map<string, AnyRecord>());
-  // Without a root, a record may turn up in an old part too. The later part wins.
+  // Without a root, a record may turn up in an old part too. The later part wins, unless it only has a stand-in.
   for (const { collection, records } of [...parts].sort((a, b) => a.serial - b.serial)) {
-    for (const record of records) byId[collection].set(record.id, record);
+    for (const record of records) {
+      if (!isMadeUp(record) || !byId[collection].has(record.id)) byId[collection].set(record.id, record);
+    }
   }
   const found = byId as Found;
 
@@ -35,6 +37,18 @@ export function salvage(parts: readonly Part[], newId: () => string): RecordList
   );
   numberRepeats(found.houses, 'number', TEXT_RULES.houseNumber, (house) => house.streetId + houseKey(house));
   return perCollection((collection) => [...byId[collection].values()]) as RecordLists;
+}
+
+/** Old parts without whatever the current ones say has been deleted since. */
+export function withoutDeleted(old: readonly Part[], current: readonly Part[]): Part[] {
+  const deletions = current.filter(({ collection }) => collection === 'deleted');
+  const deleted = new Set(deletions.flatMap(({ records }) => records).map(({ id }) => id));
+  return old.map((part) => ({
+    ...part,
+    records: part.records.filter(
+      (record) => !deleted.has(record.id) && !deleted.has(parentIdOf(part.collection, record)),
+    ),
+  }));
 }
 
 /** A stand-in parent takes the lost one's id, so that importing a backup puts its children back in place. */

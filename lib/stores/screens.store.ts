@@ -12,7 +12,7 @@ interface ScreensState {
   /** The import that is waiting for the user's answer. */
   pendingImport?: Merge;
   /** Drafts that the store refused, so that leaving the form still loses nothing. */
-  unstoredDrafts: Readonly<Record<string, Draft['values'] | undefined>>;
+  unstoredDrafts: Readonly<Record<string, Pick<Draft, 'values' | 'base'> | undefined>>;
 }
 
 export const useScreensStore = create<ScreensState>(() => ({ segment: 'due', unstoredDrafts: {} }));

@@ -1,5 +1,5 @@
 import { treeOf } from '@/test/support/exchange';
-import { aVisit, elmStreet } from '@/test/support/fixtures';
+import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 
 import { expect, test } from './app';
 
@@ -137,4 +137,31 @@ test.describe('in Auckland', () => {
       }
     });
   }
+});
+
+test('undoing a saved visit gives its text back as a draft', async ({ app }) => {
+  await app.open('/house/h3', elmStreet());
+  await app.tap('Log visit', 'Conversation');
+  await app.fill({ 'Conversation notes': 'A long talk' });
+  await app.tap('Save');
+  await app.control('Log visit').waitFor();
+  await app.tap('Undo', 'Log visit');
+  await expect(app.field('Conversation notes')).toHaveValue('A long talk');
+});
+
+test('an old draft shows the newer text that it would replace, and leaves a newer date alone', async ({
+  app,
+}) => {
+  const person = aPerson('h3', { interests: 'Newer', nextVisitAt: '2027-03-01T10:00:00.000Z' });
+  const typed = {
+    values: { interests: 'Drafted', nextVisitAt: '2027-02-01T10:00:00.000Z' },
+    base: { interests: 'Old', nextVisitAt: '' },
+  };
+  const drafts = [
+    { id: 'draft', ownerId: person.id, form: 'return visit', savedAt: person.createdAt, ...typed },
+  ];
+  await app.open(`/return-visit/${person.id}/edit`, { ...elmStreet(), returnVisits: [person], drafts });
+  await expect(app.field('Interests')).toHaveValue('Drafted');
+  await expect(app.text('Saving it replaces this newer text: Newer')).toBeVisible();
+  await expect(app.field('Next visit')).toHaveValue('2027-03-01T10:00');
 });

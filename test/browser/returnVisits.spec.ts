@@ -20,6 +20,7 @@ test('“Save and add return visit” carries the wishes over, and makes the vis
   await app.fill({ Interests: 'History', Requests: 'Large print' });
   await app.tap('Save and add return visit');
   await app.fill({ 'Person label': 'Lodger' });
+  await app.tap('Back', 'Add return visit');
   await expect(app.field('Requests')).toHaveValue('Large print');
   await app.tap('Save');
   await expect(app.part('visit')).toContainText('Call on Lodger');

@@ -76,6 +76,14 @@ describe.each(['ios', 'android'] as const)('on %s', (system) => {
     },
   );
 
+  test('a launch sets listed reminders again, since a force stop leaves them listed but dead', async () => {
+    const match = await phoneWith(3);
+    await match();
+    centre.beforeSchedule = jest.fn();
+    await match();
+    expect(centre.beforeSchedule).toHaveBeenCalledTimes(3);
+  });
+
   test('the tap that launched the app is reported once, as are later ones', () => {
     const tapOn = (returnVisitId: string) => ({
       notification: { request: { content: { data: { returnVisitId } } } },

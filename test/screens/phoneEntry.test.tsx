@@ -89,6 +89,8 @@ test('after Android wipes the store, the safety copy is offered, and Erase remov
 
   await AsyncStorage.clear();
   await launchOnAndroid();
+  await see(/Restore the safety copy/);
+  expect(screen.queryByText('Keep what was read')).toBeNull();
   await press(/Restore the safety copy/);
   expect(await see('Elm Street, at 1')).toBeOnTheScreen();
 

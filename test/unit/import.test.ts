@@ -6,13 +6,15 @@ import { deleteReturnVisit } from '@/lib/actions/returnVisits';
 import { arrangeTerritory, startCampaign } from '@/lib/actions/territories';
 import { editVisit, logVisit } from '@/lib/actions/visits';
 import { FileError } from '@/lib/exchange/format';
+import { blankTerritory, RECOVERED } from '@/lib/records/blanks';
+import { EPOCH } from '@/lib/records/instants';
 import { callsOn } from '@/lib/records/order';
 import { houseSummary } from '@/lib/records/status';
 import { RecordIndex } from '@/lib/storage/RecordIndex';
 import { exportText, importInto, previewImport, repositoryWith, treeOf } from '@/test/support/exchange';
 import { caseRecords, CASES_TEXT, elmStreet, testFile } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';
-import { openReady, setUpStreet } from '@/test/support/repository';
+import { openReady, saveAdding, setUpStreet } from '@/test/support/repository';
 
 /** The status cases with one thing changed at house 3. */
 function withHouse3(house: object, visit: object = {}) {
@@ -166,6 +168,29 @@ describe('merging', () => {
     expect(findDraft(phone.records, { ownerId: older, form: 'visit' })?.values).toEqual({
       notes: 'Half typed',
     });
+  });
+
+  test('joining a namesake whose notes were erased keeps this phone’s as an earlier version', async () => {
+    const [phone, tablet] = [await openReady(), await openReady()];
+    phone.save(saveTerritory({ name: 'North', notes: 'Gate code 12' }));
+    const [id] = await saveAdding(tablet, 'territories', saveTerritory({ name: 'North', notes: 'Oops' }));
+    tablet.save(saveTerritory({ name: 'North' }, id));
+    await importInto(phone, exportText(tablet.records));
+    expect(phone.records.list('drafts')).toMatchObject([{ values: { notes: 'Gate code 12' } }]);
+  });
+
+  test('parents made up by two recoveries are not taken for one place', async () => {
+    const recovered = (id: string) => repositoryWith({ territories: [blankTerritory(id, RECOVERED, EPOCH)] });
+    const phone = await recovered('a');
+    await importInto(phone, exportText((await recovered('b')).records));
+    expect(phone.records.list('territories')).toHaveLength(2);
+  });
+
+  test('a file that moves a person next door leaves no call pointing at them from the old house', async () => {
+    const at = (houseId: string) => ({ ...elmStreet(), returnVisits: [{ ...person, houseId }] });
+    const phone = await repositoryWith({ ...at('h1'), visits: [{ ...call, houseId: 'h1' }] });
+    await importInto(phone, exportText(new RecordIndex(at('h2'))));
+    expect((await importInto(await openReady(), exportText(phone.records))).counts.visits.added).toBe(1);
   });
 
   test('an edit made between the preview and the import is not overwritten', async () => {

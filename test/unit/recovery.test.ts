@@ -1,3 +1,4 @@
+import { deletePlace } from '@/lib/actions/deletePlace';
 import { saveTerritory } from '@/lib/actions/territories';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
 import type { SafetyCopy } from '@/lib/services/files';
@@ -103,6 +104,25 @@ test('being killed at any step of Keep loses nothing that could be read', async 
     expect(treeOf(records).visits).toEqual(whole.visits);
   }
 });
+
+test.each(['keys', 't', 'v'])(
+  'records left behind by a passing failure (%s) return at the next launch, unless deleted since',
+  async (failing) => {
+    const { store, keyOf, whole } = await storedCases();
+    const badKey = keyOf(failing);
+    store.faultAt = ({ operation, key }) =>
+      operation === failing || (key && key === badKey) ? 'fail' : undefined;
+    const recovery = await recoveryOf(store);
+    store.faultAt = () => undefined;
+    const { houseId } = whole.visits[0];
+    await (await recovery.keep(recovery.readable)).save(deletePlace('houses', houseId)).stored;
+
+    const { territories, visits } = treeOf((await openReady(store)).records);
+    expect(territories).toEqual(whole.territories);
+    expect(visits).toEqual(whole.visits.filter((visit) => failing === 'keys' || visit.houseId !== houseId));
+    expect(JSON.parse(store.values.get(ROOT_KEY)!).unread).toEqual([]);
+  },
+);
 
 describe('the safety copy', () => {
   async function watched() {

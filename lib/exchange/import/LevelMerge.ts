@@ -1,4 +1,4 @@
-import { isRecoveredName } from '@/lib/records/blanks';
+import { isMadeUp } from '@/lib/records/blanks';
 import { houseKey, streetKey, territoryKey } from '@/lib/records/identity';
 import type { Records } from '@/lib/records/records';
 import {
@@ -58,6 +58,10 @@ export class LevelMerge {
     return match;
   }
 
+  matches(): Match[] {
+    return this.all.filter(({ joinedTo }) => !joinedTo);
+  }
+
   /** The matches that the file had a part in. */
   touched(): Match[] {
     return this.all.filter(
@@ -90,7 +94,8 @@ export class LevelMerge {
     if (!nameKey) return;
     const byName = new Map<string, Match>();
     for (const match of this.all) {
-      if (match.joinedTo) continue;
+      // Two parents named "Recovered" need not be the same place.
+      if (match.joinedTo || isMadeUp(match.merged)) continue;
       const key = `${parentIdOf(this.collection, match.merged)}\u0000${nameKey(match.merged)}`;
       const namesake = byName.get(key);
       if (namesake) this.join(namesake, match);
@@ -143,8 +148,4 @@ export class LevelMerge {
       ? { ...record, [field]: parent.id }
       : record;
   }
-}
-
-function isMadeUp(parent: TreeRecord): boolean {
-  return isRecoveredName(fieldsOf(parent).name ?? fieldsOf(parent).number, parent.createdAt);
 }

@@ -50,6 +50,7 @@ type Levels = Record<TreeCollection, LevelMerge>;
 export function* mergeFile(records: Records, request: MergeRequest, context: ActionContext): Steps<Merge> {
   const basis = COLLECTIONS.map((collection) => records.list(collection));
   const levels = yield* mergeLevels(records, request);
+  levels.visits.matches().forEach((match) => relinkCall(match, levels, records));
 
   const put = perCollection((): AnyRecord[] => []);
   const remove = perCollection((): string[] => []);
@@ -61,7 +62,6 @@ export function* mergeFile(records: Records, request: MergeRequest, context: Act
   for (const collection of TREE_COLLECTIONS) {
     preview.keptOut += levels[collection].keptOut;
     levels[collection].touched().forEach((match) => {
-      if (collection === 'visits') relinkCall(match, levels, records);
       const effect = effectOf(match);
       preview.counts[collection][effect] += 1;
       if (effect === 'unchanged') return;
@@ -136,7 +136,9 @@ function draftsAfterMerge(
 ): Draft[] {
   const moving = own.id === merged.id ? [] : records.childrenOf('drafts', own.id);
   const drafts = moving.map((draft) => ({ ...draft, ownerId: merged.id }));
-  const replaced = outgoingText(own, merged, 'replaced');
+  // Whoever erased a namesake's text had never seen this record's.
+  const unseen = own.formerIds === merged.formerIds ? [] : outgoingText(own, merged, 'removed');
+  const replaced = [...outgoingText(own, merged, 'replaced'), ...unseen];
   if (replaced.length === 0) return drafts;
   const values = Object.fromEntries(replaced);
   return [...drafts, { id: newId(), ownerId: merged.id, form: EARLIER_VERSION, values, savedAt: now }];
