@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = 'app.doorbook.mobile';
 const VIOLET = '#5f09fe';
@@ -71,7 +71,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withGradleProperties(config, (gradle) => {
+// Reminders are local, so the push entitlement that expo-notifications adds would only get in the way of signing.
+const withoutPush = withEntitlementsPlist(config, (plist) => {
+  delete plist.modResults['aps-environment'];
+  return plist;
+});
+
+export default withGradleProperties(withoutPush, (gradle) => {
   gradle.modResults = [
     ...gradle.modResults.filter((line) => !('key' in line) || line.key !== STORE_SIZE.key),
     STORE_SIZE,

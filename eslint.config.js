@@ -94,6 +94,13 @@ module.exports = defineConfig([
         ...MISSING_ON_HERMES,
         { property: 'localeCompare', message: 'It stalls long lists on Hermes. Sort by naturalKey.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name=/^min(Width|Height)$/] > Literal[value=/%$/]',
+          message: 'On a phone, Yoga takes this share of the grandparent, not the parent.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

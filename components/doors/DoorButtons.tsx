@@ -74,7 +74,7 @@ const useStyles = themedStyles((colors) => ({
   button: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '43%',
+    minWidth: 74,
     alignItems: 'center',
     gap: 2,
     borderRadius: RADIUS.control,

@@ -31,9 +31,11 @@ export function Tries({ house, room }: { house: House; room: number }): ReactNod
   return (
     <View>
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false}>
-        <Text size="caption" color="secondary">
-          Tried {tries.map(formatWeekdayTime).reverse().join(' · ')}
-        </Text>
+        <View>
+          <Text size="caption" color="secondary">
+            Tried {tries.map(formatWeekdayTime).reverse().join(' · ')}
+          </Text>
+        </View>
       </ScrollView>
       <Text
         size="caption"

@@ -46,5 +46,5 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: 0 },
-  tab: { flexGrow: 1, minWidth: '17%', alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  tab: { flexGrow: 1, minWidth: 54, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
 });

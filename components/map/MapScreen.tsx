@@ -12,7 +12,6 @@ import { PIN_COLORS, SPACE } from '@/constants/theme';
 import { useMapSpots } from '@/hooks/useMapSpots';
 import { useServices } from '@/hooks/useServices';
 import { listed } from '@/lib/format/words';
-import { regionAround } from '@/lib/records/pins';
 
 import { MapSurface } from './MapSurface';
 import { NotOnMap } from './NotOnMap';
@@ -62,9 +61,9 @@ export function MapScreen(): ReactNode {
     <Screen>
       <TabTopBar title="Map" action={<PinLegend />} />
       <Column fill>
-        {/* A new set of places gets a newly framed map. */}
+        {/* New pins get a new map: it frames them, and Android would otherwise keep removed ones. */}
         <MapSurface
-          key={JSON.stringify(regionAround(spots))}
+          key={pins.map(({ id, color }) => id + color).join()}
           pins={pins}
           frame={spots}
           onPressPin={setChosenId}

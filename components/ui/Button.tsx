@@ -72,5 +72,5 @@ const useStyles = themedStyles((colors) => ({
   bare: {},
   dangerFill: { backgroundColor: colors.dangerFill },
   dangerOutline: { borderColor: colors.danger },
-  grow: { flexGrow: 1, minWidth: '45%' },
+  grow: { flexGrow: 1, minWidth: 132 },
 }));

@@ -9,7 +9,14 @@ const HEIGHT = 6;
 export function ProgressBar({ label, percent }: { label: string; percent: number }): ReactNode {
   const { colors } = useLook();
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
       <Svg width="100%" height={HEIGHT}>
         <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.border} />
         <Rect width={`${percent}%`} height={HEIGHT} rx={HEIGHT / 2} fill={colors.brand} />

@@ -30,6 +30,8 @@ export function GoogleMapCanvas({
 
   return (
     <MapView
+      // Android reads the style only when the map is made.
+      key={String(dark)}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialRegion={{ latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan }}
@@ -44,11 +46,10 @@ export function GoogleMapCanvas({
     >
       {pins.map((pin) => (
         <Marker
-          // Android does not redraw a marker whose colour changes.
-          key={pin.id + pin.color}
+          key={pin.id}
           coordinate={{ latitude: pin.lat, longitude: pin.lng }}
           pinColor={pin.color}
-          accessibilityLabel={pin.label}
+          title={pin.label}
           onPress={() => onPressPin?.(pin.id)}
         />
       ))}

@@ -35,6 +35,8 @@ async function writeExport({ name, format, text }: OutgoingFile): Promise<File> 
   }
 }
 
+const SHEET_OPENS_MS = 1000;
+
 let isSharing = false;
 
 /** Android rejects a second share sheet and iOS stacks it, so neither gets the chance. */
@@ -52,8 +54,11 @@ export const deviceFiles: FileService = {
   shareFile: (file) =>
     oneAtATime(async () => shareAsync((await writeExport(file)).uri, FILE_TYPES[file.format])),
 
-  // expo-sharing takes files only.
-  shareText: (message) => oneAtATime(() => Share.share({ message })),
+  // expo-sharing takes files only. On iOS, Share never answers if the user backs out of the app they chose.
+  shareText: (message) =>
+    oneAtATime(() =>
+      Promise.race([Share.share({ message }), new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS))]),
+    ),
 
   async pickFile(checkSize) {
     // Any type, because mail and chat apps label JSON unreliably.

@@ -6,6 +6,8 @@ import { withTimeLimit } from '@/lib/services/timeLimit';
 
 const LOOKUP_LIMIT_MS = 8_000;
 const POSITION_LIMIT_MS = 15_000;
+/** With only an approximate location allowed, the pin would land streets away. */
+const ROUGHEST_FIX_METRES = 100;
 
 async function isAllowed(): Promise<boolean> {
   const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
@@ -24,6 +26,7 @@ export const deviceLocation: LocationService = {
       if (!(await isAllowed())) return 'denied';
       const finding = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
       const { coords } = await withTimeLimit(POSITION_LIMIT_MS, finding);
+      if ((coords.accuracy ?? 0) > ROUGHEST_FIX_METRES) return 'unavailable';
       return { lat: coords.latitude, lng: coords.longitude };
     } catch {
       return 'unavailable';

@@ -2,7 +2,7 @@ import type { Coordinates } from '@/lib/records/types';
 
 export interface MapPin extends Coordinates {
   id: string;
-  /** For screen readers. */
+  /** Names the pin when it is tapped, and to screen readers. */
   label: string;
   color: string;
 }

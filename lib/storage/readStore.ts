@@ -74,8 +74,10 @@ async function readTexts(
   try {
     return await store.multiGet(keys);
   } catch {
-    // One bad value fails its whole batch, so ask for each by itself.
-    return keys.length > 1 ? (await Promise.all(keys.map((key) => readTexts(store, [key])))).flat() : [];
+    // One bad value fails its whole batch. AsyncStorage also batches calls made together, so ask in turn.
+    const entries = [];
+    for (const key of keys.length > 1 ? keys : []) entries.push(...(await readTexts(store, [key])));
+    return entries;
   }
 }
 

@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { DARK, LIGHT } from '@/constants/theme';
 import type { ThemeChoice } from '@/lib/records/types';
@@ -16,5 +16,7 @@ export function LookProvider({ choice, fontScale, children }: LookProviderProps)
   const system = useColorScheme();
   const colors = (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
   const look = useMemo(() => ({ colors, fontScale }), [colors, fontScale]);
+  // Carries the choice to the phone's own pickers and bars. A browser has no such call.
+  useEffect(() => Appearance.setColorScheme?.(choice === 'system' ? 'unspecified' : choice), [choice]);
   return <LookContext value={look}>{children}</LookContext>;
 }

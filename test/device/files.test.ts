@@ -54,6 +54,13 @@ test('a second share is blocked while one is open, and text goes through Share',
   expect(share.mock.calls).toEqual([[{ message: 'later' }]]);
 });
 
+test('a text share that iOS never answers does not block a later backup', async () => {
+  jest.spyOn(Share, 'share').mockReturnValue(new Promise(() => undefined));
+  await deviceFiles.shareText('abandoned');
+  await deviceFiles.shareFile(CSV);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
 test('a full disk shares nothing and leaves no half file', async () => {
   disk.isFull = true;
   await expect(deviceFiles.shareFile(CSV)).rejects.toThrow('No space');

@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   ['is slow', after(14_900, { coords: COORDS }), FOUND],
+  ['is only approximate', after(10, { coords: { ...COORDS, accuracy: 2000 } }), 'unavailable'],
   ['hangs', hangs, 'unavailable'],
   ['throws', throws, 'unavailable'],
 ])('a position that %s ends within 15 seconds', async (_name, locate, result) => {

@@ -19,6 +19,8 @@ export class MemoryStore implements KeyValueStore {
   /** Awaited before each write, to make the store slow. */
   pause: (() => Promise<void>) | undefined;
   private killed = false;
+  private readonly wanted: string[] = [];
+  private batch: ReturnType<KeyValueStore['multiGet']> | undefined;
 
   constructor(readonly values = new Map<string, string>()) {}
 
@@ -31,7 +33,17 @@ export class MemoryStore implements KeyValueStore {
     return this.step('keys', undefined, () => [...this.values.keys()]);
   }
 
+  /** As in AsyncStorage, calls made together are one read, and fail together. */
   async multiGet(keys: readonly string[]) {
+    this.wanted.push(...keys);
+    this.batch ??= Promise.resolve().then(() => {
+      this.batch = undefined;
+      return this.read(this.wanted.splice(0));
+    });
+    return (await this.batch).filter(([key]) => keys.includes(key));
+  }
+
+  private read(keys: readonly string[]) {
     return keys.map((key) =>
       this.step('get', key, () => {
         const value = this.values.get(key) ?? null;

@@ -57,6 +57,7 @@ test('every Android permission, the libraries’ included, has a reason', () => 
 });
 
 test('every iOS permission text has a reason, and nothing runs in the background', () => {
+  expect(ios.entitlements).toEqual({});
   expect(
     Object.keys(ios.infoPlist)
       .filter((key) => /UsageDescription|BackgroundModes/.test(key))

@@ -77,6 +77,7 @@ test('an unread part outlives Keep and later launches, and goes only with Erase'
   const key = keyOf('v');
   store.values.set(key, 'x'.repeat(3_000_000));
   const recovery = await recoveryOf(store);
+  expect(recovery.readable.list('houses')).toHaveLength(18);
   await recovery.keep(recovery.readable);
   const repository = await openReady(store);
   await repository.save(saveTerritory({ name: 'South' })).stored;
