@@ -11,11 +11,16 @@ import { ReminderBanner, SharedTextDialog } from './panel/SystemSurfaces';
 import { useSampleLoading } from './samples/loadSample';
 import { standInServices } from './standIns/standInServices';
 
+/** As on a phone, so that a long list beneath another screen keeps its place. */
+const KEEP_SCREENS_LAID_OUT =
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
+
 function DevApp(): ReactNode {
   // The store has one writer at a time, so the app steps aside while a sample is written.
   const isLoadingSample = useSampleLoading();
   return (
     <Column fill>
+      <style>{KEEP_SCREENS_LAID_OUT}</style>
       <Panel />
       {isLoadingSample ? <p>Loading the sample…</p> : <Doorbook services={standInServices} />}
       <ReminderBanner />

@@ -1,16 +1,21 @@
 import { router } from 'expo-router';
 
+import { ignoreSecondTap } from '@/lib/stores/overlay.store';
+
 /** After a deep link there is nothing to go back to, so it goes home. */
 export function goBack(): void {
+  ignoreSecondTap();
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
 
 /** Opens a route such as `/house/[id]`. Ids go as parameters, since imported ones can hold any character. */
 export function goTo(pathname: `/${string}`, params?: Record<string, string | undefined>): void {
+  ignoreSecondTap();
   router.navigate({ pathname, params });
 }
 
 export function goHome(): void {
+  ignoreSecondTap();
   router.dismissTo('/');
 }

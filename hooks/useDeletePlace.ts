@@ -1,7 +1,6 @@
 import { deletePlace, type PlaceCollection } from '@/lib/actions/deletePlace';
-import { countedRecords, listed } from '@/lib/format/words';
+import { describeCounts } from '@/lib/format/words';
 import { subtreeOf } from '@/lib/records/descendants';
-import { TREE_COLLECTIONS } from '@/lib/records/tree';
 import { confirm } from '@/lib/stores/overlay.store';
 
 import { useRepository } from './useRepository';
@@ -27,8 +26,8 @@ export function useDeletePlace(): DeletePlace {
 
   return async (collection, id, name, leave) => {
     const subtree = subtreeOf(records, collection, id);
-    const beneath = TREE_COLLECTIONS.slice(TREE_COLLECTIONS.indexOf(collection) + 1);
-    const message = `This also deletes ${listed(beneath.map((level) => countedRecords(subtree[level].length, level)))}.`;
+    const beneath = describeCounts((level) => (level === collection ? 0 : subtree[level].length), '');
+    const message = beneath ? `This also deletes ${beneath}.` : 'It holds no other records.';
     if (!(await confirm({ title: `Delete ${name}?`, message, label: 'Delete', destructive: true }))) return;
     leave();
     await save(deletePlace(collection, id), { subject: `Deleting ${name}`, done: DONE[collection] });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { together } from '@/lib/actions/combine';
-import { discardDrafts, keepDraft, type DraftKey } from '@/lib/actions/drafts';
+import { discardDrafts, keepDraft } from '@/lib/actions/drafts';
 import type { Action } from '@/lib/records/changeSet';
 import { InputError, type FieldProblems } from '@/lib/records/limits';
 import type { Draft } from '@/lib/records/types';

@@ -7,7 +7,7 @@ import { checkFileSize, decodeFile, readFile } from '@/lib/exchange/import/readF
 import { finishGently, within, type Steps } from '@/lib/exchange/steps';
 import { counted, formatCount } from '@/lib/format/words';
 import { currentInstant } from '@/lib/records/instants';
-import { ignoreSecondTap, tell } from '@/lib/stores/overlay.store';
+import { tell } from '@/lib/stores/overlay.store';
 import { reportAndDraw, withProgress, type ReportProgress } from '@/lib/stores/progress';
 import { useScreensStore } from '@/lib/stores/screens.store';
 import { showToast } from '@/lib/stores/toast.store';
@@ -77,7 +77,6 @@ export function useImport(): Importing {
         const updated = totalOf(merge.preview, 'updated');
         if (added + updated > MANY_RECORDS) await reportAndDraw(report, 0.5);
         await repository.importTree(merge).stored;
-        ignoreSecondTap();
         goBack();
         showToast(`Imported ${counted(added, 'new record')}, ${formatCount(updated)} updated`);
       }),

@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 const MESSAGES = {
   looking: 'Looking… You can save without waiting.',
   not_found: 'Address not found or offline',
-  unavailable: 'Your location could not be found. Look up the address or place the pin.',
+  unavailable: 'Your exact location could not be found. Look up the address or place the pin.',
   denied: 'Location is off for Doorbook. Look up the address or place the pin.',
 };
 

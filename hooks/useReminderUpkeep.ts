@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { watchReminders } from '@/lib/reminders/watchReminders';
-import { closeSheet } from '@/lib/stores/overlay.store';
+import { closeSheet, dismissDialog } from '@/lib/stores/overlay.store';
 import { usePhoneStore } from '@/lib/stores/phone.store';
 
 import { goTo } from './navigation';
@@ -30,6 +30,7 @@ export function useReminderUpkeep(): void {
     () =>
       reminders.onOpened((id) => {
         closeSheet();
+        dismissDialog();
         goTo('/return-visit/[id]', { id });
       }),
     [reminders],

@@ -26,9 +26,13 @@ export type Save = (action: Action, options: SaveOptions) => Promise<Receipt | u
 function makeSave(repository: Repository, { haptics, announce }: Services): Save {
   const undo = (subject: string, receipts: (Receipt | undefined)[]): ToastAction => ({
     label: 'Undo',
-    onPress: () => {
-      for (const receipt of receipts) if (receipt) void save(receipt.undo, { subject: `Undo at ${subject}` });
-      announce('Undone');
+    onPress: async () => {
+      const undoing = receipts.flatMap((receipt) =>
+        receipt ? save(receipt.undo, { subject: `Undo (${subject})` }) : [],
+      );
+      if ((await Promise.all(undoing)).every(Boolean)) announce('Undone');
+      // What was deleted exists only in this receipt, so the offer waits until there is room to take it.
+      else showToast('That could not be undone yet', [undo(subject, receipts)], { stays: true });
     },
   });
 

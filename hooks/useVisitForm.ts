@@ -7,7 +7,7 @@ import { currentInstant } from '@/lib/records/instants';
 import { hasText } from '@/lib/records/text';
 import type { Outcome, ReturnVisit, Visit } from '@/lib/records/types';
 import type { Receipt } from '@/lib/storage/repository';
-import { confirm, ignoreSecondTap } from '@/lib/stores/overlay.store';
+import { confirm } from '@/lib/stores/overlay.store';
 
 import { goBack } from './navigation';
 import { useFlagQuestions } from './useFlagQuestions';
@@ -78,7 +78,6 @@ export function useVisitForm({ houseId, visit, person }: VisitTarget): VisitForm
       return;
     const choices = await beforeOutcomeChange(houseId, doomed.outcome, undefined);
     if (!choices) return;
-    ignoreSecondTap();
     goBack();
     await save(deleteVisit(doomed.id, choices), { subject: address, done: `${address}: visit deleted` });
   };

@@ -7,6 +7,8 @@ import { OUTCOME_LOOKS } from '@/components/visits/outcomeLooks';
 import { goTo } from '@/hooks/navigation';
 import { useQuickLog } from '@/hooks/useQuickLog';
 import { useRecords } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
+import { rememberWalk } from '@/lib/actions/settings';
 import { OUTCOME_LABELS } from '@/lib/format/words';
 import { activeReturnVisits } from '@/lib/records/due';
 import { OUTCOMES, type WalkingOrder } from '@/lib/records/types';
@@ -22,6 +24,8 @@ export function AnsweredSheet({
   order: WalkingOrder | undefined;
 }): ReactNode {
   const people = useRecords((records) => activeReturnVisits(records, houseId));
+  const streetId = useRecords((records) => records.get('houses', houseId)?.streetId);
+  const save = useSave();
   const log = useQuickLog();
 
   const calls = people.map(({ id, personLabel }): ListRowProps => ({
@@ -36,6 +40,7 @@ export function AnsweredSheet({
   }));
   const openForm = (): void => {
     closeSheet();
+    if (order && streetId) void save(rememberWalk(streetId, order), { subject: 'Walking order' });
     goTo('/visit/new', { houseId });
   };
 

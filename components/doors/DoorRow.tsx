@@ -74,14 +74,15 @@ export const DoorRow = memo(function DoorRow({ house, room, order, showsTries }:
             style={styles[shape]}
           >
             <View style={isInline && { minWidth: NUMBER_WIDTH * fontScale }}>
-              <Text size="heading" weight="bold">
-                {isInline ? number : houseLabel(house)}
-              </Text>
+              {/* In a block of flats, it is the unit that tells one door from the next. */}
               {isInline && unit !== undefined && (
-                <Text size="caption" weight="semibold">
-                  unit {unit}
+                <Text size="caption" color="secondary">
+                  {number} unit
                 </Text>
               )}
+              <Text size="heading" weight="bold">
+                {isInline ? (unit ?? number) : houseLabel(house)}
+              </Text>
             </View>
             <View style={shape === 'stacked' && room >= NARROW_ROOM ? styles.line : styles.status}>
               <StatusChip summary={summary} />

@@ -24,6 +24,8 @@ export function ModalLayer({ title, onDismiss, style, children, ...rest }: Modal
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      collapsable={false}
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, style]}

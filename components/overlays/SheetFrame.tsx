@@ -43,6 +43,8 @@ export function SheetFrame({ sheet, isCovered }: { sheet: Sheet; isCovered: bool
         accessibilityRole="none"
         accessibilityLabel=""
         enablePanDownToClose
+        // Otherwise turning iOS's date wheels would drag the sheet.
+        enableContentPanningGesture={false}
         animationConfigs={SLIDE}
         topInset={insets.top + SPACE.xl}
         containerStyle={{ marginHorizontal }}

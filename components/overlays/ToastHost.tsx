@@ -41,7 +41,8 @@ function ToastCard(): ReactNode {
           {toast.message}
         </Text>
         {toast.actions.map((action) => (
-          <Touchable key={action.label} onPress={() => take(action)} style={styles.action}>
+          // Otherwise the toast's swipe takes over a thumb that moves two points.
+          <Touchable cancelable={false} key={action.label} onPress={() => take(action)} style={styles.action}>
             <Text size="small" weight="semibold" color="onInverse" isChrome>
               {action.label}
             </Text>
@@ -63,7 +64,7 @@ export function ToastHost(): ReactNode {
         if (toast === before.toast) return;
         if (!toast) return Toast.hide();
         announce(toast.message);
-        Toast.show({ onHide: () => hideToast(toast) });
+        Toast.show({ autoHide: !toast.stays, onHide: () => hideToast(toast) });
       }),
     [announce],
   );

@@ -25,6 +25,8 @@ export function NextDateSheet({ keepable, noDateLabel, onChoose }: NextDateSheet
   const now = useNow();
   const [picked, setPicked] = useState<Instant>();
 
+  const kept = keepable !== undefined && keepable > now ? keepable : undefined;
+
   if (picked) {
     const accept = (): void => {
       closeSheet();
@@ -32,7 +34,12 @@ export function NextDateSheet({ keepable, noDateLabel, onChoose }: NextDateSheet
     };
     return (
       <>
-        <DateField label="Next visit" value={picked} onChange={setPicked} />
+        <DateField
+          label="Next visit"
+          hint={picked <= now ? 'That time has passed, so this will be due at once.' : undefined}
+          value={picked}
+          onChange={setPicked}
+        />
         <Button label="Save" onPress={accept} />
       </>
     );
@@ -48,11 +55,11 @@ export function NextDateSheet({ keepable, noDateLabel, onChoose }: NextDateSheet
     <View>
       <Menu
         items={[
-          keepable !== undefined && keepable > now && option('Keep', 'check', keepable),
+          kept !== undefined && option('Keep', 'check', kept),
           ...QUICK_DATES.map(({ label, days }) => option(label, 'returnVisits', daysLater(now, days))),
         ]}
       />
-      <ListRow glyph="calendar" label="Pick a date" onPress={() => setPicked(daysLater(now, 1))} />
+      <ListRow glyph="calendar" label="Pick a date" onPress={() => setPicked(kept ?? daysLater(now, 1))} />
       <Menu
         items={[{ glyph: 'close', tone: 'neutral', label: noDateLabel, onPress: () => onChoose(undefined) }]}
       />

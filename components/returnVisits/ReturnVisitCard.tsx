@@ -1,11 +1,13 @@
 import { memo, type ReactNode } from 'react';
 
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { goTo } from '@/hooks/navigation';
 import { useRecords } from '@/hooks/useRecords';
+import { STATUS_LABELS } from '@/lib/format/words';
 import { addressOf } from '@/lib/records/address';
 import type { ReturnVisit } from '@/lib/records/types';
 
@@ -23,6 +25,7 @@ export const ReturnVisitCard = memo(function ReturnVisitCard({
   const address = useRecords(
     (records) => records.get('houses', person.houseId) && addressOf(records, person.houseId),
   );
+  const isFlagged = useRecords((records) => records.get('houses', person.houseId)?.doNotCall);
   return (
     <Card onPress={() => goTo('/return-visit/[id]', { id: person.id })}>
       <Row>
@@ -34,6 +37,11 @@ export const ReturnVisitCard = memo(function ReturnVisitCard({
             </Text>
           )}
           <DueLine person={person} />
+          {isFlagged && !hidesAddress && (
+            <Row>
+              <Badge label={STATUS_LABELS.do_not_call} tone="danger" />
+            </Row>
+          )}
         </Column>
         <Icon glyph="next" color="quiet" />
       </Row>

@@ -40,7 +40,8 @@ export function ReturnVisitForm(target: ReturnVisitTarget): ReactNode {
       <LocationField
         pin={coordinatesOf(input)}
         place={place}
-        address={fullAddress(address)}
+        // A unit only confuses a geocoder.
+        address={fullAddress({ ...address, house: { number: address.house.number } })}
         onChange={(pin) => form.set({ lat: String(pin?.lat ?? ''), lng: String(pin?.lng ?? '') })}
       />
     </FormScreen>

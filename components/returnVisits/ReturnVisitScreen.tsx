@@ -15,6 +15,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Timeline } from '@/components/visits/Timeline';
 import { goTo } from '@/hooks/navigation';
+import { useNow } from '@/hooks/useClock';
 import { useFlagQuestions } from '@/hooks/useFlagQuestions';
 import { useQuickLog } from '@/hooks/useQuickLog';
 import { useRecords } from '@/hooks/useRecords';
@@ -23,6 +24,7 @@ import { closeReturnVisit, reopenReturnVisit, scheduleReturnVisit } from '@/lib/
 import { FLAG_WARNING, LEAD_LABELS } from '@/lib/format/words';
 import { addressOf } from '@/lib/records/address';
 import type { Action } from '@/lib/records/changeSet';
+import { dueStateOf } from '@/lib/records/due';
 import { callsOn } from '@/lib/records/order';
 import type { ReturnVisit } from '@/lib/records/types';
 import { reminderFor } from '@/lib/reminders/wanted';
@@ -44,7 +46,8 @@ export function ReturnVisitScreen({ person }: { person: ReturnVisit }): ReactNod
   const log = useQuickLog();
   const save = useSave();
   const isActive = person.state === 'active';
-  const hasReminder = reminderFor(person) !== undefined;
+  const now = useNow();
+  const reminder = dueStateOf(person, now) === 'upcoming' ? reminderFor(person) : undefined;
 
   const change = (action: Action, done: string): Promise<unknown> =>
     save(action, { subject: personLabel, done });
@@ -53,6 +56,7 @@ export function ReturnVisitScreen({ person }: { person: ReturnVisit }): ReactNod
       title: 'Reschedule',
       content: (
         <NextDateSheet
+          keepable={person.nextVisitAt}
           noDateLabel="No date"
           onChoose={(next) => change(scheduleReturnVisit(id, next), 'Return visit rescheduled')}
         />
@@ -80,12 +84,13 @@ export function ReturnVisitScreen({ person }: { person: ReturnVisit }): ReactNod
       />
       <Timeline visits={calls} emptyText="No calls yet.">
         {isFlagged && <Notice tone="danger" title={FLAG_WARNING} />}
-        {hasReminder && <RemindersOffNotice />}
+        {reminderFor(person) && <RemindersOffNotice />}
         <Card>
           <DueLine person={person} />
-          {hasReminder && (
+          {reminder && (
             <Text size="small" color="quiet">
-              Reminder: {LEAD_LABELS[person.reminderLeadMin].toLowerCase()}
+              {reminder.at > now ? 'Reminder:' : 'No reminder to come. It is already later than'}{' '}
+              {LEAD_LABELS[person.reminderLeadMin].toLowerCase()}
             </Text>
           )}
           <Folded texts={[person.interests, person.requests]}>

@@ -4,8 +4,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPLIT_WIDTH } from '@/constants/theme';
 import { goTo } from '@/hooks/navigation';
 import { useRecords } from '@/hooks/useRecords';
+import { useSafeWidth } from '@/hooks/useSafeWidth';
 import { formatCount } from '@/lib/format/words';
 import { houseLabel, placeOf } from '@/lib/records/address';
 import { lastWorkedVisit, streetProgress } from '@/lib/records/progress';
@@ -16,11 +18,16 @@ export function ContinueCard(): ReactNode {
     const place = visit && placeOf(records, visit.houseId);
     return place && { ...place, toDo: streetProgress(records, place.street.id).toDo };
   });
+  const isSplit = useSafeWidth() >= SPLIT_WIDTH;
   if (!resume) return null;
 
   const { house, street, territory, toDo } = resume;
+  const open = (): void =>
+    isSplit
+      ? goTo('/territory/[id]', { id: territory.id, resumeAt: house.id })
+      : goTo('/street/[id]', { id: street.id, resumeAt: house.id });
   return (
-    <Card variant="brand" onPress={() => goTo('/street/[id]', { id: street.id, resumeAt: house.id })}>
+    <Card variant="brand" onPress={open}>
       <Row>
         <Column fill>
           <Text size="small" color="onBrand">

@@ -18,8 +18,6 @@ import { DueBanner } from './DueBanner';
 import { SearchBox } from './SearchBox';
 import { TerritoryCard } from './TerritoryCard';
 
-const createTerritory = (): void => goTo('/territory/new');
-
 export function HomeScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const shown = useTerritorySearch(query);
@@ -27,6 +25,12 @@ export function HomeScreen(): ReactNode {
   const { pickFile } = useImport();
   const isSearching = query.trim() !== '';
   const archivedCount = all.filter(({ archived }) => archived).length;
+
+  const createTerritory = (): void => {
+    // A search left in place would hide the new territory.
+    setQuery('');
+    goTo('/territory/new');
+  };
 
   const nothingYet = (
     <EmptyState

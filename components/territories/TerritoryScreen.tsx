@@ -17,12 +17,19 @@ import { StreetList } from './StreetList';
 const STREET_LIST_WIDTH = 340;
 
 /** On a wide screen the chosen street opens beside the list, and stays open if the screen is turned. */
-export function TerritoryScreen({ territory }: { territory: Territory }): ReactNode {
+export function TerritoryScreen({
+  territory,
+  resumeAtId,
+}: {
+  territory: Territory;
+  resumeAtId?: string;
+}): ReactNode {
   const styles = useStyles();
   const width = useSafeWidth();
   const isSplit = width >= SPLIT_WIDTH;
   const streets = useRecords((records) => orderedStreets(records, territory.id));
-  const [chosenId, setChosenId] = useState<string>();
+  const resumedStreetId = useRecords((records) => records.get('houses', resumeAtId ?? '')?.streetId);
+  const [chosenId, setChosenId] = useState(resumedStreetId);
   const chosen = streets.find(({ id }) => id === chosenId);
   const unchoose = (): void => setChosenId(undefined);
 
@@ -43,6 +50,7 @@ export function TerritoryScreen({ territory }: { territory: Territory }): ReactN
           <StreetPane
             key={chosen.id}
             street={chosen}
+            resumeAtId={chosen.id === resumedStreetId ? resumeAtId : undefined}
             width={isSplit ? width - STREET_LIST_WIDTH : width}
             showsBack={!isSplit}
             onLeave={unchoose}

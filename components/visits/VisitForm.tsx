@@ -14,10 +14,11 @@ import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useVisitForm, type VisitTarget } from '@/hooks/useVisitForm';
 import { withWishes } from '@/lib/exchange/export/noteLines';
-import { formatDate } from '@/lib/format/dates';
+import { formatDate, formatNearDate } from '@/lib/format/dates';
 import { openingOf } from '@/lib/format/opening';
 import { OUTCOME_LABELS } from '@/lib/format/words';
 import { placeOf, streetAddress } from '@/lib/records/address';
+import { currentInstant } from '@/lib/records/instants';
 import { TEXT_RULES } from '@/lib/records/limits';
 import { orderedVisits } from '@/lib/records/order';
 import { hasText } from '@/lib/records/text';
@@ -80,6 +81,13 @@ export function VisitForm(target: VisitTarget): ReactNode {
         }
         {...form.field('at')}
       />
+      {form.restored && !visit && form.values.at < today && (
+        <Notice
+          tone="warning"
+          title={`This draft is dated ${formatNearDate(form.values.at, today)}`}
+          actions={[{ label: 'Date it now', onPress: () => form.set({ at: currentInstant() }) }]}
+        />
+      )}
       <TextField rule={TEXT_RULES.notes} {...form.field('notes')} />
       <TextField rule={TEXT_RULES.interests} {...form.field('interests')} />
       <TextField rule={TEXT_RULES.requests} {...form.field('requests')} />

@@ -20,10 +20,10 @@ export function saveTerritory(
 ): Action {
   return (records, { now, newId }) => {
     const others = records.list('territories').filter((other) => other.id !== id);
-    const isTaken = findSame(others, territoryKey, { name, number }) !== undefined;
+    const twin = findSame(others, territoryKey, { name, number });
     refuseIfAny({
-      name: isTaken
-        ? 'A territory with this name and number already exists'
+      name: twin
+        ? `A territory with this name and number already exists${twin.archived ? '. Restore it from Archived.' : ''}`
         : textProblem(TEXT_RULES.territoryName, name),
       number: textProblem(TEXT_RULES.territoryNumber, number),
       town: textProblem(TEXT_RULES.town, town),

@@ -83,7 +83,10 @@ export const QUICK_DATES = [
 export const FLAG_WARNING = 'This house is marked do not call';
 
 /** "1 territory, 4 streets and 84 houses", leaving out the kinds that number none. */
-export function describeCounts(countOf: (collection: TreeCollection) => number): string {
+export function describeCounts(
+  countOf: (collection: TreeCollection) => number,
+  ifNone = 'no records',
+): string {
   const present = TREE_COLLECTIONS.filter((collection) => countOf(collection) > 0);
-  return listed(present.map((collection) => countedRecords(countOf(collection), collection))) || 'no records';
+  return listed(present.map((collection) => countedRecords(countOf(collection), collection))) || ifNone;
 }

@@ -18,7 +18,7 @@ export function houseLabel({ number, unit }: HouseNumber): string {
   return unit ? `${number} unit ${unit}` : number;
 }
 
-/** "12 Elm Street", "12 Elm Street, unit 4" or "Blue farmhouse, Mill Road". */
+/** "12 Elm Street", "12 unit 4, Elm Street" or "Barn, Mill Road". The door comes first, in case the rest is cut off. */
 export function streetAddress({
   house,
   street,
@@ -26,8 +26,7 @@ export function streetAddress({
   house: HouseNumber;
   street: Pick<Street, 'name'>;
 }): string {
-  const building = `${house.number}${/^\d/.test(house.number) ? ' ' : ', '}${street.name}`;
-  return house.unit ? `${building}, unit ${house.unit}` : building;
+  return `${houseLabel(house)}${/^\d/.test(house.number) && !house.unit ? ' ' : ', '}${street.name}`;
 }
 
 /** With the territory's town, for lookup and sharing. */

@@ -1,18 +1,27 @@
 import { cachedByIdentity, type Records } from './records';
 import { compareStrings, naturalKey, sortedBy } from './text';
-import type { House, ReturnVisit, Street, Territory, Visit } from './types';
+import type { House, Instant, ReturnVisit, Street, Territory, Visit } from './types';
 
 // The app's order for each list. Every order is total, so it never depends on how records were stored.
+
+const HAS_DIGIT = /\d/;
 
 function joinKeys(...keys: string[]): string {
   return keys.join('\u0000');
 }
 
-function houseSortKey(house: House): string {
-  const number = naturalKey(house.number);
-  return /\d/.test(number)
-    ? `numbered${number}\u0000${house.unit ? naturalKey(house.unit) : ''}\u0000${house.id}`
-    : joinKeys('unnumbered', house.createdAt, house.id);
+/** Buildings with no digit come last, in the order that each was first added. */
+function inHouseOrder(houses: readonly House[]): House[] {
+  const addedAt = new Map<string, Instant>();
+  houses.forEach(({ number, createdAt }) => {
+    const building = HAS_DIGIT.test(number) ? undefined : naturalKey(number);
+    if (building === undefined || HAS_DIGIT.test(building)) return;
+    if (createdAt <= (addedAt.get(building) ?? createdAt)) addedAt.set(building, createdAt);
+  });
+  return sortedBy(houses, ({ number, unit, id }) => {
+    const building = naturalKey(number);
+    return `${addedAt.get(building) ?? ' '}${building}\u0000${unit ? naturalKey(unit) : ''}\u0000${id}`;
+  });
 }
 
 /** Negative when `a` is the newer visit. */
@@ -30,7 +39,7 @@ const sortStreetsByName = cachedByIdentity((streets: readonly Street[]) =>
 const sortStreetsByHand = cachedByIdentity((streets: readonly Street[]) =>
   [...streets].sort((a, b) => a.sortIndex - b.sortIndex || compareStrings(a.id, b.id)),
 );
-const sortHouses = cachedByIdentity((houses: readonly House[]) => sortedBy(houses, houseSortKey));
+const sortHouses = cachedByIdentity(inHouseOrder);
 const sortVisits = cachedByIdentity((visits: readonly Visit[]) => [...visits].sort(newestFirst));
 
 export function orderedTerritories(records: Records): readonly Territory[] {

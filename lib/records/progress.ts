@@ -1,6 +1,6 @@
 import { subtreeOf } from './descendants';
 import { cachedById, type Records } from './records';
-import { houseSummary, isToDo, newerVisit } from './status';
+import { houseSummary, isFollowUp, isToDo, newerVisit } from './status';
 import type { Instant, Territory, Visit } from './types';
 
 export interface Progress {
@@ -58,7 +58,7 @@ export function lastWorkedVisit(records: Records): Visit | undefined {
   return newest;
 }
 
-/** The first and last visits of the campaign, leaving out calls on return visits. */
+/** The first and last visits of the campaign, leaving out follow-up calls. */
 export function datesWorked(
   records: Records,
   territory: Territory,
@@ -66,8 +66,9 @@ export function datesWorked(
   const last = territoryProgress(records, territory.id).lastWorked?.at;
   if (last === undefined || last < territory.campaignStartedAt) return undefined;
   let first = last;
-  for (const { at, returnVisitId } of subtreeOf(records, 'territories', territory.id).visits) {
-    if (!returnVisitId && at >= territory.campaignStartedAt && at < first) first = at;
+  for (const visit of subtreeOf(records, 'territories', territory.id).visits) {
+    const isEarlier = visit.at >= territory.campaignStartedAt && visit.at < first;
+    if (isEarlier && !isFollowUp(visit, records.childrenOf('returnVisits', visit.houseId))) first = visit.at;
   }
   return { first, last };
 }

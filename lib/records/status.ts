@@ -10,12 +10,17 @@ export interface HouseSummary {
   /** Of any campaign. */
   lastVisitAt: Instant | undefined;
   visitedInCampaign: boolean;
-  /** The newest visit that is not a call on a return visit. */
+  /** The newest visit that is not a follow-up call. */
   lastWorked: Visit | undefined;
 }
 
 export function newerVisit(a: Visit | undefined, b: Visit | undefined): Visit | undefined {
   return a && (!b || newestFirst(a, b) < 0) ? a : b;
+}
+
+/** A call on someone already known. The visit at which they were met is part of working the street. */
+export function isFollowUp(visit: Visit, people: readonly ReturnVisit[]): boolean {
+  return people.some(({ id, createdAt }) => id === visit.returnVisitId && createdAt <= visit.createdAt);
 }
 
 /** The only source of a house's status. Nothing it returns is stored. */
@@ -29,7 +34,7 @@ function deriveStatus(
   let lastCall: Visit | undefined;
   let notAtHomeCount = 0;
   for (const visit of visits) {
-    if (visit.returnVisitId) lastCall = newerVisit(visit, lastCall);
+    if (visit.returnVisitId && isFollowUp(visit, returnVisits)) lastCall = newerVisit(visit, lastCall);
     else lastWorked = newerVisit(visit, lastWorked);
     if (visit.outcome === 'not_at_home' && visit.at >= campaignStartedAt) notAtHomeCount += 1;
   }

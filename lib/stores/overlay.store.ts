@@ -3,6 +3,11 @@ import { create } from 'zustand';
 
 const DOUBLE_TAP_MS = 300;
 
+export interface Point {
+  pageX: number;
+  pageY: number;
+}
+
 export interface Sheet {
   title: string;
   content: ReactNode;
@@ -23,18 +28,24 @@ interface OverlayState {
   progress?: { label: string; done: number };
   /** Failures stay on screen until dismissed, since a later toast must not sweep one away. */
   problems: readonly string[];
-  ignoresTaps: boolean;
+  /** Taps near here are ignored for the moment. */
+  shieldAt?: Point;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ problems: [], ignoresTaps: false }));
+export const useOverlayStore = create<OverlayState>(() => ({ problems: [] }));
 
 let shieldTimer: ReturnType<typeof setTimeout> | undefined;
+let lastTap: Point | undefined;
+
+export function noteTap({ pageX, pageY }: Point): void {
+  lastTap = { pageX, pageY };
+}
 
 /** The second half of a double tap must not land on whatever has just appeared under the thumb. */
 export function ignoreSecondTap(): void {
   clearTimeout(shieldTimer);
-  useOverlayStore.setState({ ignoresTaps: true });
-  shieldTimer = setTimeout(() => useOverlayStore.setState({ ignoresTaps: false }), DOUBLE_TAP_MS);
+  useOverlayStore.setState({ shieldAt: lastTap });
+  shieldTimer = setTimeout(() => useOverlayStore.setState({ shieldAt: undefined }), DOUBLE_TAP_MS);
 }
 
 function swap(change: Partial<OverlayState>): void {
@@ -50,9 +61,13 @@ export function closeSheet(): void {
   swap({ sheet: undefined });
 }
 
+export function dismissDialog(): void {
+  useOverlayStore.getState().dialog?.answer(undefined);
+}
+
 /** Resolves with the chosen answer's value, or undefined if the dialog is dismissed. */
 export function ask<T>(question: Question<T>): Promise<T | undefined> {
-  useOverlayStore.getState().dialog?.answer(undefined);
+  dismissDialog();
   return new Promise((resolve) => {
     const answer = (value: unknown): void => {
       swap({ dialog: undefined });

@@ -8,6 +8,8 @@ export interface ToastAction {
 export interface ToastContent {
   message: string;
   actions: readonly ToastAction[];
+  /** Until it is swiped away or replaced. */
+  stays: boolean;
 }
 
 interface ToastState {
@@ -18,8 +20,12 @@ interface ToastState {
 
 export const useToastStore = create<ToastState>(() => ({}));
 
-export function showToast(message: string, actions: readonly ToastAction[] = []): ToastContent {
-  const toast = { message, actions };
+export function showToast(
+  message: string,
+  actions: readonly ToastAction[] = [],
+  { stays = false } = {},
+): ToastContent {
+  const toast = { message, actions, stays };
   useToastStore.setState({ toast });
   return toast;
 }

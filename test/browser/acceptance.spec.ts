@@ -121,7 +121,7 @@ test('11. Cascading delete', async ({ app }) => {
   });
   await expect(dueCount(app)).toHaveText('Due return visits1');
   await app.tap(/^North 4/, 'Territory options', 'Edit territory', 'Delete territory');
-  await expect(app.dialog).toContainText('1 street, 5 houses, 1 return visit');
+  await expect(app.dialog).toContainText('1 street, 5 houses and 1 return visit');
   await app.tap('Delete');
   await expect(dueCount(app)).toHaveText('Due return visits0');
   await expect.poll(() => app.storedCount('houses')).toBe(0);

@@ -223,3 +223,31 @@ test('a new campaign for one territory leaves the others alone, and can be undon
   await app.tap('Undo');
   await expect.poll(cards).toEqual(before);
 });
+
+test('the second half of a double tap on a street does not log the door that appears under it', async ({
+  app,
+  page,
+}) => {
+  await app.open('/territory/north', elmStreet(12));
+  const { y } = (await app.control(/^Elm Street/).boundingBox())!;
+  await page.mouse.dblclick(240, y + 60, { delay: 60 });
+  await expect(app.part('totals')).toContainText('0 of 12 visited');
+  expect(
+    await page.evaluate(
+      (top) =>
+        new Promise((resolve) =>
+          setTimeout(() => resolve(document.elementFromPoint(240, top)?.closest('button')?.ariaLabel), 400),
+        ),
+      y + 60,
+    ),
+  ).toBe('Not at home, 2');
+});
+
+test('a long street keeps its place while a house is open', async ({ app }) => {
+  await app.open('/street/elm?resumeAt=h150', elmStreet(200));
+  await app.tap('Not at home, 153');
+  const before = await app.door('153').boundingBox();
+  await app.tap(/^House 153:/, 'Back');
+  await app.readyForTaps();
+  expect(await app.door('153').boundingBox()).toEqual(before);
+});

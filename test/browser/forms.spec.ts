@@ -33,6 +33,7 @@ for (const gap of [0, 120]) {
     await app.open('/house/h3', elmStreet());
     await app.tap('Add return visit');
     await app.fill({ 'Person label': 'Lodger' });
+    await app.readyForTaps();
     // Over the spot where the house's own "Not at home" is about to appear.
     const { x, y } = (await app.control('Save').boundingBox())!;
     await page.mouse.dblclick(x + 30, y + 20, { delay: gap / 2 });

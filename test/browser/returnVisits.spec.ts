@@ -25,6 +25,10 @@ test('“Save and add return visit” carries the wishes over, and makes the vis
   await app.tap('Save');
   await expect(app.part('visit')).toContainText('Call on Lodger');
   expect((await app.stored()).list('returnVisits')).toMatchObject([{ interests: 'History' }]);
+
+  // Meeting someone is still part of working the street.
+  await app.tap('Back');
+  await expect(app.control(/^Continue/)).toContainText('Elm Street, at 3');
 });
 
 test('a row leaves the date alone, a call asks for the next, and Undo restores date and reminder', async ({

@@ -31,7 +31,7 @@ test('a return visit and a street’s not-at-homes are shared as previewed', asy
   await expect(app.part('preview')).not.toContainText('Asked us');
   await app.tap('Include call notes');
   const previewed = await app.part('preview').innerText();
-  expect(previewed).toMatch(/^Older man, blue door\n12 Elm Street, unit 2\n.*Asked us to come back/s);
+  expect(previewed).toMatch(/^Older man, blue door\n12 unit 2, Elm Street\n.*Asked us to come back/s);
   await app.tap('Share');
   await expect(sent).toHaveText(previewed);
 

@@ -84,3 +84,14 @@ test('a link to a deleted record says so, and leads home', async ({ app, page })
   await app.tap('Go to Territories');
   await expect(app.text('No territories yet')).toBeVisible();
 });
+
+test('an Undo that fails is offered until it works', async ({ app, page }) => {
+  await app.open('/territory/north', elmStreet());
+  await app.tap(/^Elm Street/, 'Street options', 'Delete street', 'Delete');
+  await app.flip('Fail writes');
+  await app.tap('Undo', 'Dismiss');
+  await page.clock.fastForward('05:00');
+  await app.flip('Fail writes');
+  await app.tap('Undo');
+  await expect.poll(() => app.storedCount('houses')).toBe(5);
+});

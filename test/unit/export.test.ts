@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
 import { exportFile } from '@/lib/exchange/export/exportFile';
-import { notAtHomeMessage } from '@/lib/exchange/export/messages';
+import { notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
 import { finish } from '@/lib/exchange/steps';
 import { formatDate } from '@/lib/format/dates';
 import { RecordIndex } from '@/lib/storage/RecordIndex';
@@ -123,4 +123,11 @@ test('a backup too large to import again is refused', () => {
     sampleRecords({ ...SAMPLES.Small, visits: 2900, noteLength: 4000 }, Date.now()),
   );
   expect(() => exportText(records)).toThrow('would pass 100 MB');
+});
+
+test('a return visit’s text warns a partner of a do-not-call', () => {
+  const lodger = cases.list('returnVisits').find(({ personLabel }) => personLabel.startsWith('Lodger'))!;
+  expect(returnVisitMessage(cases, lodger.id, { withCalls: false })).toBe(
+    'Lodger, side door\n15 Elm Street\nThis house is marked do not call',
+  );
 });

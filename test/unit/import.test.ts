@@ -3,7 +3,7 @@ import { SAMPLES } from '@/dev/samples/shapes';
 import { clearDoNotCall } from '@/lib/actions/doNotCall';
 import { findDraft, keepDraft } from '@/lib/actions/drafts';
 import { deleteReturnVisit } from '@/lib/actions/returnVisits';
-import { arrangeTerritory, startCampaign } from '@/lib/actions/territories';
+import { arrangeTerritory, saveTerritory, startCampaign } from '@/lib/actions/territories';
 import { editVisit, logVisit } from '@/lib/actions/visits';
 import { FileError } from '@/lib/exchange/format';
 import { blankTerritory, RECOVERED } from '@/lib/records/blanks';
@@ -142,7 +142,7 @@ describe('merging', () => {
 
     const { notices, counts } = await importInto(phone, exportText(tablet.records));
     expect(notices).toEqual({
-      textReplaced: new Set(['12 Elm Street, unit 2 (North 4)']),
+      textReplaced: new Set(['12 unit 2, Elm Street (North 4)']),
       flagCleared: new Set(['14 Elm Street (North 4)']),
       campaignRestarted: new Set(['North 4, No. 12']),
       arrivesArchived: new Set(['North 4, No. 12']),

@@ -142,3 +142,19 @@ test.each([
   const { territories, streets } = sampleRecords(SAMPLES.Small, Date.now());
   expect(territorySearch(territories, streets)(query).map(({ name }) => name)).toEqual(names);
 });
+
+test('a named building’s units stay together and in order, whenever they were added', async () => {
+  const repository = await repositoryWith(elmStreet(0));
+  repository.save(
+    addHouses('elm', [
+      { number: 'Rose Ct', unit: '10' },
+      { number: 'Ivy Ct' },
+      { number: 'Rose Ct', unit: '2' },
+    ]),
+  );
+  expect(orderedHouses(repository.records, 'elm').map(houseLabel)).toEqual([
+    'Rose Ct unit 2',
+    'Rose Ct unit 10',
+    'Ivy Ct',
+  ]);
+});

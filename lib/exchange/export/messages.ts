@@ -1,5 +1,5 @@
 import { formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
-import { OUTCOME_LABELS } from '@/lib/format/words';
+import { FLAG_WARNING, OUTCOME_LABELS } from '@/lib/format/words';
 import { fullAddress, houseLabel, placeOf, territoryTitle } from '@/lib/records/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/records/order';
 import { mustGet, type Records } from '@/lib/records/records';
@@ -29,11 +29,13 @@ export function returnVisitMessage(
   { withCalls }: { withCalls: boolean },
 ): string {
   const person = mustGet(records, 'returnVisits', id);
+  const place = placeOf(records, person.houseId);
   const nextVisitAt = person.state === 'active' ? person.nextVisitAt : undefined;
   return paragraphs(
     [
       person.personLabel,
-      fullAddress(placeOf(records, person.houseId)),
+      fullAddress(place),
+      place.house.doNotCall ? FLAG_WARNING : undefined,
       nextVisitAt && `Next visit: ${formatDateTime(nextVisitAt)}`,
       person.interests && `Interests: ${person.interests}`,
       person.requests && `Requests: ${person.requests}`,
