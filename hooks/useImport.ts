@@ -1,18 +1,15 @@
-import { useRef } from 'react';
-
-import { FileError } from '@/lib/exchange/format';
 import { mergeFile, type Merge, type MergeRequest } from '@/lib/exchange/import/mergeFile';
 import { totalOf } from '@/lib/exchange/import/preview';
 import { checkFileSize, decodeFile, readFile } from '@/lib/exchange/import/readFile';
 import { finishGently, within, type Steps } from '@/lib/exchange/steps';
 import { counted, formatCount } from '@/lib/format/words';
 import { currentInstant } from '@/lib/records/instants';
-import { tell } from '@/lib/stores/overlay.store';
 import { reportAndDraw, withProgress, type ReportProgress } from '@/lib/stores/progress';
 import { useScreensStore } from '@/lib/stores/screens.store';
 import { showToast } from '@/lib/stores/toast.store';
 
 import { goBack, goTo } from './navigation';
+import { useFileJob } from './useFileJob';
 import { useRepository } from './useRepository';
 import { useServices } from './useServices';
 
@@ -32,23 +29,13 @@ interface Importing {
 export function useImport(): Importing {
   const repository = useRepository();
   const { files, newId } = useServices();
-  const isBusy = useRef(false);
+  const runJob = useFileJob('Could not import this file');
 
   const merging = (request: MergeRequest): Steps<Merge> =>
     mergeFile(repository.records, request, { now: currentInstant(), newId });
 
   const attempt = async (label: string, work: (report: ReportProgress) => Promise<void>): Promise<void> => {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    try {
-      await withProgress(label, work);
-    } catch (error) {
-      const cause =
-        error instanceof FileError ? error.message : 'Check that the phone has free space, and try again.';
-      void tell('Could not import this file', `${cause}\n\nYour records are unchanged.`);
-    } finally {
-      isBusy.current = false;
-    }
+    await runJob(() => withProgress(label, work));
   };
 
   return {
