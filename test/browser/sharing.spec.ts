@@ -108,3 +108,11 @@ test('the recovery screen exports what can be read, and writes nothing until tol
   await app.tap('Keep what was read', 'Keep and carry on');
   await expect(app.control(/^Recovered/)).toContainText('1 street');
 });
+
+test('on a small phone with large text, the export sheet scrolls to Share', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 588 });
+  await app.open('/settings', elmStreet(), { largeText: true });
+  await app.tap('Export', 'JSON');
+  await page.mouse.wheel(0, 3000);
+  await expect(app.control('Share')).toBeInViewport({ ratio: 1 });
+});
