@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { FileError } from '@/lib/exchange/format';
 import { toInstant } from '@/lib/records/instants';
 import type { Records } from '@/lib/records/records';
 import type { Instant } from '@/lib/records/types';
@@ -15,7 +16,7 @@ interface RecoveryChoices {
   /** Undefined if there is no safety copy. */
   safetyCopyAt: Instant | undefined;
   restoreSafetyCopy: () => Promise<void>;
-  /** Not while a safety copy is untried, since carrying on would overwrite it. */
+  /** Not while a safety copy may be sound, since carrying on would overwrite it. */
   mayKeepReadable: boolean;
   keepReadable: () => Promise<void>;
 }
@@ -26,7 +27,7 @@ export function useRecovery(
 ): RecoveryChoices {
   const { safetyCopy, newId } = useServices();
   const [safetyCopyAt, setSafetyCopyAt] = useState<Instant>();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [isCopyDamaged, setIsCopyDamaged] = useState(false);
   const isBusy = useRef(false);
 
   useEffect(() => {
@@ -44,9 +45,9 @@ export function useRecovery(
         await reportAndDraw(report, 0);
         onRecovered(await recovery.keep(await gather(report)));
       });
-    } catch {
+    } catch (error) {
       isBusy.current = false;
-      setHasFailed(true);
+      if (error instanceof FileError) setIsCopyDamaged(true);
       await tell(
         'That did not work',
         'Nothing was removed. Check that the phone has free space, and try again.',
@@ -56,7 +57,7 @@ export function useRecovery(
 
   return {
     safetyCopyAt,
-    mayKeepReadable: safetyCopyAt === undefined || hasFailed,
+    mayKeepReadable: safetyCopyAt === undefined || isCopyDamaged,
     async restoreSafetyCopy() {
       if (safetyCopy)
         await carryOnWith((report) => withSafetyCopy(recovery.readable, safetyCopy, newId, report));

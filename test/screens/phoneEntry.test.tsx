@@ -4,12 +4,14 @@ import { shareAsync } from 'expo-sharing';
 import { AppRegistry, BackHandler, Platform } from 'react-native';
 import { Doorbook } from '@/Doorbook';
 import { createDeviceServices } from '@/lib/device/deviceServices';
+import { deviceSafetyCopy } from '@/lib/device/safetyCopy';
 import { storeRecords } from '@/dev/samples/storeRecords';
 import type { Services } from '@/lib/services/services';
 import { ROOT_KEY } from '@/lib/storage/layout';
 import { useOverlayStore } from '@/lib/stores/overlay.store';
 import { disk } from '@/test/native/fileSystem';
-import { aVisit, caseRecords, elmStreet } from '@/test/support/fixtures';
+import { aVisit, caseRecords, CASES_TEXT, elmStreet } from '@/test/support/fixtures';
+import { MemoryStore } from '@/test/support/MemoryStore';
 import { nextId } from '@/test/support/repository';
 
 const PATIENCE = { timeout: 20_000 };
@@ -102,6 +104,21 @@ test('after Android wipes the store, the safety copy is offered, and Erase remov
   await waitFor(() => expect(disk.files.size).toBe(0));
   expect(await AsyncStorage.getAllKeys()).toEqual([ROOT_KEY]);
 });
+
+test.each([
+  ['is sound but there is no room to restore it', CASES_TEXT, 0],
+  ['is itself damaged', CASES_TEXT.slice(0, 900), 1],
+])(
+  'when the safety copy %s, carrying on is offered only if that loses nothing',
+  async (_name, text, offers) => {
+    await deviceSafetyCopy.write(text);
+    const store = new MemoryStore();
+    store.faultAt = ({ operation }) => (operation === 'set' ? 'fail' : undefined);
+    await launchOnAndroid({ store });
+    await press(/Restore the safety copy/, 'OK');
+    expect(screen.queryAllByText('Keep what was read')).toHaveLength(offers);
+  },
+);
 
 test('a build without a map key says so and lists the return visits', async () => {
   await storeRecords(AsyncStorage, caseRecords(), nextId);
