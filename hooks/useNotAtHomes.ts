@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { orderedHouses, orderedStreets } from '@/lib/records/order';
 import { streetProgress } from '@/lib/records/progress';
@@ -20,10 +20,17 @@ export function useNotAtHomes(territoryId: string): (Street | House)[] {
           .map(({ id }) => [id, hiddenByFilter(records, id, 'not_at_home')]),
       ),
   );
-  return useRecords(() =>
-    orderedStreets(records, territoryId).flatMap((street) => {
-      const hidden = hiddenByStreet.get(street.id);
-      return hidden ? [street, ...housesToWalk(orderedHouses(records, street.id), WHOLE_STREET, hidden)] : [];
-    }),
+  // Logging a visit changes neither of these, so a tap does not build the list again.
+  const streets = useRecords(() =>
+    orderedStreets(records, territoryId).filter(({ id }) => hiddenByStreet.has(id)),
+  );
+  const houseLists = useRecords(() => streets.map(({ id }) => orderedHouses(records, id)));
+  return useMemo(
+    () =>
+      streets.flatMap((street, index) => [
+        street,
+        ...housesToWalk(houseLists[index] ?? [], WHOLE_STREET, hiddenByStreet.get(street.id) ?? new Set()),
+      ]),
+    [streets, houseLists, hiddenByStreet],
   );
 }

@@ -22,10 +22,17 @@ export function createDeviceReminders(): ReminderService {
     }),
   });
 
+  let channelMade: Promise<unknown> | undefined;
   const makeChannel = async (): Promise<void> => {
     if (Platform.OS !== 'android') return;
     const channel = { name: 'Return visit reminders', importance: Notifications.AndroidImportance.HIGH };
-    await promptly(Notifications.setNotificationChannelAsync(CHANNEL_ID, channel));
+    channelMade ??= promptly(Notifications.setNotificationChannelAsync(CHANNEL_ID, channel)).catch(
+      (error: unknown) => {
+        channelMade = undefined;
+        throw error;
+      },
+    );
+    await channelMade;
   };
 
   // Android reports "denied" before it has ever asked, and would let the app ask twice in a row.
