@@ -15,6 +15,12 @@ export function goTo(pathname: `/${string}`, params?: Record<string, string | un
   router.navigate({ pathname, params });
 }
 
+/** Like `goTo`, but Back will skip the screen being left. */
+export function goOnTo(pathname: `/${string}`, params: Record<string, string | undefined>): void {
+  ignoreSecondTap();
+  router.replace({ pathname, params });
+}
+
 export function goHome(): void {
   ignoreSecondTap();
   router.dismissTo('/');

@@ -6,7 +6,6 @@ import type { Action } from '@/lib/records/changeSet';
 import { InputError, type FieldProblems } from '@/lib/records/limits';
 import type { Draft } from '@/lib/records/types';
 import type { Receipt } from '@/lib/storage/repository';
-import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 
 import { goBack } from './navigation';
 import { useFormValues, type FormOptions, type RestoredDraft } from './useFormValues';
@@ -65,7 +64,6 @@ export function useForm<Values extends Record<keyof Values, string>>(
     const receipt = await save(together(action, ...tidying), saveOptions);
     if (!receipt) return false;
     draft.forgetUnstored();
-    ignoreSecondTap();
     after(receipt);
     return true;
   };

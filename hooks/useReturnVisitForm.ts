@@ -7,6 +7,7 @@ import {
   type ReturnVisitInput,
 } from '@/lib/actions/returnVisits';
 import { placeOf, type Place } from '@/lib/records/address';
+import { dueStateOf } from '@/lib/records/due';
 import { currentInstant } from '@/lib/records/instants';
 import { refuseIfAny } from '@/lib/records/limits';
 import type { Records } from '@/lib/records/records';
@@ -126,7 +127,7 @@ export function useReturnVisitForm(target: ReturnVisitTarget): ReturnVisitFormSt
     const after = (): void => {
       // The list should open where the new one is to be found.
       useScreensStore.setState({
-        segment: input.nextVisitAt && input.nextVisitAt <= currentInstant() ? 'due' : 'upcoming',
+        segment: dueStateOf({ ...input, state: 'active' }, currentInstant()) === 'due' ? 'due' : 'upcoming',
       });
       goBack();
     };

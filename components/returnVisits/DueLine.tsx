@@ -16,20 +16,21 @@ const LOOKS: Record<DueState, { glyph: Glyph; color: ColorName }> = {
   closed: { glyph: 'check', color: 'quiet' },
 };
 
-function dueText({ state, nextVisitAt, closedAt }: ReturnVisit, now: Instant): string {
+function dueText({ nextVisitAt, closedAt }: ReturnVisit, state: DueState, now: Instant): string {
   if (state === 'closed') return closedAt ? `Closed ${formatNearDate(closedAt, now)}` : 'Closed';
   if (!nextVisitAt) return 'Not scheduled';
-  return `${nextVisitAt <= now ? 'Due' : 'Next'}: ${formatDateTime(nextVisitAt, now)}`;
+  return `${state === 'due' ? 'Due' : 'Next'}: ${formatDateTime(nextVisitAt, now)}`;
 }
 
 export function DueLine({ person }: { person: ReturnVisit }): ReactNode {
   const now = useNow();
-  const { glyph, color } = LOOKS[dueStateOf(person, now)];
+  const state = dueStateOf(person, now);
+  const { glyph, color } = LOOKS[state];
   return (
     <Row>
       <Icon glyph={glyph} size={16} color={color} />
       <Text size="small" weight="medium" color={color}>
-        {dueText(person, now)}
+        {dueText(person, state, now)}
       </Text>
     </Row>
   );

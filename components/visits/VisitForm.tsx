@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -9,7 +8,7 @@ import { DateField } from '@/components/ui/DateField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { goBack } from '@/hooks/navigation';
+import { goBack, goOnTo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useVisitForm, type VisitTarget } from '@/hooks/useVisitForm';
@@ -45,7 +44,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
   };
   const addPerson = (receipt: Receipt): void => {
     const firstCall = visit?.id ?? addedIds(receipt, 'visits')[0];
-    router.replace({ pathname: '/house/[id]/add-return-visit', params: { id: houseId, firstCall } });
+    goOnTo('/house/[id]/add-return-visit', { id: houseId, firstCall });
   };
   const buttons: ButtonProps[] = [{ label: 'Save', onPress: () => submit(leave) }];
   if (!person && !visit?.returnVisitId) {

@@ -7,7 +7,10 @@ import type { Instant, ReturnVisit } from './types';
 
 export type DueState = 'due' | 'upcoming' | 'no_date' | 'closed';
 
-export function dueStateOf({ state, nextVisitAt }: ReturnVisit, now: Instant): DueState {
+export function dueStateOf(
+  { state, nextVisitAt }: Pick<ReturnVisit, 'state' | 'nextVisitAt'>,
+  now: Instant,
+): DueState {
   if (state === 'closed') return 'closed';
   if (nextVisitAt === undefined) return 'no_date';
   return nextVisitAt <= now ? 'due' : 'upcoming';

@@ -35,7 +35,7 @@ function converted(
       return value ?? NEVER;
     }),
   );
-  // Nearly every value is right as it stands, and skipping the pipe for those halves the time.
+  // Nearly every value is right as it stands, and skipping the pipe for those speeds up a large import.
   return v.lazy((input) => (typeof input === 'string' && read(input) === input ? anyText : converting));
 }
 
