@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Launch } from '@/components/layout/Launch';
+import { Launch } from '@/components/launch/Launch';
 import { ServicesContext, type Services } from '@/lib/services/services';
 
 import { routes } from './routes';

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Upkeep } from '@/components/layout/Upkeep';
+import { Upkeep } from '@/components/launch/Upkeep';
 import { useLook } from '@/lib/theme/useLook';
 
 export default function RootLayout(): ReactNode {

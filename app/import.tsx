@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ImportScreen } from '@/components/sharing/ImportScreen';
+import { ImportScreen } from '@/components/importing/ImportScreen';
 
 export default function ImportRoute(): ReactNode {
   return <ImportScreen />;

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { TabBar, TABS } from '@/components/layout/TabBar';
+import { TabBar, TABS } from '@/components/navigation/TabBar';
 
 export default function TabsLayout(): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { HomeScreen } from '@/components/territories/HomeScreen';
+import { HomeScreen } from '@/components/home/HomeScreen';
 
 export default function HomeRoute(): ReactNode {
   return <HomeScreen />;

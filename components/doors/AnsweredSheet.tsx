@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { Menu } from '@/components/shared/Menu';
+import { Menu } from '@/components/overlays/Menu';
 import { Button } from '@/components/ui/Button';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { OUTCOME_LOOKS } from '@/components/visits/outcomeLooks';
-import { goTo } from '@/hooks/navigation';
-import { useQuickLog } from '@/hooks/useQuickLog';
-import { useRecords } from '@/hooks/useRecords';
-import { useSave } from '@/hooks/useSave';
+import { useQuickLog } from '@/hooks/doors/useQuickLog';
+import { goTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useSave } from '@/hooks/records/useSave';
 import { rememberWalk } from '@/lib/actions/settings';
 import { OUTCOME_LABELS } from '@/lib/format/words';
-import { activeReturnVisits } from '@/lib/records/due';
-import { OUTCOMES, type WalkingOrder } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/records/preferences';
+import { OUTCOMES } from '@/lib/records/types';
+import { activeReturnVisits } from '@/lib/returnVisits/due';
 import { closeSheet } from '@/lib/stores/overlay.store';
 
 const ANSWERS = OUTCOMES.filter((outcome) => outcome !== 'not_at_home');

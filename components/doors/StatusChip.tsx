@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import type { ToneName } from '@/constants/theme';
+import type { HouseSummary } from '@/lib/doors/status';
 import { statusLabel } from '@/lib/format/words';
-import type { HouseSummary } from '@/lib/records/status';
 import type { HouseStatus } from '@/lib/records/types';
 
 const TONES: Record<HouseStatus, ToneName> = {

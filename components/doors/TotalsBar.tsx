@@ -6,9 +6,9 @@ import { useToastRoom } from '@/components/overlays/ToastHost';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/records/useRecords';
+import { percentVisited, type Progress } from '@/lib/doors/progress';
 import { formatCount } from '@/lib/format/words';
-import { percentVisited, type Progress } from '@/lib/records/progress';
 import type { Derivation } from '@/lib/records/records';
 
 /** Progress under a list of doors. It is as tall as a toast, which covers it and so never covers a door. */

@@ -3,12 +3,13 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { TYPE } from '@/constants/theme';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/records/useRecords';
+import type { Instant } from '@/lib/basics/instants';
+import { houseSummary } from '@/lib/doors/status';
+import { triesAt, untriedTimes } from '@/lib/doors/tries';
 import { formatWeekdayTime } from '@/lib/format/dates';
 import { TIME_OF_WEEK_LABELS } from '@/lib/format/words';
-import { houseSummary } from '@/lib/records/status';
-import { triesAt, untriedTimes } from '@/lib/records/tries';
-import type { House, Instant } from '@/lib/records/types';
+import type { House } from '@/lib/records/types';
 import { useLook } from '@/lib/theme/useLook';
 
 /** The longest hint, in points at normal text size, allowing for where its words break. */

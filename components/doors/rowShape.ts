@@ -1,4 +1,4 @@
-import { houseLabel } from '@/lib/records/address';
+import { houseLabel } from '@/lib/places/address';
 import type { HouseNumber } from '@/lib/records/types';
 
 /** `inline` is one line. `narrow` puts the status under the number. `stacked` gives the buttons their own line. */

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { useToday } from '@/hooks/useClock';
-import { useSave } from '@/hooks/useSave';
+import { useToday } from '@/hooks/clock/useClock';
+import { useSave } from '@/hooks/records/useSave';
 import { dateDoNotCall } from '@/lib/actions/doNotCall';
-import { toInstant } from '@/lib/records/instants';
+import { toInstant } from '@/lib/basics/instants';
 import type { House } from '@/lib/records/types';
 import { closeSheet } from '@/lib/stores/overlay.store';
 

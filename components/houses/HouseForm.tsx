@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { FormScreen } from '@/components/layout/FormScreen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/ui/TextField';
-import { useForm } from '@/hooks/useForm';
-import { useRecords } from '@/hooks/useRecords';
+import { useForm } from '@/hooks/forms/useForm';
+import { useRecords } from '@/hooks/records/useRecords';
 import { renumberHouse } from '@/lib/actions/houses';
 import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
-import { addressOf } from '@/lib/records/address';
-import { TEXT_RULES } from '@/lib/records/limits';
+import { addressOf } from '@/lib/places/address';
+import { FIELDS } from '@/lib/records/fields/table';
 import type { House } from '@/lib/records/types';
 
 export function HouseForm({ house }: { house: House }): ReactNode {
@@ -24,8 +24,8 @@ export function HouseForm({ house }: { house: House }): ReactNode {
       form={form}
       buttons={[{ label: 'Save', onPress: submit }]}
     >
-      <TextField rule={TEXT_RULES.houseNumber} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
-      <TextField rule={TEXT_RULES.unit} placeholder="Optional" {...form.field('unit')} />
+      <TextField rule={FIELDS.houses.number} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
+      <TextField rule={FIELDS.houses.unit} placeholder="Optional" {...form.field('unit')} />
     </FormScreen>
   );
 }

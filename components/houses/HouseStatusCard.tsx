@@ -7,13 +7,13 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFlagQuestions } from '@/hooks/useFlagQuestions';
-import { useRecords } from '@/hooks/useRecords';
-import { useSave } from '@/hooks/useSave';
+import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useSave } from '@/hooks/records/useSave';
 import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
+import { houseSummary } from '@/lib/doors/status';
 import { formatDate } from '@/lib/format/dates';
 import { loggedMessage } from '@/lib/format/words';
-import { houseSummary } from '@/lib/records/status';
 import type { House } from '@/lib/records/types';
 import { confirm, openSheet } from '@/lib/stores/overlay.store';
 

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastStore } from '@/lib/stores/toast.store';
+import { keepToastsAbove } from '@/lib/stores/toast.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 interface BottomBarProps {
@@ -20,9 +20,7 @@ export function BottomBar({ isToastDock, children }: BottomBarProps): ReactNode 
 
   useEffect(() => {
     if (!isFocused || isToastDock) return undefined;
-    const bar = { height };
-    useToastStore.setState({ bar });
-    return () => useToastStore.setState((state) => (state.bar === bar ? { bar: undefined } : state));
+    return keepToastsAbove(height);
   }, [isFocused, isToastDock, height]);
 
   return (

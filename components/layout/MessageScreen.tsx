@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState, type EmptyStateProps } from '@/components/shared/EmptyState';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Stack';
 
 import { Page } from './Page';

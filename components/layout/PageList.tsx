@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
-import { useFirstFew } from '@/hooks/useFirstFew';
+import { useFirstFew } from '@/hooks/layout/useFirstFew';
 
 import { readable } from './readable';
 

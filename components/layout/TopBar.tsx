@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { goBack } from '@/hooks/navigation';
+import { goBack } from '@/hooks/navigation/go';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { readable } from './readable';

@@ -5,15 +5,15 @@ import { PageList } from '@/components/layout/PageList';
 import { readable } from '@/components/layout/readable';
 import { Screen } from '@/components/layout/Screen';
 import { TabTopBar } from '@/components/layout/TopBar';
+import { MapSurface } from '@/components/pins/MapSurface';
 import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { PIN_COLORS, SPACE } from '@/constants/theme';
-import { useMapSpots } from '@/hooks/useMapSpots';
-import { useServices } from '@/hooks/useServices';
+import { useMapSpots } from '@/hooks/map/useMapSpots';
+import { useServices } from '@/hooks/phone/useServices';
 import { listed } from '@/lib/format/words';
 
-import { MapSurface } from './MapSurface';
 import { NotOnMap } from './NotOnMap';
 import { PinLegend } from './PinLegend';
 import { TerritoryFilter } from './TerritoryFilter';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { PIN_COLORS, RADIUS, SPACE } from '@/constants/theme';
-import { PINNED_STATES } from '@/lib/records/pins';
+import { PINNED_STATES } from '@/lib/map/pins';
 
 const LABELS = { due: 'Due', upcoming: 'Upcoming', no_date: 'No date' };
 

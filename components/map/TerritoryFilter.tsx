@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { ALL_TERRITORIES, TerritoryOptions } from '@/components/shared/TerritoryOptions';
+import { ALL_TERRITORIES, TerritoryOptions } from '@/components/pickers/TerritoryOptions';
 import { Chip } from '@/components/ui/Chip';
 import type { Territory } from '@/lib/records/types';
+import { filterMap } from '@/lib/stores/map.store';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
-import { useScreensStore } from '@/lib/stores/screens.store';
 
-function choose(mapTerritoryId: string | undefined): void {
+function choose(territoryId: string | undefined): void {
   closeSheet();
-  useScreensStore.setState({ mapTerritoryId });
+  filterMap(territoryId);
 }
 
 export function TerritoryFilter({ territory }: { territory: Territory | undefined }): ReactNode {

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { useServices } from '@/hooks/useServices';
+import { useAndroidBack } from '@/hooks/phone/useAndroidBack';
+import { useServices } from '@/hooks/phone/useServices';
 import { useLook } from '@/lib/theme/useLook';
 
 interface ModalLayerProps extends ViewProps {

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { useOverlayStore } from '@/lib/stores/overlay.store';
+import { dismissProblems } from '@/lib/stores/overlay.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 /** Failed saves. It lies over the title, so it moves no row, blocks no door and leaves Back free. */
@@ -25,12 +25,7 @@ export function ProblemBanner({ problems }: { problems: readonly string[] }): Re
           Check the phone’s free space, then try again.
         </Text>
       </ScrollView>
-      <IconButton
-        glyph="close"
-        label="Dismiss"
-        color="onBrand"
-        onPress={() => useOverlayStore.setState({ problems: [] })}
-      />
+      <IconButton glyph="close" label="Dismiss" color="onBrand" onPress={dismissProblems} />
     </Row>
   );
 }

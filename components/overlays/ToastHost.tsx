@@ -7,7 +7,7 @@ import { readable } from '@/components/layout/readable';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CHROME_SCALE, RADIUS, SPACE, TYPE } from '@/constants/theme';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/phone/useServices';
 import { hideToast, useToastStore, type ToastAction } from '@/lib/stores/toast.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 import { useLook } from '@/lib/theme/useLook';

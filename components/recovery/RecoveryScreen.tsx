@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import type { ButtonProps } from '@/components/ui/Button';
-import { useErase } from '@/hooks/useErase';
-import { useRecovery } from '@/hooks/useRecovery';
-import { useShare } from '@/hooks/useShare';
+import { useRecovery } from '@/hooks/launch/useRecovery';
+import { useErase } from '@/hooks/privacy/useErase';
+import { useShare } from '@/hooks/sharing/useShare';
 import { BACKUP } from '@/lib/exchange/export/scope';
 import { formatDate } from '@/lib/format/dates';
 import { describeCounts } from '@/lib/format/words';
-import type { Opening, Recovery } from '@/lib/storage/openRepository';
+import type { Opening, Recovery } from '@/lib/launch/openRepository';
 import type { Repository } from '@/lib/storage/repository';
 import { reportAndDraw, withProgress } from '@/lib/stores/progress';
 import { hideToast, showToast } from '@/lib/stores/toast.store';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ChoiceField } from '@/components/ui/Choices';
 import { TextField } from '@/components/ui/TextField';
-import type { Form } from '@/hooks/useForm';
-import { useRecords } from '@/hooks/useRecords';
-import type { ReturnVisitValues } from '@/hooks/useReturnVisitForm';
+import type { Form } from '@/hooks/forms/useForm';
+import { useRecords } from '@/hooks/records/useRecords';
+import type { ReturnVisitValues } from '@/hooks/returnVisits/useReturnVisitForm';
 import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
-import { territoryTitle } from '@/lib/records/address';
-import { TEXT_RULES } from '@/lib/records/limits';
-import { OTHER_CALLS, territoriesWithStreet, type TypedAddress } from '@/lib/records/typedAddress';
+import { territoryTitle } from '@/lib/places/address';
+import { OTHER_CALLS, territoriesWithStreet, type TypedAddress } from '@/lib/places/typedAddress';
+import { FIELDS } from '@/lib/records/fields/table';
 
 export function AddressFields({
   form,
@@ -26,13 +26,13 @@ export function AddressFields({
   return (
     <>
       <TextField
-        rule={TEXT_RULES.streetName}
+        rule={FIELDS.streets.name}
         autoCapitalize="words"
         hint={`A street in none of your territories is filed under “${OTHER_CALLS}”.`}
         {...form.field('street')}
       />
-      <TextField rule={TEXT_RULES.houseNumber} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
-      <TextField rule={TEXT_RULES.unit} placeholder="Optional" {...form.field('unit')} />
+      <TextField rule={FIELDS.houses.number} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
+      <TextField rule={FIELDS.houses.unit} placeholder="Optional" {...form.field('unit')} />
       {territories.length > 0 && (
         <ChoiceField
           label="Territory"

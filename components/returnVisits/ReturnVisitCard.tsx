@@ -1,17 +1,16 @@
 import { memo, type ReactNode } from 'react';
 
+import { DueLine } from '@/components/schedule/DueLine';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { goTo } from '@/hooks/navigation';
-import { useRecords } from '@/hooks/useRecords';
+import { goTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
 import { STATUS_LABELS } from '@/lib/format/words';
-import { addressOf } from '@/lib/records/address';
+import { addressOf } from '@/lib/places/address';
 import type { ReturnVisit } from '@/lib/records/types';
-
-import { DueLine } from './DueLine';
 
 interface ReturnVisitCardProps {
   person: ReturnVisit;

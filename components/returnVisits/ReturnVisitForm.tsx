@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { FormScreen } from '@/components/layout/FormScreen';
-import { LocationField } from '@/components/map/LocationField';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { LocationField } from '@/components/pins/LocationField';
+import { ScheduleFields } from '@/components/schedule/ScheduleFields';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { useReturnVisitForm, type ReturnVisitTarget } from '@/hooks/useReturnVisitForm';
+import { useReturnVisitForm, type ReturnVisitTarget } from '@/hooks/returnVisits/useReturnVisitForm';
 import { FLAG_WARNING } from '@/lib/format/words';
-import { coordinatesOf, fullAddress, streetAddress } from '@/lib/records/address';
-import { TEXT_RULES } from '@/lib/records/limits';
+import { coordinatesOf, fullAddress, streetAddress } from '@/lib/places/address';
+import { FIELDS } from '@/lib/records/fields/table';
 
 import { AddressFields } from './AddressFields';
-import { ScheduleFields } from './ScheduleFields';
 
 export function ReturnVisitForm(target: ReturnVisitTarget): ReactNode {
   const { form, input, place, typed, submit } = useReturnVisitForm(target);
@@ -28,15 +28,15 @@ export function ReturnVisitForm(target: ReturnVisitTarget): ReactNode {
       buttons={[{ label: 'Save', onPress: submit }]}
     >
       <TextField
-        rule={TEXT_RULES.personLabel}
+        rule={FIELDS.returnVisits.personLabel}
         placeholder="Such as “Older man, blue door”"
         {...form.field('personLabel')}
       />
       {typed && <AddressFields form={form} typed={typed} />}
       {place.house?.doNotCall && <Notice tone="danger" title={FLAG_WARNING} />}
       <ScheduleFields form={form} choice={input} />
-      <TextField rule={TEXT_RULES.interests} {...form.field('interests')} />
-      <TextField rule={TEXT_RULES.requests} {...form.field('requests')} />
+      <TextField rule={FIELDS.returnVisits.interests} {...form.field('interests')} />
+      <TextField rule={FIELDS.returnVisits.requests} {...form.field('requests')} />
       <LocationField
         pin={coordinatesOf(input)}
         place={place}

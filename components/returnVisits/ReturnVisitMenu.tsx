@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { MenuButton } from '@/components/shared/Menu';
-import { goBack, goTo } from '@/hooks/navigation';
-import { useSave } from '@/hooks/useSave';
+import { MenuButton } from '@/components/overlays/Menu';
+import { goBack, goTo } from '@/hooks/navigation/go';
+import { useSave } from '@/hooks/records/useSave';
 import { deleteReturnVisit } from '@/lib/actions/returnVisits';
 import { counted } from '@/lib/format/words';
-import { hasText } from '@/lib/records/text';
+import { hasNotes } from '@/lib/records/privacy';
 import type { ReturnVisit, Visit } from '@/lib/records/types';
 import { ask } from '@/lib/stores/overlay.store';
 
@@ -21,7 +21,7 @@ export function ReturnVisitMenu({
 
   const remove = async (): Promise<void> => {
     const answers = [{ label: 'Delete', value: { eraseCallText: false }, destructive: true }];
-    if (calls.some(hasText))
+    if (calls.some(hasNotes))
       answers.push({
         label: 'Delete and erase call notes',
         value: { eraseCallText: true },

@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { PageList } from '@/components/layout/PageList';
 import { Screen } from '@/components/layout/Screen';
 import { TabTopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { RemindersOffNotice } from '@/components/schedule/RemindersOffNotice';
 import { Choices } from '@/components/ui/Choices';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column } from '@/components/ui/Stack';
-import { goTo } from '@/hooks/navigation';
-import { useDueGroups } from '@/hooks/useDueGroups';
+import { goTo } from '@/hooks/navigation/go';
+import { useDueGroups } from '@/hooks/returnVisits/useDueGroups';
 import { reminderTime } from '@/lib/reminders/wanted';
 import { usePhoneStore } from '@/lib/stores/phone.store';
-import { useScreensStore, type ReturnVisitSegment } from '@/lib/stores/screens.store';
+import { showSegment, useReturnVisitsStore, type ReturnVisitSegment } from '@/lib/stores/returnVisits.store';
 
-import { RemindersOffNotice } from './RemindersOffNotice';
 import { ReturnVisitCard } from './ReturnVisitCard';
 
 const SEGMENTS: Record<ReturnVisitSegment, string> = { due: 'Due', upcoming: 'Upcoming', closed: 'Closed' };
@@ -27,7 +27,7 @@ const EMPTY: Record<ReturnVisitSegment, { title: string; message: string }> = {
 
 export function ReturnVisitsScreen(): ReactNode {
   const groups = useDueGroups();
-  const segment = useScreensStore((state) => state.segment);
+  const segment = useReturnVisitsStore((state) => state.segment);
   const isReminderTrouble = usePhoneStore(
     ({ reminderStatus }) => reminderStatus === 'denied' || reminderStatus === 'failed',
   );
@@ -46,14 +46,7 @@ export function ReturnVisitsScreen(): ReactNode {
           />
         }
       >
-        <Choices
-          grow
-          isChrome
-          label="Show"
-          options={SEGMENTS}
-          value={segment}
-          onChange={(chosen) => useScreensStore.setState({ segment: chosen })}
-        />
+        <Choices grow isChrome label="Show" options={SEGMENTS} value={segment} onChange={showSegment} />
       </TabTopBar>
       <PageList
         key={segment}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/phone/useServices';
 import type { ReminderStatus } from '@/lib/reminders/matchReminders';
-import { usePhoneStore } from '@/lib/stores/phone.store';
+import { noteReminderStatus, usePhoneStore } from '@/lib/stores/phone.store';
 
 const DETAILS: Record<ReminderStatus, string> = {
   granted: 'Allowed',
@@ -18,9 +18,7 @@ export function ReminderPermission(): ReactNode {
   const status = usePhoneStore(({ reminderStatus }) => reminderStatus);
 
   const request = async (): Promise<void> => {
-    usePhoneStore.setState({
-      reminderStatus: await reminders.requestPermission().catch(() => 'failed' as const),
-    });
+    noteReminderStatus(await reminders.requestPermission().catch(() => 'failed' as const));
   };
 
   return (

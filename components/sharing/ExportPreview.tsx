@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useRepository } from '@/hooks/useRepository';
+import { useRepository } from '@/hooks/records/useRepository';
 import { sampleOf } from '@/lib/exchange/export/sample';
 import { describeScope, type ExportScope } from '@/lib/exchange/export/scope';
 import { STATUS_LABELS } from '@/lib/format/words';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ALL_TERRITORIES, TerritoryOptions } from '@/components/shared/TerritoryOptions';
+import { ALL_TERRITORIES, TerritoryOptions } from '@/components/pickers/TerritoryOptions';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import { ValueBox } from '@/components/ui/ValueBox';
-import { useExport } from '@/hooks/useExport';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useExport } from '@/hooks/sharing/useExport';
 import { BACKUP, type ExportScope } from '@/lib/exchange/export/scope';
 import type { FileFormat } from '@/lib/services/files';
 import { closeSheet, ignoreSecondTap, openSheet } from '@/lib/stores/overlay.store';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { LongText } from '@/components/shared/LongText';
 import { Button } from '@/components/ui/Button';
+import { LongText } from '@/components/ui/LongText';
 import { Toggle } from '@/components/ui/Toggle';
-import { useRepository } from '@/hooks/useRepository';
-import { useShare } from '@/hooks/useShare';
+import { useRepository } from '@/hooks/records/useRepository';
+import { useShare } from '@/hooks/sharing/useShare';
 import { notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 

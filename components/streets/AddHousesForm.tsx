@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FormScreen } from '@/components/layout/FormScreen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { ChoiceField, Choices } from '@/components/ui/Choices';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { addHouses, addListedHouses } from '@/lib/actions/houses';
 import { countedRecords, HOUSE_NUMBER_HINT } from '@/lib/format/words';
-import { floorsOfUnits, listOfHouses, rangeOfHouses, rangeOfUnits } from '@/lib/records/houseBatches';
-import { TEXT_RULES } from '@/lib/records/limits';
+import {
+  BUILDING_RULE,
+  floorsOfUnits,
+  listOfHouses,
+  rangeOfHouses,
+  rangeOfUnits,
+} from '@/lib/places/houseBatches';
 import type { HouseNumber, Street } from '@/lib/records/types';
 import { addedIds } from '@/lib/storage/repository';
 import { useLook } from '@/lib/theme/useLook';
@@ -114,7 +119,7 @@ export function AddHousesForm({
       {method === 'flats' && (
         <>
           <TextField
-            rule={TEXT_RULES.building}
+            rule={BUILDING_RULE}
             autoFocus
             hint="Its number or name on the street"
             {...form.field('building')}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { FormScreen } from '@/components/layout/FormScreen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/ui/TextField';
-import { useForm } from '@/hooks/useForm';
-import { useRecords } from '@/hooks/useRecords';
+import { useForm } from '@/hooks/forms/useForm';
+import { useRecords } from '@/hooks/records/useRecords';
 import { addStreet, renameStreet } from '@/lib/actions/streets';
-import { TEXT_RULES } from '@/lib/records/limits';
+import { FIELDS } from '@/lib/records/fields/table';
 import type { Street } from '@/lib/records/types';
 
 /** Renames the street, or adds one to the territory. */
@@ -31,7 +31,7 @@ export function StreetForm({ territoryId, street }: { territoryId: string; stree
       buttons={[{ label: 'Save', onPress: submit }]}
     >
       <TextField
-        rule={TEXT_RULES.streetName}
+        rule={FIELDS.streets.name}
         autoFocus
         autoCapitalize="words"
         onSubmitEditing={submit}

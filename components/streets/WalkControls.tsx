@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceField, Choices } from '@/components/ui/Choices';
 import { SPACE } from '@/constants/theme';
-import type { WalkingOrder } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/records/preferences';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 
 const FILTERS: Record<WalkingOrder['filter'], string> = {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { PageList } from '@/components/layout/PageList';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/shared/EmptyState';
-import { useRecords } from '@/hooks/useRecords';
-import { orderedTerritories } from '@/lib/records/order';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useRecords } from '@/hooks/records/useRecords';
+import { orderedTerritories } from '@/lib/places/order';
 
 import { TerritoryCard } from './TerritoryCard';
 

@@ -5,12 +5,12 @@ import { TotalsBar } from '@/components/doors/TotalsBar';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { useNotAtHomes } from '@/hooks/useNotAtHomes';
-import { useSafeWidth } from '@/hooks/useSafeWidth';
-import { territoryProgress } from '@/lib/records/progress';
+import { useNotAtHomes } from '@/hooks/doors/useNotAtHomes';
+import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
+import { territoryProgress } from '@/lib/doors/progress';
 import type { Territory } from '@/lib/records/types';
 
 export function NotAtHomeScreen({ territory }: { territory: Territory }): ReactNode {

@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/records/useRecords';
+import { percentVisited, streetProgress } from '@/lib/doors/progress';
 import { countedRecords, formatCount } from '@/lib/format/words';
-import { percentVisited, streetProgress } from '@/lib/records/progress';
 import type { Street } from '@/lib/records/types';
 
 interface StreetCardProps {

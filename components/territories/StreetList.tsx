@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { PageList } from '@/components/layout/PageList';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { goTo } from '@/hooks/navigation';
+import { goTo } from '@/hooks/navigation/go';
 import type { Street, Territory } from '@/lib/records/types';
 
 import { StreetCard } from './StreetCard';

@@ -4,18 +4,18 @@ import { StyleSheet } from 'react-native';
 import { PageList } from '@/components/layout/PageList';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
-import { useRecords } from '@/hooks/useRecords';
-import { useSave } from '@/hooks/useSave';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useSave } from '@/hooks/records/useSave';
 import { moveStreet } from '@/lib/actions/streets';
-import { arrangeTerritory } from '@/lib/actions/territories';
-import { orderedStreets } from '@/lib/records/order';
+import { setStreetOrder } from '@/lib/actions/territories';
+import { orderedStreets } from '@/lib/places/order';
 import type { StreetOrder, Territory } from '@/lib/records/types';
 
 const ORDERS: Record<StreetOrder, string> = { alphabetical: 'A–Z', manual: 'Manual order' };
@@ -36,7 +36,7 @@ export function StreetOrderScreen({ territory }: { territory: Territory }): Reac
             label="Street order"
             options={ORDERS}
             value={territory.streetOrder}
-            onChange={(streetOrder) => save(arrangeTerritory(territory.id, { streetOrder }), SAVING)}
+            onChange={(streetOrder) => save(setStreetOrder(territory.id, streetOrder), SAVING)}
           />
         }
         renderItem={({ id, name }, index) => (

@@ -6,12 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { goTo } from '@/hooks/navigation';
-import { useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/clock/useClock';
+import { goTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
+import { percentVisited, territoryProgress } from '@/lib/doors/progress';
 import { formatNearDate } from '@/lib/format/dates';
 import { countedRecords, formatCount } from '@/lib/format/words';
-import { percentVisited, territoryProgress } from '@/lib/records/progress';
 import type { Territory } from '@/lib/records/types';
 
 export const TerritoryCard = memo(function TerritoryCard({ territory }: { territory: Territory }): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { FormScreen } from '@/components/layout/FormScreen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { goHome } from '@/hooks/navigation';
-import { useDeletePlace } from '@/hooks/useDeletePlace';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
+import { goHome } from '@/hooks/navigation/go';
+import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import { saveTerritory } from '@/lib/actions/territories';
-import { TEXT_RULES } from '@/lib/records/limits';
+import { FIELDS } from '@/lib/records/fields/table';
 import { NO_PARENT, type Territory } from '@/lib/records/types';
 
 export function TerritoryForm({ territory }: { territory?: Territory }): ReactNode {
@@ -28,20 +28,20 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
       buttons={[{ label: 'Save', onPress: submit }]}
     >
       <TextField
-        rule={TEXT_RULES.territoryName}
+        rule={FIELDS.territories.name}
         autoFocus={!territory}
         autoCapitalize="words"
         {...form.field('name')}
       />
-      <TextField rule={TEXT_RULES.territoryNumber} placeholder="Optional" {...form.field('number')} />
+      <TextField rule={FIELDS.territories.number} placeholder="Optional" {...form.field('number')} />
       <TextField
-        rule={TEXT_RULES.town}
+        rule={FIELDS.territories.town}
         placeholder="Optional"
         hint="Completes the address for lookup and sharing"
         autoCapitalize="words"
         {...form.field('town')}
       />
-      <TextField rule={TEXT_RULES.territoryNotes} {...form.field('notes')} />
+      <TextField rule={FIELDS.territories.notes} {...form.field('notes')} />
       {territory && (
         <Button
           variant="outlined"

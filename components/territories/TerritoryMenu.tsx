@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { MenuButton } from '@/components/shared/Menu';
+import { MenuButton } from '@/components/overlays/Menu';
 import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
-import { goHome, goTo } from '@/hooks/navigation';
-import { useArchive } from '@/hooks/useArchive';
-import { useDeletePlace } from '@/hooks/useDeletePlace';
-import { useNewCampaign } from '@/hooks/useNewCampaign';
+import { goHome, goTo } from '@/hooks/navigation/go';
+import { useDeletePlace } from '@/hooks/places/useDeletePlace';
+import { useArchive } from '@/hooks/territories/useArchive';
+import { useNewCampaign } from '@/hooks/territories/useNewCampaign';
 import type { Territory } from '@/lib/records/types';
 
 export function TerritoryMenu({ territory }: { territory: Territory }): ReactNode {

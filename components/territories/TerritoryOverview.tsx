@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { LongText } from '@/components/shared/LongText';
 import { openExportSheet } from '@/components/sharing/ExportSheet';
 import { Button } from '@/components/ui/Button';
+import { LongText } from '@/components/ui/LongText';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { goTo } from '@/hooks/navigation';
-import { useArchive } from '@/hooks/useArchive';
-import { useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/clock/useClock';
+import { goTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useArchive } from '@/hooks/territories/useArchive';
+import { EPOCH } from '@/lib/basics/instants';
+import { territoryProgress } from '@/lib/doors/progress';
 import { formatDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/words';
-import { EPOCH } from '@/lib/records/instants';
-import { territoryProgress } from '@/lib/records/progress';
 import type { Territory } from '@/lib/records/types';
 
 export function TerritoryOverview({ territory }: { territory: Territory }): ReactNode {

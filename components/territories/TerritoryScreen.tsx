@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { StreetPane } from '@/components/streets/StreetPane';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SPLIT_WIDTH } from '@/constants/theme';
-import { goTo } from '@/hooks/navigation';
-import { useRecords } from '@/hooks/useRecords';
-import { useSafeWidth } from '@/hooks/useSafeWidth';
-import { orderedStreets } from '@/lib/records/order';
+import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
+import { goTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
+import { orderedStreets } from '@/lib/places/order';
 import type { Territory } from '@/lib/records/types';
 import { themedStyles } from '@/lib/theme/themedStyles';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useToday } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/clock/useClock';
+import { useServices } from '@/hooks/phone/useServices';
+import type { Instant } from '@/lib/basics/instants';
 import { formatDate, formatDateTime } from '@/lib/format/dates';
 import { localTime } from '@/lib/format/localTime';
-import type { Instant } from '@/lib/records/types';
 import type { DateInputProps } from '@/lib/services/dateInput';
 import { useLook } from '@/lib/theme/useLook';
 

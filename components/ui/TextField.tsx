@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
+import { characterCount } from '@/lib/basics/text';
 import { formatCount } from '@/lib/format/words';
-import { asStored, textProblem, type TextRule } from '@/lib/records/limits';
-import { characterCount } from '@/lib/records/text';
+import type { TextRule } from '@/lib/records/fields/field';
+import { asStored, textProblem } from '@/lib/records/limits';
 
 import { Field } from './Field';
 import { TextBox } from './TextBox';

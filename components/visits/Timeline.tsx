@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useToday } from '@/hooks/useClock';
+import { useToday } from '@/hooks/clock/useClock';
+import { EPOCH, type Instant } from '@/lib/basics/instants';
 import { formatDate } from '@/lib/format/dates';
-import { EPOCH } from '@/lib/records/instants';
-import type { Instant, Visit } from '@/lib/records/types';
+import type { Visit } from '@/lib/records/types';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { TimelineEntry } from './TimelineEntry';

@@ -1,23 +1,23 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Folded } from '@/components/shared/LongText';
-import { Wishes } from '@/components/shared/Wishes';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { Folded } from '@/components/ui/LongText';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
-import { goTo } from '@/hooks/navigation';
-import { useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/clock/useClock';
+import { goTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
 import { findDraft } from '@/lib/actions/drafts';
 import { formatDateTime } from '@/lib/format/dates';
 import { OUTCOME_LABELS } from '@/lib/format/words';
 import { EARLIER_VERSION, type Visit } from '@/lib/records/types';
 
 import { OUTCOME_LOOKS } from './outcomeLooks';
+import { Wishes } from './Wishes';
 
 export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Visit }): ReactNode {
   const { id, outcome, at, notes, returnVisitId = '' } = visit;

@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { FormScreen } from '@/components/layout/FormScreen';
-import { useNextDatePrompt } from '@/components/returnVisits/useNextDatePrompt';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useNextDatePrompt } from '@/components/schedule/useNextDatePrompt';
 import type { ButtonProps } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DateField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { goBack, goOnTo } from '@/hooks/navigation';
-import { useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
-import { useVisitForm, type VisitTarget } from '@/hooks/useVisitForm';
+import { useToday } from '@/hooks/clock/useClock';
+import { goBack, goOnTo } from '@/hooks/navigation/go';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useVisitForm, type VisitTarget } from '@/hooks/visits/useVisitForm';
+import { currentInstant } from '@/lib/basics/instants';
 import { withWishes } from '@/lib/exchange/export/noteLines';
 import { formatDate, formatNearDate } from '@/lib/format/dates';
-import { openingOf } from '@/lib/format/opening';
+import { shortened } from '@/lib/format/shortened';
 import { OUTCOME_LABELS } from '@/lib/format/words';
-import { placeOf, streetAddress } from '@/lib/records/address';
-import { currentInstant } from '@/lib/records/instants';
-import { TEXT_RULES } from '@/lib/records/limits';
-import { orderedVisits } from '@/lib/records/order';
-import { hasText } from '@/lib/records/text';
+import { placeOf, streetAddress } from '@/lib/places/address';
+import { orderedVisits } from '@/lib/places/order';
+import { FIELDS } from '@/lib/records/fields/table';
+import { hasNotes } from '@/lib/records/privacy';
 import { addedIds, type Receipt } from '@/lib/storage/repository';
 
 function titleOf({ visit, person }: VisitTarget): string {
@@ -33,7 +33,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
   const { form, submit, remove } = useVisitForm(target);
   const place = useRecords((records) => placeOf(records, houseId));
   const lastNote = useRecords((records) =>
-    orderedVisits(records, houseId).find((other) => other.id !== visit?.id && hasText(other)),
+    orderedVisits(records, houseId).find((other) => other.id !== visit?.id && hasNotes(other)),
   );
   const askNextDate = useNextDatePrompt();
   const today = useToday();
@@ -66,7 +66,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
       {lastNote && (
         <Notice
           title={`Last note, ${formatDate(lastNote.at, today)}`}
-          message={openingOf(withWishes(lastNote.notes, lastNote))}
+          message={shortened(withWishes(lastNote.notes, lastNote))}
           maxLines={4}
         />
       )}
@@ -87,9 +87,9 @@ export function VisitForm(target: VisitTarget): ReactNode {
           actions={[{ label: 'Date it now', onPress: () => form.set({ at: currentInstant() }) }]}
         />
       )}
-      <TextField rule={TEXT_RULES.notes} {...form.field('notes')} />
-      <TextField rule={TEXT_RULES.interests} {...form.field('interests')} />
-      <TextField rule={TEXT_RULES.requests} {...form.field('requests')} />
+      <TextField rule={FIELDS.visits.notes} {...form.field('notes')} />
+      <TextField rule={FIELDS.visits.interests} {...form.field('interests')} />
+      <TextField rule={FIELDS.visits.requests} {...form.field('requests')} />
     </FormScreen>
   );
 }

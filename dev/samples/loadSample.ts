@@ -1,5 +1,6 @@
 import { clear } from 'idb-keyval';
 import { create } from 'zustand';
+
 import { browserStore } from '@/dev/standIns/browserStore';
 import { useSwitches } from '@/dev/switches';
 

@@ -1,8 +1,9 @@
+import { toInstant, type Instant } from '@/lib/basics/instants';
 import { blankTerritory } from '@/lib/records/blanks';
 import type { TreeLists } from '@/lib/records/descendants';
-import { toInstant } from '@/lib/records/instants';
-import { TEXT_RULES, type TextRule } from '@/lib/records/limits';
-import type { House, Instant, Outcome, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
+import type { TextRule } from '@/lib/records/fields/field';
+import { FIELDS } from '@/lib/records/fields/table';
+import type { House, Outcome, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
 
 import type { SampleShape } from './shapes';
 
@@ -74,20 +75,20 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
   const createdAt = daysAgo(HISTORY_DAYS + 1);
 
   const territories = times(shape.territories, (index): Territory => ({
-    ...blankTerritory(newId(), named(nth(TERRITORIES, index), TEXT_RULES.territoryName), createdAt),
-    number: named(String(12 + index * 7), TEXT_RULES.territoryNumber),
+    ...blankTerritory(newId(), named(nth(TERRITORIES, index), FIELDS.territories.name), createdAt),
+    number: named(String(12 + index * 7), FIELDS.territories.number),
     town: 'Eastwick',
     campaignStartedAt: daysAgo(CAMPAIGN_DAYS),
   }));
   const streets = territories.flatMap(({ id: territoryId }, offset) =>
     times(shape.streetsEach, (sortIndex): Street => {
-      const name = named(nth(STREETS, offset * shape.streetsEach + sortIndex), TEXT_RULES.streetName);
+      const name = named(nth(STREETS, offset * shape.streetsEach + sortIndex), FIELDS.streets.name);
       return { id: newId(), territoryId, name, sortIndex, createdAt };
     }),
   );
   const houses = streets.flatMap(({ id: streetId }) =>
     times(shape.housesEach, (index): House => {
-      const number = index % 3 === 1 ? named(String(index + 1), TEXT_RULES.houseNumber) : String(index + 1);
+      const number = index % 3 === 1 ? named(String(index + 1), FIELDS.houses.number) : String(index + 1);
       const doNotCall = index % 40 === 4;
       return {
         id: newId(),
@@ -102,7 +103,7 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
   const returnVisits = times(shape.returnVisits, (index): ReturnVisit => ({
     id: newId(),
     houseId: (index === 0 && houses[2] ? houses[2] : pick(houses)).id,
-    personLabel: named(nth(PEOPLE, index), TEXT_RULES.personLabel),
+    personLabel: named(nth(PEOPLE, index), FIELDS.returnVisits.personLabel),
     interests: noted(pick(INTERESTS)),
     requests: noted(pick(REQUESTS)),
     nextVisitAt: index % 5 === 3 ? undefined : inDaytime(index % 4 === 0 ? 1 + random() : -1 - random() * 20),

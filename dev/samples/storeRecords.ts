@@ -1,6 +1,6 @@
+import { openRepository } from '@/lib/launch/openRepository';
 import type { RecordLists } from '@/lib/records/types';
 import type { KeyValueStore } from '@/lib/services/keyValue';
-import { openRepository } from '@/lib/storage/openRepository';
 import type { Repository } from '@/lib/storage/repository';
 
 /** Writes ready-made records into a store through the real repository. */

@@ -2,8 +2,8 @@ import { useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
+import { toInstant } from '@/lib/basics/instants';
 import { localTime } from '@/lib/format/localTime';
-import { toInstant } from '@/lib/records/instants';
 import type { DateInputProps } from '@/lib/services/dateInput';
 
 /** The browser's own field, laid unseen over the app's until it has the focus. */

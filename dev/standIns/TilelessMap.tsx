@@ -1,6 +1,6 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
 
-import { regionAround } from '@/lib/records/pins';
+import { regionAround } from '@/lib/map/pins';
 import type { MapCanvasProps } from '@/lib/services/map';
 
 export function TilelessMap({ pins, frame, onPressPin, onPressMap }: MapCanvasProps): ReactNode {

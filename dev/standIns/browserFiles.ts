@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+
 import type { FileService } from '@/lib/services/files';
 
 export const useSharedText = create<string | null>(() => null);

@@ -1,4 +1,5 @@
 import { delMany, getMany, keys, setMany } from 'idb-keyval';
+
 import { useSwitches } from '@/dev/switches';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+
 import { usePanelIsOpen, useSwitches } from '@/dev/switches';
-import { currentInstant } from '@/lib/records/instants';
+import { currentInstant } from '@/lib/basics/instants';
 import type { Permission } from '@/lib/services/permission';
 import type { Reminder, ReminderService } from '@/lib/services/reminders';
 

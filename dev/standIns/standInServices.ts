@@ -21,6 +21,7 @@ export const standInServices: Services = {
   },
   lookup: async (addressText) =>
     useSwitches.getState().offline || !navigator.onLine ? null : fixedLookup(addressText),
+  openLink: browserFiles.shareText,
   haptics: { tick: () => report('haptic', 'tick'), alarm: () => report('haptic', 'alarm') },
   announce: (message) => report('announce', message),
   useIsOnline: () => !useSwitches(({ offline }) => offline) && navigator.onLine,

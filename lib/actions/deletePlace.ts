@@ -1,4 +1,4 @@
-import type { Action } from '@/lib/records/changeSet';
+import type { Action } from '@/lib/changes/changeSet';
 
 export type PlaceCollection = 'territories' | 'streets' | 'houses';
 

@@ -1,9 +1,9 @@
-import type { Action } from '@/lib/records/changeSet';
-import { activeReturnVisits } from '@/lib/records/due';
+import type { Instant } from '@/lib/basics/instants';
+import { chain } from '@/lib/changes/chain';
+import type { Action } from '@/lib/changes/changeSet';
 import { mustGet } from '@/lib/records/records';
-import type { Instant } from '@/lib/records/types';
+import { activeReturnVisits } from '@/lib/returnVisits/due';
 
-import { combine } from './combine';
 import { closeReturnVisit } from './returnVisits';
 
 /** The user's answers to the questions that setting or losing a do-not-call raises. */
@@ -21,14 +21,12 @@ export function setDoNotCall(
     const house = mustGet(records, 'houses', houseId);
     const doNotCallSince = (house.doNotCall ? house.doNotCallSince : undefined) ?? since ?? context.now;
     const toClose = closeReturnVisits ? activeReturnVisits(records, houseId) : [];
-    return combine(
-      {
-        put: { houses: [{ ...house, doNotCall: true, doNotCallSince }] },
-        // Being asked again must outrank a clearing made meanwhile on another device.
-        restated: { [houseId]: ['doNotCall', 'doNotCallSince'] },
-      },
-      ...toClose.map(({ id }) => closeReturnVisit(id)(records, context)),
-    );
+    const flagging: Action = () => ({
+      put: { houses: [{ ...house, doNotCall: true, doNotCallSince }] },
+      // Being asked again must outrank a clearing made meanwhile on another device.
+      restated: { [houseId]: ['doNotCall'] },
+    });
+    return chain(flagging, ...toClose.map(({ id }) => closeReturnVisit(id)))(records, context);
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Action } from '@/lib/records/changeSet';
+import type { Action } from '@/lib/changes/changeSet';
 import type { Records } from '@/lib/records/records';
 import type { Draft } from '@/lib/records/types';
 

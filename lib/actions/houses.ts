@@ -1,10 +1,11 @@
-import { houseLabel } from '@/lib/records/address';
-import type { Action, ActionContext } from '@/lib/records/changeSet';
-import { findSame, houseKey } from '@/lib/records/identity';
-import { latestOf, strictlyAfter } from '@/lib/records/instants';
-import { refuseIfAny, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { latestOf, strictlyAfter } from '@/lib/basics/instants';
+import { trimmedOrAbsent } from '@/lib/basics/text';
+import type { Action, ActionContext } from '@/lib/changes/changeSet';
+import { houseLabel } from '@/lib/places/address';
+import { findSame, houseKey } from '@/lib/places/identity';
+import { FIELDS } from '@/lib/records/fields/table';
+import { refuseIfAny, textProblem } from '@/lib/records/limits';
 import { mustGet, type Records } from '@/lib/records/records';
-import { trimmedOrAbsent } from '@/lib/records/text';
 import type { House, HouseNumber } from '@/lib/records/types';
 
 /** A house for each number that the street does not have yet. */
@@ -64,8 +65,8 @@ export function renumberHouse(id: string, { number, unit = '' }: HouseNumber): A
     const others = records.childrenOf('houses', house.streetId).filter((other) => other !== house);
     const twin = findSame(others, houseKey, { number, unit });
     refuseIfAny({
-      number: textProblem(TEXT_RULES.houseNumber, number) ?? (twin && alreadyThere(twin)),
-      unit: textProblem(TEXT_RULES.unit, unit),
+      number: textProblem(FIELDS.houses.number, number) ?? (twin && alreadyThere(twin)),
+      unit: textProblem(FIELDS.houses.unit, unit),
     });
     return { put: { houses: [{ ...house, number: number.trim(), unit: trimmedOrAbsent(unit) }] } };
   };

@@ -1,14 +1,17 @@
-import { coordinatesOf } from '@/lib/records/address';
+import type { Instant } from '@/lib/basics/instants';
+import { chain } from '@/lib/changes/chain';
+import type { Action, ActionContext, ChangeSet } from '@/lib/changes/changeSet';
+import { coordinatesOf } from '@/lib/places/address';
+import { callsOn } from '@/lib/places/order';
+import { findPlace, OTHER_CALLS, type TypedAddress } from '@/lib/places/typedAddress';
 import { blankTerritory } from '@/lib/records/blanks';
-import type { Action, ActionContext, ChangeSet } from '@/lib/records/changeSet';
-import { asStored, refuseIfAny, TEXT_RULES, textProblem, type FieldProblems } from '@/lib/records/limits';
-import { callsOn } from '@/lib/records/order';
+import { FIELDS } from '@/lib/records/fields/table';
+import { asStored, refuseIfAny, textProblem, type FieldProblems } from '@/lib/records/limits';
+import { erased } from '@/lib/records/privacy';
 import { MissingRecordError, mustGet, type Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
-import { findPlace, OTHER_CALLS, type TypedAddress } from '@/lib/records/typedAddress';
-import type { House, Instant, ReturnVisit } from '@/lib/records/types';
+import type { House, ReturnVisit } from '@/lib/records/types';
 
-import { combine } from './combine';
 import { newHouses } from './houses';
 import { newStreet } from './streets';
 
@@ -29,12 +32,12 @@ export type ReturnVisitInput = Partial<
 export function returnVisitProblems(input: ReturnVisitInput, where?: string | TypedAddress): FieldProblems {
   const address = typeof where === 'string' ? undefined : where;
   return {
-    personLabel: textProblem(TEXT_RULES.personLabel, input.personLabel ?? ''),
-    street: address && textProblem(TEXT_RULES.streetName, address.street),
-    number: address && textProblem(TEXT_RULES.houseNumber, address.number),
-    unit: address && textProblem(TEXT_RULES.unit, address.unit ?? ''),
-    interests: textProblem(TEXT_RULES.interests, input.interests ?? ''),
-    requests: textProblem(TEXT_RULES.requests, input.requests ?? ''),
+    personLabel: textProblem(FIELDS.returnVisits.personLabel, input.personLabel ?? ''),
+    street: address && textProblem(FIELDS.streets.name, address.street),
+    number: address && textProblem(FIELDS.houses.number, address.number),
+    unit: address && textProblem(FIELDS.houses.unit, address.unit ?? ''),
+    interests: textProblem(FIELDS.returnVisits.interests, input.interests ?? ''),
+    requests: textProblem(FIELDS.returnVisits.requests, input.requests ?? ''),
   };
 }
 
@@ -43,8 +46,8 @@ function putWithPin(house: House, person: ReturnVisit, before?: ReturnVisit): Ch
   const { personLabel, interests, requests } = person;
   const trimmed = {
     personLabel: personLabel.trim(),
-    interests: asStored(TEXT_RULES.interests, interests),
-    requests: asStored(TEXT_RULES.requests, requests),
+    interests: asStored(FIELDS.returnVisits.interests, interests),
+    requests: asStored(FIELDS.returnVisits.requests, requests),
   };
   const followsPin = !coordinatesOf(house) || (house.lat === before?.lat && house.lng === before?.lng);
   return {
@@ -87,11 +90,12 @@ export function addReturnVisit(
       createdAt: context.now,
     };
     const firstCall = firstCallId ? records.get('visits', firstCallId) : undefined;
-    return combine(
-      filing,
-      putWithPin(house, person),
-      firstCall?.houseId === house.id && { put: { visits: [{ ...firstCall, returnVisitId: person.id }] } },
-    );
+    return chain(
+      filing && (() => filing),
+      () => putWithPin(house, person),
+      firstCall?.houseId === house.id &&
+        (() => ({ put: { visits: [{ ...firstCall, returnVisitId: person.id }] } })),
+    )(records, context);
   };
 }
 
@@ -127,7 +131,7 @@ export function deleteReturnVisit(id: string, { eraseCallText = false } = {}): A
   return (records) => {
     const calls = eraseCallText ? callsOn(records, mustGet(records, 'returnVisits', id)) : [];
     return {
-      put: { visits: calls.map((call) => ({ ...call, notes: '', interests: '', requests: '' })) },
+      put: { visits: calls.map((call) => erased('visits', call)) },
       remove: {
         returnVisits: [id],
         drafts: calls.flatMap((call) => records.childrenOf('drafts', call.id)).map((draft) => draft.id),

@@ -1,6 +1,6 @@
-import type { Action } from '@/lib/records/changeSet';
+import type { Action } from '@/lib/changes/changeSet';
+import type { Settings, WalkingOrder } from '@/lib/records/preferences';
 import { settingsOf } from '@/lib/records/settings';
-import type { Settings, WalkingOrder } from '@/lib/records/types';
 
 export function changeSettings(change: Partial<Omit<Settings, 'id'>>): Action {
   return (records) => ({ put: { settings: [{ ...settingsOf(records), ...change }] } });

@@ -1,7 +1,8 @@
-import type { Action, ActionContext } from '@/lib/records/changeSet';
-import { findSame, streetKey } from '@/lib/records/identity';
-import { refuseIfAny, TEXT_RULES, textProblem } from '@/lib/records/limits';
-import { orderedStreets } from '@/lib/records/order';
+import type { Action, ActionContext } from '@/lib/changes/changeSet';
+import { findSame, streetKey } from '@/lib/places/identity';
+import { orderedStreets } from '@/lib/places/order';
+import { FIELDS } from '@/lib/records/fields/table';
+import { refuseIfAny, textProblem } from '@/lib/records/limits';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Street } from '@/lib/records/types';
 
@@ -10,7 +11,7 @@ function checked(records: Records, street: Street): Street {
   refuseIfAny({
     name: findSame(others, streetKey, street)
       ? 'This territory already has a street with this name'
-      : textProblem(TEXT_RULES.streetName, street.name),
+      : textProblem(FIELDS.streets.name, street.name),
   });
   return street;
 }

@@ -1,10 +1,11 @@
+import { trimmedOrAbsent } from '@/lib/basics/text';
+import type { Action } from '@/lib/changes/changeSet';
+import { findSame, territoryKey } from '@/lib/places/identity';
 import { blankTerritory } from '@/lib/records/blanks';
-import type { Action } from '@/lib/records/changeSet';
-import { findSame, territoryKey } from '@/lib/records/identity';
-import { asStored, refuseIfAny, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { FIELDS } from '@/lib/records/fields/table';
+import { asStored, refuseIfAny, textProblem } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
-import { trimmedOrAbsent } from '@/lib/records/text';
-import type { Territory } from '@/lib/records/types';
+import type { StreetOrder, Territory } from '@/lib/records/types';
 
 export interface TerritoryInput {
   name: string;
@@ -24,27 +25,32 @@ export function saveTerritory(
     refuseIfAny({
       name: twin
         ? `A territory with this name and number already exists${twin.archived ? '. Restore it from Archived.' : ''}`
-        : textProblem(TEXT_RULES.territoryName, name),
-      number: textProblem(TEXT_RULES.territoryNumber, number),
-      town: textProblem(TEXT_RULES.town, town),
-      notes: textProblem(TEXT_RULES.territoryNotes, notes),
+        : textProblem(FIELDS.territories.name, name),
+      number: textProblem(FIELDS.territories.number, number),
+      town: textProblem(FIELDS.territories.town, town),
+      notes: textProblem(FIELDS.territories.notes, notes),
     });
     const territory: Territory = {
       ...(id ? mustGet(records, 'territories', id) : blankTerritory(newId(), name, now)),
       name: name.trim(),
       number: trimmedOrAbsent(number),
       town: trimmedOrAbsent(town),
-      notes: asStored(TEXT_RULES.territoryNotes, notes),
+      notes: asStored(FIELDS.territories.notes, notes),
     };
     return { put: { territories: [territory] } };
   };
 }
 
-export function arrangeTerritory(
-  id: string,
-  change: Partial<Pick<Territory, 'archived' | 'streetOrder'>>,
-): Action {
+function amend(id: string, change: Partial<Territory>): Action {
   return (records) => ({ put: { territories: [{ ...mustGet(records, 'territories', id), ...change }] } });
+}
+
+export function setArchived(id: string, archived: boolean): Action {
+  return amend(id, { archived });
+}
+
+export function setStreetOrder(id: string, streetOrder: StreetOrder): Action {
+  return amend(id, { streetOrder });
 }
 
 export function startCampaign(territoryIds: readonly string[]): Action {

@@ -1,11 +1,13 @@
-import type { Action } from '@/lib/records/changeSet';
-import { latestOf, strictlyAfter } from '@/lib/records/instants';
-import { asStored, InputError, TEXT_RULES, textProblem } from '@/lib/records/limits';
+import { latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
+import { chain } from '@/lib/changes/chain';
+import type { Action } from '@/lib/changes/changeSet';
+import { FIELDS } from '@/lib/records/fields/table';
+import { asStored, InputError, textProblem } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
-import type { Instant, Outcome, Visit } from '@/lib/records/types';
+import type { Outcome, Visit } from '@/lib/records/types';
 
-import { combine } from './combine';
 import { clearDoNotCall, dateDoNotCall, setDoNotCall, type FlagChoices } from './doNotCall';
+import { scheduleReturnVisit } from './returnVisits';
 
 export interface VisitInput {
   outcome?: Outcome;
@@ -24,16 +26,16 @@ export function checkedVisit(
   const problems = {
     outcome: outcome ? undefined : 'Choose an outcome',
     at: at !== undefined && at > now ? 'A visit cannot be in the future' : undefined,
-    notes: textProblem(TEXT_RULES.notes, notes),
-    interests: textProblem(TEXT_RULES.interests, interests),
-    requests: textProblem(TEXT_RULES.requests, requests),
+    notes: textProblem(FIELDS.visits.notes, notes),
+    interests: textProblem(FIELDS.visits.interests, interests),
+    requests: textProblem(FIELDS.visits.requests, requests),
   };
   if (!outcome || Object.values(problems).some(Boolean)) throw new InputError(problems);
   return {
     outcome,
-    notes: asStored(TEXT_RULES.notes, notes),
-    interests: asStored(TEXT_RULES.interests, interests),
-    requests: asStored(TEXT_RULES.requests, requests),
+    notes: asStored(FIELDS.visits.notes, notes),
+    interests: asStored(FIELDS.visits.interests, interests),
+    requests: asStored(FIELDS.visits.requests, requests),
   };
 }
 
@@ -55,14 +57,11 @@ export function logVisit(
       // Of two visits at one instant, the one entered later decides the status.
       createdAt: strictlyAfter(latestOf(sameInstant.map(({ createdAt }) => createdAt)), context.now),
     };
-    const flagging =
-      visit.outcome === 'do_not_call' ? setDoNotCall(houseId, choices, at)(records, context) : undefined;
-    const logging = combine({ put: { visits: [visit] } }, flagging);
-    if (returnVisitId === undefined) return logging;
-
-    const justClosed = flagging?.put?.returnVisits?.find(({ id }) => id === returnVisitId);
-    const person = justClosed ?? mustGet(records, 'returnVisits', returnVisitId);
-    return combine(logging, { put: { returnVisits: [{ ...person, nextVisitAt: undefined }] } });
+    return chain(
+      () => ({ put: { visits: [visit] } }),
+      visit.outcome === 'do_not_call' && setDoNotCall(houseId, choices, at),
+      returnVisitId !== undefined && scheduleReturnVisit(returnVisitId, undefined),
+    )(records, context);
   };
 }
 
@@ -79,13 +78,16 @@ export function editVisit(id: string, input: VisitInput, choices: FlagChoices = 
       flagChange = choices.clearFlag ? clearDoNotCall(house.id) : undefined;
     else if (before.outcome !== 'do_not_call') flagChange = setDoNotCall(house.id, choices, after.at);
     else if (movedTo && house.doNotCallSince === before.at) flagChange = dateDoNotCall(house.id, movedTo);
-    return combine({ put: { visits: [after] } }, flagChange?.(records, context));
+    return chain(() => ({ put: { visits: [after] } }), flagChange)(records, context);
   };
 }
 
 export function deleteVisit(id: string, { clearFlag }: FlagChoices = {}): Action {
   return (records, context) => {
     const { houseId } = mustGet(records, 'visits', id);
-    return combine({ remove: { visits: [id] } }, clearFlag && clearDoNotCall(houseId)(records, context));
+    return chain(() => ({ remove: { visits: [id] } }), clearFlag && clearDoNotCall(houseId))(
+      records,
+      context,
+    );
   };
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 
-import { regionAround } from '@/lib/records/pins';
+import { regionAround } from '@/lib/map/pins';
 import type { MapCanvasProps } from '@/lib/services/map';
 
 const TILE_LIMIT_MS = 10_000;

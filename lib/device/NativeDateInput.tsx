@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 
-import { toInstant } from '@/lib/records/instants';
+import { toInstant } from '@/lib/basics/instants';
 import type { DateInputProps } from '@/lib/services/dateInput';
 
 /** Android has no picker for both, so it asks for the date and then the time. */

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { useNetworkState } from 'expo-network';
-import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Linking, Platform, useWindowDimensions } from 'react-native';
 
 import type { Services } from '@/lib/services/services';
 
@@ -38,6 +38,7 @@ export function createDeviceServices(): Services {
     reminders: createDeviceReminders(),
     location: deviceLocation,
     lookup: deviceLookup,
+    openLink: (url) => Linking.openURL(url),
     haptics: {
       tick: () => feel(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
       alarm: () => feel(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),

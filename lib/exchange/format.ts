@@ -1,5 +1,5 @@
-import type { TreeCollection } from '@/lib/records/tree';
-import type { Settings } from '@/lib/records/types';
+import { FIELDS, fieldsWhere } from '@/lib/records/fields/table';
+import type { Settings } from '@/lib/records/preferences';
 
 // What the writer and the reader of JSON files agree on. docs/formats.md describes the whole.
 
@@ -8,31 +8,16 @@ export const MAX_FILE_MEGABYTES = 100;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000;
 
 /** Stands for a person's label in a file without notes, and counts as empty when merging. */
-export const MARKER_LABEL = 'Return visit';
+export const MARKER_LABEL = FIELDS.returnVisits.personLabel.fallback;
 
 /** Each kind of record's own values: all but its id, its parent and the merge bookkeeping. */
-export const VALUE_FIELDS: Record<TreeCollection, readonly string[]> = {
-  territories: ['name', 'number', 'town', 'notes', 'archived', 'streetOrder', 'campaignStartedAt'],
-  streets: ['name', 'sortIndex'],
-  houses: ['number', 'unit', 'doNotCall', 'doNotCallSince', 'lat', 'lng'],
-  returnVisits: [
-    'personLabel',
-    'interests',
-    'requests',
-    'nextVisitAt',
-    'reminderOn',
-    'reminderLeadMin',
-    'lat',
-    'lng',
-    'state',
-    'closedAt',
-  ],
-  visits: ['returnVisitId', 'at', 'outcome', 'notes', 'interests', 'requests'],
-};
+export const VALUE_FIELDS = fieldsWhere(({ kind, reach }) => kind !== 'parent' && reach !== 'phone');
 
 export const FREE_TEXT_FIELDS = ['personLabel', 'notes', 'interests', 'requests'] as const;
 
-export type BackedUpSettings = Partial<Pick<Settings, 'defaultLeadMin' | 'theme' | 'lastExportAt'>>;
+export type BackedUpSettings = Partial<
+  Pick<Settings, 'defaultLeadMin' | 'theme' | 'publisherName' | 'lastExportAt'>
+>;
 
 /** A file that cannot be written or read. Its message is for the user, and names the cause. */
 export class FileError extends Error {}

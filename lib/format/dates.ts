@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Instant } from '@/lib/records/types';
+import type { Instant } from '@/lib/basics/instants';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },

@@ -1,4 +1,4 @@
-import type { Instant } from '@/lib/records/types';
+import type { Instant } from '@/lib/basics/instants';
 
 const TWO_DIGITS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 

@@ -1,6 +1,6 @@
-import type { HouseSummary } from '@/lib/records/status';
+import type { HouseSummary } from '@/lib/doors/status';
+import type { TimeOfWeek } from '@/lib/doors/tries';
 import { TREE_COLLECTIONS, type TreeCollection } from '@/lib/records/tree';
-import type { TimeOfWeek } from '@/lib/records/tries';
 import type { HouseStatus, LeadMinutes, Outcome } from '@/lib/records/types';
 
 export const OUTCOME_LABELS: Record<Outcome, string> = {

@@ -1,6 +1,7 @@
-import { EPOCH } from './instants';
+import { EPOCH, type Instant } from '@/lib/basics/instants';
+
 import { fieldsOf } from './tree';
-import type { AnyRecord, Instant, Territory } from './types';
+import type { AnyRecord, Territory } from './types';
 
 /** Its campaign starts at the epoch, so that visits copied from last week's paper notes count. */
 export function blankTerritory(id: string, name: string, now: Instant): Territory {

@@ -1,28 +1,5 @@
-import { characterCount } from './text';
-
-export interface TextRule {
-  label: string;
-  max: number;
-  required?: boolean;
-  /** A note has several lines and is kept exactly as typed. Other text loses its outer spaces. */
-  isNote?: boolean;
-}
-
-/** The one statement of each text field's rules, for forms, actions and import. */
-export const TEXT_RULES = {
-  territoryName: { label: 'Name', max: 60, required: true },
-  territoryNumber: { label: 'Number', max: 20 },
-  town: { label: 'Town', max: 80 },
-  territoryNotes: { label: 'Notes', max: 4000, isNote: true },
-  streetName: { label: 'Street name', max: 80, required: true },
-  houseNumber: { label: 'House number', max: 40, required: true },
-  building: { label: 'Building', max: 40, required: true },
-  unit: { label: 'Unit', max: 20 },
-  personLabel: { label: 'Person label', max: 80, required: true },
-  notes: { label: 'Conversation notes', max: 4000, isNote: true },
-  interests: { label: 'Interests', max: 4000, isNote: true },
-  requests: { label: 'Requests', max: 4000, isNote: true },
-} as const satisfies Record<string, TextRule>;
+import { characterCount } from '@/lib/basics/text';
+import type { TextRule } from '@/lib/records/fields/field';
 
 export const MAX_HOUSES_AT_ONCE = 500;
 

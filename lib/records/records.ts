@@ -28,12 +28,3 @@ export function mustGet<C extends Collection>(records: Records, collection: C, i
 export function cachedById<T>(derivation: Derivation<T>): Derivation<T> {
   return (records, id) => records.derive(derivation, id);
 }
-
-/** For work that depends on one list or record alone, such as sorting it. */
-export function cachedByIdentity<Input extends object, T>(compute: (input: Input) => T): (input: Input) => T {
-  const results = new WeakMap<Input, T>();
-  return (input) => {
-    if (!results.has(input)) results.set(input, compute(input));
-    return results.get(input) as T;
-  };
-}

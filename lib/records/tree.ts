@@ -1,3 +1,4 @@
+import { perTable } from './fields/table';
 import { NO_PARENT, type AnyRecord, type Collection, type RecordOf } from './types';
 
 /** The collections that nest in one another and travel in exports, parents first. */
@@ -15,30 +16,9 @@ export const PARENT_COLLECTION: Partial<Record<Collection, TreeCollection>> = {
 };
 
 export const PARENT_FIELD: Partial<Record<Collection, string>> = {
-  streets: 'territoryId',
-  houses: 'streetId',
-  returnVisits: 'houseId',
-  visits: 'houseId',
+  ...perTable((table) => Object.keys(table).find((name) => table[name]?.kind === 'parent')),
   drafts: 'ownerId',
 };
-
-/** Fields that only make sense together, so they are stamped and merged as one. */
-const FIELD_GROUPS: Partial<Record<Collection, readonly (readonly string[])[]>> = {
-  houses: [
-    ['number', 'unit'],
-    ['lat', 'lng'],
-  ],
-  returnVisits: [
-    ['state', 'closedAt'],
-    ['lat', 'lng'],
-  ],
-};
-
-/** Each field with those that belong together with it, and no group twice. */
-export function groupsOf(collection: Collection, fields: readonly string[]): (readonly string[])[] {
-  const groups = FIELD_GROUPS[collection] ?? [];
-  return [...new Set(fields.map((field) => groups.find((group) => group.includes(field)) ?? [field]))];
-}
 
 /** Every id that a record has gone by. */
 export function idsOf({ id, formerIds }: TreeRecord): string[] {
@@ -51,12 +31,12 @@ export function isTreeCollection(collection: Collection): collection is TreeColl
 
 /** A record seen as named values, for rules that treat every field alike. */
 export function fieldsOf(record: AnyRecord): Readonly<Record<string, unknown>> {
-  return record as Record<string, unknown>;
+  return record as object as Record<string, unknown>;
 }
 
 export function parentIdOf(collection: Collection, record: AnyRecord): string {
   const field = PARENT_FIELD[collection];
-  return field ? ((record as Record<string, unknown>)[field] as string) : NO_PARENT;
+  return field ? (fieldsOf(record)[field] as string) : NO_PARENT;
 }
 
 export function perCollection<T>(make: (collection: Collection) => T): Record<Collection, T> {

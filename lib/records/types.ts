@@ -1,23 +1,14 @@
-/** ISO 8601 in UTC with milliseconds, so that comparing two strings compares the instants. */
-export type Instant = string;
+import type { Instant } from '@/lib/basics/instants';
 
-export const OUTCOMES = [
-  'conversation',
-  'literature_left',
-  'not_at_home',
-  'not_interested',
-  'do_not_call',
-] as const;
+import type { ValuesOf } from './fields/field';
+import { FIELDS } from './fields/table';
+import type { Settings } from './preferences';
+
+export const OUTCOMES = FIELDS.visits.outcome.of;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const LEAD_MINUTES = [0, 60, 1440] as const;
-export type LeadMinutes = (typeof LEAD_MINUTES)[number];
-
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
-
-export const STREET_ORDERS = ['manual', 'alphabetical'] as const;
-export type StreetOrder = (typeof STREET_ORDERS)[number];
+export type LeadMinutes = ReturnVisit['reminderLeadMin'];
+export type StreetOrder = Territory['streetOrder'];
 
 export type HouseStatus = 'unvisited' | 'not_at_home' | 'contacted' | 'return_visit' | 'do_not_call';
 
@@ -34,77 +25,32 @@ export interface Mergeable {
   editedAt?: Readonly<Record<string, Instant>>;
   /** The ids of same-named records that an import joined into this one. */
   formerIds?: readonly string[];
+  /** It came in someone else's file or message, and is not the user's own work. */
+  fromOthers?: true;
 }
 
-export interface Territory extends Mergeable {
-  name: string;
-  number?: string;
-  town?: string;
-  notes: string;
-  archived: boolean;
-  streetOrder: StreetOrder;
-  campaignStartedAt: Instant;
+export interface Territory extends Mergeable, ValuesOf<typeof FIELDS.territories> {
   updatedAt: Instant;
 }
 
-export interface Street extends Mergeable {
-  territoryId: string;
-  name: string;
-  sortIndex: number;
-}
+export interface Street extends Mergeable, ValuesOf<typeof FIELDS.streets> {}
 
-export interface HouseNumber {
-  number: string;
-  unit?: string;
-}
+/** Its status, not-at-home count and last visit are derived: see `houseSummary`. */
+export interface House extends Mergeable, ValuesOf<typeof FIELDS.houses> {}
 
-/** Its status, not-at-home count and last visit are derived: see `status.ts`. */
-export interface House extends Mergeable, HouseNumber, Partial<Coordinates> {
-  streetId: string;
-  doNotCall: boolean;
-  doNotCallSince?: Instant;
-}
+export type HouseNumber = Pick<House, 'number' | 'unit'>;
 
-export interface Visit extends Mergeable {
-  houseId: string;
-  /** Set when the visit is a call on that person. */
-  returnVisitId?: string;
-  at: Instant;
-  outcome: Outcome;
-  notes: string;
-  interests: string;
-  requests: string;
-}
+export interface Visit extends Mergeable, ValuesOf<typeof FIELDS.visits> {}
 
-export interface ReturnVisit extends Mergeable, Partial<Coordinates> {
-  houseId: string;
-  personLabel: string;
-  interests: string;
-  requests: string;
-  nextVisitAt?: Instant;
-  reminderOn: boolean;
-  reminderLeadMin: LeadMinutes;
-  /** Belongs to this phone: never stamped, exported or imported. */
-  notificationId?: string;
-  state: 'active' | 'closed';
-  closedAt?: Instant;
-}
+export interface ReturnVisit extends Mergeable, ValuesOf<typeof FIELDS.returnVisits> {}
 
-export interface WalkingOrder {
-  filter: 'all' | 'to_do' | 'not_at_home';
-  side: 'both' | 'odd' | 'even';
-  reversed: boolean;
-}
-
-export interface Settings {
-  id: 'settings';
-  defaultLeadMin: LeadMinutes;
-  theme: ThemeChoice;
-  lastExportAt?: Instant;
-  lastBackupAt?: Instant;
-  /** When the records first changed after the last backup file was made. */
-  changedSince?: Instant;
-  lastWalk?: { streetId: string; order: WalkingOrder };
+/** All that is kept of a deleted record, so that an import does not bring it back. */
+export interface Deletion {
+  id: string;
+  /** Release 1.0 kept no time. Those deletions count as the oldest. */
+  at?: Instant;
+  /** At the household's request: it is never listed or restored. */
+  forgotten?: true;
 }
 
 /** Text that belongs to no saved record. It never leaves the phone, and goes with its owner. */
@@ -131,8 +77,7 @@ export interface RecordOf {
   visits: Visit;
   settings: Settings;
   drafts: Draft;
-  /** The ids of what was deleted on this phone, so that an import does not bring it back. */
-  deleted: { id: string };
+  deleted: Deletion;
 }
 
 export type Collection = keyof RecordOf;

@@ -1,5 +1,5 @@
-import type { Action } from '@/lib/records/changeSet';
-import type { Instant } from '@/lib/records/types';
+import type { Instant } from '@/lib/basics/instants';
+import type { Action } from '@/lib/changes/changeSet';
 import type { Permission } from '@/lib/services/permission';
 import type { Reminder, ReminderService } from '@/lib/services/reminders';
 import type { Repository } from '@/lib/storage/repository';

@@ -1,7 +1,7 @@
-import { toInstant } from '@/lib/records/instants';
+import { toInstant, type Instant } from '@/lib/basics/instants';
+import { sortedBy } from '@/lib/basics/text';
 import type { Records } from '@/lib/records/records';
-import { sortedBy } from '@/lib/records/text';
-import type { Instant, ReturnVisit } from '@/lib/records/types';
+import type { ReturnVisit } from '@/lib/records/types';
 import type { Reminder } from '@/lib/services/reminders';
 
 /** iOS keeps the soonest 64 and silently drops the rest. */

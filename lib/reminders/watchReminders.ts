@@ -1,5 +1,5 @@
-import type { Change } from '@/lib/records/changeSet';
-import { currentInstant } from '@/lib/records/instants';
+import { currentInstant } from '@/lib/basics/instants';
+import type { Change } from '@/lib/changes/changeSet';
 import type { ReturnVisit } from '@/lib/records/types';
 import type { ReminderService } from '@/lib/services/reminders';
 import type { Repository } from '@/lib/storage/repository';

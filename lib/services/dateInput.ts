@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Instant } from '@/lib/records/types';
+import type { Instant } from '@/lib/basics/instants';
 
 /** Wraps the look of a field, and opens the platform's own picker when it is pressed. */
 export interface DateInputProps {

@@ -1,4 +1,4 @@
-import type { Instant } from '@/lib/records/types';
+import type { Instant } from '@/lib/basics/instants';
 
 import type { Permission } from './permission';
 

@@ -16,6 +16,8 @@ export interface Services {
   reminders: ReminderService;
   location: LocationService;
   lookup: AddressLookup;
+  /** Hands a link to another of the phone's apps, such as its dialler or maps. Rejects if none takes it. */
+  openLink: (url: string) => Promise<void>;
   haptics: { tick(): void; alarm(): void };
   /** Says something through the screen reader, if one is on. */
   announce: (message: string) => void;

@@ -1,5 +1,5 @@
-import type { Change } from '@/lib/records/changeSet';
-import { groupBy } from '@/lib/records/groupBy';
+import { groupBy } from '@/lib/basics/groupBy';
+import type { Change } from '@/lib/changes/changeSet';
 import { COLLECTIONS, perCollection } from '@/lib/records/tree';
 import type { Collection } from '@/lib/records/types';
 import type { KeyValueStore } from '@/lib/services/keyValue';

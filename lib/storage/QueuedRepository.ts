@@ -1,20 +1,24 @@
+import { toInstant, type Instant } from '@/lib/basics/instants';
+import { reversed, type Action, type Change } from '@/lib/changes/changeSet';
+import { inverseOf } from '@/lib/changes/inverse';
+import type { RecordIndex } from '@/lib/changes/RecordIndex';
+import { resolveChanges } from '@/lib/changes/resolveChanges';
 import type { ExportOptions } from '@/lib/exchange/export/scope';
 import { exportTree, type ExportTree } from '@/lib/exchange/export/tree';
 import { applyMerge, type Merge } from '@/lib/exchange/import/mergeFile';
-import type { Action, Change } from '@/lib/records/changeSet';
-import { toInstant } from '@/lib/records/instants';
+import type { Records } from '@/lib/records/records';
 import { COLLECTIONS } from '@/lib/records/tree';
 
-import { inverseOf } from './inverse';
 import type { PartWriter } from './PartWriter';
-import type { RecordIndex } from './RecordIndex';
 import type { Receipt, Repository } from './repository';
-import { resolveChanges } from './resolveChanges';
 
 export interface Sources {
   newId: () => string;
   clock?: () => number;
 }
+
+/** Adds to a save whatever must be stored together with it. */
+export type Amendment = (records: Records, changes: readonly Change[], now: Instant) => readonly Change[];
 
 interface PendingSave {
   plan: () => readonly Change[];
@@ -35,16 +39,18 @@ export class QueuedRepository implements Repository {
     readonly records: RecordIndex,
     private readonly writer: PartWriter,
     private readonly sources: Sources,
+    private readonly amend: Amendment,
   ) {}
 
   save(action: Action): Receipt {
     const now = toInstant((this.sources.clock ?? Date.now)());
     // A second run must make the same ids, which screens and later actions may already hold.
     const ids: string[] = [];
-    const plan = (): Change[] => {
+    const plan = (): readonly Change[] => {
       let used = 0;
       const newId = (): string => (ids[used++] ??= this.sources.newId());
-      return resolveChanges(this.records, action(this.records, { now, newId }), now);
+      const changes = resolveChanges(this.records, action(this.records, { now, newId }), now);
+      return this.amend(this.records, changes, now);
     };
     return this.enqueue(plan, async (changes) =>
       changes.length > 0 ? this.writer.write(changes) : undefined,
@@ -118,9 +124,7 @@ export class QueuedRepository implements Repository {
   private dropHead(): void {
     const waiting = this.queue;
     for (const pending of [...waiting].reverse()) {
-      this.records.apply(
-        pending.changes.map((change) => ({ ...change, before: change.after, after: change.before })),
-      );
+      this.records.apply(reversed(pending.changes));
       pending.changes = [];
     }
     this.queue = waiting.slice(1).filter((pending) => {

@@ -1,7 +1,7 @@
+import type { Action, Change } from '@/lib/changes/changeSet';
 import type { ExportOptions } from '@/lib/exchange/export/scope';
 import type { ExportTree } from '@/lib/exchange/export/tree';
 import type { Merge } from '@/lib/exchange/import/mergeFile';
-import type { Action, Change } from '@/lib/records/changeSet';
 import type { Records } from '@/lib/records/records';
 import type { Collection } from '@/lib/records/types';
 

@@ -1,4 +1,4 @@
-import type { Change } from '@/lib/records/changeSet';
+import type { Change } from '@/lib/changes/changeSet';
 import type { AnyRecord, Collection } from '@/lib/records/types';
 
 import { packIntoParts, partKey, type Part } from './layout';

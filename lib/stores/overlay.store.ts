@@ -94,3 +94,11 @@ export async function tell(title: string, message: string): Promise<void> {
 export function reportProblem(problem: string): void {
   useOverlayStore.setState(({ problems }) => ({ problems: [...problems, problem] }));
 }
+
+export function dismissProblems(): void {
+  useOverlayStore.setState({ problems: [] });
+}
+
+export function showProgress(progress: OverlayState['progress']): void {
+  useOverlayStore.setState({ progress });
+}

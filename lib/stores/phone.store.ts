@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-import { currentInstant } from '@/lib/records/instants';
-import type { Instant } from '@/lib/records/types';
+import { currentInstant, type Instant } from '@/lib/basics/instants';
 import type { ReminderStatus } from '@/lib/reminders/matchReminders';
 
 /** What screens show of the phone's own state. */
@@ -11,3 +10,11 @@ interface PhoneState {
 }
 
 export const usePhoneStore = create<PhoneState>(() => ({ now: currentInstant() }));
+
+export function moveClockTo(now: Instant): void {
+  usePhoneStore.setState({ now });
+}
+
+export function noteReminderStatus(reminderStatus: ReminderStatus): void {
+  usePhoneStore.setState({ reminderStatus });
+}

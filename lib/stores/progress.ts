@@ -1,4 +1,4 @@
-import { useOverlayStore } from './overlay.store';
+import { showProgress } from './overlay.store';
 
 export type ReportProgress = (done: number) => void;
 
@@ -10,9 +10,9 @@ export async function withProgress<T>(
   work: (report: ReportProgress) => Promise<T>,
 ): Promise<T> {
   try {
-    return await work((done) => useOverlayStore.setState({ progress: { label, done } }));
+    return await work((done) => showProgress({ label, done }));
   } finally {
-    useOverlayStore.setState({ progress: undefined });
+    showProgress(undefined);
   }
 }
 

@@ -34,3 +34,10 @@ export function showToast(
 export function hideToast(only?: ToastContent): void {
   if (!only || useToastStore.getState().toast === only) useToastStore.setState({ toast: undefined });
 }
+
+/** Keeps toasts above a bar of this height. Returns how to stop. */
+export function keepToastsAbove(height: number): () => void {
+  const bar = { height };
+  useToastStore.setState({ bar });
+  return () => useToastStore.setState((state) => (state.bar === bar ? { bar: undefined } : state));
+}

@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { DARK, LIGHT } from '@/constants/theme';
-import type { ThemeChoice } from '@/lib/records/types';
+import type { ThemeChoice } from '@/lib/records/preferences';
 
 import { LookContext } from './useLook';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Palette } from '@/constants/theme';
-import { cachedByIdentity } from '@/lib/records/records';
+import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
 
 import { useLook } from './useLook';
 

@@ -1,4 +1,4 @@
-import { coordinatesOf } from '@/lib/records/address';
+import { coordinatesOf } from '@/lib/places/address';
 import { settingsOf } from '@/lib/records/settings';
 import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 

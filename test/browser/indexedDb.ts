@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import type { Switches } from '@/dev/switches';
 import { MemoryStore } from '@/test/support/MemoryStore';
 

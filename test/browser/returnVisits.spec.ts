@@ -1,4 +1,4 @@
-import { coordinatesOf } from '@/lib/records/address';
+import { coordinatesOf } from '@/lib/places/address';
 import { blankTerritory } from '@/lib/records/blanks';
 import type { ReturnVisit } from '@/lib/records/types';
 import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';

@@ -1,11 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from './app';
+
 import { SAMPLES } from '@/dev/samples/shapes';
 import { storeRecords } from '@/dev/samples/storeRecords';
 import { MemoryStore } from '@/test/support/MemoryStore';
 import { nextId } from '@/test/support/repository';
 
-import { scenesFor } from './scenes';
+import { expect, test } from './app';
+import { SCENES } from './scenes';
+import { stageFor } from './scenes/stage';
 
 // LOOKS=all widens the run, and SCREENSHOTS=folder keeps a picture of each scene.
 const LOOKS = {
@@ -59,22 +61,27 @@ function layoutFaults() {
 for (const [look, { width, height, dark, largeText, sample }] of Object.entries(LOOKS)) {
   test.describe(look, () => {
     test.use({ viewport: { width, height }, colorScheme: dark ? 'dark' : 'light' });
-    const { records, scenes } = scenesFor(sample);
+    const stage = stageFor(sample);
+    const scenes = Object.entries(SCENES).flatMap(([group, make]) =>
+      Object.entries(make(stage)).map(([name, scene]) => [`${group}: ${name}`, scene] as const),
+    );
 
-    for (const [index, [name, scene]] of Object.entries(scenes).entries()) {
+    for (const [name, scene] of scenes) {
       test(`${name} is accessible and fits`, async ({ app, page }) => {
         const store = new MemoryStore();
-        if (!scene.empty) await storeRecords(store, records, nextId);
+        if (!scene.empty) await storeRecords(store, stage.records, nextId);
+        if (scene.extra) await storeRecords(store, scene.extra, nextId);
         scene.damage?.(store);
         await app.openOver(store, scene.path, { largeText, ...scene.switches });
         await app.tap(...(scene.taps ?? []));
         await scene.act?.(app);
+        if (scene.shows) await expect(app.text(scene.shows).first()).toBeVisible();
         // Sheets and toasts slide in, and contrast cannot be judged halfway.
         await page.waitForTimeout(600);
 
         if (process.env.SCREENSHOTS) {
           await page.screenshot({
-            path: `${process.env.SCREENSHOTS}/${look}/${index + 10}-${name.replace(/ /g, '-')}.png`,
+            path: `${process.env.SCREENSHOTS}/${look}/${name.replace(/\W+/g, '-')}.png`,
           });
         }
         expect.soft(await page.evaluate(layoutFaults)).toEqual([]);

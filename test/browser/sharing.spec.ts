@@ -1,7 +1,7 @@
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
 import { editVisit } from '@/lib/actions/visits';
-import { RecordIndex } from '@/lib/storage/RecordIndex';
+import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { exportText, repositoryWith } from '@/test/support/exchange';
 import { aPerson, aVisit, caseRecords, CASES_TEXT, elmStreet } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';

@@ -1,6 +1,6 @@
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
-import { orderedStreets } from '@/lib/records/order';
+import { orderedStreets } from '@/lib/places/order';
 import { aPerson, elmStreet } from '@/test/support/fixtures';
 
 import { expect, NOW, test } from './app';

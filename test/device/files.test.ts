@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
 import { deviceFiles } from '@/lib/device/files';
 import { deviceSafetyCopy } from '@/lib/device/safetyCopy';
 import { MAX_FILE_BYTES } from '@/lib/exchange/format';

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
-import { deviceLocation, deviceLookup } from '@/lib/device/location';
 import { Platform } from 'react-native';
+
+import { deviceLocation, deviceLookup } from '@/lib/device/location';
 
 const native = Location as unknown as Record<keyof typeof Location, jest.Mock>;
 const COORDS = { latitude: 51.5, longitude: -0.1 };

@@ -1,7 +1,7 @@
-import { createDeviceReminders } from '@/lib/device/reminders';
 import { Platform } from 'react-native';
 
-import { toInstant } from '@/lib/records/instants';
+import { toInstant } from '@/lib/basics/instants';
+import { createDeviceReminders } from '@/lib/device/reminders';
 import type { ReminderStatus } from '@/lib/reminders/matchReminders';
 import { watchReminders } from '@/lib/reminders/watchReminders';
 import { REMINDER_TEXT } from '@/lib/services/reminders';

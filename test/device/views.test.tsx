@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { Marker } from 'react-native-maps';
+import { Platform } from 'react-native';
+
 import { GoogleMapCanvas } from '@/lib/device/GoogleMapCanvas';
 import { NativeDateInput } from '@/lib/device/NativeDateInput';
-import { Platform } from 'react-native';
 
 function showMap() {
   const pins = [

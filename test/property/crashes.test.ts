@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { isDeepStrictEqual } from 'node:util';
+
 import { saveTerritory } from '@/lib/actions/territories';
-import { openRepository } from '@/lib/storage/openRepository';
+import { openRepository } from '@/lib/launch/openRepository';
 import type { Repository } from '@/lib/storage/repository';
 import { importInto } from '@/test/support/exchange';
 import { CASES_TEXT } from '@/test/support/fixtures';

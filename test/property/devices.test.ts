@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
+
 import type { ExportScope } from '@/lib/exchange/export/scope';
-import { houseKey, streetKey, territoryKey } from '@/lib/records/identity';
+import { houseKey, streetKey, territoryKey } from '@/lib/places/identity';
 import type { Records } from '@/lib/records/records';
 import {
   idsOf,

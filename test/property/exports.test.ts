@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { addReturnVisit } from '@/lib/actions/returnVisits';
 import { changeSettings } from '@/lib/actions/settings';
 import { logVisit } from '@/lib/actions/visits';

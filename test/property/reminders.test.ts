@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
+
 import { editReturnVisit } from '@/lib/actions/returnVisits';
-import { toInstant } from '@/lib/records/instants';
-import { LEAD_MINUTES } from '@/lib/records/types';
+import { toInstant } from '@/lib/basics/instants';
+import { FIELDS } from '@/lib/records/fields/table';
 import { watchReminders } from '@/lib/reminders/watchReminders';
 import type { Permission } from '@/lib/services/permission';
 import type { Reminder, ReminderService } from '@/lib/services/reminders';
@@ -71,7 +72,7 @@ test('after any series of changes, the scheduled reminders are exactly those tha
           last = repository.save(
             editReturnVisit(person.id, {
               reminderOn: deed.variant > 12,
-              reminderLeadMin: LEAD_MINUTES[deed.variant % 3],
+              reminderLeadMin: FIELDS.returnVisits.reminderLeadMin.of[deed.variant % 3],
             }),
           );
         }

@@ -1,14 +1,15 @@
 import * as fc from 'fast-check';
+
 import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
 import { addHouses } from '@/lib/actions/houses';
 import { addReturnVisit, closeReturnVisit, reopenReturnVisit } from '@/lib/actions/returnVisits';
 import { addStreet } from '@/lib/actions/streets';
 import { startCampaign } from '@/lib/actions/territories';
 import { deleteVisit, editVisit, logVisit } from '@/lib/actions/visits';
-import type { Action } from '@/lib/records/changeSet';
-import { toInstant } from '@/lib/records/instants';
-import { streetProgress, territoryProgress, type Progress } from '@/lib/records/progress';
-import { houseSummary } from '@/lib/records/status';
+import { toInstant } from '@/lib/basics/instants';
+import type { Action } from '@/lib/changes/changeSet';
+import { streetProgress, territoryProgress, type Progress } from '@/lib/doors/progress';
+import { houseSummary } from '@/lib/doors/status';
 import { OUTCOMES, type Outcome } from '@/lib/records/types';
 import { addedIds } from '@/lib/storage/repository';
 import { runs } from '@/test/support/histories';

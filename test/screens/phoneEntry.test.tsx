@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { AppRegistry, BackHandler, Platform } from 'react-native';
+
+import { storeRecords } from '@/dev/samples/storeRecords';
 import { Doorbook } from '@/Doorbook';
 import { createDeviceServices } from '@/lib/device/deviceServices';
 import { deviceSafetyCopy } from '@/lib/device/safetyCopy';
-import { storeRecords } from '@/dev/samples/storeRecords';
 import type { Services } from '@/lib/services/services';
 import { ROOT_KEY } from '@/lib/storage/layout';
 import { useOverlayStore } from '@/lib/stores/overlay.store';

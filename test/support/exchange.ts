@@ -1,10 +1,10 @@
 import { storeRecords } from '@/dev/samples/storeRecords';
+import { currentInstant } from '@/lib/basics/instants';
+import { finish } from '@/lib/basics/steps';
 import { exportFile } from '@/lib/exchange/export/exportFile';
 import { BACKUP, type ExportScope } from '@/lib/exchange/export/scope';
 import { mergeFile } from '@/lib/exchange/import/mergeFile';
 import { decodeFile, readFile } from '@/lib/exchange/import/readFile';
-import { finish } from '@/lib/exchange/steps';
-import { currentInstant } from '@/lib/records/instants';
 import type { Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
 import type { RecordLists } from '@/lib/records/types';

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { readFileSync } from 'node:fs';
 
+import { finish } from '@/lib/basics/steps';
 import { readFile } from '@/lib/exchange/import/readFile';
-import { finish } from '@/lib/exchange/steps';
 import { blankTerritory } from '@/lib/records/blanks';
 import { emptyTreeLists, type TreeLists } from '@/lib/records/descendants';
 import type { ReturnVisit, Visit } from '@/lib/records/types';

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+
 import { deletePlace } from '@/lib/actions/deletePlace';
 import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
 import { keepDraft } from '@/lib/actions/drafts';
@@ -11,13 +12,13 @@ import {
   reopenReturnVisit,
 } from '@/lib/actions/returnVisits';
 import { addStreet, moveStreet, renameStreet } from '@/lib/actions/streets';
-import { arrangeTerritory, saveTerritory, startCampaign } from '@/lib/actions/territories';
+import { setArchived, saveTerritory, startCampaign } from '@/lib/actions/territories';
 import { deleteVisit, editVisit, logVisit } from '@/lib/actions/visits';
-import type { Action } from '@/lib/records/changeSet';
-import { toInstant } from '@/lib/records/instants';
+import { toInstant } from '@/lib/basics/instants';
+import { sortedBy } from '@/lib/basics/text';
+import type { Action } from '@/lib/changes/changeSet';
 import { InputError } from '@/lib/records/limits';
 import type { Records } from '@/lib/records/records';
-import { sortedBy } from '@/lib/records/text';
 import { OUTCOMES, type Collection, type RecordOf } from '@/lib/records/types';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -111,7 +112,7 @@ function actionFor(
     flag: house && setDoNotCall(house.id),
     clearFlag: house && clearDoNotCall(house.id),
     campaign: territory && startCampaign([territory.id]),
-    archive: territory && arrangeTerritory(territory.id, { archived: !territory.archived }),
+    archive: territory && setArchived(territory.id, !territory.archived),
     draft: house && keepDraft({ ownerId: house.id, form: 'visit' }, { notes: text('draft') }),
     deleteVisit: visit && deleteVisit(visit.id),
     deletePerson: person && deleteReturnVisit(person.id, { eraseCallText: variant % 2 === 0 }),

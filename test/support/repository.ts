@@ -1,12 +1,12 @@
 import { addHouses } from '@/lib/actions/houses';
 import { addStreet } from '@/lib/actions/streets';
 import { saveTerritory } from '@/lib/actions/territories';
-import type { Action } from '@/lib/records/changeSet';
+import { sortedBy } from '@/lib/basics/text';
+import type { Action } from '@/lib/changes/changeSet';
+import { openRepository, type OpenOptions } from '@/lib/launch/openRepository';
 import type { Records } from '@/lib/records/records';
-import { sortedBy } from '@/lib/records/text';
 import { COLLECTIONS } from '@/lib/records/tree';
 import type { AnyRecord, Collection } from '@/lib/records/types';
-import { openRepository, type OpenOptions } from '@/lib/storage/openRepository';
 import { addedIds, type Repository } from '@/lib/storage/repository';
 
 import { MemoryStore } from './MemoryStore';

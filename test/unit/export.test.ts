@@ -1,11 +1,12 @@
 import { parse } from 'papaparse';
+
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
+import { finish } from '@/lib/basics/steps';
+import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { exportFile } from '@/lib/exchange/export/exportFile';
 import { notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
-import { finish } from '@/lib/exchange/steps';
 import { formatDate } from '@/lib/format/dates';
-import { RecordIndex } from '@/lib/storage/RecordIndex';
 import { exportText, importInto } from '@/test/support/exchange';
 import { aPerson, caseRecords, CASES_TEXT, elmStreet, testFile } from '@/test/support/fixtures';
 import { openReady } from '@/test/support/repository';

@@ -3,14 +3,14 @@ import { SAMPLES } from '@/dev/samples/shapes';
 import { clearDoNotCall } from '@/lib/actions/doNotCall';
 import { findDraft, keepDraft } from '@/lib/actions/drafts';
 import { deleteReturnVisit } from '@/lib/actions/returnVisits';
-import { arrangeTerritory, saveTerritory, startCampaign } from '@/lib/actions/territories';
+import { setArchived, saveTerritory, startCampaign } from '@/lib/actions/territories';
 import { editVisit, logVisit } from '@/lib/actions/visits';
+import { EPOCH } from '@/lib/basics/instants';
+import { RecordIndex } from '@/lib/changes/RecordIndex';
+import { houseSummary } from '@/lib/doors/status';
 import { FileError } from '@/lib/exchange/format';
+import { callsOn } from '@/lib/places/order';
 import { blankTerritory, RECOVERED } from '@/lib/records/blanks';
-import { EPOCH } from '@/lib/records/instants';
-import { callsOn } from '@/lib/records/order';
-import { houseSummary } from '@/lib/records/status';
-import { RecordIndex } from '@/lib/storage/RecordIndex';
 import { exportText, importInto, previewImport, repositoryWith, treeOf } from '@/test/support/exchange';
 import { caseRecords, CASES_TEXT, elmStreet, testFile } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';
@@ -138,7 +138,7 @@ describe('merging', () => {
     tablet.save(editVisit(call.id, { notes: 'Rewritten' }));
     tablet.save(clearDoNotCall(cases.list('houses').find(({ number }) => number === '14')!.id));
     tablet.save(startCampaign([territoryId]));
-    tablet.save(arrangeTerritory(territoryId, { archived: true }));
+    tablet.save(setArchived(territoryId, true));
 
     const { notices, counts } = await importInto(phone, exportText(tablet.records));
     expect(notices).toEqual({

@@ -1,10 +1,10 @@
 import { deletePlace } from '@/lib/actions/deletePlace';
 import { saveTerritory } from '@/lib/actions/territories';
+import { watchSafetyCopy, withSafetyCopy } from '@/lib/backup/safetyCopy';
+import { openRepository, type OpenOptions } from '@/lib/launch/openRepository';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
 import type { SafetyCopy } from '@/lib/services/files';
 import { ROOT_KEY } from '@/lib/storage/layout';
-import { openRepository, type OpenOptions } from '@/lib/storage/openRepository';
-import { watchSafetyCopy, withSafetyCopy } from '@/lib/storage/safetyCopy';
 import { exportText, importInto, repositoryWith, treeOf } from '@/test/support/exchange';
 import { caseRecords } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';

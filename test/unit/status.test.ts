@@ -1,14 +1,16 @@
 import { noteExport } from '@/lib/actions/settings';
-import { houseLabel } from '@/lib/records/address';
-import { toInstant } from '@/lib/records/instants';
-import { orderedHouses } from '@/lib/records/order';
-import { percentVisited, streetProgress } from '@/lib/records/progress';
-import { isBackupOverdue, settingsOf } from '@/lib/records/settings';
-import { houseSummary, type HouseSummary } from '@/lib/records/status';
-import { untriedTimes } from '@/lib/records/tries';
-import type { House, WalkingOrder } from '@/lib/records/types';
-import { hiddenByFilter, housesToWalk, WHOLE_STREET } from '@/lib/records/walking';
-import { RecordIndex } from '@/lib/storage/RecordIndex';
+import { isBackupOverdue } from '@/lib/backup/reminder';
+import { toInstant } from '@/lib/basics/instants';
+import { RecordIndex } from '@/lib/changes/RecordIndex';
+import { percentVisited, streetProgress } from '@/lib/doors/progress';
+import { houseSummary, type HouseSummary } from '@/lib/doors/status';
+import { untriedTimes } from '@/lib/doors/tries';
+import { hiddenByFilter, housesToWalk, WHOLE_STREET } from '@/lib/doors/walking';
+import { houseLabel } from '@/lib/places/address';
+import { orderedHouses } from '@/lib/places/order';
+import type { WalkingOrder } from '@/lib/records/preferences';
+import { settingsOf } from '@/lib/records/settings';
+import type { House } from '@/lib/records/types';
 import { caseRecords, CASES_TEXT } from '@/test/support/fixtures';
 import { openReady, setUpStreet } from '@/test/support/repository';
 

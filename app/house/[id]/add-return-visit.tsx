@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { ReturnVisitForm } from '@/components/returnVisits/ReturnVisitForm';
-import { RouteRecord } from '@/components/shared/RouteRecord';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 
 export default function AddReturnVisitRoute(): ReactNode {
-  const { firstCall } = useLocalSearchParams<{ firstCall?: string }>();
+  const { firstCall } = useRouteParams<'/house/[id]/add-return-visit'>();
   return (
     <RouteRecord collection="houses">
       {(house) => <ReturnVisitForm house={house} firstCallId={firstCall} />}

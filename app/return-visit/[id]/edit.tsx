@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { ReturnVisitForm } from '@/components/returnVisits/ReturnVisitForm';
-import { RouteRecord } from '@/components/shared/RouteRecord';
 
 export default function EditReturnVisitRoute(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { ReturnVisitScreen } from '@/components/returnVisits/ReturnVisitScreen';
-import { RouteRecord } from '@/components/shared/RouteRecord';
 
 export default function ReturnVisitRoute(): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RouteRecord } from '@/components/shared/RouteRecord';
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { StreetForm } from '@/components/streets/StreetForm';
 
 export default function RenameStreetRoute(): ReactNode {

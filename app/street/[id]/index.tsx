@@ -1,14 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
-import { RouteRecord } from '@/components/shared/RouteRecord';
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { StreetPane } from '@/components/streets/StreetPane';
-import { goBack } from '@/hooks/navigation';
-import { useSafeWidth } from '@/hooks/useSafeWidth';
+import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
+import { goBack } from '@/hooks/navigation/go';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 
 export default function StreetRoute(): ReactNode {
-  const { resumeAt } = useLocalSearchParams<{ resumeAt?: string }>();
+  const { resumeAt } = useRouteParams<'/street/[id]'>();
   const width = useSafeWidth();
   return (
     <RouteRecord collection="streets">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RouteRecord } from '@/components/shared/RouteRecord';
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { TerritoryForm } from '@/components/territories/TerritoryForm';
 
 export default function EditTerritoryRoute(): ReactNode {

@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RouteRecord } from '@/components/shared/RouteRecord';
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { TerritoryScreen } from '@/components/territories/TerritoryScreen';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 
 export default function TerritoryRoute(): ReactNode {
-  const { resumeAt } = useLocalSearchParams<{ resumeAt?: string }>();
+  const { resumeAt } = useRouteParams<'/territory/[id]'>();
   return (
     <RouteRecord collection="territories">
       {(territory) => <TerritoryScreen territory={territory} resumeAtId={resumeAt} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RouteRecord } from '@/components/shared/RouteRecord';
+import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { StreetOrderScreen } from '@/components/territories/StreetOrderScreen';
 
 export default function StreetOrderRoute(): ReactNode {

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { folded } from '@/lib/records/text';
+import { folded } from '@/lib/basics/text';
 
 // Users' text as CSV cells that a spreadsheet will neither run nor reinterpret.
 

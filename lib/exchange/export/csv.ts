@@ -1,10 +1,10 @@
-import { orderedHouses } from '@/lib/records/order';
-import type { Records } from '@/lib/records/records';
-import { houseSummary } from '@/lib/records/status';
-
-import { mapInSteps, type Steps } from '../steps';
-import { nameCell, textCell } from './cells';
+import { mapInSteps, type Steps } from '@/lib/basics/steps';
+import { houseSummary } from '@/lib/doors/status';
 import { localTime } from '@/lib/format/localTime';
+import { orderedHouses } from '@/lib/places/order';
+import type { Records } from '@/lib/records/records';
+
+import { nameCell, textCell } from './cells';
 import { noteLines } from './noteLines';
 import { includesNotes, streetsIn, type ExportScope } from './scope';
 

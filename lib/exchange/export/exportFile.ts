@@ -1,10 +1,10 @@
+import type { Steps } from '@/lib/basics/steps';
+import { localTime } from '@/lib/format/localTime';
 import type { Records } from '@/lib/records/records';
 import type { FileFormat, OutgoingFile } from '@/lib/services/files';
 
-import type { Steps } from '../steps';
 import { writeCsv } from './csv';
 import { writeJson } from './json';
-import { localTime } from '@/lib/format/localTime';
 import { writeReport } from './report';
 import type { ExportOptions } from './scope';
 import { exportTree } from './tree';

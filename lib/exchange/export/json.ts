@@ -1,5 +1,6 @@
+import { mapInSteps, type Steps } from '@/lib/basics/steps';
+
 import { FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../format';
-import { mapInSteps, type Steps } from '../steps';
 import type { ExportTree } from './tree';
 
 const MAX_BYTES_PER_CHARACTER = 3;

@@ -1,11 +1,11 @@
+import { houseSummary } from '@/lib/doors/status';
+import { triesAt } from '@/lib/doors/tries';
 import { formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
 import { FLAG_WARNING, OUTCOME_LABELS } from '@/lib/format/words';
-import { fullAddress, houseLabel, placeOf, territoryTitle } from '@/lib/records/address';
-import { callsOn, orderedHouses, orderedStreets } from '@/lib/records/order';
+import { fullAddress, houseLabel, placeOf, territoryTitle } from '@/lib/places/address';
+import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
+import { hasNotes } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
-import { houseSummary } from '@/lib/records/status';
-import { hasText } from '@/lib/records/text';
-import { triesAt } from '@/lib/records/tries';
 import type { House, HouseStatus, Visit } from '@/lib/records/types';
 
 import { withWishes } from './noteLines';
@@ -19,7 +19,7 @@ function paragraphs(...blocks: (string | undefined)[][]): string {
 
 function callLine(call: Visit): string {
   const heading = `${formatDateTime(call.at)}: ${OUTCOME_LABELS[call.outcome]}`;
-  return hasText(call) ? `${heading}. ${withWishes(call.notes, call)}` : heading;
+  return hasNotes(call) ? `${heading}. ${withWishes(call.notes, call)}` : heading;
 }
 
 /** One person, and nothing about anyone else at their house. */

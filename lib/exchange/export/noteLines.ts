@@ -1,7 +1,8 @@
-import { newestFirst } from '@/lib/records/order';
+import type { Instant } from '@/lib/basics/instants';
+import { newestFirst } from '@/lib/places/order';
+import { hasNotes } from '@/lib/records/privacy';
 import type { Records } from '@/lib/records/records';
-import { hasText } from '@/lib/records/text';
-import type { Instant, ReturnVisit, Visit } from '@/lib/records/types';
+import type { ReturnVisit, Visit } from '@/lib/records/types';
 
 /** "Works shifts | Interests: Family life | Requests: Large print". */
 export function withWishes(text: string, { interests, requests }: Visit | ReturnVisit): string {
@@ -19,7 +20,7 @@ export function noteLines(
 ): string[] {
   const lines = records
     .childrenOf('visits', houseId)
-    .filter(hasText)
+    .filter(hasNotes)
     .sort(newestFirst)
     // After a colon, a spreadsheet would read the note "007" as the time's seconds.
     .map((visit) => `${showTime(visit.at)} | ${withWishes(visit.notes, visit)}`);

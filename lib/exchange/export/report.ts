@@ -1,19 +1,19 @@
-import { formatDate, formatDateTime } from '@/lib/format/dates';
-import { houseLabel, territoryTitle } from '@/lib/records/address';
-import { orderedHouses, orderedStreets } from '@/lib/records/order';
+import { mapInSteps, type Steps } from '@/lib/basics/steps';
 import {
   datesWorked,
   percentVisited,
   streetProgress,
   territoryProgress,
   type Progress,
-} from '@/lib/records/progress';
+} from '@/lib/doors/progress';
+import { houseSummary } from '@/lib/doors/status';
+import { triesAt } from '@/lib/doors/tries';
+import { formatDate, formatDateTime } from '@/lib/format/dates';
+import { houseLabel, territoryTitle } from '@/lib/places/address';
+import { orderedHouses, orderedStreets } from '@/lib/places/order';
 import type { Records } from '@/lib/records/records';
-import { houseSummary } from '@/lib/records/status';
-import { triesAt } from '@/lib/records/tries';
 import type { House, Territory } from '@/lib/records/types';
 
-import { mapInSteps, type Steps } from '../steps';
 import { markup, Markup, type Content } from './html';
 import { noteLines } from './noteLines';
 import { includesNotes, territoriesIn, type ExportOptions } from './scope';

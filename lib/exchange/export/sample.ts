@@ -1,8 +1,8 @@
+import { houseSummary } from '@/lib/doors/status';
 import { formatDate } from '@/lib/format/dates';
-import { streetAddress } from '@/lib/records/address';
-import { orderedHouses } from '@/lib/records/order';
+import { streetAddress } from '@/lib/places/address';
+import { orderedHouses } from '@/lib/places/order';
 import type { Records } from '@/lib/records/records';
-import { houseSummary } from '@/lib/records/status';
 import type { HouseStatus } from '@/lib/records/types';
 
 import { noteLines } from './noteLines';

@@ -1,7 +1,8 @@
+import type { Instant } from '@/lib/basics/instants';
 import { countedRecords } from '@/lib/format/words';
-import { orderedStreets, orderedTerritories } from '@/lib/records/order';
+import { orderedStreets, orderedTerritories } from '@/lib/places/order';
 import { mustGet, type Records } from '@/lib/records/records';
-import type { Instant, Street, Territory } from '@/lib/records/types';
+import type { Street, Territory } from '@/lib/records/types';
 
 export interface ExportOptions {
   /** Left out, every territory goes, archived ones too. */

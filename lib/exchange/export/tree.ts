@@ -1,12 +1,14 @@
-import { orderedHouses, orderedStreets } from '@/lib/records/order';
+import type { Instant } from '@/lib/basics/instants';
+import { houseSummary } from '@/lib/doors/status';
+import { orderedHouses, orderedStreets } from '@/lib/places/order';
+import type { Reach } from '@/lib/records/fields/field';
+import { copier } from '@/lib/records/privacy';
 import type { Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
-import { houseSummary } from '@/lib/records/status';
-import type { House, HouseStatus, Instant, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
+import type { House, HouseStatus, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
 
 import { SCHEMA_VERSION, type BackedUpSettings } from '../format';
 import { includesNotes, territoriesIn, type ExportOptions } from './scope';
-import { withoutNotes } from './withoutNotes';
 
 interface HouseNode extends House {
   status: HouseStatus;
@@ -24,23 +26,34 @@ export interface ExportTree {
   territories: (Territory & { streets: (Street & { houses: HouseNode[] })[] })[];
 }
 
-function houseNode(records: Records, house: House, notesIncluded: boolean): HouseNode {
-  const { status, notAtHomeCount, lastVisitAt = null } = houseSummary(records, house.id);
-  const visits = records.childrenOf('visits', house.id);
-  const people = records.childrenOf('returnVisits', house.id).map(({ notificationId, ...person }) => person);
-  return {
-    ...(notesIncluded ? house : withoutNotes.house(house)),
-    status,
-    notAtHomeCount,
-    lastVisitAt,
-    visits: notesIncluded ? visits : visits.map(withoutNotes.visit),
-    returnVisits: notesIncluded ? people : people.map(withoutNotes.returnVisit),
-  };
-}
+const FURTHEST: Record<ExportOptions['contents'], Reach> = {
+  no_notes: 'shared',
+  with_notes: 'private',
+  backup: 'personal',
+};
 
 /** A snapshot: records are never changed in place, so later saves cannot reach into it. */
 export function exportTree(records: Records, options: ExportOptions): ExportTree {
   const notesIncluded = includesNotes(options);
+  const reach = FURTHEST[options.contents];
+  const copy = {
+    territory: copier('territories', reach),
+    street: copier('streets', reach),
+    house: copier('houses', reach),
+    returnVisit: copier('returnVisits', reach),
+    visit: copier('visits', reach),
+  };
+  const houseNode = (house: House): HouseNode => {
+    const { status, notAtHomeCount, lastVisitAt = null } = houseSummary(records, house.id);
+    return {
+      ...copy.house(house),
+      status,
+      notAtHomeCount,
+      lastVisitAt,
+      visits: records.childrenOf('visits', house.id).map(copy.visit),
+      returnVisits: records.childrenOf('returnVisits', house.id).map(copy.returnVisit),
+    };
+  };
   const { defaultLeadMin, theme, lastExportAt } = settingsOf(records);
   return {
     schemaVersion: SCHEMA_VERSION,
@@ -48,10 +61,10 @@ export function exportTree(records: Records, options: ExportOptions): ExportTree
     notesIncluded,
     settings: options.contents === 'backup' ? { defaultLeadMin, theme, lastExportAt } : undefined,
     territories: territoriesIn(records, options).map((territory) => ({
-      ...(notesIncluded ? territory : withoutNotes.territory(territory)),
+      ...copy.territory(territory),
       streets: orderedStreets(records, territory.id).map((street) => ({
-        ...street,
-        houses: orderedHouses(records, street.id).map((house) => houseNode(records, house, notesIncluded)),
+        ...copy.street(street),
+        houses: orderedHouses(records, street.id).map(houseNode),
       })),
     })),
   };

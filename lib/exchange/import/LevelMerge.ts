@@ -1,5 +1,5 @@
+import { houseKey, streetKey, territoryKey } from '@/lib/places/identity';
 import { isMadeUp } from '@/lib/records/blanks';
-import { houseKey, streetKey, territoryKey } from '@/lib/records/identity';
 import type { Records } from '@/lib/records/records';
 import {
   fieldsOf,

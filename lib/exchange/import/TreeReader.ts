@@ -1,12 +1,10 @@
-import type { InferOutput } from 'valibot';
-
-import { houseLabel } from '@/lib/records/address';
+import { toInstant } from '@/lib/basics/instants';
+import type { Steps } from '@/lib/basics/steps';
+import { houseLabel } from '@/lib/places/address';
 import { emptyTreeLists } from '@/lib/records/descendants';
-import { toInstant } from '@/lib/records/instants';
 import type { TreeCollection } from '@/lib/records/tree';
-import type { RecordOf, Visit } from '@/lib/records/types';
+import type { RecordOf } from '@/lib/records/types';
 
-import type { Steps } from '../steps';
 import { checkRecord, excerpt, refuse } from './checkRecord';
 import { HouseSchema, ReturnVisitSchema, StreetSchema, TerritorySchema, VisitSchema } from './schemas';
 
@@ -68,28 +66,8 @@ export class TreeReader {
           `a call names '${excerpt(visit.returnVisitId)}', which is no return visit of this house`,
         );
       }
-      this.addVisit(visit, house.id, place);
+      this.add('visits', { ...visit, houseId: house.id, createdAt: visit.createdAt ?? visit.at }, place);
     }
-  }
-
-  /** Spelled out, because visits are most of any file and the general way is slower. */
-  private addVisit(read: InferOutput<typeof VisitSchema>, houseId: string, place: string): void {
-    const { id, at, outcome, notes, interests, requests } = read;
-    const visit: Visit = {
-      id,
-      houseId,
-      at,
-      outcome,
-      notes,
-      interests,
-      requests,
-      createdAt: read.createdAt ?? at,
-    };
-    if (read.returnVisitId) visit.returnVisitId = read.returnVisitId;
-    if (read.editedAt) visit.editedAt = read.editedAt;
-    if (read.formerIds) visit.formerIds = read.formerIds;
-    this.claim(id, place);
-    this.lists.visits.push(visit);
   }
 
   private claim(id: string, place: string): void {

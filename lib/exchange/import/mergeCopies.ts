@@ -1,24 +1,12 @@
+import { EPOCH, latestOf, type Instant } from '@/lib/basics/instants';
+import { compareStrings } from '@/lib/basics/text';
 import { isRecoveredName } from '@/lib/records/blanks';
-import { EPOCH, latestOf } from '@/lib/records/instants';
-import { compareStrings } from '@/lib/records/text';
-import {
-  fieldsOf,
-  groupsOf,
-  idsOf,
-  perCollection,
-  isTreeCollection,
-  type TreeCollection,
-  type TreeRecord,
-} from '@/lib/records/tree';
-import type { Instant } from '@/lib/records/types';
+import { FIELD_GROUPS } from '@/lib/records/fields/table';
+import { fieldsOf, idsOf, type TreeCollection, type TreeRecord } from '@/lib/records/tree';
 
 import { MARKER_LABEL, VALUE_FIELDS } from '../format';
 
 type Value = string | number | boolean | undefined;
-
-const VALUE_GROUPS = perCollection((collection) =>
-  isTreeCollection(collection) ? groupsOf(collection, VALUE_FIELDS[collection]) : [],
-);
 
 /** A field's value, or undefined where it says nothing. */
 function filledValue(record: TreeRecord, field: string): Value {
@@ -72,8 +60,8 @@ export function mergeCopies(collection: TreeCollection, held: TreeRecord, other:
     !other.editedAt && VALUE_FIELDS[collection].every((field) => ours[field] === theirs[field]);
 
   let editedAt = held.editedAt;
-  for (const group of isPlainCopy ? [] : VALUE_GROUPS[collection]) {
-    if (!outranks(other, held, group)) continue;
+  for (const group of isPlainCopy ? [] : FIELD_GROUPS[collection]) {
+    if (!VALUE_FIELDS[collection].includes(group[0]) || !outranks(other, held, group)) continue;
     const time = editTime(other, group);
     for (const field of group) {
       taken[field] = theirs[field];

@@ -1,6 +1,8 @@
-import { streetAddress, territoryTitle } from '@/lib/records/address';
-import type { Action, ActionContext, ChangeSet } from '@/lib/records/changeSet';
-import { latestOf } from '@/lib/records/instants';
+import { latestOf } from '@/lib/basics/instants';
+import { finish, mapInSteps, within, type Steps } from '@/lib/basics/steps';
+import type { Action, ActionContext, ChangeSet } from '@/lib/changes/changeSet';
+import { streetAddress, territoryTitle } from '@/lib/places/address';
+import type { Settings } from '@/lib/records/preferences';
 import { mustGet, type Records } from '@/lib/records/records';
 import { DEFAULT_SETTINGS, settingsOf } from '@/lib/records/settings';
 import {
@@ -18,12 +20,10 @@ import {
   type Draft,
   type RecordLists,
   type RecordOf,
-  type Settings,
   type Visit,
 } from '@/lib/records/types';
 
 import type { BackedUpSettings } from '../format';
-import { finish, mapInSteps, within, type Steps } from '../steps';
 import { LevelMerge, type Match } from './LevelMerge';
 import { effectOf, noticesOf, outgoingText, type Preview } from './preview';
 import type { CheckedFile } from './readFile';

@@ -1,5 +1,6 @@
+import type { Instant } from '@/lib/basics/instants';
+import { within, type Steps } from '@/lib/basics/steps';
 import type { TreeLists } from '@/lib/records/descendants';
-import type { Instant } from '@/lib/records/types';
 
 import {
   FileError,
@@ -8,7 +9,6 @@ import {
   SCHEMA_VERSION,
   type BackedUpSettings,
 } from '../format';
-import { within, type Steps } from '../steps';
 import { checkRecord } from './checkRecord';
 import { FileSchema } from './schemas';
 import { TreeReader } from './TreeReader';

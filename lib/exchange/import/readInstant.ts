@@ -1,5 +1,4 @@
-import { toInstant } from '@/lib/records/instants';
-import type { Instant } from '@/lib/records/types';
+import { toInstant, type Instant } from '@/lib/basics/instants';
 
 /** As the app writes it, on a day that needs no calendar to check. Nearly every time in a file is one of these. */
 const SURELY_VALID =

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 
-import { asStored, TEXT_RULES, textProblem, type TextRule } from '@/lib/records/limits';
+import type { Field, TextRule } from '@/lib/records/fields/field';
+import { FIELDS } from '@/lib/records/fields/table';
+import { asStored, textProblem } from '@/lib/records/limits';
+import { THEME_CHOICES } from '@/lib/records/preferences';
 import type { TreeCollection } from '@/lib/records/tree';
-import { LEAD_MINUTES, OUTCOMES, STREET_ORDERS, THEME_CHOICES, type Instant } from '@/lib/records/types';
+import type { RecordOf } from '@/lib/records/types';
 
-import { VALUE_FIELDS } from '../format';
 import { instantProblem, readInstant } from './readInstant';
 
 // One record at a time, without its children. Each message ends a sentence that starts with the field's name.
@@ -57,25 +59,52 @@ function textOrWholeNumber(rule: TextRule): Reader<string> {
   return v.pipe(v.unknown(), quoted, text(rule));
 }
 
-function between(min: number, max: number): Reader<number> {
-  return v.pipe(anyNumber, v.minValue(min, 'is out of range'), v.maxValue(max, 'is out of range'));
+function valueSchema(field: Field): Reader<unknown> {
+  switch (field.kind) {
+    case 'text':
+      return field.isNote ? text(field) : textOrWholeNumber(field);
+    case 'flag':
+      return flag;
+    case 'instant':
+      return instant;
+    case 'choice':
+      return v.picklist(field.of);
+    case 'number': {
+      const { min = -Number.MAX_VALUE, max = Number.MAX_VALUE } = field;
+      return v.pipe(anyNumber, v.minValue(min, 'is out of range'), v.maxValue(max, 'is out of range'));
+    }
+    default:
+      return id;
+  }
 }
 
-function editTimes(collection: TreeCollection): Reader<Record<string, Instant>> {
-  const known = Object.fromEntries(VALUE_FIELDS[collection].map((field) => [field, v.nullish(instant)]));
-  return v.pipe(
-    v.object(known, 'must hold a time for each field'),
-    v.transform(
-      (times) =>
-        Object.fromEntries(Object.entries(times).filter(([, time]) => time)) as Record<string, Instant>,
+function recordSchema<C extends TreeCollection, Extra extends v.ObjectEntries>(
+  collection: C,
+  extra: Extra,
+): Reader<RecordOf[C] & v.InferOutput<v.ObjectSchema<Extra, undefined>>> {
+  const fields = Object.entries<Field>(FIELDS[collection]).filter(([, { reach }]) => reach !== 'phone');
+  const times = v.pipe(
+    v.object(
+      Object.fromEntries(fields.map(([name]) => [name, v.nullish(instant)])),
+      'must hold a time for each field',
     ),
+    v.transform((read) => Object.fromEntries(Object.entries(read).filter(([, time]) => time))),
   );
+  const values = fields
+    .filter(([, { kind }]) => kind !== 'parent')
+    .map(([name, field]) => {
+      const mayLack = field.optional || (field.fallback !== undefined && field.kind !== 'text');
+      return [name, mayLack ? v.nullish(valueSchema(field), field.fallback) : valueSchema(field)];
+    });
+  return v.object({
+    id,
+    createdAt: v.nullish(instant),
+    formerIds: v.nullish(v.array(id, 'must be a list')),
+    editedAt: v.nullish(times),
+    ...Object.fromEntries(values),
+    ...extra,
+  }) as never;
 }
-
-const identity = { id, createdAt: v.nullish(instant), formerIds: v.nullish(v.array(id, 'must be a list')) };
-const pin = { lat: v.nullish(between(-90, 90)), lng: v.nullish(between(-180, 180)) };
-const wishes = { interests: text(TEXT_RULES.interests), requests: text(TEXT_RULES.requests) };
-const leadMinutes = v.picklist(LEAD_MINUTES);
 
 export const FileSchema = v.object({
   exportedAt: v.nullish(instant),
@@ -83,7 +112,7 @@ export const FileSchema = v.object({
   settings: v.nullish(
     v.object(
       {
-        defaultLeadMin: v.nullish(leadMinutes),
+        defaultLeadMin: v.nullish(v.picklist(FIELDS.returnVisits.reminderLeadMin.of)),
         theme: v.nullish(v.picklist(THEME_CHOICES)),
         lastExportAt: v.nullish(instant),
       },
@@ -93,59 +122,8 @@ export const FileSchema = v.object({
   territories: children,
 });
 
-export const TerritorySchema = v.object({
-  ...identity,
-  editedAt: v.nullish(editTimes('territories')),
-  name: text(TEXT_RULES.territoryName),
-  number: v.nullish(textOrWholeNumber(TEXT_RULES.territoryNumber)),
-  town: v.nullish(text(TEXT_RULES.town)),
-  notes: text(TEXT_RULES.territoryNotes),
-  archived: flag,
-  streetOrder: v.nullish(v.picklist(STREET_ORDERS), 'manual'),
-  campaignStartedAt: instant,
-  updatedAt: instant,
-  streets: children,
-});
-
-export const StreetSchema = v.object({
-  ...identity,
-  editedAt: v.nullish(editTimes('streets')),
-  name: text(TEXT_RULES.streetName),
-  sortIndex: v.pipe(anyNumber, v.finite('is out of range')),
-  houses: children,
-});
-
-export const HouseSchema = v.object({
-  ...identity,
-  editedAt: v.nullish(editTimes('houses')),
-  number: textOrWholeNumber(TEXT_RULES.houseNumber),
-  unit: v.nullish(textOrWholeNumber(TEXT_RULES.unit)),
-  doNotCall: flag,
-  doNotCallSince: v.nullish(instant),
-  ...pin,
-  visits: children,
-  returnVisits: children,
-});
-
-export const ReturnVisitSchema = v.object({
-  ...identity,
-  editedAt: v.nullish(editTimes('returnVisits')),
-  personLabel: text(TEXT_RULES.personLabel),
-  ...wishes,
-  nextVisitAt: v.nullish(instant),
-  reminderOn: v.nullish(flag, true),
-  reminderLeadMin: leadMinutes,
-  ...pin,
-  state: v.picklist(['active', 'closed']),
-  closedAt: v.nullish(instant),
-});
-
-export const VisitSchema = v.object({
-  ...identity,
-  editedAt: v.nullish(editTimes('visits')),
-  returnVisitId: v.nullish(id),
-  at: instant,
-  outcome: v.picklist(OUTCOMES),
-  notes: text(TEXT_RULES.notes),
-  ...wishes,
-});
+export const TerritorySchema = recordSchema('territories', { updatedAt: instant, streets: children });
+export const StreetSchema = recordSchema('streets', { houses: children });
+export const HouseSchema = recordSchema('houses', { visits: children, returnVisits: children });
+export const ReturnVisitSchema = recordSchema('returnVisits', {});
+export const VisitSchema = recordSchema('visits', {});

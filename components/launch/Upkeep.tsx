@@ -1,0 +1,11 @@
+import { useTickingClock } from '@/hooks/clock/useClock';
+import { useFileUpkeep } from '@/hooks/launch/useFileUpkeep';
+import { useReminderUpkeep } from '@/hooks/launch/useReminderUpkeep';
+
+/** The work that goes on behind every screen. It is a component so that its updates render nothing else. */
+export function Upkeep(): null {
+  useTickingClock();
+  useReminderUpkeep();
+  useFileUpkeep();
+  return null;
+}

@@ -1,0 +1,133 @@
+import { groupBy } from '@/lib/basics/groupBy';
+import type { Derivation, Records } from '@/lib/records/records';
+import { COLLECTIONS, PARENT_COLLECTION, PARENT_FIELD, parentIdOf, perCollection } from '@/lib/records/tree';
+import type { AnyRecord, Collection, RecordOf, Territory } from '@/lib/records/types';
+
+import type { Change } from './changeSet';
+
+interface Table {
+  byId: Map<string, AnyRecord>;
+  byParent: Map<string, AnyRecord[]>;
+  /** Made on demand, since copying every visit on each save would cost more than the save. */
+  all?: readonly AnyRecord[];
+}
+
+const NONE: readonly never[] = [];
+
+/** The records in memory. Applying a change costs as much as its parent's children, however many records there are. */
+export class RecordIndex implements Records {
+  private readonly tables = perCollection((): Table => ({ byId: new Map(), byParent: new Map() }));
+  private readonly derived = new Map<Derivation<unknown>, Map<string, unknown>>();
+
+  constructor(lists: Partial<Record<Collection, readonly AnyRecord[]>> = {}) {
+    for (const collection of COLLECTIONS) this.load(collection, lists[collection] ?? NONE);
+  }
+
+  static copyOf(records: Records): RecordIndex {
+    return new RecordIndex(perCollection((collection) => records.list(collection)));
+  }
+
+  /** Only for filling a new index. It is one pass with no helper calls, since every launch waits for it. */
+  load(collection: Collection, records: readonly AnyRecord[]): void {
+    const { byId, byParent } = this.tables[collection];
+    const parentField = PARENT_FIELD[collection];
+    records.forEach((record) => {
+      byId.set(record.id, record);
+      if (!parentField) return;
+      const parentId = (record as object as Record<string, unknown>)[parentField] as string;
+      const siblings = byParent.get(parentId);
+      if (siblings) siblings.push(record);
+      else byParent.set(parentId, [record]);
+    });
+  }
+
+  get<C extends Collection>(collection: C, id: string): RecordOf[C] | undefined {
+    return this.tables[collection].byId.get(id) as RecordOf[C] | undefined;
+  }
+
+  list<C extends Collection>(collection: C): readonly RecordOf[C][] {
+    const table = this.tables[collection];
+    table.all ??= [...table.byId.values()];
+    return table.all as readonly RecordOf[C][];
+  }
+
+  childrenOf<C extends Collection>(collection: C, parentId: string): readonly RecordOf[C][] {
+    return (this.tables[collection].byParent.get(parentId) ?? NONE) as readonly RecordOf[C][];
+  }
+
+  derive<T>(derivation: Derivation<T>, id: string): T {
+    let results = this.derived.get(derivation);
+    if (!results) this.derived.set(derivation, (results = new Map()));
+    let result = results.get(id) as T | undefined;
+    if (result === undefined) results.set(id, (result = derivation(this, id)));
+    return result;
+  }
+
+  apply(changes: readonly Change[]): void {
+    for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
+      const table = this.tables[collection];
+      table.all = undefined;
+      own.forEach(({ id, after }) => {
+        if (after) table.byId.set(id, after);
+        else table.byId.delete(id);
+      });
+      if (collection in PARENT_FIELD) this.regroup(collection, own);
+    }
+    const forgotten = new Set<string>();
+    changes.forEach(({ collection, before, after }) => {
+      if (before) this.forgetUpwards(collection, before, forgotten);
+      if (after) this.forgetUpwards(collection, after, forgotten);
+      if (before && after && changesCampaign(collection, before, after)) this.forgetDownwards(after.id);
+    });
+  }
+
+  /** Gives each parent that the changes touch a new list, so screens can tell by identity. */
+  private regroup(collection: Collection, changes: readonly Change[]): void {
+    const { byId, byParent } = this.tables[collection];
+    const lists = new Map<string, AnyRecord[]>();
+    const siblingsOf = (record: AnyRecord): AnyRecord[] => {
+      const parentId = parentIdOf(collection, record);
+      let list = lists.get(parentId);
+      if (!list) {
+        list = (byParent.get(parentId) ?? NONE).filter((sibling) => byId.get(sibling.id) === sibling);
+        lists.set(parentId, list);
+      }
+      return list;
+    };
+    for (const { before, after } of changes) {
+      if (before) siblingsOf(before);
+      if (after) siblingsOf(after).push(after);
+    }
+    for (const [parentId, list] of lists) {
+      if (list.length > 0) byParent.set(parentId, list);
+      else byParent.delete(parentId);
+    }
+  }
+
+  private forget(id: string): void {
+    this.derived.forEach((results) => results.delete(id));
+  }
+
+  private forgetUpwards(collection: Collection, record: AnyRecord, forgotten: Set<string>): void {
+    this.forget(record.id);
+    const above = PARENT_COLLECTION[collection];
+    const parentId = parentIdOf(collection, record);
+    if (!above || forgotten.has(parentId)) return;
+    forgotten.add(parentId);
+    const parent = this.get(above, parentId);
+    if (parent) this.forgetUpwards(above, parent, forgotten);
+  }
+
+  private forgetDownwards(id: string): void {
+    this.forget(id);
+    for (const street of this.childrenOf('streets', id)) this.forgetDownwards(street.id);
+    for (const house of this.childrenOf('houses', id)) this.forget(house.id);
+  }
+}
+
+/** Whether the houses beneath this record may now count from another campaign date. */
+function changesCampaign(collection: Collection, before: AnyRecord, after: AnyRecord): boolean {
+  return collection === 'territories'
+    ? (before as Territory).campaignStartedAt !== (after as Territory).campaignStartedAt
+    : collection === 'streets' && parentIdOf(collection, before) !== parentIdOf(collection, after);
+}

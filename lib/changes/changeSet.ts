@@ -1,0 +1,48 @@
+import type { Instant } from '@/lib/basics/instants';
+import type { Records } from '@/lib/records/records';
+import { perCollection } from '@/lib/records/tree';
+import type { AnyRecord, Collection, RecordLists } from '@/lib/records/types';
+
+/** Everything that one user action changes. It is saved whole or not at all. */
+export interface ChangeSet {
+  put?: Partial<RecordLists>;
+  remove?: Partial<Record<Collection, readonly string[]>>;
+  /** By record id, fields to stamp although their value stays: the user has said it again. */
+  restated?: Readonly<Record<string, readonly string[]>>;
+  /**
+   * An `edit` (the default) is stamped, and its removals cascade and are remembered.
+   * An `undo` is the same without stamps. A `verbatim` set is stored exactly as given.
+   */
+  kind?: 'edit' | 'undo' | 'verbatim';
+}
+
+export interface ActionContext {
+  now: Instant;
+  newId: () => string;
+}
+
+/** Pure, since it runs again with the same context if an earlier save fails. It throws to refuse. */
+export type Action = (records: Records, context: ActionContext) => ChangeSet;
+
+/** One record's part in a save. No `before` means added, and no `after` means removed. */
+export interface Change {
+  collection: Collection;
+  id: string;
+  before: AnyRecord | undefined;
+  after: AnyRecord | undefined;
+}
+
+/** The set that makes exactly these changes. */
+export function asChangeSet(changes: readonly Change[]): ChangeSet {
+  const put = perCollection((): AnyRecord[] => []);
+  const remove = perCollection((): string[] => []);
+  changes.forEach(({ collection, id, after }) => {
+    if (after) put[collection].push(after);
+    else remove[collection].push(id);
+  });
+  return { kind: 'verbatim', put: put as RecordLists, remove };
+}
+
+export function reversed(changes: readonly Change[]): Change[] {
+  return changes.map((change) => ({ ...change, before: change.after, after: change.before }));
+}

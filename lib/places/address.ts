@@ -1,0 +1,50 @@
+import { mustGet, type Records } from '@/lib/records/records';
+import type { Coordinates, House, HouseNumber, Street, Territory } from '@/lib/records/types';
+
+export interface Place {
+  house: House;
+  street: Street;
+  territory: Territory;
+}
+
+export function placeOf(records: Records, houseId: string): Place {
+  const house = mustGet(records, 'houses', houseId);
+  const street = mustGet(records, 'streets', house.streetId);
+  return { house, street, territory: mustGet(records, 'territories', street.territoryId) };
+}
+
+/** "12" or "12 unit 4". */
+export function houseLabel({ number, unit }: HouseNumber): string {
+  return unit ? `${number} unit ${unit}` : number;
+}
+
+/** "12 Elm Street", "12 unit 4, Elm Street" or "Barn, Mill Road". The door comes first, in case the rest is cut off. */
+export function streetAddress({
+  house,
+  street,
+}: {
+  house: HouseNumber;
+  street: Pick<Street, 'name'>;
+}): string {
+  return `${houseLabel(house)}${/^\d/.test(house.number) && !house.unit ? ' ' : ', '}${street.name}`;
+}
+
+/** With the territory's town, for lookup and sharing. */
+export function fullAddress(
+  place: Parameters<typeof streetAddress>[0] & { territory?: Pick<Territory, 'town'> },
+): string {
+  return [streetAddress(place), place.territory?.town].filter(Boolean).join(', ');
+}
+
+export function coordinatesOf({ lat, lng }: Partial<Coordinates> = {}): Coordinates | undefined {
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
+/** "North 4" or "North 4, No. 12". */
+export function territoryTitle({ name, number }: Pick<Territory, 'name' | 'number'>): string {
+  return number ? `${name}, No. ${number}` : name;
+}
+
+export function addressOf(records: Records, houseId: string): string {
+  return streetAddress(placeOf(records, houseId));
+}

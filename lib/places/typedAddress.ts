@@ -1,0 +1,54 @@
+import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
+import { groupBy } from '@/lib/basics/groupBy';
+import { mustGet, type Records } from '@/lib/records/records';
+import type { HouseNumber, Street, Territory } from '@/lib/records/types';
+
+import type { Place } from './address';
+import { findSame, houseKey, streetKey, territoryKey } from './identity';
+
+export const OTHER_CALLS = 'Other calls';
+
+export interface TypedAddress extends HouseNumber {
+  street: string;
+  /** Left out, the address is filed under "Other calls". */
+  territoryId?: string;
+}
+
+/** As much of a typed address as the records already hold. */
+export function findPlace(records: Records, address: TypedAddress): Partial<Place> {
+  const territory = address.territoryId
+    ? records.get('territories', address.territoryId)
+    : findSame(records.list('territories'), territoryKey, { name: OTHER_CALLS });
+  const street =
+    territory && findSame(records.childrenOf('streets', territory.id), streetKey, { name: address.street });
+  const house = street && findSame(records.childrenOf('houses', street.id), houseKey, address);
+  return { territory, street, house };
+}
+
+const streetsByName = cachedByIdentity((streets: readonly Street[]) => groupBy(streets, streetKey));
+
+/** Those with a street of this name, other than "Other calls". */
+export function territoriesWithStreet(records: Records, name: string): Territory[] {
+  const namesakes = streetsByName(records.list('streets')).get(streetKey({ name })) ?? [];
+  return namesakes
+    .map(({ territoryId }) => mustGet(records, 'territories', territoryId))
+    .filter((territory) => territoryKey(territory) !== territoryKey({ name: OTHER_CALLS }));
+}
+
+/**
+ * `choice` is a territory's id or `OTHER_CALLS`. Without one, the address goes to a territory that has
+ * the house, or else one that has the street.
+ */
+export function fileAddressUnder(records: Records, address: TypedAddress, choice: string): TypedAddress {
+  if (choice === OTHER_CALLS) return address;
+  const options = territoriesWithStreet(records, address.street).map(({ id }) => ({
+    ...address,
+    territoryId: id,
+  }));
+  return (
+    options.find(({ territoryId }) => territoryId === choice) ??
+    options.find((option) => findPlace(records, option).house) ??
+    options[0] ??
+    address
+  );
+}

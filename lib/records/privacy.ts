@@ -1,0 +1,68 @@
+import { REACHES, type Field, type Reach } from './fields/field';
+import { FIELDS, perTable, PRIVATE_TEXT_FIELDS } from './fields/table';
+import { fieldsOf, type TreeCollection, type TreeRecord } from './tree';
+import type { Mergeable, RecordOf } from './types';
+
+const BOOKKEEPING_REACH: Record<keyof Mergeable | 'updatedAt', Reach> = {
+  id: 'shared',
+  createdAt: 'shared',
+  updatedAt: 'shared',
+  formerIds: 'shared',
+  editedAt: 'shared',
+  fromOthers: 'private',
+};
+
+/** What a field holds once its value has been taken away. */
+function blankOf({ optional, fallback }: Field): unknown {
+  return optional ? undefined : (fallback ?? '');
+}
+
+const PRIVATE_BLANKS = perTable((table) =>
+  Object.fromEntries(
+    Object.entries(table)
+      .filter(([, { reach }]) => reach === 'private' || reach === 'personal')
+      .map(([name, field]) => [name, blankOf(field)]),
+  ),
+);
+
+/** The record with nothing private left in it. */
+export function erased<C extends TreeCollection>(collection: C, record: RecordOf[C]): RecordOf[C] {
+  return { ...record, ...PRIVATE_BLANKS[collection] };
+}
+
+export function hasPrivateText(collection: TreeCollection, record: TreeRecord): boolean {
+  return PRIVATE_TEXT_FIELDS[collection].some((name) => fieldsOf(record)[name]);
+}
+
+export function hasNotes(visit: RecordOf['visits']): boolean {
+  return hasPrivateText('visits', visit);
+}
+
+/**
+ * Makes copies for a file, of only what may travel that far. A field left behind takes its time with it,
+ * so that importing the copy erases nothing.
+ */
+export function copier<C extends TreeCollection>(
+  collection: C,
+  furthest: Reach,
+): (record: RecordOf[C]) => RecordOf[C] {
+  const travels = (reach: Reach): boolean => REACHES.indexOf(reach) <= REACHES.indexOf(furthest);
+  const fields = Object.entries<Field>(FIELDS[collection]);
+  const taken = [
+    ...Object.entries(BOOKKEEPING_REACH).flatMap(([name, reach]) => (travels(reach) ? name : [])),
+    ...fields.flatMap(([name, { reach }]) => (travels(reach) ? name : [])),
+  ];
+  const blanks = fields.filter(([, { reach, optional }]) => !travels(reach) && !optional);
+
+  return (record) => {
+    const values = fieldsOf(record);
+    const copy: Record<string, unknown> = {};
+    for (const name of taken) if (values[name] !== undefined) copy[name] = values[name];
+    for (const [name, field] of blanks) copy[name] = blankOf(field);
+    if (record.editedAt) {
+      const times = Object.entries(record.editedAt).filter(([name]) => taken.includes(name));
+      copy.editedAt = times.length > 0 ? Object.fromEntries(times) : undefined;
+    }
+    return copy as unknown as RecordOf[C];
+  };
+}

@@ -1,0 +1,3 @@
+import type { Scenes } from './stage';
+
+export const addresses: Scenes = () => ({});
