@@ -3,6 +3,7 @@ import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins
 
 const APP_ID = 'app.doorbook.mobile';
 const VIOLET = '#5f09fe';
+const FACE_ID_TEXT = 'Doorbook uses Face ID to unlock your records, if you turn on its lock.';
 /** Android's AsyncStorage stops at 6 MB unless told otherwise. An import briefly needs room for two copies. */
 const STORE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '1024' } as const;
 
@@ -37,11 +38,16 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   plugins: [
     'expo-router',
     '@react-native-community/datetimepicker',
+    // Built for iOS 27, an app without scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_TEXT }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_TEXT }],
     [
       'expo-splash-screen',
       {

@@ -7,13 +7,18 @@ const ANDROID_REASONS = {
   ACCESS_FINE_LOCATION: 'Tells one house from the next',
   ACCESS_NETWORK_STATE: 'Shows "Map unavailable offline"',
   ACCESS_WIFI_STATE: 'Declared by expo-network for the same check',
+  DETECT_SCREEN_CAPTURE:
+    'Never used. expo-screen-capture registers for it as it loads, which Android 14 refuses without it',
   INTERNET: 'Map tiles',
   POST_NOTIFICATIONS: 'Reminders',
   RECEIVE_BOOT_COMPLETED: 'Sets reminders again after a restart',
   SCHEDULE_EXACT_ALARM: 'Reminders that come on time',
+  USE_BIOMETRIC: 'The app lock',
+  USE_FINGERPRINT: 'The app lock, before Android 9',
   VIBRATE: 'The tick when a visit is logged',
 };
 const IOS_REASONS = {
+  NSFaceIDUsageDescription: 'The app lock',
   NSLocationWhenInUseUsageDescription: 'Pins a return visit where the user stands',
   NSMotionUsageDescription: 'Never asked for. expo-location links the motion API, so the text must be there',
 };
@@ -63,6 +68,20 @@ test('every iOS permission text has a reason, and nothing runs in the background
       .filter((key) => /UsageDescription|BackgroundModes/.test(key))
       .sort(),
   ).toEqual(Object.keys(IOS_REASONS));
+});
+
+test('iOS gets our own words for Face ID', () => {
+  expect(ios.infoPlist.NSFaceIDUsageDescription).toMatch(/^Doorbook uses Face ID/);
+});
+
+test('the app uses scenes, without which iOS 27 stops it at launch', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+    // A second window would be a second writer to the store.
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
+  });
 });
 
 test('the map keys come from the environment', () => {
