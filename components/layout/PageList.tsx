@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { SPACE } from '@/constants/theme';
 import { useFirstFew } from '@/hooks/layout/useFirstFew';
 
 import { readable } from './readable';
+import { RecycledList } from './RecycledList';
 
 /** Otherwise a row added at the top would be scrolled out of sight. */
 const SHOW_NEW_ROWS = { disabled: true };
@@ -33,7 +33,7 @@ export function PageList<T extends { id: string }>({
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   const shown = useFirstFew(items);
   return (
-    <FlashList
+    <RecycledList
       data={shown}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
