@@ -5,7 +5,7 @@ import { LongText } from '@/components/ui/LongText';
 import { Toggle } from '@/components/ui/Toggle';
 import { useRepository } from '@/hooks/records/useRepository';
 import { useShare } from '@/hooks/sharing/useShare';
-import { notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
+import { doorsMessage, notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 
 import { PreviewBox } from './PreviewBox';
@@ -40,6 +40,14 @@ function ReturnVisitMessage({ id }: { id: string }): ReactNode {
 
 function NotAtHomeMessage({ territoryId, streetId }: { territoryId: string; streetId?: string }): ReactNode {
   return <MessagePreview text={notAtHomeMessage(useRepository().records, territoryId, streetId)} />;
+}
+
+function DoorsMessage({ houseIds }: { houseIds: readonly string[] }): ReactNode {
+  return <MessagePreview text={doorsMessage(useRepository().records, houseIds)} />;
+}
+
+export function openDoorsMessage(houseIds: readonly string[]): void {
+  openSheet({ title: 'Share addresses', content: <DoorsMessage houseIds={houseIds} /> });
 }
 
 export function openReturnVisitMessage(id: string): void {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { FileService } from '@/lib/services/files';
+import { inBothForms, type FileService, type IncomingFile } from '@/lib/services/files';
 
 export const useSharedText = create<string | null>(() => null);
 
@@ -13,6 +13,20 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
+function incoming(file: File): IncomingFile {
+  const bytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
+  return {
+    name: file.name,
+    size: file.size,
+    bytes,
+    text: () =>
+      bytes()
+        .then((content) => new TextDecoder('utf-8', { fatal: true }).decode(content))
+        .catch(() => undefined),
+    discard: () => undefined,
+  };
+}
+
 /** A shared file becomes a download, and a PDF comes as its HTML. */
 export const browserFiles: FileService = {
   async shareFile({ name, format, text }) {
@@ -22,12 +36,7 @@ export const browserFiles: FileService = {
     URL.revokeObjectURL(href);
   },
   shareText: async (text) => useSharedText.setState(text),
-  async pickFile(checkSize) {
-    const file = await chooseFile();
-    if (!file) return undefined;
-    checkSize(file.size);
-    return new Uint8Array(await file.arrayBuffer());
-  },
+  pickFile: inBothForms(() => chooseFile().then((file) => file && incoming(file))),
   // A download belongs to the browser, so the app holds nothing to remove.
   removeSharedFiles: async () => undefined,
 };

@@ -1,15 +1,17 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { FileFormat, FileService, OutgoingFile } from '@/lib/services/files';
+import { inBothForms, type FileFormat, type FileService, type OutgoingFile } from '@/lib/services/files';
+
+import { incomingFolders, pickFile } from './incomingFiles';
 
 /** In the cache, which iOS leaves out of iCloud backups. */
 const EXPORTS_FOLDER = 'exports';
-/** The last two are where the libraries leave a file if the app is killed midway. */
-const FOLDERS_WITH_RECORDS = [EXPORTS_FOLDER, 'Print', 'DocumentPicker'];
+/** Where expo-print leaves a file if the app is killed midway. */
+const PRINT_FOLDER = 'Print';
 
 const FILE_TYPES: Record<FileFormat, { mimeType: string; UTI: string }> = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -20,17 +22,17 @@ const FILE_TYPES: Record<FileFormat, { mimeType: string; UTI: string }> = {
 /** In points: as wide as A4 and as tall as Letter, so that it prints unscaled on either. Only iOS reads the margins. */
 const PAGE = { width: 595, height: 792, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
 
+/** A mail app may read a file long after it was shared, so a later one never takes its path. */
 async function writeExport({ name, format, text }: OutgoingFile): Promise<File> {
-  const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
-  folder.create({ idempotent: true });
+  const folder = new Directory(Paths.cache, EXPORTS_FOLDER, randomUUID());
+  folder.create({ intermediates: true });
   const file = new File(folder, name);
   try {
-    if (file.exists) file.delete();
     if (format === 'pdf') await new File((await printToFileAsync({ html: text, ...PAGE })).uri).move(file);
     else file.write(text);
     return file;
   } catch (error) {
-    if (file.exists) file.delete();
+    folder.delete();
     throw error;
   }
 }
@@ -60,23 +62,14 @@ export const deviceFiles: FileService = {
       Promise.race([Share.share({ message }), new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS))]),
     ),
 
-  async pickFile(checkSize) {
-    // Any type, because mail and chat apps label JSON unreliably.
-    const picked = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
-    if (!picked) return undefined;
-    const copy = new File(picked.uri);
-    try {
-      checkSize(copy.size);
-      return await copy.bytes();
-    } finally {
-      if (copy.exists) copy.delete();
-    }
-  },
+  pickFile: inBothForms(pickFile),
 
   async removeSharedFiles(madeBefore) {
-    const folders = FOLDERS_WITH_RECORDS.map((name) => new Directory(Paths.cache, name));
-    for (const entry of folders.flatMap((folder) => (folder.exists ? folder.list() : []))) {
-      if ((entry.info().modificationTime ?? 0) <= madeBefore) entry.delete();
+    const outgoing = [EXPORTS_FOLDER, PRINT_FOLDER].map((name) => new Directory(Paths.cache, name));
+    for (const folder of [...outgoing, ...incomingFolders()]) {
+      for (const entry of folder.exists ? folder.list() : []) {
+        if ((entry.info().modificationTime ?? 0) <= madeBefore) entry.delete();
+      }
     }
   },
 };

@@ -7,13 +7,27 @@ export interface OutgoingFile {
   text: string;
 }
 
+/** A file that the user picked here, or opened from another app. Nothing is read until it is asked for. */
+export interface IncomingFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  bytes(): Promise<Uint8Array>;
+  /** Without its byte-order mark, or undefined if the file is not UTF-8. */
+  text(): Promise<string | undefined>;
+  /** Removes the app's copy. Whoever is handed the file calls it when they have read what they need. */
+  discard(): void;
+}
+
 export interface FileService {
   /** Opens the share sheet. Resolves alike whether the user finishes or cancels. */
   shareFile(file: OutgoingFile): Promise<void>;
   shareText(text: string): Promise<void>;
-  /** The chosen file's bytes, or undefined if the user cancels. `checkSize` may throw before anything is read. */
+  /** Undefined if the user cancels. */
+  pickFile(): Promise<IncomingFile | undefined>;
+  /** The earlier form, which reads the bytes at once. */
   pickFile(checkSize: (bytes: number) => void): Promise<Uint8Array | undefined>;
-  /** Removes the files made for sharing at or before this time. */
+  /** Removes the files made for sharing, and any copies of incoming ones, from this time or before. */
   removeSharedFiles(madeBefore: number): Promise<void>;
 }
 
@@ -25,4 +39,17 @@ export interface SafetyCopy {
   /** The old copy stays whole if this fails. */
   write(text: string): Promise<void>;
   remove(): Promise<void>;
+}
+
+export function inBothForms(pick: () => Promise<IncomingFile | undefined>): FileService['pickFile'] {
+  return (async (checkSize?: (bytes: number) => void) => {
+    const file = await pick();
+    if (!file || !checkSize) return file;
+    try {
+      checkSize(file.size);
+      return await file.bytes();
+    } finally {
+      file.discard();
+    }
+  }) as FileService['pickFile'];
 }

@@ -1,3 +1,7 @@
+import { isUtf8 } from 'node:buffer';
+
+import { Platform } from 'react-native';
+
 // expo-file-system over a map, as far as the app uses it.
 
 export const disk = {
@@ -5,11 +9,11 @@ export const disk = {
   isFull: false,
   reads: 0,
 };
-export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
 
 type Segment = string | { uri: string };
 const join = (segments: Segment[]) =>
   segments.map((segment) => (typeof segment === 'string' ? segment : segment.uri)).join('/');
+const nameOf = (uri: string) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
 
 export class File {
   uri: string;
@@ -21,6 +25,9 @@ export class File {
     if (!entry) throw new Error('No such file');
     return entry;
   }
+  get name() {
+    return nameOf(this.uri);
+  }
   get exists() {
     return disk.files.has(this.uri);
   }
@@ -28,7 +35,11 @@ export class File {
     return this.entry.size ?? this.entry.bytes.length;
   }
   info = () => ({ modificationTime: this.entry.modifiedAt });
-  text = async () => this.entry.bytes.toString();
+  /** Android marks bad bytes and iOS throws. Neither drops a byte-order mark. */
+  text = async () => {
+    if (Platform.OS === 'ios' && !isUtf8(this.entry.bytes)) throw new Error('The text encoding is unknown');
+    return this.entry.bytes.toString();
+  };
   create = () => disk.files.set(this.uri, { bytes: Buffer.alloc(0), modifiedAt: Date.now() });
   delete = () => this.entry && disk.files.delete(this.uri);
   move = async (target: File) => this.moveSync(target);
@@ -57,10 +68,28 @@ export class Directory {
   constructor(...segments: Segment[]) {
     this.uri = join(segments);
   }
+  private get contents() {
+    return [...disk.files].filter(([uri]) => uri.startsWith(`${this.uri}/`));
+  }
+  get name() {
+    return nameOf(this.uri);
+  }
+  get parentDirectory() {
+    return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
+  }
   get exists() {
-    return this.list().length > 0;
+    return this.contents.length > 0;
   }
   create() {}
-  list = () =>
-    [...disk.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  info = () => ({ modificationTime: Math.max(...this.contents.map(([, { modifiedAt }]) => modifiedAt)) });
+  delete = () => this.contents.forEach(([uri]) => disk.files.delete(uri));
+
+  list(): (File | Directory)[] {
+    const names = new Set(this.contents.map(([uri]) => uri.slice(this.uri.length + 1).split('/')[0]!));
+    return [...names].map((name) =>
+      new File(this, name).exists ? new File(this, name) : new Directory(this, name),
+    );
+  }
 }
+
+export const Paths = { cache: new Directory('file:///cache'), document: new Directory('file:///documents') };

@@ -44,6 +44,20 @@ export function returnVisitMessage(
   );
 }
 
+/** The addresses of these doors, street by street, with those streets' do-not-calls. */
+export function doorsMessage(records: Records, houseIds: readonly string[]): string {
+  const chosen = new Set(houseIds);
+  const streets = new Set(houseIds.map((id) => placeOf(records, id).street));
+  return paragraphs(
+    ...[...streets].map((street) => {
+      const houses = orderedHouses(records, street.id);
+      const flagged = houses.filter(({ doNotCall }) => doNotCall).map(houseLabel);
+      const others = houses.filter(({ id, doNotCall }) => chosen.has(id) && !doNotCall).map(houseLabel);
+      return [`${street.name}: ${others.join(', ')}`, flagged[0] && `Do not call: ${flagged.join(', ')}`];
+    }),
+  );
+}
+
 /** The not-at-homes of a territory or one of its streets, followed by its do-not-calls. */
 export function notAtHomeMessage(records: Records, territoryId: string, streetId?: string): string {
   const territory = mustGet(records, 'territories', territoryId);
