@@ -1,6 +1,8 @@
 export interface Tone {
   text: string;
   fill: string;
+  /** For bars and dots, which carry no text. */
+  solid: string;
 }
 
 const light = {
@@ -17,6 +19,7 @@ const light = {
   tint: '#f3edff',
   danger: '#b91c1c',
   dangerFill: '#b91c1c',
+  dangerTint: '#fef2f2',
   inverse: '#0f0f14',
   onInverse: '#ffffff',
   scrim: 'rgba(15, 15, 20, 0.55)',
@@ -36,11 +39,11 @@ export const LIGHT: Palette = {
   isDark: false,
   cardShadow: '0 1px 3px rgba(15, 15, 20, 0.06)',
   tones: {
-    neutral: { text: '#4a4a55', fill: '#f5f5f7' },
-    warning: { text: '#92400e', fill: '#fff7ed' },
-    success: { text: '#166534', fill: '#ecfdf3' },
-    brand: { text: '#3a0699', fill: '#f3edff' },
-    danger: { text: '#b91c1c', fill: '#fef2f2' },
+    neutral: { text: '#4a4a55', fill: '#f5f5f7', solid: '#8e8e99' },
+    warning: { text: '#92400e', fill: '#ffedd5', solid: '#d97706' },
+    success: { text: '#166534', fill: '#dcfce7', solid: '#16a34a' },
+    brand: { text: '#3a0699', fill: '#ece2ff', solid: '#5f09fe' },
+    danger: { text: '#b91c1c', fill: '#fee2e2', solid: '#b91c1c' },
   },
 };
 
@@ -58,17 +61,18 @@ export const DARK: Palette = {
   tint: '#1c0547',
   danger: '#f87171',
   dangerFill: '#b91c1c',
+  dangerTint: '#271416',
   inverse: '#f1f3f7',
   onInverse: '#0f1115',
   scrim: 'rgba(0, 0, 0, 0.7)',
   isDark: true,
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
   tones: {
-    neutral: { text: '#c1c7d4', fill: '#2a2e38' },
-    warning: { text: '#fcd34d', fill: '#292108' },
-    success: { text: '#34d399', fill: '#052e16' },
-    brand: { text: '#c8a9ff', fill: '#1c0547' },
-    danger: { text: '#f87171', fill: '#2d0d0d' },
+    neutral: { text: '#c1c7d4', fill: '#2a2e38', solid: '#788092' },
+    warning: { text: '#fcd34d', fill: '#3a2c08', solid: '#fbbf24' },
+    success: { text: '#34d399', fill: '#08381d', solid: '#34d399' },
+    brand: { text: '#c8a9ff', fill: '#2a0f5e', solid: '#a674ff' },
+    danger: { text: '#f87171', fill: '#431414', solid: '#f87171' },
   },
 };
 
@@ -88,6 +92,7 @@ export const TYPE = {
   body: { fontSize: 16, lineHeight: 22 },
   heading: { fontSize: 18, lineHeight: 24 },
   title: { fontSize: 22, lineHeight: 28 },
+  display: { fontSize: 32, lineHeight: 38 },
 };
 
 export const FONTS = {

@@ -1,48 +1,76 @@
 import type { Instant } from '@/lib/basics/instants';
 import { subtreeOf } from '@/lib/records/descendants';
 import { cachedById, type Records } from '@/lib/records/records';
-import type { Territory, Visit } from '@/lib/records/types';
+import type { House, HouseStatus, Territory, Visit } from '@/lib/records/types';
 
 import { houseSummary, isFollowUp, isToDo, newerVisit } from './status';
 
 export interface Progress {
   houses: number;
+  /** Contacted, or with a return visit. With the next three, it adds up to `houses`. */
+  answered: number;
+  notAtHome: number;
+  unvisited: number;
+  doNotCall: number;
   /** Houses with any visit in the campaign. */
   visited: number;
-  notAtHome: number;
+  /** The do-not-calls among those visited. */
+  visitedDoNotCall: number;
   toDo: number;
   lastWorked: Visit | undefined;
 }
 
-function noProgress(): Progress {
-  return { houses: 0, visited: 0, notAtHome: 0, toDo: 0, lastWorked: undefined };
-}
+const NO_COUNTS = {
+  houses: 0,
+  answered: 0,
+  notAtHome: 0,
+  unvisited: 0,
+  doNotCall: 0,
+  visited: 0,
+  visitedDoNotCall: 0,
+  toDo: 0,
+};
+type Count = keyof typeof NO_COUNTS;
+const COUNTS = Object.keys(NO_COUNTS) as Count[];
 
-export const streetProgress = cachedById((records, streetId): Progress => {
-  const total = noProgress();
-  for (const house of records.childrenOf('houses', streetId)) {
+const COUNTED_AS: Record<HouseStatus, Count> = {
+  unvisited: 'unvisited',
+  not_at_home: 'notAtHome',
+  contacted: 'answered',
+  return_visit: 'answered',
+  do_not_call: 'doNotCall',
+};
+
+export function progressOfHouses(records: Records, houses: readonly House[]): Progress {
+  const total: Progress = { ...NO_COUNTS, houses: houses.length, lastWorked: undefined };
+  for (const house of houses) {
     const { status, visitedInCampaign, lastWorked } = houseSummary(records, house.id);
-    total.houses += 1;
+    total[COUNTED_AS[status]] += 1;
     if (visitedInCampaign) total.visited += 1;
-    if (status === 'not_at_home') total.notAtHome += 1;
+    if (visitedInCampaign && status === 'do_not_call') total.visitedDoNotCall += 1;
     if (isToDo(status)) total.toDo += 1;
     total.lastWorked = newerVisit(lastWorked, total.lastWorked);
   }
   return total;
-});
+}
+
+export const streetProgress = cachedById((records, streetId) =>
+  progressOfHouses(records, records.childrenOf('houses', streetId)),
+);
 
 export const territoryProgress = cachedById((records, territoryId): Progress => {
-  const total = noProgress();
-  for (const street of records.childrenOf('streets', territoryId)) {
-    const { houses, visited, notAtHome, toDo, lastWorked } = streetProgress(records, street.id);
-    total.houses += houses;
-    total.visited += visited;
-    total.notAtHome += notAtHome;
-    total.toDo += toDo;
-    total.lastWorked = newerVisit(lastWorked, total.lastWorked);
+  const total: Progress = { ...NO_COUNTS, lastWorked: undefined };
+  for (const { id } of records.childrenOf('streets', territoryId)) {
+    const street = streetProgress(records, id);
+    for (const count of COUNTS) total[count] += street[count];
+    total.lastWorked = newerVisit(street.lastWorked, total.lastWorked);
   }
   return total;
 });
+
+export function isFinished({ houses, toDo }: Progress): boolean {
+  return houses > 0 && toDo === 0;
+}
 
 /** Reads 0 and 100 only when exact, so that one door left never looks like a finished street. */
 export function percentVisited({ visited, houses }: Pick<Progress, 'visited' | 'houses'>): number {

@@ -7,7 +7,7 @@ import { houseSummary, isToDo } from './status';
 
 export const WHOLE_STREET: WalkingOrder = { filter: 'all', side: 'both', reversed: false };
 
-function isOnSide({ number }: House, side: WalkingOrder['side']): boolean {
+export function isOnSide({ number }: House, side: WalkingOrder['side']): boolean {
   if (side === 'both') return true;
   const lastDigit = /\d(?!\d)/.exec(naturalKey(number))?.[0];
   return lastDigit === undefined || (Number(lastDigit) % 2 === 1) === (side === 'odd');
