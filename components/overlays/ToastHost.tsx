@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CHROME_SCALE, RADIUS, SPACE, TYPE } from '@/constants/theme';
 import { useServices } from '@/hooks/phone/useServices';
-import { hideToast, useToastStore, type ToastAction } from '@/lib/stores/toast.store';
+import { ignoreSecondTap } from '@/lib/stores/overlay.store';
+import { hideToast, takeToastAction, useToastStore, type ToastAction } from '@/lib/stores/toast.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 import { useLook } from '@/lib/theme/useLook';
 
@@ -31,8 +32,9 @@ function ToastCard(): ReactNode {
   if (!toast) return null;
 
   const take = (action: ToastAction): void => {
-    hideToast();
-    action.onPress();
+    // The step before may appear in its place, with an Undo of its own.
+    ignoreSecondTap();
+    takeToastAction(action);
   };
   return (
     <View style={readable}>
@@ -57,6 +59,7 @@ export function ToastHost(): ReactNode {
   const { announce } = useServices();
   const insets = useSafeAreaInsets();
   const bottom = useToastStore(({ bar }) => bar?.height ?? insets.bottom);
+  const left = useToastStore(({ pane }) => insets.left + (pane?.left ?? 0));
 
   useEffect(
     () =>
@@ -70,7 +73,7 @@ export function ToastHost(): ReactNode {
   );
 
   return (
-    <View style={[useStyles().layer, { bottom }]}>
+    <View style={[useStyles().layer, { bottom, left, right: insets.right }]}>
       <Toast
         config={CONFIG}
         position="bottom"
@@ -84,7 +87,7 @@ export function ToastHost(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   // Clipped, so that a toast sliding in never passes over the bar's buttons.
-  layer: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  layer: { position: 'absolute', top: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
