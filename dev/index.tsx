@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/Stack';
 import { Doorbook } from '@/Doorbook';
 
 import { Panel } from './panel/Panel';
-import { ReminderBanner, SharedTextDialog } from './panel/SystemSurfaces';
+import { OwnerPrompt, ReminderBanner, SharedTextDialog } from './panel/SystemSurfaces';
 import { useSampleLoading } from './samples/loadSample';
 import { standInServices } from './standIns/standInServices';
 
@@ -25,6 +25,7 @@ function DevApp(): ReactNode {
       {isLoadingSample ? <p>Loading the sample…</p> : <Doorbook services={standInServices} />}
       <ReminderBanner />
       <SharedTextDialog />
+      <OwnerPrompt />
     </Column>
   );
 }

@@ -5,6 +5,8 @@ export const SWITCH_LABELS = {
   offline: 'Offline',
   denyReminders: 'Deny notifications',
   denyLocation: 'Deny location',
+  refuseOwner: 'Refuse face, fingerprint and passcode',
+  noPasscode: 'No passcode on the phone',
   failWrites: 'Fail writes',
   slowWrites: 'Slow writes',
   largeText: 'Twice the text size',

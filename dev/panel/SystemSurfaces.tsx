@@ -1,6 +1,7 @@
 import { useEffect, type CSSProperties, type ReactNode } from 'react';
 
 import { useSharedText } from '@/dev/standIns/browserFiles';
+import { useOwnerPrompt } from '@/dev/standIns/browserLocks';
 import { fireDueReminder, openReminder, useReminderLog } from '@/dev/standIns/recordedReminders';
 import { REMINDER_TEXT } from '@/lib/services/reminders';
 
@@ -31,6 +32,19 @@ export function SharedTextDialog(): ReactNode {
     <div role="dialog" aria-label="Shared text" style={SURFACE}>
       <pre style={{ whiteSpace: 'pre-wrap' }}>{text}</pre>
       <button onClick={() => useSharedText.setState(null)}>Done</button>
+    </div>
+  );
+}
+
+export function OwnerPrompt(): ReactNode {
+  const prompt = useOwnerPrompt();
+  if (!prompt) return null;
+  return (
+    <div role="dialog" aria-label="Face, fingerprint or passcode" style={SURFACE}>
+      <strong>{prompt.reason}</strong>
+      <p>Here the phone asks for its owner’s face, fingerprint or passcode.</p>
+      <button onClick={() => prompt.answer('recognised')}>Recognise me</button>{' '}
+      <button onClick={() => prompt.answer('refused')}>Refuse me</button>
     </div>
   );
 }

@@ -3,7 +3,9 @@ import type { Services } from '@/lib/services/services';
 import { fixedLookup } from '@/test/support/fixedLookup';
 
 import { BrowserDateInput } from './BrowserDateInput';
+import { browserCipher } from './browserCipher';
 import { browserFiles } from './browserFiles';
+import { askForOwner, browserSecrets } from './browserLocks';
 import { browserStore } from './browserStore';
 import { recordedReminders } from './recordedReminders';
 import { TilelessMap } from './TilelessMap';
@@ -12,6 +14,11 @@ const HERE = { lat: 51.5025, lng: -0.098 };
 
 export const standInServices: Services = {
   store: browserStore,
+  secrets: browserSecrets,
+  cipher: browserCipher,
+  checkOwner: askForOwner,
+  // A browser has no app switcher.
+  hideInSwitcher: () => () => undefined,
   newId: () => crypto.randomUUID(),
   files: browserFiles,
   reminders: recordedReminders,

@@ -6,9 +6,11 @@ import { AccessibilityInfo, Linking, Platform, useWindowDimensions } from 'react
 
 import type { Services } from '@/lib/services/services';
 
+import { deviceCipher } from './cipher';
 import { deviceFiles } from './files';
 import { GoogleMapCanvas } from './GoogleMapCanvas';
 import { deviceLocation, deviceLookup } from './location';
+import { checkDeviceOwner, deviceSecrets, hideInDeviceSwitcher } from './locks';
 import { NativeDateInput } from './NativeDateInput';
 import { createDeviceReminders } from './reminders';
 import { deviceSafetyCopy } from './safetyCopy';
@@ -33,6 +35,10 @@ export function createDeviceServices(): Services {
   return {
     store: AsyncStorage,
     safetyCopy: isAndroid ? deviceSafetyCopy : undefined,
+    secrets: deviceSecrets,
+    cipher: deviceCipher,
+    checkOwner: checkDeviceOwner,
+    hideInSwitcher: hideInDeviceSwitcher,
     newId: randomUUID,
     files: deviceFiles,
     reminders: createDeviceReminders(),

@@ -4,6 +4,7 @@ import type { DateInputProps } from './dateInput';
 import type { FileService, SafetyCopy } from './files';
 import type { KeyValueStore } from './keyValue';
 import type { AddressLookup, LocationService } from './location';
+import type { Cipher, OwnerCheck, SecretStore } from './locks';
 import type { MapCanvasProps } from './map';
 import type { ReminderService } from './reminders';
 
@@ -11,6 +12,11 @@ import type { ReminderService } from './reminders';
 export interface Services {
   store: KeyValueStore;
   safetyCopy?: SafetyCopy;
+  secrets: SecretStore;
+  cipher: Cipher;
+  checkOwner: OwnerCheck;
+  /** Keeps the screen out of the phone's app switcher. Returns how to stop. */
+  hideInSwitcher: () => () => void;
   newId: () => string;
   files: FileService;
   reminders: ReminderService;

@@ -1,0 +1,41 @@
+import { NONCE_BYTES, type Cipher } from '@/lib/services/locks';
+
+async function keyFor(code: string): Promise<CryptoKey> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(code));
+  return crypto.subtle.importKey('raw', digest, 'AES-GCM', false, ['encrypt', 'decrypt']);
+}
+
+function toBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).replace(/^.*?,/, ''));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+function fromBase64(text: string): Uint8Array<ArrayBuffer> {
+  const binary = atob(text);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
+const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(count));
+
+/** The browser's own AES-GCM, so a file locked here opens on a phone. */
+export const browserCipher: Cipher = {
+  randomBytes,
+  async seal(plain, code) {
+    const iv = randomBytes(NONCE_BYTES);
+    const encrypted = await crypto.subtle.encrypt({ name: 'AES-GCM', iv }, await keyFor(code), plain);
+    return toBase64(new Blob([iv, encrypted]));
+  },
+  async open(sealed, code) {
+    const bytes = fromBase64(sealed);
+    const method = { name: 'AES-GCM', iv: bytes.subarray(0, NONCE_BYTES) };
+    return new Uint8Array(
+      await crypto.subtle.decrypt(method, await keyFor(code), bytes.subarray(NONCE_BYTES)),
+    );
+  },
+};
