@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { AddressLookup, LocationService } from '@/lib/services/location';
 import { withTimeLimit } from '@/lib/services/timeLimit';
@@ -32,12 +32,18 @@ export const deviceLocation: LocationService = {
       return 'unavailable';
     }
   },
+
+  openSettings: () => Linking.openSettings(),
+
+  // Android's geocoder needs the permission, although it reads no location.
+  get isNeededForLookup() {
+    return Platform.OS === 'android';
+  },
 };
 
 export const deviceLookup: AddressLookup = async (addressText) => {
   try {
-    // Android's geocoder needs the location permission, although it reads no location.
-    if (Platform.OS === 'android' && !(await isAllowed())) return null;
+    if (deviceLocation.isNeededForLookup && !(await isAllowed())) return null;
     const [found] = await withTimeLimit(LOOKUP_LIMIT_MS, Location.geocodeAsync(addressText));
     return found ? { lat: found.latitude, lng: found.longitude } : null;
   } catch {
