@@ -7,7 +7,8 @@ import { useRecords } from '@/hooks/records/useRecords';
 import type { ReturnVisitValues } from '@/hooks/returnVisits/useReturnVisitForm';
 import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
 import { territoryTitle } from '@/lib/places/address';
-import { OTHER_CALLS, territoriesWithStreet, type TypedAddress } from '@/lib/places/typedAddress';
+import { OTHER_CALLS } from '@/lib/places/otherCalls';
+import { territoriesWithStreet, type TypedAddress } from '@/lib/places/typedAddress';
 import { FIELDS } from '@/lib/records/fields/table';
 
 export function AddressFields({

@@ -1,83 +1,71 @@
-import type { Instant } from '@/lib/basics/instants';
+import { parseISO } from 'date-fns/parseISO';
+
+import { strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { chain } from '@/lib/changes/chain';
-import type { Action, ActionContext, ChangeSet } from '@/lib/changes/changeSet';
+import type { Action } from '@/lib/changes/changeSet';
 import { coordinatesOf } from '@/lib/places/address';
 import { callsOn } from '@/lib/places/order';
-import { findPlace, OTHER_CALLS, type TypedAddress } from '@/lib/places/typedAddress';
-import { blankTerritory } from '@/lib/records/blanks';
+import { isPlaceholder } from '@/lib/places/otherCalls';
+import type { Field } from '@/lib/records/fields/field';
 import { FIELDS } from '@/lib/records/fields/table';
 import { asStored, refuseIfAny, textProblem, type FieldProblems } from '@/lib/records/limits';
 import { erased } from '@/lib/records/privacy';
-import { MissingRecordError, mustGet, type Records } from '@/lib/records/records';
+import { mustGet } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
-import type { House, ReturnVisit } from '@/lib/records/types';
+import type { ReturnVisit } from '@/lib/records/types';
+import { diallable } from '@/lib/returnVisits/phoneNumber';
+import { atTimeOf } from '@/lib/returnVisits/quickDates';
+import { appointmentOf, isTurn, repeatOf, turnOnceEdited } from '@/lib/returnVisits/repeat';
+import { newestWishes, WISH_NAMES } from '@/lib/returnVisits/wishes';
 
-import { newHouses } from './houses';
-import { newStreet } from './streets';
+import { atResidence, residenceProblems, sharePinWithHouse, vacateHouse, type Residence } from './residence';
 
 export type ReturnVisitInput = Partial<
-  Pick<
-    ReturnVisit,
-    | 'personLabel'
-    | 'interests'
-    | 'requests'
-    | 'nextVisitAt'
-    | 'reminderOn'
-    | 'reminderLeadMin'
-    | 'lat'
-    | 'lng'
+  Omit<
+    Pick<ReturnVisit, keyof typeof FIELDS.returnVisits>,
+    'houseId' | 'state' | 'closedAt' | 'clearedVisitAt' | 'repeatTurnAt' | 'notificationId'
   >
 >;
 
-export function returnVisitProblems(input: ReturnVisitInput, where?: string | TypedAddress): FieldProblems {
-  const address = typeof where === 'string' ? undefined : where;
-  return {
-    personLabel: textProblem(FIELDS.returnVisits.personLabel, input.personLabel ?? ''),
-    street: address && textProblem(FIELDS.streets.name, address.street),
-    number: address && textProblem(FIELDS.houses.number, address.number),
-    unit: address && textProblem(FIELDS.houses.unit, address.unit ?? ''),
-    interests: textProblem(FIELDS.returnVisits.interests, input.interests ?? ''),
-    requests: textProblem(FIELDS.returnVisits.requests, input.requests ?? ''),
-  };
-}
-
-/** The first pin chosen at a house becomes the house's too, and correcting that pin corrects both. */
-function putWithPin(house: House, person: ReturnVisit, before?: ReturnVisit): ChangeSet {
-  const { personLabel, interests, requests } = person;
-  const trimmed = {
-    personLabel: personLabel.trim(),
-    interests: asStored(FIELDS.returnVisits.interests, interests),
-    requests: asStored(FIELDS.returnVisits.requests, requests),
-  };
-  const followsPin = !coordinatesOf(house) || (house.lat === before?.lat && house.lng === before?.lng);
-  return {
-    put: {
-      houses: [followsPin ? { ...house, ...coordinatesOf(person) } : house],
-      returnVisits: [{ ...person, ...trimmed }],
-    },
-  };
-}
-
-function fileAddress(records: Records, address: TypedAddress, context: ActionContext): [House, ChangeSet] {
-  const found = findPlace(records, address);
-  if (address.territoryId && !found.territory) throw new MissingRecordError();
-  const territory = found.territory ?? blankTerritory(context.newId(), OTHER_CALLS, context.now);
-  const street = found.street ?? newStreet(records, territory.id, address.street, context);
-  const house = found.house ?? (newHouses(records, street.id, [address], context)[0] as House);
-  return [house, { put: { territories: [territory], streets: [street] } }];
-}
-
-/** `where` is a house's id or a typed address. `firstCallId` is the visit at which they were met. */
-export function addReturnVisit(
-  where: string | TypedAddress,
+function perText<T>(
   input: ReturnVisitInput,
-  firstCallId?: string,
-): Action {
-  return (records, context) => {
-    refuseIfAny(returnVisitProblems(input, where));
-    const [house, filing] =
-      typeof where === 'string' ? [mustGet(records, 'houses', where)] : fileAddress(records, where, context);
-    const person: ReturnVisit = {
+  make: (field: Field & { kind: 'text' }, text: string) => T,
+): Record<string, T> {
+  return Object.fromEntries(
+    Object.entries<Field>(FIELDS.returnVisits).flatMap(([name, field]) =>
+      field.kind === 'text' ? [[name, make(field, String(input[name as keyof ReturnVisitInput] ?? ''))]] : [],
+    ),
+  );
+}
+
+export function returnVisitProblems(input: ReturnVisitInput, where?: Residence): FieldProblems {
+  const problems = { ...perText(input, textProblem), ...residenceProblems(where) };
+  const isPhoneUsable = !input.phone?.trim() || diallable(input.phone) !== undefined;
+  return isPhoneUsable ? problems : { ...problems, phone: 'Type one phone number, in digits' };
+}
+
+function checked(person: ReturnVisit, before?: ReturnVisit): ReturnVisit {
+  const repeatTurnAt = turnOnceEdited(person, before);
+  const lacksStart = person.repeatWeeks && !before?.repeatWeeks && !repeatTurnAt;
+  refuseIfAny({
+    // An imported number that cannot be dialled must not block other edits.
+    ...returnVisitProblems(person.phone === before?.phone ? { ...person, phone: undefined } : person),
+    nextVisitAt: lacksStart ? 'Choose the date that the repeat starts from' : undefined,
+  });
+  return {
+    ...person,
+    ...perText(person, (field, text) => asStored(field, text) || (field.optional ? undefined : '')),
+    isStudy: person.isStudy || undefined,
+    clearedVisitAt: person.nextVisitAt ? undefined : person.clearedVisitAt,
+    repeatTurnAt,
+  };
+}
+
+/** Unless `input` names a pin, they get the house's. `firstCallId` is the visit at which they were met. */
+export function addReturnVisit(where: Residence, input: ReturnVisitInput, firstCallId?: string): Action {
+  return atResidence(where, (house) => (records, context) => {
+    const firstCall = records.childrenOf('visits', house.id).find(({ id }) => id === firstCallId);
+    const person = checked({
       id: context.newId(),
       houseId: house.id,
       personLabel: '',
@@ -85,41 +73,94 @@ export function addReturnVisit(
       requests: '',
       reminderOn: true,
       reminderLeadMin: settingsOf(records).defaultLeadMin,
+      ...coordinatesOf(house),
       ...input,
       state: 'active',
-      createdAt: context.now,
-    };
-    const firstCall = firstCallId ? records.get('visits', firstCallId) : undefined;
+      // Only a visit older than its person counts as working the street.
+      createdAt: strictlyAfter(firstCall?.createdAt, context.now),
+    });
     return chain(
-      filing && (() => filing),
-      () => putWithPin(house, person),
-      firstCall?.houseId === house.id &&
-        (() => ({ put: { visits: [{ ...firstCall, returnVisitId: person.id }] } })),
+      () => ({
+        put: {
+          returnVisits: [person],
+          visits: firstCall ? [{ ...firstCall, returnVisitId: person.id }] : [],
+        },
+      }),
+      sharePinWithHouse(person),
+    )(records, context);
+  });
+}
+
+export function editReturnVisit(id: string, input: ReturnVisitInput): Action {
+  return (records, context) => {
+    const before = mustGet(records, 'returnVisits', id);
+    const edited = { ...before, ...input };
+    // The form shows the newest wishes. One that came from a call, and is left as it was, stays the call's.
+    const shown = newestWishes(records, before);
+    const rewritten = WISH_NAMES.filter((name) => (input[name] ?? shown[name]) !== shown[name]);
+    for (const name of WISH_NAMES) if (!rewritten.includes(name)) edited[name] = before[name];
+
+    const after = checked(edited, before);
+    return chain(
+      () => ({ put: { returnVisits: [after] }, restated: { [id]: rewritten } }),
+      sharePinWithHouse(after, before),
     )(records, context);
   };
 }
 
-export function editReturnVisit(id: string, input: ReturnVisitInput): Action {
-  return (records) => {
-    const before = mustGet(records, 'returnVisits', id);
-    const after = { ...before, ...input };
-    refuseIfAny(returnVisitProblems(after));
-    return putWithPin(mustGet(records, 'houses', before.houseId), after, before);
+/** Their calls go with them, and their pin becomes the new house's. */
+export function moveReturnVisit(id: string, where: Residence): Action {
+  return (records, context) => {
+    const person = mustGet(records, 'returnVisits', id);
+    if (where === undefined && isPlaceholder(mustGet(records, 'houses', person.houseId))) return {};
+    const calls = callsOn(records, person);
+    return atResidence(where, ({ id: houseId, lat, lng }) => {
+      if (houseId === person.houseId) return () => ({});
+      const put = {
+        returnVisits: [{ ...person, houseId, lat, lng }],
+        visits: calls.map((call) => ({ ...call, houseId })),
+      };
+      return chain(() => ({ put }), vacateHouse(person));
+    })(records, context);
   };
 }
 
-function amend(id: string, change: (now: Instant) => Partial<ReturnVisit>): Action {
-  return (records, { now }) => ({
-    put: { returnVisits: [{ ...mustGet(records, 'returnVisits', id), ...change(now) }] },
-  });
+function amend(id: string, change: (person: ReturnVisit, now: Instant) => Partial<ReturnVisit>): Action {
+  return (records, { now }) => {
+    const person = mustGet(records, 'returnVisits', id);
+    return { put: { returnVisits: [{ ...person, ...change(person, now) }] } };
+  };
+}
+
+/** A date off the repeat's turns moves that one visit, and the repeat keeps its weekday and time. */
+function scheduled(person: ReturnVisit, nextVisitAt: Instant | undefined): ReturnVisit {
+  const repeat = repeatOf(person);
+  const repeatTurnAt = repeat && nextVisitAt && isTurn(repeat, nextVisitAt) ? nextVisitAt : repeat?.turn;
+  return { ...person, nextVisitAt, repeatTurnAt, clearedVisitAt: undefined };
 }
 
 export function scheduleReturnVisit(id: string, nextVisitAt: Instant | undefined): Action {
-  return amend(id, () => ({ nextVisitAt }));
+  return amend(id, (person) => scheduled(person, nextVisitAt));
+}
+
+/** Each keeps their time of day. `day` is a local date such as "2027-01-14". */
+export function moveToDay(ids: readonly string[], day: string): Action {
+  return (records, { now }) => {
+    const people = ids.map((id) => mustGet(records, 'returnVisits', id));
+    const moved = people.map((person) =>
+      scheduled(person, atTimeOf(parseISO(day), appointmentOf(person) ?? now)),
+    );
+    return { put: { returnVisits: moved } };
+  };
+}
+
+/** What a call does to the person's date. It is held, to be kept, until they are scheduled again. */
+export function clearDateForCall(id: string): Action {
+  return amend(id, (person) => ({ nextVisitAt: undefined, clearedVisitAt: appointmentOf(person) }));
 }
 
 export function closeReturnVisit(id: string): Action {
-  return amend(id, (now) => ({ state: 'closed', closedAt: now }));
+  return amend(id, (_person, now) => ({ state: 'closed', closedAt: now }));
 }
 
 export function reopenReturnVisit(id: string): Action {
@@ -128,14 +169,16 @@ export function reopenReturnVisit(id: string): Action {
 
 /** The person's calls stay in the house's history, with or without their text. */
 export function deleteReturnVisit(id: string, { eraseCallText = false } = {}): Action {
-  return (records) => {
-    const calls = eraseCallText ? callsOn(records, mustGet(records, 'returnVisits', id)) : [];
-    return {
-      put: { visits: calls.map((call) => erased('visits', call)) },
-      remove: {
-        returnVisits: [id],
-        drafts: calls.flatMap((call) => records.childrenOf('drafts', call.id)).map((draft) => draft.id),
-      },
-    };
+  return (records, context) => {
+    const person = mustGet(records, 'returnVisits', id);
+    const calls = eraseCallText ? callsOn(records, person) : [];
+    const drafts = calls.flatMap((call) => records.childrenOf('drafts', call.id));
+    return chain(
+      () => ({
+        put: { visits: calls.map((call) => erased('visits', call)) },
+        remove: { returnVisits: [id], drafts: drafts.map((draft) => draft.id) },
+      }),
+      vacateHouse(person),
+    )(records, context);
   };
 }

@@ -1,6 +1,8 @@
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Coordinates, House, HouseNumber, Street, Territory } from '@/lib/records/types';
 
+import { isPlaceholder, NO_ADDRESS } from './otherCalls';
+
 export interface Place {
   house: House;
   street: Street;
@@ -15,6 +17,7 @@ export function placeOf(records: Records, houseId: string): Place {
 
 /** "12" or "12 unit 4". */
 export function houseLabel({ number, unit }: HouseNumber): string {
+  if (isPlaceholder({ number })) return NO_ADDRESS;
   return unit ? `${number} unit ${unit}` : number;
 }
 
@@ -26,6 +29,7 @@ export function streetAddress({
   house: HouseNumber;
   street: Pick<Street, 'name'>;
 }): string {
+  if (isPlaceholder(house)) return NO_ADDRESS;
   return `${houseLabel(house)}${/^\d/.test(house.number) && !house.unit ? ' ' : ', '}${street.name}`;
 }
 

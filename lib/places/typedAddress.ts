@@ -5,8 +5,7 @@ import type { HouseNumber, Street, Territory } from '@/lib/records/types';
 
 import type { Place } from './address';
 import { findSame, houseKey, streetKey, territoryKey } from './identity';
-
-export const OTHER_CALLS = 'Other calls';
+import { isOtherCalls, OTHER_CALLS } from './otherCalls';
 
 export interface TypedAddress extends HouseNumber {
   street: string;
@@ -32,7 +31,7 @@ export function territoriesWithStreet(records: Records, name: string): Territory
   const namesakes = streetsByName(records.list('streets')).get(streetKey({ name })) ?? [];
   return namesakes
     .map(({ territoryId }) => mustGet(records, 'territories', territoryId))
-    .filter((territory) => territoryKey(territory) !== territoryKey({ name: OTHER_CALLS }));
+    .filter((territory) => !isOtherCalls(territory));
 }
 
 /**
