@@ -1,4 +1,5 @@
 import type { Instant } from '@/lib/basics/instants';
+import type { WalkSettings } from '@/lib/walks/walk';
 
 import type { FIELDS } from './fields/table';
 
@@ -11,14 +12,16 @@ export interface WalkingOrder {
   reversed: boolean;
 }
 
-export interface Settings {
+export interface Settings extends WalkSettings {
   id: 'settings';
   defaultLeadMin: (typeof FIELDS.returnVisits.reminderLeadMin.of)[number];
   theme: ThemeChoice;
   publisherName?: string;
   lastExportAt?: Instant;
+  /** When the last backup that the user said had arrived was made. */
   lastBackupAt?: Instant;
-  /** When the records first changed after the last backup file was made. */
+  /** When the records first changed after that backup. */
   changedSince?: Instant;
-  lastWalk?: { streetId: string; order: WalkingOrder };
+  /** Android's safety copy holds the records as they are now. */
+  isSafetyCopyFresh?: true;
 }
