@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
-  variant?: 'filled' | 'outlined' | 'quiet' | 'bare';
+  variant?: 'filled' | 'tinted' | 'outlined' | 'quiet' | 'bare';
   glyph?: Glyph;
   destructive?: boolean;
   /** Shares a wrapping row with its neighbours. */
@@ -18,7 +18,13 @@ export interface ButtonProps {
   isChrome?: boolean;
 }
 
-const LABEL_COLORS = { filled: 'onBrand', outlined: 'brand', quiet: 'text', bare: 'brand' } as const;
+const LABEL_COLORS = {
+  filled: 'onBrand',
+  tinted: 'brand',
+  outlined: 'brand',
+  quiet: 'text',
+  bare: 'brand',
+} as const;
 
 export function Button({
   label,
@@ -45,7 +51,7 @@ export function Button({
       {glyph && <Icon glyph={glyph} size={18} color={color} />}
       <Text
         centered
-        size={variant === 'quiet' ? 'small' : 'body'}
+        size={variant === 'quiet' || (variant === 'tinted' && grow && !isChrome) ? 'small' : 'body'}
         weight="semibold"
         color={color}
         isChrome={isChrome}
@@ -67,6 +73,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   filled: { backgroundColor: colors.brandFill },
+  tinted: { backgroundColor: colors.tint },
   outlined: { borderWidth: 1.5, borderColor: colors.brand },
   quiet: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   bare: {},
