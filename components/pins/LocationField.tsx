@@ -1,124 +1,119 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { InView } from '@/components/ui/InView';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { PIN_COLORS, RADIUS } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useServices } from '@/hooks/phone/useServices';
-import { usePinFinder } from '@/hooks/pins/usePinFinder';
-import { useRepository } from '@/hooks/records/useRepository';
-import { pinsNear } from '@/lib/map/pins';
+import type { PinField } from '@/hooks/pins/usePinField';
+import { describePin, PIN_FAILURES } from '@/lib/map/pinWords';
 import { coordinatesOf, type Place } from '@/lib/places/address';
-import type { Coordinates } from '@/lib/records/types';
 
-import { MapSurface } from './MapSurface';
-
-const MAP_HEIGHT = 260;
-const SHOWN_DIGITS = 5;
+import { EarlierLocationField } from './EarlierLocationField';
+import { LocationOffNotice } from './LocationOffNotice';
+import { PinMap } from './PinMap';
 
 interface LocationFieldProps {
-  pin: Coordinates | undefined;
+  field: PinField;
+  /** As much as the records know of the address. */
   place: Partial<Place>;
+  /** As the form has it now: see `lookupAddress`. */
   address: string;
-  onChange: (pin: Coordinates | undefined) => void;
 }
 
-export function LocationField({ pin, place, address, onChange }: LocationFieldProps): ReactNode {
-  const { records } = useRepository();
-  const hasMap = useServices().MapCanvas !== undefined;
-  const finder = usePinFinder(onChange);
-  const [editedQuery, setEditedQuery] = useState<string>();
+/** The Location part of a form. */
+function PinFields({ field, place, address }: LocationFieldProps): ReactNode {
+  const { pin, failure, isLocationDenied } = field;
+  const { MapCanvas, location } = useServices();
+  const [edit, setEdit] = useState<{ of: string; text: string }>();
   const [hasLookedUp, setHasLookedUp] = useState(false);
-  // Google's map is mounted only when asked for, since it reports to Google.
   const [isPlacing, setIsPlacing] = useState(false);
-  const housePin = coordinatesOf(place.house);
-  const query = editedQuery ?? address;
+  const [presses, setPresses] = useState(0);
+
+  const housePin = field.collection === 'returnVisits' ? coordinatesOf(place.house) : undefined;
+  const query = edit?.of === address ? edit.text : address;
+  const canLookUp = !(isLocationDenied && location.isNeededForLookup);
+  const hasFailed = failure !== undefined && failure !== 'denied';
+  // Google's map is mounted only when asked for, since it reports to Google.
+  const showsMap = MapCanvas !== undefined && (isPlacing || (hasLookedUp && pin !== undefined));
+
+  const dropLookup = useEffectEvent(field.dropLookup);
+  useEffect(() => dropLookup(), [address]);
 
   const lookUp = (): void => {
     setHasLookedUp(true);
-    finder.lookUp(query);
+    if (query.trim() !== '') field.lookUp(query.trim());
   };
+
+  const option = (glyph: Glyph, label: string, act: () => void): ReactNode => (
+    <Button
+      variant="quiet"
+      grow
+      glyph={glyph}
+      label={label}
+      onPress={() => {
+        Keyboard.dismiss();
+        setPresses(presses + 1);
+        act();
+      }}
+    />
+  );
 
   return (
     <Field label="Location">
       <Column gap="sm">
-        <Text>
-          {pin
-            ? `Pinned at ${pin.lat.toFixed(SHOWN_DIGITS)}, ${pin.lng.toFixed(SHOWN_DIGITS)}`
-            : 'No pin yet'}
-        </Text>
-        <Row wrap>
-          {!finder.isLocationDenied && housePin && (
-            <Button
-              variant="quiet"
-              grow
-              glyph="house"
-              label="Use house location"
-              onPress={() => finder.jumpTo(housePin)}
-            />
-          )}
-          {!finder.isLocationDenied && (
-            <Button
-              variant="quiet"
-              grow
-              glyph="locate"
-              label="Use current location"
-              onPress={finder.locate}
-            />
-          )}
-          <Button variant="quiet" grow glyph="search" label="Look up address" onPress={lookUp} />
-          {hasMap && (
-            <Button
-              variant="quiet"
-              grow
-              glyph="pin"
-              label={pin ? 'Move pin' : 'Place pin'}
-              onPress={() => setIsPlacing(true)}
-            />
-          )}
-          {pin && (
-            <Button
-              variant="quiet"
-              grow
-              glyph="close"
-              label="Remove pin"
-              onPress={() => finder.place(undefined)}
-            />
-          )}
+        <Row>
+          <Icon glyph="pin" color={pin ? 'brand' : 'quiet'} />
+          <Text>{describePin(pin, [field.found, housePin && { ...housePin, where: 'at the house' }])}</Text>
         </Row>
-        {finder.message !== undefined && <Notice tone="warning" title={finder.message} />}
-        {hasLookedUp && (
-          <TextField
-            rule={{ label: 'Address to look up' }}
-            value={query}
-            onChange={setEditedQuery}
-            onSubmitEditing={lookUp}
-          />
-        )}
-        {hasMap && (isPlacing || (hasLookedUp && pin)) && (
-          <View style={styles.map}>
-            <MapSurface
-              key={finder.jumps}
-              pins={pin ? [{ id: 'pin', ...pin, label: 'The pin', color: PIN_COLORS.upcoming }] : []}
-              frame={pin ? [pin] : pinsNear(records, place)}
-              onPressMap={finder.place}
+        <Row wrap>
+          {housePin && option('house', 'Use house location', () => field.place(housePin))}
+          {!isLocationDenied && option('locate', 'Use current location', field.locate)}
+          {canLookUp && option('search', 'Look up address', lookUp)}
+          {MapCanvas && option('pin', pin ? 'Move pin' : 'Place pin', () => setIsPlacing(true))}
+          {pin && option('close', 'Remove pin', () => field.place(undefined))}
+        </Row>
+        {isLocationDenied &&
+          (failure === 'denied' ? (
+            <InView>
+              <LocationOffNotice />
+            </InView>
+          ) : (
+            <LocationOffNotice />
+          ))}
+        {hasLookedUp && canLookUp && (
+          <InView>
+            <TextField
+              rule={{ label: 'Address to look up' }}
+              placeholder="Number, street and town"
+              value={query}
+              onChange={(text) => setEdit({ of: address, text })}
+              onSubmitEditing={lookUp}
             />
-          </View>
+          </InView>
         )}
-        {isPlacing && (
-          <Text size="caption" color="quiet">
-            Tap the map to put the pin on the house.
-          </Text>
+        {(field.isLooking || hasFailed || showsMap) && (
+          <InView cue={presses} style={styles.answer}>
+            {field.isLooking && <Notice title="Looking… You can save without waiting." />}
+            {hasFailed && <Notice tone="warning" title={PIN_FAILURES[failure]} />}
+            {showsMap && <PinMap field={field} place={place} />}
+          </InView>
         )}
       </Column>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.control },
-});
+const styles = StyleSheet.create({ answer: { gap: SPACE.sm } });
+
+export function LocationField(
+  props: LocationFieldProps | Parameters<typeof EarlierLocationField>[0],
+): ReactNode {
+  return 'field' in props ? <PinFields {...props} /> : <EarlierLocationField {...props} />;
+}
