@@ -60,7 +60,7 @@ export function AddHousesForm({
       floors: '',
       doors: '',
     },
-    picked: ['method', 'step', 'numbering'],
+    incidental: ['method', 'step', 'numbering'],
   });
   const { method, numbering } = form.values;
   const { fontScale } = useLook();

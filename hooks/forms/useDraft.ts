@@ -2,9 +2,15 @@ import { useRef } from 'react';
 
 import { useRepository } from '@/hooks/records/useRepository';
 import { findDraft, keepDraft, type DraftKey } from '@/lib/actions/drafts';
-import { holdUnstoredDraft, useUnstoredDrafts, type Typed } from '@/lib/stores/drafts.store';
+import { currentInstant } from '@/lib/basics/instants';
+import type { Draft } from '@/lib/records/types';
+import { forgetUnstoredDrafts, holdUnstoredDraft, useUnstoredDrafts } from '@/lib/stores/drafts.store';
 
-interface DraftHandle {
+export type Typed = Pick<Draft, 'values' | 'base'>;
+
+export interface DraftHandle {
+  /** Tells this form from every other. */
+  name: string;
   read: () => Typed | undefined;
   keep: (typed: Typed) => void;
   /** Resolves once every keystroke so far has been dealt with. */
@@ -15,10 +21,12 @@ interface DraftHandle {
 }
 
 /** Stores a form's text as it is typed: at once, and then as often as the store can keep up with. */
-export function useDraft(key: DraftKey): DraftHandle {
+export function useDraft({ form, ownerId }: DraftKey): DraftHandle {
   const repository = useRepository();
-  const name = `${key.form} ${key.ownerId}`;
-  const unstored = useUnstoredDrafts((drafts) => drafts[name]);
+  const key = { form, ownerId };
+  const name = `${form} ${ownerId}`;
+  const isOwn = ({ id }: Draft): boolean => id === name;
+  const unstored = useUnstoredDrafts(({ drafts }) => drafts.find(isOwn));
   const waiting = useRef<Typed>(undefined);
   const writing = useRef<Promise<void>>(undefined);
 
@@ -28,19 +36,21 @@ export function useDraft(key: DraftKey): DraftHandle {
       const [result] = await Promise.allSettled([
         repository.save(keepDraft(key, typed.values, typed.base)).stored,
       ]);
-      holdUnstoredDraft(name, result.status === 'rejected' ? typed : undefined);
+      if (result.status === 'fulfilled') forgetUnstoredDrafts(isOwn);
+      else holdUnstoredDraft({ ...key, ...typed, id: name, savedAt: currentInstant() });
     }
     writing.current = undefined;
   };
 
   return {
+    name,
     read: () => unstored ?? findDraft(repository.records, key),
     keep: (typed) => {
       waiting.current = typed;
       writing.current ??= writeWaiting();
     },
     flushed: async () => writing.current,
-    isUnstored: unstored !== undefined,
-    forgetUnstored: () => holdUnstoredDraft(name, undefined),
+    isUnstored: Object.keys(unstored?.values ?? {}).length > 0,
+    forgetUnstored: () => forgetUnstoredDrafts(isOwn),
   };
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { goBack } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
@@ -9,6 +10,8 @@ import type { Action } from '@/lib/changes/changeSet';
 import { InputError, type FieldProblems } from '@/lib/records/limits';
 import type { Draft } from '@/lib/records/types';
 import type { Receipt } from '@/lib/storage/repository';
+import { ignoreSecondTap } from '@/lib/stores/overlay.store';
+import { hideToast, showToast } from '@/lib/stores/toast.store';
 
 import { useFormValues, type FormOptions, type RestoredDraft } from './useFormValues';
 
@@ -55,13 +58,19 @@ export function useForm<Values extends Record<keyof Values, string>>(
 
   const set = (edits: Partial<Values>): void => {
     change(edits, { keepsDraft: !isSubmitting.current });
-    setProblems((before) => Object.fromEntries(Object.entries(before).filter(([name]) => !(name in edits))));
+    // Undoing a discarded draft now would replace what has just been typed.
+    hideToast();
+    const mayHideFields = options.incidental?.some((name) => name in edits);
+    // One field can cure another's fault, as From does To's. Only "this is missing" is sure to stay true.
+    const stays = ([name]: [string, unknown]): boolean =>
+      !mayHideFields && !(name in edits) && values[name as keyof Values] === '';
+    setProblems((before) => Object.fromEntries(Object.entries(before).filter(stays)));
   };
 
   const store = async ({ action, after = goBack, ...saveOptions }: Submission): Promise<boolean> => {
     await draft.flushed();
     const tidying = [keepDraft(options, {}), discardDrafts(takenVersionId ? [takenVersionId] : [])];
-    const receipt = await save(chain(action, ...tidying), saveOptions);
+    const receipt = await save(chain(action, ...tidying), { attempt: draft.name, ...saveOptions });
     if (!receipt) return false;
     draft.forgetUnstored();
     after(receipt);
@@ -75,7 +84,7 @@ export function useForm<Values extends Record<keyof Values, string>>(
       const submission = await prepare();
       isSubmitting.current = submission !== undefined && (await store(submission));
       // Whatever was typed while the save was under way is not in the draft yet.
-      if (!isSubmitting.current) set({});
+      if (!isSubmitting.current) change({}, { keepsDraft: true });
     } catch (error) {
       isSubmitting.current = false;
       if (!(error instanceof InputError)) throw error;
@@ -102,7 +111,10 @@ export function useForm<Values extends Record<keyof Values, string>>(
       error: problems[name],
     }),
     discardDraft: () => {
-      reset();
+      const bringBack = reset();
+      ignoreSecondTap();
+      Keyboard.dismiss();
+      showToast('Draft discarded', [{ label: 'Undo', onPress: bringBack }]);
       setProblems({});
       setTakenVersionId(undefined);
     },

@@ -2,13 +2,15 @@ import { useRef, useState } from 'react';
 
 import type { DraftKey } from '@/lib/actions/drafts';
 
-import { useDraft } from './useDraft';
+import { useDraft, type DraftHandle } from './useDraft';
 
 export interface FormOptions<Values> extends DraftKey {
   /** The record as it is now. Fields that the user has not touched follow it. */
   initial: Values;
-  /** Fields that are picked, not typed. They go into a draft only beside typed text. */
+  /** Dates, pins and switches. Unlike text, a draft's gives way if the record's has changed since. */
   picked?: readonly (keyof Values)[];
+  /** Picks that are not worth a draft by themselves. They go into one only beside something else. */
+  incidental?: readonly (keyof Values)[];
   /** Fields whose starting value differs each time the form opens, so a draft always holds them. */
   remembered?: readonly (keyof Values)[];
 }
@@ -22,9 +24,10 @@ interface FormValues<Values> {
   values: Values;
   hasTyped: boolean;
   restored: RestoredDraft | undefined;
-  draft: ReturnType<typeof useDraft>;
+  draft: DraftHandle;
   change: (change: Partial<Values>, options: { keepsDraft: boolean }) => void;
-  reset: () => void;
+  /** Drops every edit. Returns how to bring them back. */
+  reset: () => () => void;
 }
 
 /** What is in a form's fields: the record, with the user's edits laid over it and kept as a draft. */
@@ -32,15 +35,16 @@ export function useFormValues<Values extends Record<keyof Values, string>>(
   options: FormOptions<Values>,
 ): FormValues<Values> {
   type Name = keyof Values & string;
-  const { initial, picked = [], remembered = [] } = options;
+  const { initial, picked = [], incidental = [], remembered = [] } = options;
   const draft = useDraft(options);
-  const isTyped = (name: Name): boolean => !picked.includes(name);
+  const isWorthKeeping = (name: Name): boolean => !incidental.includes(name);
+  const isTyped = (name: Name): boolean => isWorthKeeping(name) && !picked.includes(name);
   const only = (names: readonly (keyof Values)[], from: Values): Record<string, string> =>
     Object.fromEntries(names.map((name) => [name, from[name]]));
 
   const [atStart] = useState(() => {
     const { values = {}, base } = draft.read() ?? {};
-    const names = Object.keys(values) as Name[];
+    const names = (Object.keys(values) as Name[]).filter((name) => name in initial);
     const outdated = names.filter((name) => base?.[name] !== undefined && base[name] !== initial[name]);
     const usable = names.filter((name) => isTyped(name) || !outdated.includes(name));
     const newerText = outdated
@@ -49,7 +53,7 @@ export function useFormValues<Values extends Record<keyof Values, string>>(
       .filter(Boolean);
     return {
       edits: only(usable, values as Values) as Partial<Values>,
-      restored: names.length > 0 ? { newerText } : undefined,
+      restored: usable.length > 0 ? { newerText } : undefined,
     };
   });
   const [edits, setEdits] = useState(atStart.edits);
@@ -61,7 +65,7 @@ export function useFormValues<Values extends Record<keyof Values, string>>(
   const replaceEdits = (next: Partial<Values>, keepsDraft: boolean): void => {
     latest.current = next;
     setEdits(next);
-    const names = changedIn(next).some(isTyped) ? [...changedIn(next), ...remembered] : [];
+    const names = changedIn(next).some(isWorthKeeping) ? [...changedIn(next), ...remembered] : [];
     if (keepsDraft)
       draft.keep({
         values: only(names, { ...initial, ...next }),
@@ -79,8 +83,13 @@ export function useFormValues<Values extends Record<keyof Values, string>>(
     draft,
     change: (change, { keepsDraft }) => replaceEdits({ ...latest.current, ...change }, keepsDraft),
     reset: () => {
+      const dropped = latest.current;
       replaceEdits({}, true);
       setRestored(undefined);
+      return () => {
+        replaceEdits(dropped, true);
+        setRestored(restored);
+      };
     },
   };
 }

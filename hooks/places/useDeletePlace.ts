@@ -1,8 +1,9 @@
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
 import { deletePlace, type PlaceCollection } from '@/lib/actions/deletePlace';
-import { describeCounts } from '@/lib/format/words';
-import { subtreeOf } from '@/lib/records/descendants';
+import { deletionMessage } from '@/lib/drafts/deletionMessage';
+import { countedRecords } from '@/lib/format/words';
+import { useUnstoredDrafts } from '@/lib/stores/drafts.store';
 import { confirm } from '@/lib/stores/overlay.store';
 
 const DONE: Record<PlaceCollection, string> = {
@@ -13,7 +14,7 @@ const DONE: Record<PlaceCollection, string> = {
 
 type DeletePlace = (
   collection: PlaceCollection,
-  id: string,
+  idOrIds: string | readonly string[],
   name: string,
   leave: () => void,
 ) => Promise<void>;
@@ -23,12 +24,17 @@ export function useDeletePlace(): DeletePlace {
   const { records } = useRepository();
   const save = useSave();
 
-  return async (collection, id, name, leave) => {
-    const subtree = subtreeOf(records, collection, id);
-    const beneath = describeCounts((level) => (level === collection ? 0 : subtree[level].length), '');
-    const message = beneath ? `This also deletes ${beneath}.` : 'It holds no other records.';
+  return async (collection, idOrIds, name, leave) => {
+    const ids = [idOrIds].flat();
+    const isOne = ids.length === 1;
+    const message =
+      deletionMessage(records, collection, ids, useUnstoredDrafts.getState().drafts) ||
+      `${isOne ? 'It holds' : 'They hold'} no other records.`;
     if (!(await confirm({ title: `Delete ${name}?`, message, label: 'Delete', destructive: true }))) return;
     leave();
-    await save(deletePlace(collection, id), { subject: `Deleting ${name}`, done: DONE[collection] });
+    await save(deletePlace(collection, ...ids), {
+      subject: `Deleting ${name}`,
+      done: isOne ? DONE[collection] : `${countedRecords(ids.length, collection)} deleted`,
+    });
   };
 }

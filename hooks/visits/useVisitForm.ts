@@ -42,7 +42,8 @@ export function useVisitForm({ houseId, visit, person }: VisitTarget): VisitForm
     form: 'visit',
     ownerId: visit?.id ?? person?.id ?? houseId,
     initial: { outcome, at, notes, interests, requests },
-    picked: ['outcome', 'at'],
+    picked: ['at'],
+    incidental: ['outcome'],
     remembered: visit ? [] : ['at'],
   });
 
