@@ -1,42 +1,35 @@
 import { latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
-import { FIELDS } from '@/lib/records/fields/table';
-import { asStored, InputError, textProblem } from '@/lib/records/limits';
+import { InputError, type FieldProblems } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
-import type { Outcome, Visit } from '@/lib/records/types';
+import type { Visit } from '@/lib/records/types';
 
 import { clearDoNotCall, dateDoNotCall, setDoNotCall, type FlagChoices } from './doNotCall';
 import { scheduleReturnVisit } from './returnVisits';
+import { storedTexts, textProblems, type TextsOf } from './texts';
 
-export interface VisitInput {
-  outcome?: Outcome;
-  /** Left out, a new visit is dated now and an edited one keeps its instant. */
-  at?: Instant;
-  notes?: string;
-  interests?: string;
-  requests?: string;
+/** With no `at`, a new visit is dated now and an edited one keeps its instant. */
+export type VisitInput = Partial<Pick<Visit, 'outcome' | 'at' | 'byLetter'> & TextsOf<'visits'>>;
+
+export function visitProblems(input: VisitInput, now: Instant): FieldProblems {
+  return {
+    outcome: input.outcome ? undefined : 'Choose an outcome',
+    at: input.at !== undefined && input.at > now ? 'A visit cannot be in the future' : undefined,
+    ...textProblems('visits', input),
+  };
 }
 
-/** Throws unless the input can be saved. Forms call it before they ask the user anything. */
+/** Throws unless the input can be saved. */
 export function checkedVisit(
-  { outcome, at, notes = '', interests = '', requests = '' }: VisitInput,
+  input: VisitInput,
   now: Instant,
-): Pick<Visit, 'outcome' | 'notes' | 'interests' | 'requests'> {
-  const problems = {
-    outcome: outcome ? undefined : 'Choose an outcome',
-    at: at !== undefined && at > now ? 'A visit cannot be in the future' : undefined,
-    notes: textProblem(FIELDS.visits.notes, notes),
-    interests: textProblem(FIELDS.visits.interests, interests),
-    requests: textProblem(FIELDS.visits.requests, requests),
-  };
+): Pick<Visit, 'outcome' | 'byLetter'> & TextsOf<'visits'> {
+  const { outcome } = input;
+  const problems = visitProblems(input, now);
   if (!outcome || Object.values(problems).some(Boolean)) throw new InputError(problems);
-  return {
-    outcome,
-    notes: asStored(FIELDS.visits.notes, notes),
-    interests: asStored(FIELDS.visits.interests, interests),
-    requests: asStored(FIELDS.visits.requests, requests),
-  };
+  const byLetter = (outcome === 'literature_left' && input.byLetter) || undefined;
+  return { outcome, byLetter, ...storedTexts('visits', input) };
 }
 
 /** With a `returnVisitId` it is a call on that person, which clears their next date. */

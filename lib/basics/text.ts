@@ -1,5 +1,15 @@
 const PLAIN_NUMBER = /^[1-9]\d{0,8}$/;
 
+/** Ascending: the zero of Arabic, Persian, N'Ko, India's scripts, Thai, Lao, Tibetan, Burmese, Khmer and full width. */
+const ZEROS = [
+  0x660, 0x6f0, 0x7c0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0, 0xff10,
+];
+const OTHER_DIGIT = new RegExp(
+  `[${ZEROS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join('')}]`,
+  'g',
+);
+
 /** Counts an emoji as one character, as a person would. */
 export function characterCount(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
@@ -12,9 +22,17 @@ export function nameKey(...parts: (string | undefined)[]): string {
     .join('\u0000');
 }
 
-/** Lower case, without accents, and with full-width digits as plain ones. */
+/** With the digits of every script that a phone's keypad types, such as ١٢ and １２, as 0 to 9. */
+export function plainDigits(text: string): string {
+  return text.replace(OTHER_DIGIT, (digit) => {
+    const code = digit.charCodeAt(0);
+    return String(code - (ZEROS.find((zero) => code < zero + 10) ?? code));
+  });
+}
+
+/** Lower case, without accents, and with plain digits. */
 export function folded(text: string): string {
-  return text
+  return plainDigits(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
