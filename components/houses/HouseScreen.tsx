@@ -4,6 +4,7 @@ import { ButtonBar } from '@/components/layout/ButtonBar';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { MenuButton } from '@/components/overlays/Menu';
+import { useForgetItem } from '@/components/privacy/useForgetItem';
 import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -31,6 +32,7 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
   const { mayProceed } = useFlagQuestions();
   const log = useQuickLog();
   const remove = useDeletePlace();
+  const forgetItem = useForgetItem(id);
   const address = streetAddress(place);
 
   const menu = (
@@ -39,6 +41,7 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
       title={address}
       items={[
         { glyph: 'edit', label: 'Edit house', onPress: () => goTo('/house/[id]/edit', { id }) },
+        forgetItem,
         {
           glyph: 'delete',
           tone: 'danger',

@@ -1,8 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Stack';
 import { useOverlayStore } from '@/lib/stores/overlay.store';
+import { useProblemsStore } from '@/lib/stores/problems.store';
 import { useLook } from '@/lib/theme/useLook';
 
 import { ProgressDialog, QuestionDialog } from './Dialog';
@@ -14,7 +16,14 @@ import { ToastHost } from './ToastHost';
 /** Draws sheets and dialogs as plain views, since iOS will not open one native modal while another closes. */
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useLook();
-  const { sheet, dialog, progress, problems, shieldAt } = useOverlayStore();
+  const { sheet, dialog, progress, shieldAt } = useOverlayStore();
+  const problems = useProblemsStore((state) => state.problems);
+  const hasBanner = problems.length > 0;
+  const insets = useSafeAreaInsets();
+  const insetsAboveBanner = useMemo(
+    () => (hasBanner ? { ...insets, bottom: 0 } : insets),
+    [hasBanner, insets],
+  );
   const hasDialog = dialog !== undefined || progress !== undefined;
   return (
     <Column
@@ -23,14 +32,18 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
       style={{ overflow: 'hidden', backgroundColor: colors.background }}
     >
       <StatusBar style={colors.isDark ? 'light' : 'dark'} />
-      <Column fill collapsable={false} aria-hidden={hasDialog || sheet !== undefined}>
-        {children}
-        <ToastHost />
-      </Column>
-      {sheet && <SheetFrame key={sheet.title} sheet={sheet} isCovered={hasDialog} />}
-      {dialog && <QuestionDialog question={dialog} onAnswer={dialog.answer} />}
-      {progress && <ProgressDialog {...progress} />}
-      {problems.length > 0 && <ProblemBanner problems={problems} />}
+      <SafeAreaInsetsContext value={insetsAboveBanner}>
+        <Column fill>
+          <Column fill collapsable={false} aria-hidden={hasDialog || sheet !== undefined}>
+            {children}
+            <ToastHost />
+          </Column>
+          {sheet && <SheetFrame key={sheet.title} sheet={sheet} isCovered={hasDialog} />}
+          {dialog && <QuestionDialog question={dialog} onAnswer={dialog.answer} />}
+          {progress && <ProgressDialog {...progress} />}
+        </Column>
+      </SafeAreaInsetsContext>
+      {hasBanner && <ProblemBanner problems={problems} />}
       {shieldAt && <TapShield at={shieldAt} />}
     </Column>
   );

@@ -5,7 +5,8 @@ import type { Action } from '@/lib/changes/changeSet';
 import { MissingRecordError } from '@/lib/records/records';
 import type { Services } from '@/lib/services/services';
 import type { Receipt, Repository } from '@/lib/storage/repository';
-import { reportProblem } from '@/lib/stores/overlay.store';
+import { ignoreSecondTap } from '@/lib/stores/overlay.store';
+import { reportProblem, settleProblem } from '@/lib/stores/problems.store';
 import { hideToast, showToast, type ToastAction, type ToastContent } from '@/lib/stores/toast.store';
 
 import { useRepository } from './useRepository';
@@ -13,6 +14,8 @@ import { useRepository } from './useRepository';
 export interface SaveOptions {
   /** Names the change if it fails, as in "Not saved: 3 Elm Street". */
   subject: string;
+  /** The same for each try at this change, so that a good retry clears its failure. The subject, unless given. */
+  attempt?: string;
   /** A toast to show at once. It has Undo. */
   done?: string | ((receipt: Receipt) => string);
   offer?: (receipt: Receipt) => ToastAction;
@@ -36,13 +39,14 @@ function makeSave(repository: Repository, { haptics, announce }: Services): Save
     },
   });
 
-  const save: Save = async (action, { subject, done, offer, follows }) => {
+  const save: Save = async (action, { subject, attempt = subject, done, offer, follows }) => {
     let toast: ToastContent | undefined;
     const fail = (cause = ''): undefined => {
       if (toast) hideToast(toast);
       haptics.alarm();
       announce(`Not saved: ${subject}`);
-      reportProblem(subject + cause);
+      ignoreSecondTap();
+      reportProblem({ attempt, text: subject + cause });
     };
 
     let receipt: Receipt;
@@ -58,10 +62,13 @@ function makeSave(repository: Repository, { haptics, announce }: Services): Save
       const message = typeof done === 'string' ? done : done(receipt);
       toast = showToast(message, [...(offer ? [offer(receipt)] : []), undo(subject, [receipt, follows])]);
     }
-    return receipt.stored.then(
-      () => receipt,
-      () => fail(),
-    );
+    try {
+      await receipt.stored;
+    } catch {
+      return fail();
+    }
+    if (receipt.changes.length > 0) settleProblem(attempt);
+    return receipt;
   };
   return save;
 }

@@ -26,13 +26,11 @@ interface OverlayState {
   sheet?: Sheet;
   dialog?: Question<unknown> & { answer: (value: unknown) => void };
   progress?: { label: string; done: number };
-  /** Failures stay on screen until dismissed, since a later toast must not sweep one away. */
-  problems: readonly string[];
   /** Taps near here are ignored for the moment. */
   shieldAt?: Point;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ problems: [] }));
+export const useOverlayStore = create<OverlayState>(() => ({}));
 
 let shieldTimer: ReturnType<typeof setTimeout> | undefined;
 let lastTap: Point | undefined;
@@ -89,14 +87,6 @@ export async function confirm(question: {
 
 export async function tell(title: string, message: string): Promise<void> {
   await ask({ title, message, answers: [], dismissLabel: 'OK' });
-}
-
-export function reportProblem(problem: string): void {
-  useOverlayStore.setState(({ problems }) => ({ problems: [...problems, problem] }));
-}
-
-export function dismissProblems(): void {
-  useOverlayStore.setState({ problems: [] });
 }
 
 export function showProgress(progress: OverlayState['progress']): void {
