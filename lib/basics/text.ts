@@ -15,11 +15,13 @@ export function characterCount(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
 }
 
-/** Equal for names that differ only in case, spacing or how an accent was encoded. */
+/** Equal for names that differ only in case, spacing, the kind of apostrophe or dash, or an accent's encoding. */
 export function nameKey(...parts: (string | undefined)[]): string {
   return parts
     .map((part = '') => part.trim().replace(/\s+/g, ' ').normalize('NFC').toUpperCase())
-    .join('\u0000');
+    .join('\u0000')
+    .replace(/[’‘ʼ`´]/g, "'")
+    .replace(/[‐-―−]/g, '-');
 }
 
 /** With the digits of every script that a phone's keypad types, such as ١٢ and １２, as 0 to 9. */
