@@ -8,10 +8,18 @@ import { useLook } from '@/lib/theme/useLook';
 interface ModalLayerProps extends ViewProps {
   title: string;
   onDismiss: () => void;
+  ignoresTapOutside?: boolean;
 }
 
 /** Dims the app. A tap outside, Android's Back and VoiceOver's escape all dismiss what is on it. */
-export function ModalLayer({ title, onDismiss, style, children, ...rest }: ModalLayerProps): ReactNode {
+export function ModalLayer({
+  title,
+  onDismiss,
+  ignoresTapOutside,
+  style,
+  children,
+  ...rest
+}: ModalLayerProps): ReactNode {
   const backgroundColor = useLook().colors.scrim;
   const { announce } = useServices();
   useAndroidBack(onDismiss);
@@ -34,7 +42,7 @@ export function ModalLayer({ title, onDismiss, style, children, ...rest }: Modal
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={ignoresTapOutside ? undefined : onDismiss}
         style={[StyleSheet.absoluteFill, { backgroundColor }]}
       />
       {children}

@@ -37,12 +37,17 @@ export function SheetFrame({ sheet, isCovered }: { sheet: Sheet; isCovered: bool
   };
 
   return (
-    <ModalLayer title={sheet.title} onDismiss={dismiss} aria-hidden={isCovered}>
+    <ModalLayer
+      title={sheet.title}
+      onDismiss={dismiss}
+      ignoresTapOutside={sheet.needsAnswer}
+      aria-hidden={isCovered}
+    >
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel=""
-        enablePanDownToClose
+        enablePanDownToClose={!sheet.needsAnswer}
         // Otherwise turning iOS's date wheels would drag the sheet.
         enableContentPanningGesture={false}
         animationConfigs={SLIDE}

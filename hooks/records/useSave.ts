@@ -46,7 +46,7 @@ function makeSave(repository: Repository, { haptics, announce }: Services): Save
       haptics.alarm();
       announce(`Not saved: ${subject}`);
       ignoreSecondTap();
-      reportProblem({ attempt, text: subject + cause });
+      reportProblem(subject + cause, attempt);
     };
 
     let receipt: Receipt;

@@ -6,7 +6,8 @@ import { mustGet } from '@/lib/records/records';
 import type { Visit } from '@/lib/records/types';
 
 import { clearDoNotCall, dateDoNotCall, setDoNotCall, type FlagChoices } from './doNotCall';
-import { scheduleReturnVisit } from './returnVisits';
+import { tidyOtherCalls } from './otherCalls';
+import { clearDateForCall } from './returnVisits';
 import { storedTexts, textProblems, type TextsOf } from './texts';
 
 /** With no `at`, a new visit is dated now and an edited one keeps its instant. */
@@ -53,7 +54,7 @@ export function logVisit(
     return chain(
       () => ({ put: { visits: [visit] } }),
       visit.outcome === 'do_not_call' && setDoNotCall(houseId, choices, at),
-      returnVisitId !== undefined && scheduleReturnVisit(returnVisitId, undefined),
+      returnVisitId !== undefined && clearDateForCall(returnVisitId),
     )(records, context);
   };
 }
@@ -78,9 +79,10 @@ export function editVisit(id: string, input: VisitInput, choices: FlagChoices = 
 export function deleteVisit(id: string, { clearFlag }: FlagChoices = {}): Action {
   return (records, context) => {
     const { houseId } = mustGet(records, 'visits', id);
-    return chain(() => ({ remove: { visits: [id] } }), clearFlag && clearDoNotCall(houseId))(
-      records,
-      context,
-    );
+    return chain(
+      () => ({ remove: { visits: [id] } }),
+      clearFlag && clearDoNotCall(houseId),
+      tidyOtherCalls(houseId),
+    )(records, context);
   };
 }

@@ -13,6 +13,8 @@ export interface Sheet {
   content: ReactNode;
   /** Called when the user dismisses it, rather than choosing something in it. */
   onDismiss?: () => void;
+  /** A stray tap outside or a drag does not dismiss it. Close and Back still do. */
+  needsAnswer?: boolean;
 }
 
 export interface Question<T> {
@@ -92,3 +94,5 @@ export async function tell(title: string, message: string): Promise<void> {
 export function showProgress(progress: OverlayState['progress']): void {
   useOverlayStore.setState({ progress });
 }
+
+export { reportProblem } from './problems.store';

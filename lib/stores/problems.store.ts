@@ -20,9 +20,9 @@ export function settleProblem(attempt: string): void {
   if (left.length < problems.length) useProblemsStore.setState({ problems: left });
 }
 
-export function reportProblem(problem: Problem): void {
-  settleProblem(problem.attempt);
-  useProblemsStore.setState(({ problems }) => ({ problems: [problem, ...problems] }));
+export function reportProblem(text: string, attempt = text): void {
+  settleProblem(attempt);
+  useProblemsStore.setState(({ problems }) => ({ problems: [{ attempt, text }, ...problems] }));
 }
 
 export function dismissProblems(): void {
