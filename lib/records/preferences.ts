@@ -17,6 +17,8 @@ export interface Settings extends WalkSettings {
   defaultLeadMin: (typeof FIELDS.returnVisits.reminderLeadMin.of)[number];
   theme: ThemeChoice;
   publisherName?: string;
+  /** The last visits given a Scripture or Left. Ids alone, so that their text goes when they do. */
+  recentVisitIds?: readonly string[];
   lastExportAt?: Instant;
   /** When the last backup that the user said had arrived was made. */
   lastBackupAt?: Instant;
