@@ -1,16 +1,25 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { currentInstant, type Instant } from '@/lib/basics/instants';
 import { houseSummary } from '@/lib/doors/status';
 import { triesAt } from '@/lib/doors/tries';
-import { formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
+import { formatDate, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
 import { FLAG_WARNING, OUTCOME_LABELS } from '@/lib/format/words';
-import { fullAddress, houseLabel, placeOf, territoryTitle } from '@/lib/places/address';
+import { fullAddress, placeOf, territoryTitle } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
-import { hasNotes } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
-import type { House, HouseStatus, Visit } from '@/lib/records/types';
+import type { House, HouseStatus, ReturnVisit, Street, Visit } from '@/lib/records/types';
 
-import { withWishes } from './noteLines';
+import { doorList, doorName, quoted } from './doorList';
+import { privateTexts, visitText } from './noteLines';
+import { partnerDoors, type PartnerChoice } from './parts';
 
-function paragraphs(...blocks: (string | undefined)[][]): string {
+type Lines = (string | false | undefined)[];
+
+const REPLY_LINES = ['Not at home:', 'Spoke:', 'New do not call:'];
+const DAYS_IN_WEEK = 7;
+
+function paragraphs(...blocks: Lines[]): string {
   return blocks
     .map((lines) => lines.filter(Boolean).join('\n'))
     .filter(Boolean)
@@ -18,8 +27,14 @@ function paragraphs(...blocks: (string | undefined)[][]): string {
 }
 
 function callLine(call: Visit): string {
-  const heading = `${formatDateTime(call.at)}: ${OUTCOME_LABELS[call.outcome]}`;
-  return hasNotes(call) ? `${heading}. ${withWishes(call.notes, call)}` : heading;
+  return [`${formatDateTime(call.at)}: ${OUTCOME_LABELS[call.outcome]}`, visitText(call)]
+    .filter(Boolean)
+    .join('. ');
+}
+
+function stateLine({ state, closedAt, nextVisitAt }: ReturnVisit): string | undefined {
+  if (state === 'closed') return closedAt ? `Closed on ${formatDate(closedAt)}` : 'Closed';
+  return nextVisitAt && `Next visit: ${formatDateTime(nextVisitAt)}`;
 }
 
 /** One person, and nothing about anyone else at their house. */
@@ -30,54 +45,89 @@ export function returnVisitMessage(
 ): string {
   const person = mustGet(records, 'returnVisits', id);
   const place = placeOf(records, person.houseId);
-  const nextVisitAt = person.state === 'active' ? person.nextVisitAt : undefined;
+  const [label, ...details] = privateTexts('returnVisits', person, 'personal');
   return paragraphs(
-    [
-      person.personLabel,
-      fullAddress(place),
-      place.house.doNotCall ? FLAG_WARNING : undefined,
-      nextVisitAt && `Next visit: ${formatDateTime(nextVisitAt)}`,
-      person.interests && `Interests: ${person.interests}`,
-      person.requests && `Requests: ${person.requests}`,
-    ],
+    [label, fullAddress(place), place.house.doNotCall && FLAG_WARNING, stateLine(person), ...details],
     withCalls ? callsOn(records, person).map(callLine) : [],
   );
 }
 
-/** The addresses of these doors, street by street, with those streets' do-not-calls. */
+function streetName({ name }: Street): string {
+  return /[:"\n]/.test(name) ? quoted(name) : name;
+}
+
+/** Whichever doors are listed, every do-not-call of the street follows: whoever reads it may cross the road. */
+function streetLines(records: Records, street: Street, houses: readonly House[]): Lines {
+  const flagged = orderedHouses(records, street.id).filter(({ doNotCall }) => doNotCall);
+  return [
+    `${streetName(street)}: ${doorList(houses)}`.trimEnd(),
+    flagged.length > 0 && `Do not call: ${doorList(flagged)}`,
+  ];
+}
+
+/** The addresses of some doors in one territory. */
 export function doorsMessage(records: Records, houseIds: readonly string[]): string {
   const chosen = new Set(houseIds);
-  const streets = new Set(houseIds.map((id) => placeOf(records, id).street));
+  const places = houseIds.map((id) => placeOf(records, id));
+  const streets = [...new Set(places.map(({ street }) => street))];
+  const isListed = ({ id, doNotCall }: House): boolean => chosen.has(id) && !doNotCall;
   return paragraphs(
-    ...[...streets].map((street) => {
-      const houses = orderedHouses(records, street.id);
-      const flagged = houses.filter(({ doNotCall }) => doNotCall).map(houseLabel);
-      const others = houses.filter(({ id, doNotCall }) => chosen.has(id) && !doNotCall).map(houseLabel);
-      return [`${street.name}: ${others.join(', ')}`, flagged[0] && `Do not call: ${flagged.join(', ')}`];
-    }),
+    [places[0] && territoryTitle(places[0].territory)],
+    ...streets.map((street) => [
+      `${streetName(street)}: ${doorList(orderedHouses(records, street.id).filter(isListed))}`,
+    ]),
   );
 }
 
+/** A partner's doors, with lines for them to fill in and send back. */
+export function partnerMessage(records: Records, choice: PartnerChoice): string {
+  return paragraphs(
+    [territoryTitle(mustGet(records, 'territories', choice.territoryId)), 'Please fill in and send back.'],
+    ...partnerDoors(records, choice).map(({ street, houses }) => [
+      ...streetLines(records, street, houses),
+      ...REPLY_LINES,
+    ]),
+  );
+}
+
+/** A weekday alone is clear only within the last week. */
+function triesText(tries: readonly Instant[], now: Instant): string {
+  const isRecent = (at: Instant): boolean => {
+    const daysAgo = differenceInCalendarDays(now, at);
+    return daysAgo >= 0 && daysAgo < DAYS_IN_WEEK;
+  };
+  return tries.every(isRecent)
+    ? tries.map(formatWeekdayTime).join(', ')
+    : tries.map((at) => formatDateTime(at)).join('; ');
+}
+
 /** The not-at-homes of a territory or one of its streets, followed by its do-not-calls. */
-export function notAtHomeMessage(records: Records, territoryId: string, streetId?: string): string {
+export function notAtHomeMessage(
+  records: Records,
+  territoryId: string,
+  streetId?: string,
+  now = currentInstant(),
+): string {
   const territory = mustGet(records, 'territories', territoryId);
-  const streets = streetId ? [mustGet(records, 'streets', streetId)] : orderedStreets(records, territoryId);
-  const byStreet = (status: HouseStatus, lineOf: (house: House) => string): string[][] =>
+  const onlyStreet = streetId === undefined ? undefined : mustGet(records, 'streets', streetId);
+  const streets = onlyStreet ? [onlyStreet] : orderedStreets(records, territoryId);
+  const byStreet = (status: HouseStatus, lineOf: (house: House) => string): Lines[] =>
     streets.flatMap((street) => {
       const houses = orderedHouses(records, street.id).filter(
         ({ id }) => houseSummary(records, id).status === status,
       );
-      return houses.length > 0 ? [[street.name, ...houses.map(lineOf)]] : [];
+      return houses.length > 0 ? [[streetName(street), ...houses.map(lineOf)]] : [];
     });
   const notAtHome = byStreet(
     'not_at_home',
-    (house) => `${houseLabel(house)} (tried ${triesAt(records, house.id).map(formatWeekdayTime).join(', ')})`,
+    (house) => `${doorName(house)} (tried ${triesText(triesAt(records, house.id), now)})`,
   );
-  const doNotCall = byStreet('do_not_call', houseLabel);
+  const doNotCall = byStreet('do_not_call', doorName);
   return paragraphs(
     [`Not at home: ${territoryTitle(territory)}`, territory.town],
-    ...(notAtHome.length > 0 ? notAtHome : [['None']]),
-    doNotCall.length > 0 ? ['Do not call:'] : [],
+    ...notAtHome,
+    [notAtHome.length === 0 && (onlyStreet ? `None on ${streetName(onlyStreet)}` : 'None')],
+    [doNotCall.length > 0 && 'Do not call:'],
     ...doNotCall,
   );
 }

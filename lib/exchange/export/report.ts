@@ -89,7 +89,7 @@ ${table(
 )}
 ${houseTable('Do not call', 'Do not call since', flaggedSince)}
 ${houseTable('Not at home', 'Not at home on', tries)}
-${withNotes && houseTable('Notes', 'Notes', ({ id }) => noteLines(records, id, formatDate).join('\n'))}
+${withNotes && houseTable('Notes', 'Notes', (house) => noteLines(records, house, formatDate).join('\n'))}
 <footer>Made with Doorbook on ${formatDate(options.now)}${withNotes && '. Holds private notes.'}</footer>
 </section>`;
 }

@@ -22,7 +22,7 @@ export function sampleOf(records: Records, scope: ExportScope): SampleRow[] {
   const rows: SampleRow[] = [];
   for (const { street } of streetsIn(records, scope)) {
     for (const house of orderedHouses(records, street.id)) {
-      const note = includesNotes(scope) ? noteLines(records, house.id, formatDate)[0] : undefined;
+      const note = includesNotes(scope) ? noteLines(records, house, formatDate)[0] : undefined;
       if (includesNotes(scope) && !note) continue;
       rows.push({
         id: house.id,

@@ -7,8 +7,10 @@ import type { Street, Territory } from '@/lib/records/types';
 export interface ExportOptions {
   /** Left out, every territory goes, archived ones too. */
   territoryId?: string;
-  /** Only `backup` adds the settings. */
-  contents: 'no_notes' | 'with_notes' | 'backup';
+  /** Only `backup` adds the settings. `person` is for records narrowed to one person, whose phone number goes too. */
+  contents: 'no_notes' | 'with_notes' | 'person' | 'backup';
+  /** A word or two for the file's name, such as "partner". */
+  purpose?: string;
   now: Instant;
 }
 
