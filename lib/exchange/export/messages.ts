@@ -9,6 +9,7 @@ import { fullAddress, placeOf, territoryTitle } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { House, HouseStatus, ReturnVisit, Street, Visit } from '@/lib/records/types';
+import { newestWishes } from '@/lib/returnVisits/wishes';
 
 import { doorList, doorName, quoted } from './doorList';
 import { privateTexts, visitText } from './noteLines';
@@ -45,7 +46,8 @@ export function returnVisitMessage(
 ): string {
   const person = mustGet(records, 'returnVisits', id);
   const place = placeOf(records, person.houseId);
-  const [label, ...details] = privateTexts('returnVisits', person, 'personal');
+  const asShown = { ...person, ...newestWishes(records, person) };
+  const [label, ...details] = privateTexts('returnVisits', asShown, 'personal');
   return paragraphs(
     [label, fullAddress(place), place.house.doNotCall && FLAG_WARNING, stateLine(person), ...details],
     withCalls ? callsOn(records, person).map(callLine) : [],

@@ -10,6 +10,7 @@ const PLURALS: Readonly<Record<string, string>> = {
   nextTopic: '“Next time”',
   isStudy: 'who is a study',
   nextVisitAt: 'next dates',
+  repeatWeeks: 'repeats',
   lat: 'pins',
   scripture: 'scriptures',
   left: 'what was left',

@@ -1,4 +1,4 @@
-import { NOTE, type FieldTable } from './field';
+import { NOTE, type FieldTable, type TextRule } from './field';
 
 const HOLDING_DATE = { kind: 'instant', reach: 'shared', optional: true, emptyOnPurpose: true } as const;
 
@@ -20,3 +20,6 @@ export const TERRITORY_FIELDS = {
   dueBackAt: { ...HOLDING_DATE, label: 'Due back' },
   returnedAt: { ...HOLDING_DATE, label: 'Returned' },
 } as const satisfies FieldTable;
+
+/** Whoever holds the territories. It is one of the settings. */
+export const PUBLISHER_NAME: TextRule = { label: 'Publisher name', max: 80 };
