@@ -4,20 +4,21 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { percentVisited, type Progress } from '@/lib/doors/progress';
 import { formatCount } from '@/lib/format/words';
 
-/** The share of houses visited in the campaign, divided by how each stands now. */
+/** The campaign's work from the left, and the do-not-calls from the right, so that a finished street is full. */
 export function VisitedBar({ progress }: { progress: Progress }): ReactNode {
-  const { visited, notAtHome, visitedDoNotCall } = progress;
-  const parts = [
-    { tone: 'success', words: 'answered', count: visited - notAtHome - visitedDoNotCall },
-    { tone: 'warning', words: 'not at home', count: notAtHome },
-    { tone: 'danger', words: 'do not call', count: visitedDoNotCall },
-  ] as const;
+  const { houses, visited, notAtHome, doNotCall, visitedDoNotCall } = progress;
+  const answered = visited - notAtHome - visitedDoNotCall;
   return (
     <ProgressBar
       label="Visited"
       percent={percentVisited(progress)}
-      parts={parts}
-      description={parts.map(({ count, words }) => `${formatCount(count)} ${words}`).join(', ')}
+      parts={[
+        { tone: 'success', count: answered },
+        { tone: 'warning', count: notAtHome },
+        { count: houses - answered - notAtHome - doNotCall },
+        { tone: 'neutral', count: doNotCall },
+      ]}
+      description={`${formatCount(answered)} answered, ${formatCount(notAtHome)} not at home, ${formatCount(doNotCall)} do not call`}
     />
   );
 }

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import { PageList } from '@/components/layout/PageList';
 import { TopBar } from '@/components/layout/TopBar';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Row } from '@/components/ui/Stack';
 import { goTo } from '@/hooks/navigation/go';
 import type { Street, Territory } from '@/lib/records/types';
 
-import { StreetCard } from './StreetCard';
+import { StreetRow } from './StreetRow';
 import { TerritoryMenu } from './TerritoryMenu';
 import { TerritoryOverview } from './TerritoryOverview';
 
@@ -20,18 +21,29 @@ interface StreetListProps {
 }
 
 export function StreetList({ territory, streets, chosenId, onChoose }: StreetListProps): ReactNode {
-  const adding = { label: 'Add street', onPress: () => goTo('/street/new', { territoryId: territory.id }) };
+  const { id: territoryId, number, town } = territory;
+  const adding: ButtonProps[] = [
+    { glyph: 'add', label: 'Add street', onPress: () => goTo('/street/new', { territoryId }) },
+    { glyph: 'paste', label: 'Paste addresses', onPress: () => goTo('/paste', { territoryId }) },
+  ];
   return (
     <>
       <TopBar
         title={territory.name}
-        subtitle={territory.number && `No. ${territory.number}`}
+        subtitle={[number && `No. ${number}`, town].filter(Boolean).join(' · ') || undefined}
         action={<TerritoryMenu territory={territory} />}
       />
       <PageList
+        isJoined
         items={streets}
-        renderItem={(street) => (
-          <StreetCard street={street} isChosen={street.id === chosenId} onChoose={onChoose} />
+        renderItem={(street, index) => (
+          <StreetRow
+            street={street}
+            isFirst={index === 0}
+            isLast={index === streets.length - 1}
+            isChosen={street.id === chosenId}
+            onChoose={onChoose}
+          />
         )}
         header={
           <>
@@ -44,10 +56,18 @@ export function StreetList({ territory, streets, chosenId, onChoose }: StreetLis
             glyph="street"
             title="No streets yet"
             message="Add each street, road or block that you will work."
-            actions={[adding]}
+            actions={adding}
           />
         }
-        footer={streets.length > 0 && <Button variant="outlined" glyph="add" {...adding} />}
+        footer={
+          streets.length > 0 && (
+            <Row wrap>
+              {adding.map((button) => (
+                <Button key={button.label} grow variant="quiet" {...button} />
+              ))}
+            </Row>
+          )
+        }
       />
     </>
   );

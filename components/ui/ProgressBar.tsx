@@ -5,31 +5,40 @@ import { Rect, Svg } from 'react-native-svg';
 import type { ToneName } from '@/constants/theme';
 import { useLook } from '@/lib/theme/useLook';
 
-const HEIGHT = 6;
+const HEIGHT = 8;
 /** Tells the parts apart for those who cannot tell their colours apart. */
 const GAP = 2;
+
+interface Part {
+  /** A part with no tone is left empty. */
+  tone?: ToneName;
+  count: number;
+}
 
 interface ProgressBarProps {
   label: string;
   percent: number;
-  /** Divides the filled length in proportion to the counts. */
-  parts?: readonly { tone: ToneName; count: number }[];
+  /** Shares out the whole bar in proportion to the counts. */
+  parts?: readonly Part[];
   /** Says in words what the parts show. */
   description?: string;
 }
 
-const ONE_PART = [{ tone: 'brand', count: 1 }] as const;
+const sumOf = (parts: readonly Part[]): number => parts.reduce((sum, { count }) => sum + count, 0);
 
-export function ProgressBar({ label, percent, parts = ONE_PART, description }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  label,
+  percent,
+  parts = [{ tone: 'brand', count: percent }, { count: 100 - percent }],
+  description,
+}: ProgressBarProps): ReactNode {
   const { colors } = useLook();
   const present = parts.filter(({ count }) => count > 0);
-  const countBefore = (end: number): number =>
-    present.slice(0, end).reduce((sum, { count }) => sum + count, 0);
-  const lengthOf = (count: number): string => `${(percent * count) / countBefore(present.length)}%`;
-  const drawn = present.map(({ tone, count }, index) => ({
-    tone,
-    x: lengthOf(countBefore(index)),
-    width: lengthOf(count),
+  const lengthOf = (some: readonly Part[]): string => `${(100 * sumOf(some)) / sumOf(present)}%`;
+  const drawn = present.map((part, index) => ({
+    x: lengthOf(present.slice(0, index)),
+    width: lengthOf([part]),
+    fill: part.tone && colors.tones[part.tone].solid,
   }));
 
   return (
@@ -45,11 +54,9 @@ export function ProgressBar({ label, percent, parts = ONE_PART, description }: P
     >
       <Svg width="100%" height={HEIGHT}>
         <Rect width="100%" height={HEIGHT} fill={colors.border} />
-        {drawn.map(({ tone, x, width }) => (
-          <Rect key={tone} x={x} width={width} height={HEIGHT} fill={colors.tones[tone].solid} />
-        ))}
-        {drawn.slice(1).map(({ tone, x }) => (
-          <Rect key={tone} x={x} width={GAP} height={HEIGHT} fill={colors.surface} />
+        {drawn.map((part, index) => part.fill && <Rect key={index} {...part} height={HEIGHT} />)}
+        {drawn.slice(1).map(({ x }, index) => (
+          <Rect key={index} x={x} width={GAP} height={HEIGHT} fill={colors.surface} />
         ))}
       </Svg>
     </View>

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { VisitedBar } from '@/components/progress/VisitedBar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useStreetProgress } from '@/hooks/doors/useStreets';
+import { percentVisited } from '@/lib/doors/progress';
+import { leftToDo } from '@/lib/format/doorWords';
+import { countedRecords } from '@/lib/format/words';
+import type { Street } from '@/lib/records/types';
+import { themedStyles } from '@/lib/theme/themedStyles';
+import { useLook } from '@/lib/theme/useLook';
+
+/** Of "100%", so that every bar is the same length. */
+const PERCENT_WIDTH = 36;
+
+interface StreetRowProps {
+  street: Street;
+  isFirst: boolean;
+  isLast: boolean;
+  isChosen: boolean;
+  onChoose: (streetId: string) => void;
+}
+
+/** One row of the card that lists a territory's streets. */
+export function StreetRow({ street, isFirst, isLast, isChosen, onChoose }: StreetRowProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useLook();
+  const progress = useStreetProgress(street.id);
+  return (
+    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last, isChosen && styles.chosen]}>
+      <Touchable onPress={() => onChoose(street.id)} style={styles.content}>
+        <Row spread wrap style={styles.words}>
+          <Text weight="semibold" color={isChosen ? 'brand' : 'text'}>
+            {street.name}
+          </Text>
+          <Text size="caption" color="secondary">
+            {countedRecords(progress.houses, 'houses')} · {leftToDo(progress)}
+          </Text>
+        </Row>
+        <Row gap="xs">
+          <Column fill>
+            <VisitedBar progress={progress} />
+          </Column>
+          <Text
+            size="caption"
+            color="secondary"
+            style={[styles.percent, { width: PERCENT_WIDTH * fontScale }]}
+          >
+            {percentVisited(progress)}%
+          </Text>
+        </Row>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slice: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { marginBottom: SPACE.md, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  chosen: { backgroundColor: colors.tint },
+  content: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  words: { rowGap: 0 },
+  percent: { textAlign: 'right' },
+}));
