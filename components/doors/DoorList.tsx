@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { readable } from '@/components/layout/readable';
+import { RecycledList } from '@/components/layout/RecycledList';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { READABLE_WIDTH, SPACE } from '@/constants/theme';
@@ -29,7 +29,7 @@ export function DoorList({ items, width, startAtId, footer, order, showsTries }:
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <RecycledList
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={(item) => (isStreet(item) ? 'street' : 'house')}

@@ -24,7 +24,7 @@ export function ContinueCard(): ReactNode {
   const { house, street, territory, toDo } = resume;
   const open = (): void =>
     isSplit
-      ? goTo('/territory/[id]', { id: territory.id, resumeAt: house.id })
+      ? goTo('/territory/[id]', { id: territory.id, streetId: street.id, resumeAt: house.id })
       : goTo('/street/[id]', { id: street.id, resumeAt: house.id });
   return (
     <Card variant="brand" onPress={open}>

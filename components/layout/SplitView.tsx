@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
 import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
-import { useAndroidBack } from '@/hooks/phone/useAndroidBack';
 import { keepToastsRightOf } from '@/lib/stores/toast.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
+
+import { AndroidBack } from './AndroidBack';
 
 const LIST_WIDTH = 340;
 
@@ -18,11 +19,6 @@ interface SplitViewProps {
   placeholder: EmptyStateProps;
   /** Goes back to the list from a detail that has the screen to itself. */
   onClose: () => void;
-}
-
-function TakesAndroidBack({ onBack }: { onBack: () => void }): ReactNode {
-  useAndroidBack(onBack);
-  return null;
 }
 
 /** A list with its chosen item beside it. Turned to one pane, the item stays open. */
@@ -42,7 +38,7 @@ export function SplitView({ list, detail, placeholder, onClose }: SplitViewProps
           <EmptyState {...placeholder} />
         </View>
       )}
-      {!isSplit && detail && isFocused && <TakesAndroidBack onBack={onClose} />}
+      {!isSplit && detail && <AndroidBack onBack={onClose} />}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { readable } from './readable';
 
 interface BarProps {
   title: string;
-  /** An icon button at the far end. */
+  /** An icon button or one short word, at the far end. */
   action?: ReactNode;
   /** Controls that stay under the title. */
   children?: ReactNode;
@@ -79,5 +79,5 @@ const useStyles = themedStyles((colors) => ({
   },
   tabTitle: { minHeight: 52, marginRight: -SPACE.md },
   pushedTitle: { minHeight: 52, paddingHorizontal: SPACE.xs },
-  side: { width: TOUCH_TARGET },
+  side: { minWidth: TOUCH_TARGET },
 }));

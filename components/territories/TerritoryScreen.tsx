@@ -1,78 +1,60 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
+import { SplitView } from '@/components/layout/SplitView';
 import { StreetPane } from '@/components/streets/StreetPane';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SPLIT_WIDTH } from '@/constants/theme';
-import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
-import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import { orderedStreets } from '@/lib/places/order';
+import { useStreetsOf } from '@/hooks/doors/useStreets';
+import { useIsSplit } from '@/hooks/layout/useIsSplit';
+import { changeParams, goTo } from '@/hooks/navigation/go';
 import type { Territory } from '@/lib/records/types';
-import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { StreetList } from './StreetList';
 
-const STREET_LIST_WIDTH = 340;
-
-/** On a wide screen the chosen street opens beside the list, and stays open if the screen is turned. */
-export function TerritoryScreen({
-  territory,
-  resumeAtId,
-}: {
+interface TerritoryScreenProps {
   territory: Territory;
+  /** The street that is open beside the list. */
+  streetId?: string;
   resumeAtId?: string;
-}): ReactNode {
-  const styles = useStyles();
-  const width = useSafeWidth();
-  const isSplit = width >= SPLIT_WIDTH;
-  const streets = useRecords((records) => orderedStreets(records, territory.id));
-  const resumedStreetId = useRecords((records) => records.get('houses', resumeAtId ?? '')?.streetId);
-  const [chosenId, setChosenId] = useState(resumedStreetId);
-  const chosen = streets.find(({ id }) => id === chosenId);
-  const unchoose = (): void => setChosenId(undefined);
+}
+
+export function TerritoryScreen({ territory, streetId, resumeAtId }: TerritoryScreenProps): ReactNode {
+  const isSplit = useIsSplit();
+  const streets = useStreetsOf(territory.id);
+  const chosen = streets.find(({ id }) => id === streetId);
+  const show = (id?: string): void => changeParams<'/territory/[id]'>({ streetId: id, resumeAt: undefined });
+  const close = (): void => show(undefined);
 
   return (
     <Screen>
-      <View style={styles.panes}>
-        {(isSplit || !chosen) && (
-          <View style={isSplit ? styles.sidebar : styles.whole}>
-            <StreetList
-              territory={territory}
-              streets={streets}
-              chosenId={chosenId}
-              onChoose={isSplit ? setChosenId : (id) => goTo('/street/[id]', { id })}
-            />
-          </View>
-        )}
-        {chosen && (
-          <StreetPane
-            key={chosen.id}
-            street={chosen}
-            resumeAtId={chosen.id === resumedStreetId ? resumeAtId : undefined}
-            width={isSplit ? width - STREET_LIST_WIDTH : width}
-            showsBack={!isSplit}
-            onLeave={unchoose}
+      <SplitView
+        list={
+          <StreetList
+            territory={territory}
+            streets={streets}
+            chosenId={streetId}
+            onChoose={isSplit ? show : (id) => goTo('/street/[id]', { id })}
           />
-        )}
-        {isSplit && !chosen && (
-          <View style={styles.placeholder}>
-            <EmptyState
-              glyph="notAtHome"
-              title={streets.length > 0 ? 'Choose a street' : 'Start with a street'}
-              message="Its doors will show here."
+        }
+        detail={
+          chosen &&
+          ((width) => (
+            <StreetPane
+              key={chosen.id}
+              street={chosen}
+              resumeAtId={resumeAtId}
+              width={width}
+              showsBack={!isSplit}
+              onLeave={close}
             />
-          </View>
-        )}
-      </View>
+          ))
+        }
+        placeholder={{
+          glyph: 'notAtHome',
+          title: streets.length > 0 ? 'Choose a street' : 'Start with a street',
+          message: 'Its doors will show here.',
+        }}
+        onClose={close}
+      />
     </Screen>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  whole: { flex: 1 },
-  sidebar: { width: STREET_LIST_WIDTH, borderRightWidth: 1, borderColor: colors.border },
-  placeholder: { flex: 1, justifyContent: 'center', backgroundColor: colors.surface },
-}));

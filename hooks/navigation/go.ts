@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 
-import type { Destination } from './routes';
+import type { Destination, Route, RouteParams } from './routes';
 
 /** After a deep link there is nothing to go back to, so it goes home. */
 export function goBack(): void {
@@ -23,7 +23,19 @@ export function goOnTo(...[pathname, params]: Destination): void {
   router.replace({ pathname, params: { ...params } });
 }
 
-export function goHome(): void {
+/** Returns to a route that lies beneath, giving it these parameters. If none does, it is like `goOnTo`. */
+export function goBackTo(...[pathname, params]: Destination): void {
   ignoreSecondTap();
-  router.dismissTo('/');
+  router.dismissTo({ pathname, params: { ...params } });
+}
+
+export function goHome(): void {
+  goBackTo('/');
+}
+
+/** Changes some parameters of the screen in view. */
+export function changeParams<R extends Route>(
+  params: Partial<RouteParams[R]> & Record<string, string | undefined>,
+): void {
+  router.setParams(params);
 }

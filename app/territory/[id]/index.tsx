@@ -5,10 +5,10 @@ import { TerritoryScreen } from '@/components/territories/TerritoryScreen';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 
 export default function TerritoryRoute(): ReactNode {
-  const { resumeAt } = useRouteParams<'/territory/[id]'>();
+  const { streetId, resumeAt } = useRouteParams<'/territory/[id]'>();
   return (
     <RouteRecord collection="territories">
-      {(territory) => <TerritoryScreen territory={territory} resumeAtId={resumeAt} />}
+      {(territory) => <TerritoryScreen territory={territory} streetId={streetId} resumeAtId={resumeAt} />}
     </RouteRecord>
   );
 }
