@@ -5,11 +5,13 @@ import type { Instant } from '@/lib/basics/instants';
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
+  weekdayInFull: { weekday: 'long' },
   day: { day: 'numeric', month: 'short' },
   dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayAndDayWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'short', year: 'numeric' },
+  monthInFull: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const NEAR_DAYS: Readonly<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -40,6 +42,31 @@ export function formatMonth(instant: Instant): string {
   return inStyle('month', instant);
 }
 
+/** "January 2027". */
+export function formatMonthInFull(instant: Instant): string {
+  return inStyle('monthInFull', instant);
+}
+
+/** "Thursday". */
+export function formatWeekday(instant: Instant): string {
+  return inStyle('weekdayInFull', instant);
+}
+
+/** "10:06". */
+export function formatTime(instant: Instant): string {
+  return inStyle('time', instant);
+}
+
+/** "Tue 14 Jul 2026", or "Sat 2 Jan" in the year of `now`. */
+export function formatWeekdayDate(instant: Instant, now?: Instant): string {
+  return inStyle(isThisYear(instant, now) ? 'weekdayAndDay' : 'weekdayAndDayWithYear', instant);
+}
+
+/** "Today", "Tomorrow" or "Yesterday" where one fits, or else "Thu 14 Jan". */
+export function formatDay(instant: Instant, now: Instant): string {
+  return NEAR_DAYS[daysFrom(now, instant)] ?? formatWeekdayDate(instant, now);
+}
+
 /** "14 Jul 2026", or "14 Jul" in the year of `now`. */
 export function formatDate(instant: Instant, now?: Instant): string {
   return inStyle(isThisYear(instant, now) ? 'day' : 'dayWithYear', instant);
@@ -52,15 +79,14 @@ export function formatNearDate(instant: Instant, now: Instant): string {
 
 /** "Sat 15:40". */
 export function formatWeekdayTime(instant: Instant): string {
-  return `${inStyle('weekday', instant)} ${inStyle('time', instant)}`;
+  return `${inStyle('weekday', instant)} ${formatTime(instant)}`;
 }
 
 /** "Tue 14 Jul 2026, 18:20". Given `now`, "Today 10:06" or "Sat 2 Jan, 15:32" where they fit. */
 export function formatDateTime(instant: Instant, now?: Instant): string {
   const nearDay = now && NEAR_DAYS[daysFrom(now, instant)];
-  if (nearDay) return `${nearDay} ${inStyle('time', instant)}`;
-  const day = inStyle(isThisYear(instant, now) ? 'weekdayAndDay' : 'weekdayAndDayWithYear', instant);
-  return `${day}, ${inStyle('time', instant)}`;
+  const time = formatTime(instant);
+  return nearDay ? `${nearDay} ${time}` : `${formatWeekdayDate(instant, now)}, ${time}`;
 }
 
 /** As short as stays clear, for a row: "Today 10:02", "Sat 15:40" within a week, then "19 Dec". */
