@@ -8,12 +8,14 @@ import { MemoryStore } from '@/test/support/MemoryStore';
 import { nextId, openReady } from '@/test/support/repository';
 
 import { copyBrowserStore, fillBrowserStore } from './indexedDb';
+import { watchTaps } from './taps';
 
 /** A Thursday morning. The page's clock starts here and runs on. */
 export const NOW = '2027-01-07T10:00:00.000Z';
 
-/** The app as a user meets it: controls are found by their accessible names, and taps are counted. */
+/** The app as a user meets it: controls are found by their accessible names. */
 export class App {
+  /** The taps that the page has received, however the test made them. Set it to 0 where a job starts. */
   taps = 0;
 
   constructor(readonly page: Page) {}
@@ -80,7 +82,6 @@ export class App {
       await this.control(name).waitFor();
       await this.readyForTaps();
       await this.control(name).click();
-      this.taps += 1;
     }
   }
 
@@ -135,7 +136,9 @@ export const test = base.extend<{ app: App }>({
         faults.push(`request: ${request.url()}`);
     });
     await page.clock.install({ time: NOW });
-    await run(new App(page));
+    const app = new App(page);
+    await watchTaps(page, () => (app.taps += 1));
+    await run(app);
     expect(faults).toEqual([]);
   },
 });
