@@ -12,7 +12,10 @@ jest.mock(
 );
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => jest.requireActual('./crypto'));
+jest.mock('expo-secure-store', () => jest.requireActual('./locks').secureStore);
+jest.mock('expo-local-authentication', () => jest.requireActual('./locks').localAuthentication);
+jest.mock('expo-screen-capture', () => jest.requireActual('./locks').screenCapture);
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
@@ -29,12 +32,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
   geocodeAsync: jest.fn(),
 }));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  PROVIDER_GOOGLE: 'google',
-}));
+jest.mock('react-native-maps', () => jest.requireActual('./maps'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
