@@ -7,6 +7,7 @@ export const SWITCH_LABELS = {
   denyLocation: 'Deny location',
   refuseOwner: 'Refuse face, fingerprint and passcode',
   noPasscode: 'No passcode on the phone',
+  slowLookup: 'Slow lookup',
   failWrites: 'Fail writes',
   slowWrites: 'Slow writes',
   largeText: 'Twice the text size',

@@ -1,16 +1,14 @@
 import { useSwitches } from '@/dev/switches';
 import type { Services } from '@/lib/services/services';
-import { fixedLookup } from '@/test/support/fixedLookup';
 
 import { BrowserDateInput } from './BrowserDateInput';
 import { browserCipher } from './browserCipher';
 import { browserFiles } from './browserFiles';
 import { askForOwner, browserSecrets } from './browserLocks';
 import { browserStore } from './browserStore';
+import { fixedLocation, switchedLookup } from './fixedLocation';
 import { recordedReminders } from './recordedReminders';
 import { TilelessMap } from './TilelessMap';
-
-const HERE = { lat: 51.5025, lng: -0.098 };
 
 export const standInServices: Services = {
   store: browserStore,
@@ -22,12 +20,8 @@ export const standInServices: Services = {
   newId: () => crypto.randomUUID(),
   files: browserFiles,
   reminders: recordedReminders,
-  location: {
-    permission: async () => (useSwitches.getState().denyLocation ? 'denied' : 'granted'),
-    currentPosition: async () => (useSwitches.getState().denyLocation ? 'denied' : HERE),
-  },
-  lookup: async (addressText) =>
-    useSwitches.getState().offline || !navigator.onLine ? null : fixedLookup(addressText),
+  location: fixedLocation,
+  lookup: switchedLookup,
   openLink: browserFiles.shareText,
   haptics: { tick: () => report('haptic', 'tick'), alarm: () => report('haptic', 'alarm') },
   announce: (message) => report('announce', message),
