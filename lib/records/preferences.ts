@@ -19,6 +19,8 @@ export interface Settings extends WalkSettings {
   publisherName?: string;
   /** The last visits given a Scripture or Left. Ids alone, so that their text goes when they do. */
   recentVisitIds?: readonly string[];
+  /** Android's exact timing has been offered, which happens once. */
+  exactTimingOffered?: true;
   lastExportAt?: Instant;
   /** When the last backup that the user said had arrived was made. */
   lastBackupAt?: Instant;
