@@ -4,10 +4,14 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
+import type { Glyph } from './Icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
+  /** Makes it look like the `ListRow`s beside it. */
+  glyph?: Glyph;
   label: string;
   detail?: string;
   isOn: boolean;
@@ -15,7 +19,7 @@ interface ToggleProps {
 }
 
 /** The whole row is the switch, which the platform's own is too small to be. */
-export function Toggle({ label, detail, isOn, onChange }: ToggleProps): ReactNode {
+export function Toggle({ glyph, label, detail, isOn, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -24,12 +28,13 @@ export function Toggle({ label, detail, isOn, onChange }: ToggleProps): ReactNod
       aria-checked={isOn}
       accessibilityHint={detail}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
+      style={[styles.row, glyph && styles.listRow]}
     >
-      <View style={styles.words}>
-        <Text weight="medium">{label}</Text>
+      {glyph && <IconTile glyph={glyph} />}
+      <View style={[styles.words, glyph && styles.listWords]}>
+        <Text weight={glyph ? 'semibold' : 'medium'}>{label}</Text>
         {detail !== undefined && (
-          <Text size="caption" color="quiet">
+          <Text size={glyph ? 'small' : 'caption'} color="quiet">
             {detail}
           </Text>
         )}
@@ -49,7 +54,9 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.md,
     maxWidth: '100%',
   },
+  listRow: { paddingVertical: SPACE.sm },
   words: { flexShrink: 1 },
+  listWords: { flexGrow: 1, flexBasis: 0 },
   track: {
     width: 48,
     padding: 3,

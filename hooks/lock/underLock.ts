@@ -1,0 +1,37 @@
+import type { Services } from '@/lib/services/services';
+import { startErrand, useAppLockStore, whenUnlocked } from '@/lib/stores/appLock.store';
+
+/** Android answers a shared text before its sheet has even opened. */
+const SHEET_OPENS_MS = 2000;
+
+type Call = (...args: never[]) => Promise<unknown>;
+
+/** For a call that puts the phone's own screen over the app's. It waits for the lock, and does not trip it. */
+function asErrand<C extends Call>(call: C, lingerMs?: number): C {
+  const errand: Call = async (...args) => {
+    if (useAppLockStore.getState().isLocked) await whenUnlocked();
+    const end = startErrand(lingerMs);
+    return call(...args).finally(end);
+  };
+  return errand as C;
+}
+
+/** The services as the app uses them, so that no screen has to think about the lock. */
+export function underLock(services: Services): Services {
+  const { files, reminders, location, announce } = services;
+  return {
+    ...services,
+    files: {
+      ...files,
+      shareFile: asErrand(files.shareFile),
+      shareText: asErrand(files.shareText, SHEET_OPENS_MS),
+      pickFile: asErrand(files.pickFile),
+    },
+    // Android counts its questions about permission as leaving the app.
+    reminders: { ...reminders, requestPermission: asErrand(reminders.requestPermission) },
+    location: { ...location, currentPosition: asErrand(location.currentPosition) },
+    announce(message) {
+      if (!useAppLockStore.getState().isLocked) announce(message);
+    },
+  };
+}
