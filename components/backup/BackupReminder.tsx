@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useNow } from '@/hooks/clock/useClock';
-import { useRecords } from '@/hooks/records/useRecords';
-import { useExport } from '@/hooks/sharing/useExport';
-import { isBackupOverdue } from '@/lib/backup/reminder';
-import { BACKUP } from '@/lib/exchange/export/scope';
-import { settingsOf } from '@/lib/records/settings';
+import { Notice } from '@/components/ui/Notice';
+import { useBackUp } from '@/hooks/backup/useBackUp';
+import { useBackupReminder } from '@/hooks/backup/useBackupReminder';
+import { counted } from '@/lib/format/words';
+import { useBackupStore } from '@/lib/stores/backup.store';
 
 export function BackupReminder(): ReactNode {
-  const now = useNow();
-  const isOverdue = useRecords(
-    (records) => records.list('territories').length > 0 && isBackupOverdue(settingsOf(records), now),
-  );
-  const exportRecords = useExport();
-  if (!isOverdue) return null;
+  const visits = useBackupReminder();
+  const hasSafetyCopyFailed = useBackupStore((state) => state.hasSafetyCopyFailed);
+  const actions = [{ label: 'Back up everything', onPress: useBackUp() }];
 
+  if (hasSafetyCopyFailed) {
+    return (
+      <Notice
+        tone="warning"
+        title="The safety copy could not be renewed"
+        message="Free some space on this phone. Until then, only a backup protects your latest changes."
+        actions={actions}
+      />
+    );
+  }
+  if (visits === undefined) return null;
   return (
-    <Touchable onPress={() => exportRecords('json', BACKUP)}>
-      <Text size="small" color="quiet">
-        Your records do not move to a new phone by themselves.{' '}
-        <Text size="small" weight="semibold" color="brand">
-          Back up everything
-        </Text>
-      </Text>
-    </Touchable>
+    <Notice
+      tone="warning"
+      title={`${visits > 0 ? counted(visits, 'visit is', 'visits are') : 'Your changes are'} not backed up`}
+      message="Your records do not move to a new phone by themselves."
+      actions={actions}
+    />
   );
 }

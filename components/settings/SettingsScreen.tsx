@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupCard } from '@/components/backup/BackupCard';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TabTopBar } from '@/components/layout/TopBar';
@@ -15,10 +16,8 @@ import { useErase } from '@/hooks/privacy/useErase';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
-import { useExport } from '@/hooks/sharing/useExport';
 import { useNewCampaign } from '@/hooks/territories/useNewCampaign';
 import { changeSettings } from '@/lib/actions/settings';
-import { BACKUP } from '@/lib/exchange/export/scope';
 import { formatNearDate } from '@/lib/format/dates';
 import { describeCounts, LEAD_LABELS } from '@/lib/format/words';
 import type { Settings, ThemeChoice } from '@/lib/records/preferences';
@@ -31,10 +30,9 @@ const THEMES: Record<ThemeChoice, string> = { system: 'System', light: 'Light', 
 
 export function SettingsScreen(): ReactNode {
   const repository = useRepository();
-  const { defaultLeadMin, theme, lastBackupAt, lastExportAt } = useRecords(settingsOf);
+  const { defaultLeadMin, theme, lastExportAt } = useRecords(settingsOf);
   const today = useToday();
   const save = useSave();
-  const exportRecords = useExport();
   const { pickFile } = useImport();
   const startNewCampaign = useNewCampaign();
   const erase = useErase();
@@ -51,18 +49,11 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TabTopBar title="Settings" />
       <Page>
+        <SectionTitle>Backup</SectionTitle>
+        <BackupCard />
+
         <SectionTitle>Records</SectionTitle>
         <Card variant="rows">
-          <ListRow
-            glyph="backup"
-            label="Back up everything"
-            detail={
-              lastBackupAt
-                ? `Backup file last created ${formatNearDate(lastBackupAt, today)}`
-                : 'No backup file created yet'
-            }
-            onPress={() => exportRecords('json', BACKUP)}
-          />
           <ListRow
             glyph="share"
             label="Export"

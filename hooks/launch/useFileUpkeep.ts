@@ -4,23 +4,27 @@ import { AppState } from 'react-native';
 import { useServices } from '@/hooks/phone/useServices';
 import { useRepository } from '@/hooks/records/useRepository';
 import { watchSafetyCopy } from '@/lib/backup/safetyCopy';
+import { watchSharedFiles } from '@/lib/backup/sharedFiles';
+import { noteSafetyCopy } from '@/lib/stores/backup.store';
+import { tell } from '@/lib/stores/overlay.store';
 
-/** Long enough for a mail app to have finished reading a shared file. */
-const SHARED_FILE_LIFE_MS = 24 * 60 * 60 * 1000;
+function explainFilesLeft(): Promise<void> {
+  return tell(
+    'Some files remain',
+    'The household is forgotten, but an exported copy is still on this phone. Forget the household once more.',
+  );
+}
 
-/** Clears out old exports at launch, and keeps the safety copy fresh. */
+/** Clears out exports that are old or hold a forgotten household, and keeps the safety copy fresh. */
 export function useFileUpkeep(): void {
   const repository = useRepository();
   const { files, safetyCopy } = useServices();
 
-  useEffect(() => {
-    // The next launch tries again.
-    files.removeSharedFiles(Date.now() - SHARED_FILE_LIFE_MS).catch(() => undefined);
-  }, [files]);
+  useEffect(() => watchSharedFiles(repository, files, explainFilesLeft), [repository, files]);
 
   useEffect(() => {
     if (!safetyCopy) return undefined;
-    const watch = watchSafetyCopy(repository, safetyCopy);
+    const watch = watchSafetyCopy(repository, safetyCopy, Date.now, noteSafetyCopy);
     const leaving = AppState.addEventListener('change', (state) => state === 'background' && watch.catchUp());
     return () => {
       watch.stop();

@@ -1,11 +1,13 @@
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
-import { forgetHousehold } from '@/lib/actions/forget';
+import { draftTestFor, forgetHousehold } from '@/lib/actions/forget';
 import { describeCounts } from '@/lib/format/words';
 import { addressOf } from '@/lib/places/address';
 import { subtreeOf } from '@/lib/records/descendants';
 import { mustGet, type Records } from '@/lib/records/records';
+import { forgetUnstoredDrafts } from '@/lib/stores/drafts.store';
 import { ask, type Question } from '@/lib/stores/overlay.store';
+import { dismissProblems } from '@/lib/stores/problems.store';
 import { showToast } from '@/lib/stores/toast.store';
 
 function questionFor(records: Records, houseId: string): Question<{ marksDoNotCall: boolean }> {
@@ -34,7 +36,11 @@ export function useForget(): (houseId: string, leave?: () => void) => Promise<vo
     const choice = await ask(questionFor(records, houseId));
     if (!choice) return;
     leave?.();
-    if (await save(forgetHousehold(houseId, choice), { subject: `Forgetting ${address}` }))
-      showToast('Household forgotten');
+    const isTheirs = draftTestFor(records, houseId);
+    if (!(await save(forgetHousehold(houseId, choice), { subject: `Forgetting ${address}` }))) return;
+    forgetUnstoredDrafts(isTheirs);
+    // The report of an earlier failed save may name them.
+    dismissProblems();
+    showToast('Household forgotten');
   };
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@/lib/basics/instants';
 import type { Action } from '@/lib/changes/changeSet';
 import type { Settings, WalkingOrder } from '@/lib/records/preferences';
 import { settingsOf } from '@/lib/records/settings';
@@ -15,10 +16,11 @@ export function rememberWalk(streetId: string, order: WalkingOrder): Action {
   };
 }
 
-/** A phone cannot tell a finished share from a cancelled one, so this records only that a file was made. */
-export function noteExport({ isBackup }: { isBackup: boolean }): Action {
-  return (records, context) => {
-    const backup = isBackup ? { lastBackupAt: context.now, changedSince: undefined } : {};
-    return changeSettings({ lastExportAt: context.now, ...backup })(records, context);
-  };
+export function noteExport(_earlierForm?: { isBackup: boolean }): Action {
+  return (records, context) => changeSettings({ lastExportAt: context.now })(records, context);
+}
+
+/** For a backup that the user says has arrived. */
+export function noteBackup(madeAt: Instant): Action {
+  return changeSettings({ lastExportAt: madeAt, lastBackupAt: madeAt, changedSince: undefined });
 }

@@ -1,14 +1,33 @@
-import { mapInSteps, type Steps } from '@/lib/basics/steps';
+import type { Steps } from '@/lib/basics/steps';
 
 import { FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../format';
 import type { ExportTree } from './tree';
 
 const MAX_BYTES_PER_CHARACTER = 3;
 
-export function* writeJson({ territories, ...head }: ExportTree): Steps<string> {
-  const pieces = yield* mapInSteps(territories, 1, (territory) => JSON.stringify(territory));
-  const text = `${JSON.stringify(head).slice(0, -1)},"territories":[${pieces.join(',')}]}`;
-  // A backup that import would refuse is worse than none, since nobody would know until they needed it.
+/** A record's JSON, left open at the start of a last member that is a list. */
+function openedAt(list: string, record: object, index = 0): string {
+  return `${index > 0 ? ',' : ''}${JSON.stringify(record).slice(0, -1)},"${list}":[`;
+}
+
+/** A street at a time, so that one large territory stalls the screen no more than many small ones. */
+export function* jsonOf({ territories, ...head }: ExportTree): Steps<string> {
+  const pieces = [openedAt('territories', head)];
+  for (const [index, { streets, ...territory }] of territories.entries()) {
+    pieces.push(openedAt('streets', territory, index));
+    for (const [place, street] of streets.entries()) {
+      pieces.push(place > 0 ? ',' : '', JSON.stringify(street));
+      yield (index + place / streets.length) / territories.length;
+    }
+    pieces.push(']}');
+  }
+  pieces.push(']}');
+  return pieces.join('');
+}
+
+/** For a file that leaves the phone. One that import would refuse is worse than none, since nobody would know. */
+export function* writeJson(tree: ExportTree): Steps<string> {
+  const text = yield* jsonOf(tree);
   if (
     text.length * MAX_BYTES_PER_CHARACTER > MAX_FILE_BYTES &&
     new TextEncoder().encode(text).length > MAX_FILE_BYTES
