@@ -5,32 +5,52 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextBox } from '@/components/ui/TextBox';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useSearchWarmUp } from '@/hooks/search/useSearch';
 
-export function SearchBox({
-  query,
-  onChange,
-}: {
+interface SearchBoxProps {
+  label?: string;
   query: string;
   onChange: (query: string) => void;
-}): ReactNode {
+  /** Given, the box was opened by a button: it takes the focus, and its cross puts it away. */
+  onClose?: () => void;
+}
+
+export function SearchBox({
+  label = 'Search territories',
+  query,
+  onChange,
+  onClose,
+}: SearchBoxProps): ReactNode {
+  useSearchWarmUp();
+  const hasCross = query !== '' || onClose !== undefined;
+  const clear = (): void => {
+    onChange('');
+    onClose?.();
+  };
   return (
     <View style={styles.frame}>
       <TextBox
-        aria-label="Search territories"
-        placeholder="Name, number or street"
+        aria-label={label}
+        placeholder="Territory, address, person or note"
         enterKeyHint="search"
         autoCorrect={false}
+        autoFocus={onClose !== undefined}
         isChrome
         value={query}
         onChangeText={onChange}
-        style={[styles.box, query !== '' && styles.clearable]}
+        style={[styles.box, hasCross && styles.clearable]}
       />
       <View style={styles.icon}>
         <Icon glyph="search" size={18} color="quiet" />
       </View>
-      {query !== '' && (
+      {hasCross && (
         <View style={styles.clear}>
-          <IconButton glyph="close" label="Clear search" color="quiet" onPress={() => onChange('')} />
+          <IconButton
+            glyph="close"
+            label={onClose ? 'Close search' : 'Clear search'}
+            color="quiet"
+            onPress={clear}
+          />
         </View>
       )}
     </View>

@@ -2,7 +2,7 @@ import { useRepository } from '@/hooks/records/useRepository';
 import { addLatePin } from '@/lib/actions/pins';
 import { PIN_FAILURES, type PinResult } from '@/lib/map/pinWords';
 import type { House, ReturnVisit } from '@/lib/records/types';
-import { reportProblem } from '@/lib/stores/overlay.store';
+import { reportProblem } from '@/lib/stores/problems.store';
 import { showToast } from '@/lib/stores/toast.store';
 
 type StoreLatePin = (saved: House | ReturnVisit, result: PinResult) => void;

@@ -1,0 +1,72 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useReducer, useState } from 'react';
+
+import { useRecords } from '@/hooks/records/useRecords';
+import { useRepository } from '@/hooks/records/useRepository';
+import type { Records } from '@/lib/records/records';
+import { prepareCatalogue, territoryMarks } from '@/lib/search/catalogue';
+import {
+  FIRST_LIMITS,
+  search,
+  type SearchOptions,
+  type Section,
+  type SectionKind,
+} from '@/lib/search/search';
+
+/** Half a frame, so that neither a key nor a tap waits for it. */
+const SLICE_MS = 8;
+/** Lets the screen that holds the search box finish opening. */
+const HEAD_START_MS = 400;
+const MORE_AT_ONCE = 50;
+
+/** Prepares the catalogue between frames. Returns how to stop. */
+function prepareGently(records: Records, delay: number, onDone?: () => void): () => void {
+  const work = (): void => {
+    if (prepareCatalogue(records, SLICE_MS)) onDone?.();
+    else timer = setTimeout(work);
+  };
+  let timer = setTimeout(work, delay);
+  return () => clearTimeout(timer);
+}
+
+/** Reads the notes ahead of the first key, so that it is as quick as the rest. */
+export function useSearchWarmUp(): void {
+  const { records } = useRepository();
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? prepareGently(records, HEAD_START_MS) : undefined), [records, isFocused]);
+}
+
+interface SearchState {
+  /** Undefined while the notes are still being read. */
+  sections: Section[] | undefined;
+  showMore: (kind: SectionKind) => void;
+}
+
+export function useSearch(query: string, first: SearchOptions['first']): SearchState {
+  const { records } = useRepository();
+  const isFocused = useIsFocused();
+  // Results that lie beneath another screen catch up when they are next seen.
+  const version = useRecords(() => (isFocused ? [records.list('drafts'), ...territoryMarks(records)] : []));
+  const [preparations, notePrepared] = useReducer((count: number) => count + 1, 0);
+  const [raised, setRaised] = useState({ query, limits: FIRST_LIMITS });
+  const limits = raised.query === query ? raised.limits : FIRST_LIMITS;
+
+  const source = useMemo(() => ({ records, version, preparations }), [records, version, preparations]);
+  const sections = useMemo(
+    () =>
+      prepareCatalogue(source.records, SLICE_MS)
+        ? search(source.records, query, { limits, first })
+        : undefined,
+    [source, query, limits, first],
+  );
+  const isWaiting = sections === undefined;
+  useEffect(
+    () => (isWaiting ? prepareGently(source.records, 0, notePrepared) : undefined),
+    [source, isWaiting],
+  );
+
+  return {
+    sections,
+    showMore: (kind) => setRaised({ query, limits: { ...limits, [kind]: limits[kind] + MORE_AT_ONCE } }),
+  };
+}
