@@ -10,6 +10,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ValueBox } from '@/components/ui/ValueBox';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useExport } from '@/hooks/sharing/useExport';
+import { distinctName } from '@/lib/exchange/export/names';
+import { describePrivate } from '@/lib/exchange/export/privateKinds';
 import { BACKUP, type ExportScope } from '@/lib/exchange/export/scope';
 import type { FileFormat } from '@/lib/services/files';
 import { closeSheet, ignoreSecondTap, openSheet } from '@/lib/stores/overlay.store';
@@ -29,9 +31,10 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
   const [isChoosing, setIsChoosing] = useState(false);
   const [format, setFormat] = useState<FileFormat>('csv');
   const [withNotes, setWithNotes] = useState(false);
-  const name = useRecords(
-    (records) => records.get('territories', territoryId ?? '')?.name ?? ALL_TERRITORIES,
-  );
+  const name = useRecords((records) => {
+    const territory = records.get('territories', territoryId ?? '');
+    return territory ? distinctName(records, territory) : ALL_TERRITORIES;
+  });
   const exportRecords = useExport();
   const scope: ExportScope = { territoryId, contents: withNotes ? 'with_notes' : 'no_notes' };
 
@@ -62,7 +65,7 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
       />
       <Toggle
         label="Include notes"
-        detail="Notes, interests, requests and person labels"
+        detail={describePrivate(format)}
         isOn={withNotes}
         onChange={setWithNotes}
       />

@@ -1,25 +1,49 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { VisitedBar } from '@/components/progress/VisitedBar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock/useClock';
 import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import { percentVisited, territoryProgress } from '@/lib/doors/progress';
+import { useTerritoryProgress } from '@/hooks/territories/useTerritoryProgress';
+import { percentVisited } from '@/lib/doors/progress';
 import { formatNearDate } from '@/lib/format/dates';
-import { countedRecords, formatCount } from '@/lib/format/words';
-import type { Territory } from '@/lib/records/types';
+import { counted, countedRecords, formatCount } from '@/lib/format/words';
+import { isOtherCalls } from '@/lib/places/otherCalls';
+import type { Territory, Visit } from '@/lib/records/types';
+import { describeHolding, isOverdue } from '@/lib/territories/holding';
+
+function Dates({
+  territory,
+  lastWorked,
+}: {
+  territory: Territory;
+  lastWorked: Visit | undefined;
+}): ReactNode {
+  const today = useToday();
+  const ending = describeHolding(territory, today, [territory.returnedAt ? 'returnedAt' : 'dueBackAt']);
+  const isLate = isOverdue(territory, today);
+  return (
+    <Row spread wrap gap="xs">
+      <Text size="caption" color="quiet">
+        {lastWorked ? `Last worked ${formatNearDate(lastWorked.at, today)}` : 'Not worked yet'}
+      </Text>
+      {ending !== '' && (
+        <Text size="caption" weight={isLate ? 'semibold' : 'regular'} color={isLate ? 'danger' : 'quiet'}>
+          {ending}
+        </Text>
+      )}
+    </Row>
+  );
+}
 
 export const TerritoryCard = memo(function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
   const { id, name, number, archived } = territory;
-  const progress = useRecords((records) => territoryProgress(records, id));
-  const streetCount = useRecords((records) => records.childrenOf('streets', id).length);
-  const today = useToday();
-  const percent = percentVisited(progress);
+  const progress = useTerritoryProgress(id);
+  const isWorkable = !isOtherCalls(territory);
 
   return (
     <Card onPress={() => goTo('/territory/[id]', { id })}>
@@ -30,22 +54,26 @@ export const TerritoryCard = memo(function TerritoryCard({ territory }: { territ
           </Text>
           {number !== undefined && <Badge label={`No. ${number}`} />}
         </Row>
-        <Text size="small" color="secondary">
-          {archived && 'Archived · '}
-          {countedRecords(streetCount, 'streets')} · {formatCount(progress.notAtHome)} not at home
-        </Text>
+        <Row spread wrap gap="xs">
+          <Text size="small" color="secondary">
+            {archived && 'Archived · '}
+            {isWorkable
+              ? `${countedRecords(progress.streets, 'streets')} · ${formatCount(progress.notAtHome)} not at home`
+              : `${counted(progress.houses, 'household')} outside your territories`}
+          </Text>
+          {isWorkable && (
+            <Text size="small" color="secondary">
+              {percentVisited(progress)}%
+            </Text>
+          )}
+        </Row>
       </View>
-      <ProgressBar label="Visited" percent={percent} />
-      <Row spread wrap>
-        <Text size="caption" color="quiet">
-          {progress.lastWorked
-            ? `Last worked ${formatNearDate(progress.lastWorked.at, today)}`
-            : 'Not worked yet'}
-        </Text>
-        <Text size="caption" color="quiet">
-          {percent}%
-        </Text>
-      </Row>
+      {isWorkable && (
+        <>
+          <VisitedBar progress={progress} />
+          <Dates territory={territory} lastWorked={progress.lastWorked} />
+        </>
+      )}
     </Card>
   );
 });

@@ -1,31 +1,56 @@
 import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { useForm } from '@/hooks/forms/useForm';
-import { goHome } from '@/hooks/navigation/go';
+import { useForm, type Submission } from '@/hooks/forms/useForm';
+import { goHome, goOnTo, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import { saveTerritory } from '@/lib/actions/territories';
 import { FIELDS } from '@/lib/records/fields/table';
 import { NO_PARENT, type Territory } from '@/lib/records/types';
+import { HOLDING_DATES } from '@/lib/territories/holding';
+
+import { OptionalDateField } from './OptionalDateField';
+
+/** Goes on to the next step for a territory just made, so that Back from there shows the territory. */
+function openOverTerritory(route: '/street/new' | '/paste'): Submission['after'] {
+  return ({ changes }) => {
+    const id = changes.find(({ collection }) => collection === 'territories')?.id ?? '';
+    goOnTo('/territory/[id]', { id });
+    goTo(route, { territoryId: id });
+  };
+}
 
 export function TerritoryForm({ territory }: { territory?: Territory }): ReactNode {
   const { name = '', number = '', town = '', notes = '' } = territory ?? {};
+  const { receivedAt = '', dueBackAt = '', returnedAt = '' } = territory ?? {};
   const form = useForm({
     form: 'territory',
     ownerId: territory?.id ?? NO_PARENT,
-    initial: { name, number, town, notes },
+    initial: { name, number, town, notes, receivedAt, dueBackAt, returnedAt },
+    picked: HOLDING_DATES,
   });
   const remove = useDeletePlace();
-  const submit = (): Promise<void> =>
-    form.submit(() => ({ action: saveTerritory(form.values, territory?.id), subject: form.values.name }));
+  const submit = (after?: Submission['after']): Promise<void> =>
+    form.submit(() => ({
+      action: saveTerritory(form.values, territory?.id),
+      subject: form.values.name,
+      after,
+    }));
+
+  const saving: ButtonProps = { label: 'Save', onPress: () => submit() };
+  const goingOn: ButtonProps = {
+    label: 'Save and add a street',
+    onPress: () => submit(openOverTerritory('/street/new')),
+  };
+  const paste = (): unknown => (form.hasTyped ? submit(openOverTerritory('/paste')) : goOnTo('/paste'));
 
   return (
     <FormScreen
       title={territory ? 'Edit territory' : 'New territory'}
       form={form}
-      buttons={[{ label: 'Save', onPress: submit }]}
+      buttons={territory ? [saving] : [{ ...saving, variant: 'tinted', grow: false }, goingOn]}
     >
       <TextField
         rule={FIELDS.territories.name}
@@ -41,6 +66,10 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
         autoCapitalize="words"
         {...form.field('town')}
       />
+      {!territory && <Button variant="outlined" glyph="paste" label="Paste addresses" onPress={paste} />}
+      {HOLDING_DATES.filter((date) => territory || date !== 'returnedAt').map((date) => (
+        <OptionalDateField key={date} label={FIELDS.territories[date].label} {...form.field(date)} />
+      ))}
       <TextField rule={FIELDS.territories.notes} {...form.field('notes')} />
       {territory && (
         <Button

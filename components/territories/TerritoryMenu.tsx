@@ -6,10 +6,12 @@ import { goHome, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import { useArchive } from '@/hooks/territories/useArchive';
 import { useNewCampaign } from '@/hooks/territories/useNewCampaign';
+import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Territory } from '@/lib/records/types';
 
 export function TerritoryMenu({ territory }: { territory: Territory }): ReactNode {
   const { id, name, archived } = territory;
+  const isWorkable = !isOtherCalls(territory);
   const toggleArchived = useArchive(territory);
   const startNewCampaign = useNewCampaign();
   const remove = useDeletePlace();
@@ -21,8 +23,16 @@ export function TerritoryMenu({ territory }: { territory: Territory }): ReactNod
       items={[
         { glyph: 'edit', label: 'Edit territory', onPress: () => goTo('/territory/[id]/edit', { id }) },
         { glyph: 'order', label: 'Sort streets', onPress: () => goTo('/territory/[id]/order', { id }) },
-        { glyph: 'share', label: 'Share not-at-homes', onPress: () => openNotAtHomeMessage(id) },
-        { glyph: 'campaign', label: 'Start a new campaign', onPress: () => startNewCampaign(id) },
+        isWorkable && {
+          glyph: 'share',
+          label: 'Share not-at-homes',
+          onPress: () => openNotAtHomeMessage(id),
+        },
+        isWorkable && {
+          glyph: 'campaign',
+          label: 'Start a new campaign',
+          onPress: () => startNewCampaign(id),
+        },
         {
           glyph: archived ? 'restore' : 'archive',
           label: archived ? 'Restore' : 'Archive',

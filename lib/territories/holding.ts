@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Instant } from '@/lib/basics/instants';
+import { toInstant, type Instant } from '@/lib/basics/instants';
 import { formatDate } from '@/lib/format/dates';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Territory } from '@/lib/records/types';
@@ -10,6 +10,11 @@ import type { Territory } from '@/lib/records/types';
 export const HOLDING_DATES = ['receivedAt', 'dueBackAt', 'returnedAt'] as const;
 export type HoldingDate = (typeof HOLDING_DATES)[number];
 export type HoldingDates = Pick<Territory, HoldingDate>;
+
+/** From midnight, a date would slip to the day before in the next time zone west. */
+export function atNoon(day: Instant): Instant {
+  return toInstant(new Date(day).setHours(12, 0, 0, 0));
+}
 
 function isEarlierDay(date: Instant | undefined, than: Instant | undefined): boolean {
   return date !== undefined && than !== undefined && differenceInCalendarDays(date, than) < 0;

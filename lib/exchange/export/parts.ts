@@ -5,6 +5,7 @@ import { toInstant, type Instant } from '@/lib/basics/instants';
 import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { houseSummary, isFollowUp, isToDo } from '@/lib/doors/status';
 import { isOnSide } from '@/lib/doors/walking';
+import { counted, describeCounts } from '@/lib/format/words';
 import { placeOf } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
 import { blankTerritory } from '@/lib/records/blanks';
@@ -12,6 +13,7 @@ import type { WalkingOrder } from '@/lib/records/preferences';
 import { copier } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { House, Street, Territory, Visit } from '@/lib/records/types';
+import { newestWishes } from '@/lib/returnVisits/wishes';
 
 // Parts of the records, each as an index of its own. What is not in the index cannot get into the file.
 
@@ -100,7 +102,16 @@ export function personPart(records: Records, id: string, { withCalls }: { withCa
     territories: [nameOnly(territory)],
     streets: [copier('streets', 'shared')(street)],
     houses: [copier('houses', 'shared')(house)],
-    returnVisits: [person],
+    returnVisits: [{ ...person, ...(!withCalls && newestWishes(records, person)) }],
     visits: withCalls ? callsOn(records, person) : [],
   });
+}
+
+/** "1 street, 10 houses and 4 visits, with 1 do-not-call". */
+export function describePart(part: Records): string {
+  const counts = describeCounts((collection) =>
+    collection === 'territories' ? 0 : part.list(collection).length,
+  );
+  const flagged = part.list('houses').filter(({ doNotCall }) => doNotCall).length;
+  return flagged > 0 ? `${counts}, with ${counted(flagged, 'do-not-call')}` : counts;
 }

@@ -11,6 +11,8 @@ export interface ExportOptions {
   contents: 'no_notes' | 'with_notes' | 'backup';
   /** A word or two for the file's name, such as "partner". */
   purpose?: string;
+  /** For the page that hands a territory back, which is made before this date is stored. */
+  returnedAt?: Instant;
   now: Instant;
 }
 
