@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
 import { useFirstFew } from '@/hooks/layout/useFirstFew';
+import { useOnAdded } from '@/hooks/layout/useOnAdded';
 
+import { bringIntoView } from './bringIntoView';
 import { readable } from './readable';
-import { RecycledList } from './RecycledList';
+import { RecycledList, type RecycledListRef } from './RecycledList';
 
 /** Otherwise a row added at the top would be scrolled out of sight. */
 const SHOW_NEW_ROWS = { disabled: true };
@@ -15,8 +17,12 @@ const SHOW_NEW_ROWS = { disabled: true };
 interface PageListProps<T> {
   items: readonly T[];
   renderItem: (item: T, index: number) => ReactNode;
+  /** Rows are reused only for items of the same type. */
+  getItemType?: (item: T) => string;
   /** The items touch, as the rows of one card. */
   isJoined?: boolean;
+  /** Scrolls to an item that has been added or restored. */
+  revealsAdded?: boolean;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -25,17 +31,23 @@ interface PageListProps<T> {
 export function PageList<T extends { id: string }>({
   items,
   renderItem,
+  getItemType,
   isJoined,
+  revealsAdded,
   header,
   empty,
   footer,
 }: PageListProps<T>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   const shown = useFirstFew(items);
+  const list = useRef<RecycledListRef<T>>(null);
+  useOnAdded(items, (added) => revealsAdded && bringIntoView(list.current, items.indexOf(added)));
   return (
     <RecycledList
+      ref={list}
       data={shown}
       keyExtractor={({ id }) => id}
+      getItemType={getItemType}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       renderItem={({ item, index }) => (
