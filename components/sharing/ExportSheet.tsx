@@ -8,11 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import { ValueBox } from '@/components/ui/ValueBox';
+import { useBackUp } from '@/hooks/backup/useBackUp';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useExport } from '@/hooks/sharing/useExport';
 import { distinctName } from '@/lib/exchange/export/names';
 import { describePrivate } from '@/lib/exchange/export/privateKinds';
-import { BACKUP, type ExportScope } from '@/lib/exchange/export/scope';
+import type { ExportScope } from '@/lib/exchange/export/scope';
 import type { FileFormat } from '@/lib/services/files';
 import { closeSheet, ignoreSecondTap, openSheet } from '@/lib/stores/overlay.store';
 
@@ -36,6 +37,7 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
     return territory ? distinctName(records, territory) : ALL_TERRITORIES;
   });
   const exportRecords = useExport();
+  const backUp = useBackUp();
   const scope: ExportScope = { territoryId, contents: withNotes ? 'with_notes' : 'no_notes' };
 
   const choose = (chosenId: string | undefined): void => {
@@ -43,8 +45,12 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
     setIsChoosing(false);
     ignoreSecondTap();
   };
-  const share = async (chosen: ExportScope): Promise<void> => {
-    if (await exportRecords(format, chosen)) closeSheet();
+  const share = async (): Promise<void> => {
+    if (await exportRecords(format, scope)) closeSheet();
+  };
+  const backUpInstead = (): unknown => {
+    closeSheet();
+    return backUp();
   };
 
   if (isChoosing) return <TerritoryOptions chosenId={territoryId} onChoose={choose} />;
@@ -75,10 +81,10 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
           tone="warning"
           title="This file is not a backup"
           message="A backup holds every territory with all its notes. Keep it to yourself."
-          actions={[{ label: 'Back up everything', onPress: () => share(BACKUP) }]}
+          actions={[{ label: 'Back up everything', onPress: backUpInstead }]}
         />
       )}
-      <Button glyph="share" label="Share" onPress={() => share(scope)} />
+      <Button glyph="share" label="Share" onPress={share} />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { goTo } from '@/hooks/navigation/go';
 import { usePartner } from '@/hooks/sharing/usePartner';
-import { useTodaysDoors } from '@/hooks/sharing/useTodaysDoors';
+import { useSendTodaysDoors, useTodaysDoorCount } from '@/hooks/sharing/useTodaysDoors';
 import { counted } from '@/lib/format/words';
 import type { Territory } from '@/lib/records/types';
 
@@ -24,7 +24,8 @@ const SIDES = { both: 'Both sides', odd: 'Odd', even: 'Even' };
 const WAYS_TO_SEND = { message: 'Message', file: 'Doorbook file' };
 
 function Afterwards({ territoryId }: { territoryId: string }): ReactNode {
-  const { count, send } = useTodaysDoors(territoryId);
+  const count = useTodaysDoorCount(territoryId);
+  const send = useSendTodaysDoors(territoryId);
   return (
     <>
       <SectionTitle>When the doors are done</SectionTitle>

@@ -7,14 +7,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { percentVisited, type Progress } from '@/lib/doors/progress';
 import { countedRecords, formatCount } from '@/lib/format/words';
+import { FIGURES } from '@/lib/territories/figures';
 import { useLook } from '@/lib/theme/useLook';
-
-const FIGURES = [
-  { count: 'answered', words: 'answered', tone: 'success' },
-  { count: 'notAtHome', words: 'not at home', tone: 'warning' },
-  { count: 'unvisited', words: 'unvisited', tone: 'neutral' },
-  { count: 'doNotCall', words: 'do not call', tone: 'danger' },
-] as const;
 
 /** `children` go at its foot. */
 export function ProgressCard({ progress, children }: { progress: Progress; children: ReactNode }): ReactNode {

@@ -9,14 +9,15 @@ import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import { saveTerritory } from '@/lib/actions/territories';
 import { FIELDS } from '@/lib/records/fields/table';
 import { NO_PARENT, type Territory } from '@/lib/records/types';
+import { addedIds } from '@/lib/storage/repository';
 import { HOLDING_DATES } from '@/lib/territories/holding';
 
 import { OptionalDateField } from './OptionalDateField';
 
 /** Goes on to the next step for a territory just made, so that Back from there shows the territory. */
 function openOverTerritory(route: '/street/new' | '/paste'): Submission['after'] {
-  return ({ changes }) => {
-    const id = changes.find(({ collection }) => collection === 'territories')?.id ?? '';
+  return (receipt) => {
+    const [id = ''] = addedIds(receipt, 'territories');
     goOnTo('/territory/[id]', { id });
     goTo(route, { territoryId: id });
   };

@@ -4,6 +4,7 @@ import { MenuButton } from '@/components/overlays/Menu';
 import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
 import { goHome, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
+import { useSendTodaysDoors } from '@/hooks/sharing/useTodaysDoors';
 import { useArchive } from '@/hooks/territories/useArchive';
 import { useNewCampaign } from '@/hooks/territories/useNewCampaign';
 import { isOtherCalls } from '@/lib/places/otherCalls';
@@ -14,6 +15,7 @@ export function TerritoryMenu({ territory }: { territory: Territory }): ReactNod
   const isWorkable = !isOtherCalls(territory);
   const toggleArchived = useArchive(territory);
   const startNewCampaign = useNewCampaign();
+  const sendTodaysDoors = useSendTodaysDoors(id);
   const remove = useDeletePlace();
 
   return (
@@ -28,6 +30,7 @@ export function TerritoryMenu({ territory }: { territory: Territory }): ReactNod
           label: 'Share not-at-homes',
           onPress: () => openNotAtHomeMessage(id),
         },
+        isWorkable && { glyph: 'send', label: "Send today's doors", onPress: sendTodaysDoors },
         isWorkable && {
           glyph: 'campaign',
           label: 'Start a new campaign',

@@ -27,7 +27,7 @@ function incoming(file: File): IncomingFile {
   };
 }
 
-/** A shared file becomes a download, and a PDF comes as its HTML. */
+/** A shared file becomes a download, and a PDF comes as its HTML. A file dropped on the page counts as opened. */
 export const browserFiles: FileService = {
   async shareFile({ name, format, text }) {
     const href = URL.createObjectURL(new Blob([text]));
@@ -37,6 +37,18 @@ export const browserFiles: FileService = {
   },
   shareText: async (text) => useSharedText.setState(text),
   pickFile: inBothForms(() => chooseFile().then((file) => file && incoming(file))),
+  onFileOpened(listener) {
+    const listening = new AbortController();
+    const take = (event: DragEvent): void => {
+      if (!event.dataTransfer?.types.includes('Files')) return;
+      event.preventDefault();
+      const file = event.dataTransfer.files[0];
+      if (file && event.type === 'drop') listener(incoming(file));
+    };
+    for (const type of ['dragover', 'drop'] as const)
+      window.addEventListener(type, take, { signal: listening.signal });
+    return () => listening.abort();
+  },
   // A download belongs to the browser, so the app holds nothing to remove.
   removeSharedFiles: async () => undefined,
 };

@@ -15,7 +15,7 @@ export function useExport(): (format: FileFormat, scope: ExportScope) => Promise
   return async (format, scope) => {
     await repository.settled();
     if (!(await shareFile(repository.records, format, scope))) return false;
-    void save(noteExport({ isBackup: scope.contents === 'backup' }), { subject: 'The date of this export' });
+    void save(noteExport(), { subject: 'The date of this export' });
     return true;
   };
 }

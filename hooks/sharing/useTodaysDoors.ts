@@ -1,33 +1,34 @@
 import { useToday } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
+import { currentInstant } from '@/lib/basics/instants';
 import { dayPart } from '@/lib/exchange/export/parts';
 import { tell } from '@/lib/stores/overlay.store';
 
 import { useShare } from './useShare';
 
-/** What a partner who has Doorbook sends back to the territory's holder. */
-export function useTodaysDoors(territoryId: string): { count: number; send: () => Promise<unknown> } {
-  const repository = useRepository();
-  const { shareFile } = useShare();
+export function useTodaysDoorCount(territoryId: string): number {
   const today = useToday();
-  const count = useRecords((records) => {
+  return useRecords((records) => {
     const visits = records.get('territories', territoryId)
       ? dayPart(records, territoryId, today).list('visits')
       : [];
     return new Set(visits.map(({ houseId }) => houseId)).size;
   });
+}
 
-  const send = (): Promise<unknown> =>
-    count === 0
-      ? tell(
+/** What a partner who has Doorbook sends back to the territory's holder. */
+export function useSendTodaysDoors(territoryId: string): () => Promise<unknown> {
+  const repository = useRepository();
+  const { shareFile } = useShare();
+
+  return () => {
+    const part = dayPart(repository.records, territoryId, currentInstant());
+    return part.list('visits').length > 0
+      ? shareFile(part, 'json', { territoryId, contents: 'no_notes', purpose: 'doors' })
+      : tell(
           'Nothing to send yet',
-          'You have logged no doors in this territory today. For earlier days, use Export and choose JSON.',
-        )
-      : shareFile(dayPart(repository.records, territoryId, today), 'json', {
-          territoryId,
-          contents: 'no_notes',
-          purpose: 'doors',
-        });
-  return { count, send };
+          'You have logged no doors here today. For earlier days, use Export and choose JSON.',
+        );
+  };
 }

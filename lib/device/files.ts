@@ -7,6 +7,7 @@ import { Share } from 'react-native';
 import { inBothForms, type FileFormat, type FileService, type OutgoingFile } from '@/lib/services/files';
 
 import { incomingFolders, pickFile } from './incomingFiles';
+import { launchingCopy, onFileOpened } from './openedFiles';
 
 /** In the cache, which iOS leaves out of iCloud backups. */
 const EXPORTS_FOLDER = 'exports';
@@ -63,12 +64,15 @@ export const deviceFiles: FileService = {
     ),
 
   pickFile: inBothForms(pickFile),
+  onFileOpened,
 
   async removeSharedFiles(madeBefore) {
+    // A copy keeps its original's date, so the one that is about to be read may look old.
+    const spared = madeBefore === Infinity ? undefined : await launchingCopy();
     const outgoing = [EXPORTS_FOLDER, PRINT_FOLDER].map((name) => new Directory(Paths.cache, name));
     for (const folder of [...outgoing, ...incomingFolders()]) {
       for (const entry of folder.exists ? folder.list() : []) {
-        if ((entry.info().modificationTime ?? 0) <= madeBefore) entry.delete();
+        if (entry.uri !== spared?.uri && (entry.info().modificationTime ?? 0) <= madeBefore) entry.delete();
       }
     }
   },

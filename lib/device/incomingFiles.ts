@@ -16,7 +16,7 @@ async function strictText(file: File): Promise<string> {
   return text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text;
 }
 
-function incoming(copy: File, name: string): IncomingFile {
+export function incoming(copy: File, name: string): IncomingFile {
   return {
     name,
     size: copy.size,
@@ -39,6 +39,11 @@ export async function pickFile(): Promise<IncomingFile | undefined> {
   return picked && incoming(new File(picked.uri), picked.name);
 }
 
+/** Where iOS puts its copy of a file that is opened from another app. */
+export function openedInbox(): Directory {
+  return new Directory(Paths.document, 'Inbox');
+}
+
 /** Where a copy is left if the app is killed before it can be discarded. */
 export function incomingFolders(): Directory[] {
   const pickerCache = new Directory(Paths.cache, 'DocumentPicker');
@@ -47,5 +52,5 @@ export function incomingFolders(): Directory[] {
   const pickerInboxes = (temporary.exists ? temporary.list() : []).filter(
     (entry): entry is Directory => entry instanceof Directory && entry.name.endsWith('-Inbox'),
   );
-  return [pickerCache, ...pickerInboxes];
+  return [pickerCache, openedInbox(), ...pickerInboxes];
 }

@@ -27,6 +27,8 @@ export interface FileService {
   pickFile(): Promise<IncomingFile | undefined>;
   /** The earlier form, which reads the bytes at once. */
   pickFile(checkSize: (bytes: number) => void): Promise<Uint8Array | undefined>;
+  /** Hands on each file that the user opens from another app, the one that launched this one too. */
+  onFileOpened(listener: (file: IncomingFile) => void): () => void;
   /** Removes the files made for sharing, and any copies of incoming ones, from this time or before. */
   removeSharedFiles(madeBefore: number): Promise<void>;
 }

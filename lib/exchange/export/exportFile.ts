@@ -5,7 +5,7 @@ import type { FileFormat, OutgoingFile } from '@/lib/services/files';
 import { writeCsv } from './csv';
 import { writeJson } from './json';
 import { fileName } from './names';
-import { writeReport } from './report';
+import { writeReport } from './report/writeReport';
 import type { ExportOptions } from './scope';
 import { exportTree } from './tree';
 

@@ -1,0 +1,58 @@
+import { datesWorked, percentVisited, territoryProgress, type Progress } from '@/lib/doors/progress';
+import { formatDate } from '@/lib/format/dates';
+import { countedRecords, formatCount } from '@/lib/format/words';
+import { FIELDS } from '@/lib/records/fields/table';
+import type { Records } from '@/lib/records/records';
+import { settingsOf } from '@/lib/records/settings';
+import type { Territory } from '@/lib/records/types';
+import { FIGURES } from '@/lib/territories/figures';
+import { HOLDING_DATES } from '@/lib/territories/holding';
+
+import { markup, type Markup } from './html';
+
+/** Which territory it is, who held it, and between which dates. */
+export function heading(records: Records, territory: Territory): Markup {
+  const { name, number, town } = territory;
+  const fact = (label: string, value: string | undefined): Markup[] =>
+    value ? [markup`<div><dt>${label}</dt> <dd>${value}</dd></div>\n`] : [];
+  const facts = [
+    ...fact('Publisher', settingsOf(records).publisherName),
+    ...HOLDING_DATES.flatMap((date) =>
+      fact(FIELDS.territories[date].label, territory[date] && formatDate(territory[date])),
+    ),
+  ];
+  return markup`<header>
+<div><p class="kind">Territory record</p>
+<h1>${name}</h1>
+${town && markup`<p class="town">${town}</p>`}</div>
+${number && markup`<p class="number">No. ${number}</p>`}
+</header>
+${facts.length > 0 && markup`<dl>${facts}</dl>`}`;
+}
+
+export function bar({ houses, visited, notAtHome, visitedDoNotCall }: Progress): Markup {
+  const counts = {
+    success: visited - notAtHome - visitedDoNotCall,
+    warning: notAtHome,
+    danger: visitedDoNotCall,
+  };
+  const parts = Object.entries(counts).map(
+    ([tone, count]) =>
+      count > 0 &&
+      markup`<span class="${tone}" style="width: ${((count / houses) * 100).toFixed(1)}%"></span>`,
+  );
+  return markup`<div class="bar">${parts}</div>`;
+}
+
+export function summary(records: Records, territory: Territory): Markup {
+  const progress = territoryProgress(records, territory.id);
+  const worked = datesWorked(records, territory);
+  const figure = (value: string, words: string): Markup =>
+    markup`<p><strong>${value}</strong> ${words}</p>\n`;
+  return markup`<div class="summary"><div class="figures">
+${figure(`${percentVisited(progress)}%`, `of ${countedRecords(progress.houses, 'houses')} visited`)}
+${FIGURES.map(({ count, words }) => figure(formatCount(progress[count]), words))}</div>
+${bar(progress)}
+<p>${worked ? `First worked ${formatDate(worked.first)} · Last worked ${formatDate(worked.last)}` : 'Not worked in this campaign'}</p>
+</div>`;
+}
