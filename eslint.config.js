@@ -41,6 +41,11 @@ function restrictImports(files, ...patterns) {
       allowTypeImports: true,
       message: 'Import one icon at a time: the root adds 2.6 MB.',
     },
+    {
+      name: '@shopify/flash-list',
+      importNames: ['FlashList'],
+      message: 'Use RecycledList, which cannot throw as it shrinks.',
+    },
     { name: 'react-native', importNames: ['Alert'], message: "Use the app's own dialog." },
     ...['expo-linking', 'expo-constants'].map((name) => ({
       name,
@@ -112,6 +117,7 @@ module.exports = defineConfig([
   restrictImports(['index.tsx']),
   restrictImports(['Doorbook.tsx', 'app/**'], NATIVE, DEVICE),
   restrictImports(['components/**'], NATIVE, DEVICE, above('app')),
+  { files: ['components/layout/RecycledList.tsx'], rules: { 'no-restricted-imports': 'off' } },
   restrictImports(['hooks/**'], NATIVE, DEVICE, above('app', 'components')),
   restrictImports(['{lib,constants}/**'], NATIVE, DEVICE, above('app', 'components', 'hooks')),
   restrictImports(['lib/device/**'], above('app', 'components', 'hooks')),

@@ -3,18 +3,25 @@ import { Component, type ReactNode } from 'react';
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { closeSheet } from '@/lib/stores/overlay.store';
 
+interface CrashBoundaryProps {
+  onCrash: () => void;
+  children: ReactNode;
+}
+
 /** Shows nothing of the error itself, whose message could quote a record. */
-export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: boolean }> {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
   }
 
-  private startAgain = (): void => {
+  componentDidCatch(): void {
     closeSheet();
-    this.setState({ hasCrashed: false });
-  };
+    this.props.onCrash();
+  }
+
+  private startAgain = (): void => this.setState({ hasCrashed: false });
 
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;

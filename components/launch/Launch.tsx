@@ -6,12 +6,15 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { Overlays } from '@/components/overlays/Overlays';
 import { NewerVersionScreen } from '@/components/recovery/NewerVersionScreen';
 import { RecoveryScreen } from '@/components/recovery/RecoveryScreen';
-import { useOpening } from '@/hooks/launch/useLaunch';
+import { useLaunch } from '@/hooks/launch/useLaunch';
 import { useThemeChoice } from '@/hooks/launch/useThemeChoice';
+import { useLockWatch } from '@/hooks/lock/useLockWatch';
 import { useServices } from '@/hooks/phone/useServices';
+import { useLauncher } from '@/hooks/records/useLauncher';
 import { RepositoryContext } from '@/hooks/records/useRepository';
 import { LookProvider } from '@/lib/theme/LookProvider';
 
@@ -29,10 +32,12 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
     Inter_600SemiBold,
     Inter_700Bold,
   });
-  const { opening, retry, adopt } = useOpening();
-  const repository = opening?.state === 'ready' ? opening.repository : undefined;
+  const launch = useLaunch();
+  const launcher = useLauncher();
+  const repository = launch?.state === 'ready' ? launch.repository : undefined;
   const themeChoice = useThemeChoice(repository);
-  const isReady = opening !== undefined && (hasFonts || fontError !== null);
+  const isLockKnown = useLockWatch();
+  const isReady = launch !== undefined && isLockKnown && (hasFonts || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -42,15 +47,15 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
   return (
     <LookProvider choice={themeChoice} fontScale={fontScale}>
       <RepositoryContext value={repository}>
-        <CrashBoundary>
-          <Overlays>
-            {opening.state === 'ready' && children}
-            {opening.state === 'newer' && <NewerVersionScreen />}
-            {opening.state === 'damaged' && (
-              <RecoveryScreen recovery={opening.recovery} onRetry={retry} onRecovered={adopt} />
-            )}
-          </Overlays>
-        </CrashBoundary>
+        <LockGate>
+          <CrashBoundary key={launch.state} onCrash={() => void launcher.checkAfterFailure()}>
+            <Overlays>
+              {launch.state === 'ready' && children}
+              {launch.state === 'newer' && <NewerVersionScreen />}
+              {launch.state === 'damaged' && <RecoveryScreen recovery={launch.recovery} />}
+            </Overlays>
+          </CrashBoundary>
+        </LockGate>
       </RepositoryContext>
     </LookProvider>
   );

@@ -62,6 +62,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -139,6 +140,7 @@ const GLYPHS = {
   study: GraduationCap,
   territories: LayoutGrid,
   ticked: SquareCheck,
+  undo: Undo2,
   unticked: Square,
   up: ChevronUp,
   warning: TriangleAlert,

@@ -9,8 +9,8 @@ export async function storeRecords(
   put: Partial<RecordLists>,
   newId: () => string,
 ): Promise<Repository> {
-  const opening = await openRepository({ store, newId });
-  if (opening.state !== 'ready') throw new Error(`The store opened as ${opening.state}.`);
-  await opening.repository.save(() => ({ kind: 'verbatim', put })).stored;
-  return opening.repository;
+  const launch = await openRepository({ store, newId });
+  if (launch.state !== 'ready') throw new Error(`The store opened as ${launch.state}.`);
+  await launch.repository.save(() => ({ kind: 'verbatim', put })).stored;
+  return launch.repository;
 }

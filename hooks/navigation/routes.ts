@@ -16,6 +16,7 @@ export interface RouteParams {
   '/history': None;
   '/plan': { day: string };
   '/backup-code': None;
+  '/locked-backup': None;
   '/territory/new': None;
   '/territory/archived': None;
   '/territory/[id]': OfRecord & { resumeAt?: string; streetId?: string };
@@ -37,6 +38,7 @@ export interface RouteParams {
   '/visit/[id]': OfRecord;
   '/return-visit/new': None;
   '/return-visit/[id]': OfRecord;
+  '/return-visit/[id]/address': OfRecord;
   '/return-visit/[id]/call': OfRecord;
   '/return-visit/[id]/edit': OfRecord;
 }

@@ -44,3 +44,12 @@ export function* mapInSteps<T, Result>(
   }
   return results;
 }
+
+export const RECORDS_PER_STEP = 500;
+
+export function* forEachInSteps<T>(items: readonly T[], act: (item: T) => void): Steps<void> {
+  for (let start = 0; start < items.length; start += RECORDS_PER_STEP) {
+    yield start / items.length;
+    items.slice(start, start + RECORDS_PER_STEP).forEach(act);
+  }
+}

@@ -1,4 +1,4 @@
-import { asChangeSet, type Action } from './changeSet';
+import type { Action } from './changeSet';
 import { resolveChanges } from './resolveChanges';
 import { StagedRecords } from './StagedRecords';
 
@@ -10,6 +10,6 @@ export function chain(...actions: (Action | false | undefined)[]): Action {
       const changes = action ? resolveChanges(staged, action(staged, context), context.now) : [];
       changes.forEach(({ collection, id, after }) => staged.set(collection, id, after));
     }
-    return asChangeSet(staged.changes());
+    return { resolved: staged.changes() };
   };
 }

@@ -1,4 +1,4 @@
-import type { Instant } from '@/lib/basics/instants';
+import { toInstant, type Instant } from '@/lib/basics/instants';
 import type { Records } from '@/lib/records/records';
 import { perCollection } from '@/lib/records/tree';
 import type { AnyRecord, Collection, RecordLists } from '@/lib/records/types';
@@ -14,11 +14,24 @@ export interface ChangeSet {
    * An `undo` is the same without stamps. A `verbatim` set is stored exactly as given.
    */
   kind?: 'edit' | 'undo' | 'verbatim';
+  /** Changes already worked out from these same records, in place of all the above. */
+  resolved?: readonly Change[];
+  /** It brings back an earlier state exactly, so nothing may be added to it. */
+  isRewind?: boolean;
 }
 
 export interface ActionContext {
   now: Instant;
   newId: () => string;
+}
+
+export interface Sources {
+  newId: () => string;
+  clock?: () => number;
+}
+
+export function contextOf({ newId, clock = Date.now }: Sources): ActionContext {
+  return { newId, now: toInstant(clock()) };
 }
 
 /** Pure, since it runs again with the same context if an earlier save fails. It throws to refuse. */

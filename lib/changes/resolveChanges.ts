@@ -1,9 +1,9 @@
-import type { Instant } from '@/lib/basics/instants';
+import { strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { subtreeOf } from '@/lib/records/descendants';
 import { MissingRecordError, type Records } from '@/lib/records/records';
 import {
   COLLECTIONS,
-  idsOf,
+  everyIdOf,
   isTreeCollection,
   PARENT_COLLECTION,
   parentIdOf,
@@ -18,7 +18,8 @@ import { StagedRecords } from './StagedRecords';
 import { stamp } from './stamp';
 
 /** The one place where edits are stamped, deletions cascade and deleted ids are remembered. */
-export function resolveChanges(records: Records, changeSet: ChangeSet, now: Instant): Change[] {
+export function resolveChanges(records: Records, changeSet: ChangeSet, now: Instant): readonly Change[] {
+  if (changeSet.resolved) return changeSet.resolved;
   const { put, remove, restated, kind = 'edit' } = changeSet;
   const staging = new StagedRecords(records);
   const isManaged = (collection: Collection): collection is TreeCollection =>
@@ -39,7 +40,7 @@ export function resolveChanges(records: Records, changeSet: ChangeSet, now: Inst
   }
   for (const collection of COLLECTIONS) {
     remove?.[collection]?.forEach((id) => {
-      if (isManaged(collection)) removeFromTree(staging, collection, id);
+      if (isManaged(collection)) removeFromTree(staging, collection, id, now);
       else staging.set(collection, id, undefined);
     });
   }
@@ -51,18 +52,25 @@ function putInTree(staging: StagedRecords, collection: TreeCollection, record: T
   const above = PARENT_COLLECTION[collection];
   if (above && !staging.get(above, parentIdOf(collection, record))) throw new MissingRecordError();
   const callOn = 'returnVisitId' in record ? record.returnVisitId : undefined;
-  const personIsGone = callOn !== undefined && !staging.get('returnVisits', callOn);
+  const personIsGone = callOn !== undefined && staging.get('deleted', callOn) !== undefined;
   staging.set(collection, record.id, personIsGone ? { ...record, returnVisitId: undefined } : record);
-  for (const id of idsOf(record)) staging.set('deleted', id, undefined);
+  if (!staging.beneath.get(collection, record.id))
+    for (const id of everyIdOf(record)) staging.set('deleted', id, undefined);
 }
 
-function removeFromTree(staging: StagedRecords, collection: TreeCollection, id: string): void {
+function removeFromTree(staging: StagedRecords, collection: TreeCollection, id: string, now: Instant): void {
   const subtree = subtreeOf(staging.beneath, collection, id);
   if (collection === 'returnVisits') unlinkCalls(staging, id);
   for (const level of TREE_COLLECTIONS) {
+    const above = PARENT_COLLECTION[level];
     for (const record of subtree[level]) {
+      // The same set may have moved it out from under what is being removed.
+      const parentId = parentIdOf(level, staging.get(level, record.id) ?? record);
+      if (record.id !== id && above && staging.get(above, parentId)) continue;
       staging.set(level, record.id, undefined);
-      for (const deletedId of idsOf(record)) staging.set('deleted', deletedId, { id: deletedId });
+      const at = strictlyAfter(record.keptAt, now);
+      for (const deletedId of everyIdOf(record))
+        if (!staging.get(level, deletedId)) staging.set('deleted', deletedId, { id: deletedId, at });
       for (const draft of staging.beneath.childrenOf('drafts', record.id))
         staging.set('drafts', draft.id, undefined);
     }

@@ -23,3 +23,8 @@ export function findSame<Name, T extends Name>(
   const key = keyOf(wanted);
   return siblings.find((sibling) => keyOf(sibling) === key);
 }
+
+/** Namesake territories in different towns are different places. */
+export function townsDiffer(a: Pick<Territory, 'town'>, b: Pick<Territory, 'town'>): boolean {
+  return !!a.town && !!b.town && nameKey(a.town) !== nameKey(b.town);
+}

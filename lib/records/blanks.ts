@@ -1,7 +1,7 @@
 import { EPOCH, type Instant } from '@/lib/basics/instants';
 
-import { fieldsOf } from './tree';
-import type { AnyRecord, Territory } from './types';
+import { fieldsOf, type TreeRecord } from './tree';
+import type { Territory } from './types';
 
 /** Its campaign starts at the epoch, so that visits copied from last week's paper notes count. */
 export function blankTerritory(id: string, name: string, now: Instant): Territory {
@@ -20,11 +20,12 @@ export function blankTerritory(id: string, name: string, now: Instant): Territor
 /** The name of a parent that a recovery made up in place of one it could not read. */
 export const RECOVERED = 'Recovered';
 
-export function isRecoveredName(name: unknown, createdAt: Instant): boolean {
-  return createdAt === EPOCH && typeof name === 'string' && name.startsWith(RECOVERED);
+/** Such a parent is marked by its age. Only what the user has edited in it is true. */
+export function isStandIn(record: TreeRecord): boolean {
+  return record.createdAt === EPOCH && !('houseId' in record);
 }
 
-export function isMadeUp(record: AnyRecord): boolean {
+export function hasStandInName(record: TreeRecord): boolean {
   const { name, number } = fieldsOf(record);
-  return 'createdAt' in record && isRecoveredName(name ?? number, record.createdAt);
+  return isStandIn(record) && String(name ?? number).startsWith(RECOVERED);
 }

@@ -1,7 +1,7 @@
 import { REACHES, type Field, type Reach } from './fields/field';
 import { FIELDS, perTable, PRIVATE_TEXT_FIELDS } from './fields/table';
 import { fieldsOf, type TreeCollection, type TreeRecord } from './tree';
-import type { Mergeable, RecordOf } from './types';
+import type { Mergeable, RecordOf, Times } from './types';
 
 const BOOKKEEPING_REACH: Record<keyof Mergeable | 'updatedAt', Reach> = {
   id: 'shared',
@@ -9,7 +9,12 @@ const BOOKKEEPING_REACH: Record<keyof Mergeable | 'updatedAt', Reach> = {
   updatedAt: 'shared',
   formerIds: 'shared',
   editedAt: 'shared',
+  othersIds: 'shared',
+  othersEditedAt: 'shared',
   fromOthers: 'private',
+  keptAt: 'private',
+  countsFrom: 'private',
+  importedText: 'phone',
 };
 
 /** What a field holds once its value has been taken away. */
@@ -53,16 +58,18 @@ export function copier<C extends TreeCollection>(
     ...fields.flatMap(([name, { reach }]) => (travels(reach) ? name : [])),
   ];
   const blanks = fields.filter(([, { reach, optional }]) => !travels(reach) && !optional);
+  const timesTaken = (times: Times): Times | undefined => {
+    const kept = Object.entries(times).filter(([name]) => taken.includes(name));
+    return kept.length > 0 ? Object.fromEntries(kept) : undefined;
+  };
 
   return (record) => {
     const values = fieldsOf(record);
     const copy: Record<string, unknown> = {};
     for (const name of taken) if (values[name] !== undefined) copy[name] = values[name];
     for (const [name, field] of blanks) copy[name] = blankOf(field);
-    if (record.editedAt) {
-      const times = Object.entries(record.editedAt).filter(([name]) => taken.includes(name));
-      copy.editedAt = times.length > 0 ? Object.fromEntries(times) : undefined;
-    }
+    if (record.editedAt) copy.editedAt = timesTaken(record.editedAt);
+    if (record.othersEditedAt) copy.othersEditedAt = timesTaken(record.othersEditedAt);
     return copy as unknown as RecordOf[C];
   };
 }

@@ -20,9 +20,18 @@ export const PARENT_FIELD: Partial<Record<Collection, string>> = {
   drafts: 'ownerId',
 };
 
-/** Every id that a record has gone by. */
+/** Every id that a record has gone by on the user's devices. */
 export function idsOf({ id, formerIds }: TreeRecord): string[] {
   return formerIds ? [id, ...formerIds] : [id];
+}
+
+/** Those, and the ids under which other people know it. */
+export function everyIdOf(record: TreeRecord): string[] {
+  return idsOf(record).concat(record.othersIds ?? []);
+}
+
+export function isPlaceCollection(collection: Collection): boolean {
+  return collection === 'territories' || collection === 'streets' || collection === 'houses';
 }
 
 export function isTreeCollection(collection: Collection): collection is TreeCollection {
@@ -32,6 +41,10 @@ export function isTreeCollection(collection: Collection): collection is TreeColl
 /** A record seen as named values, for rules that treat every field alike. */
 export function fieldsOf(record: AnyRecord): Readonly<Record<string, unknown>> {
   return record as object as Record<string, unknown>;
+}
+
+export function valuesOf(record: AnyRecord, fields: readonly string[]): Record<string, unknown> {
+  return Object.fromEntries(fields.map((field) => [field, fieldsOf(record)[field]]));
 }
 
 export function parentIdOf(collection: Collection, record: AnyRecord): string {

@@ -17,16 +17,28 @@ export interface Coordinates {
   lng: number;
 }
 
+export type Times = Readonly<Record<string, Instant>>;
+
 /** What lets two devices merge their copies of a record. */
 export interface Mergeable {
   id: string;
   createdAt: Instant;
-  /** A time for each field that has changed since creation. */
-  editedAt?: Readonly<Record<string, Instant>>;
-  /** The ids of same-named records that an import joined into this one. */
+  /** A time for each field that the user has changed since creation. */
+  editedAt?: Times;
+  /** For each group of fields that came from someone else, when they changed it. */
+  othersEditedAt?: Times;
+  /** The ids of the user's same-named places that a merge joined into this one. */
   formerIds?: readonly string[];
+  /** The ids under which other people know this place. */
+  othersIds?: readonly string[];
   /** It came in someone else's file or message, and is not the user's own work. */
   fromOthers?: true;
+  /** When the user last kept or restored it. That outranks any earlier deletion. */
+  keptAt?: Instant;
+  /** Takes the place of a date in the future: see `futureDates.ts`. */
+  countsFrom?: Instant;
+  /** The fields whose text was typed on another of the user's devices. */
+  importedText?: readonly string[];
 }
 
 export interface Territory extends Mergeable, ValuesOf<typeof FIELDS.territories> {

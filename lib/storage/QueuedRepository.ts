@@ -1,21 +1,23 @@
-import { toInstant, type Instant } from '@/lib/basics/instants';
-import { reversed, type Action, type Change } from '@/lib/changes/changeSet';
+import type { Instant } from '@/lib/basics/instants';
+import {
+  asChangeSet,
+  contextOf,
+  reversed,
+  type Action,
+  type Change,
+  type Sources,
+} from '@/lib/changes/changeSet';
 import { inverseOf } from '@/lib/changes/inverse';
 import type { RecordIndex } from '@/lib/changes/RecordIndex';
 import { resolveChanges } from '@/lib/changes/resolveChanges';
 import type { ExportOptions } from '@/lib/exchange/export/scope';
 import { exportTree, type ExportTree } from '@/lib/exchange/export/tree';
-import { applyMerge, type Merge } from '@/lib/exchange/import/mergeFile';
+import { currentChanges, type Merge } from '@/lib/merge/mergeRecords';
 import type { Records } from '@/lib/records/records';
 import { COLLECTIONS } from '@/lib/records/tree';
 
 import type { PartWriter } from './PartWriter';
 import type { Receipt, Repository } from './repository';
-
-export interface Sources {
-  newId: () => string;
-  clock?: () => number;
-}
 
 /** Adds to a save whatever must be stored together with it. */
 export type Amendment = (records: Records, changes: readonly Change[], now: Instant) => readonly Change[];
@@ -31,6 +33,7 @@ interface PendingSave {
 /** Shows each change at once, and stores them one at a time, in order. */
 export class QueuedRepository implements Repository {
   private queue: PendingSave[] = [];
+  private isClosed = false;
   private draining: Promise<void> | undefined;
   private readonly changeListeners = new Set<() => void>();
   private readonly storedListeners = new Set<(changes: readonly Change[]) => void>();
@@ -43,14 +46,15 @@ export class QueuedRepository implements Repository {
   ) {}
 
   save(action: Action): Receipt {
-    const now = toInstant((this.sources.clock ?? Date.now)());
+    const { now } = contextOf(this.sources);
     // A second run must make the same ids, which screens and later actions may already hold.
     const ids: string[] = [];
     const plan = (): readonly Change[] => {
       let used = 0;
       const newId = (): string => (ids[used++] ??= this.sources.newId());
-      const changes = resolveChanges(this.records, action(this.records, { now, newId }), now);
-      return this.amend(this.records, changes, now);
+      const changeSet = action(this.records, { now, newId });
+      const changes = resolveChanges(this.records, changeSet, now);
+      return changeSet.isRewind ? changes : this.amend(this.records, changes, now);
     };
     return this.enqueue(plan, async (changes) =>
       changes.length > 0 ? this.writer.write(changes) : undefined,
@@ -62,7 +66,12 @@ export class QueuedRepository implements Repository {
   }
 
   importTree(merge: Merge): Receipt {
-    return this.save(applyMerge(merge));
+    let saved = merge.changes;
+    const receipt = this.save((records, context) => {
+      saved = currentChanges(merge, records, context);
+      return { resolved: saved };
+    });
+    return { ...receipt, undo: () => ({ ...asChangeSet(reversed(saved)), isRewind: true }) };
   }
 
   eraseAll(): Promise<void> {
@@ -89,6 +98,11 @@ export class QueuedRepository implements Repository {
     while (this.draining) await this.draining;
   }
 
+  async close(): Promise<void> {
+    await this.settled();
+    this.isClosed = true;
+  }
+
   private enqueue(plan: PendingSave['plan'], write: PendingSave['write']): Receipt {
     const changes = plan();
     let pending: PendingSave;
@@ -105,7 +119,9 @@ export class QueuedRepository implements Repository {
   private async drain(): Promise<void> {
     for (let head = this.queue[0]; head; head = this.queue[0]) {
       try {
-        await head.write(head.changes);
+        await (this.isClosed
+          ? Promise.reject(new Error('The records are closed.'))
+          : head.write(head.changes));
       } catch (error) {
         this.dropHead();
         head.reject(error);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { COLLECTIONS } from '@/lib/records/tree';
+import type { AnyRecord, Collection } from '@/lib/records/types';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 
 import {
@@ -16,7 +17,7 @@ import type { StoredState } from './PartWriter';
 
 const PARTS_PER_READ = 64;
 
-const VersionSchema = v.object({ version: v.number() });
+const NewerRootSchema = v.object({ version: v.pipe(v.number(), v.gtValue(STORAGE_VERSION)) });
 const RootSchema = v.object({
   version: v.literal(STORAGE_VERSION),
   next: v.number(),
@@ -24,47 +25,58 @@ const RootSchema = v.object({
   unread: v.array(v.string()),
 });
 
+export interface Loss {
+  /** Absent for the root, without which nobody can say what else is missing. */
+  collection?: Collection;
+  /** The phone failed to read it, it is not there, it is not a list of records, or only a field is damaged. */
+  cause: 'refused' | 'absent' | 'garbled' | 'field';
+}
+
 export interface DamagedStore extends Pick<StoredState, 'parts' | 'rootText' | 'next'> {
-  condition: 'damaged';
+  losses: readonly Loss[];
+}
+
+export interface WholeStore extends StoredState {
+  /** Parts that an earlier recovery could not read, and that now can be. */
+  revived: readonly Part[];
 }
 
 export type StoreReading =
   | { condition: 'blank' }
   | { condition: 'newer' }
-  | DamagedStore
-  | ({
-      condition: 'whole';
-      /** Parts that an earlier recovery could not read, and that now can be. */ revived: readonly Part[];
-    } & StoredState);
+  | ({ condition: 'damaged' } & DamagedStore)
+  | ({ condition: 'whole' } & WholeStore);
 
 /** Reads everything and writes nothing. Only a store with no root and no parts is blank. */
 export async function readStore(store: KeyValueStore): Promise<StoreReading> {
-  let present: PartName[] = [];
-  try {
-    const keys = await store.getAllKeys();
-    present = partsAmong(keys);
-    const rootText = (await store.multiGet([ROOT_KEY]))[0]?.[1] ?? undefined;
-    if (rootText === undefined && present.length === 0 && !keys.includes(ROOT_KEY))
-      return { condition: 'blank' };
+  const keys = await store.getAllKeys().catch(() => undefined);
+  const present = partsAmong(keys ?? []);
+  const rootText = keys && (await readTexts(store, [ROOT_KEY]))[0]?.[1];
+  if (rootText === null && present.length === 0 && !keys?.includes(ROOT_KEY)) return { condition: 'blank' };
 
-    const stored: unknown = JSON.parse(rootText ?? '');
-    if (v.parse(VersionSchema, stored).version > STORAGE_VERSION) return { condition: 'newer' };
-    const root = v.parse(RootSchema, stored);
-
-    const listed = COLLECTIONS.flatMap((collection) =>
-      (root.parts[collection] ?? []).map((serial) => ({ collection, serial })),
-    );
-    const parts = await readParts(store, listed);
-    const found = { rootText, parts, next: serialAfter(present, root.next) };
-    if (parts.length < listed.length) return { condition: 'damaged', ...found };
-
-    const needed = new Set([...listed.map(partKey), ...root.unread]);
-    const leftovers = present.map(partKey).filter((key) => !needed.has(key));
-    const revived = await readParts(store, partsAmong(root.unread));
-    return { condition: 'whole', ...found, revived, unread: root.unread, leftovers };
-  } catch {
-    return { condition: 'damaged', parts: await readParts(store, present), next: serialAfter(present) };
+  const root = parsed(rootText);
+  if (v.is(NewerRootSchema, root)) return { condition: 'newer' };
+  if (!rootText || !v.is(RootSchema, root)) {
+    const { parts, losses } = await readParts(store, present);
+    return {
+      condition: 'damaged',
+      parts,
+      losses: [{ cause: causeOf(rootText) }, ...losses],
+      next: serialAfter(present),
+    };
   }
+
+  const listed = COLLECTIONS.flatMap((collection) =>
+    (root.parts[collection] ?? []).map((serial) => ({ collection, serial })),
+  );
+  const { parts, losses } = await readParts(store, listed);
+  const found = { rootText, parts, next: serialAfter(present, root.next) };
+  if (losses.length > 0) return { condition: 'damaged', ...found, losses };
+
+  const needed = new Set([...listed.map(partKey), ...root.unread]);
+  const leftovers = present.map(partKey).filter((key) => !needed.has(key));
+  const { parts: revived } = await readParts(store, partsAmong(root.unread));
+  return { condition: 'whole', ...found, revived, unread: root.unread, leftovers };
 }
 
 async function readTexts(
@@ -81,26 +93,38 @@ async function readTexts(
   }
 }
 
-/** Those of the named parts that can be read. */
-async function readParts(store: KeyValueStore, names: readonly PartName[]): Promise<Part[]> {
+function parsed(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
+function causeOf(text: string | null | undefined): Loss['cause'] {
+  if (text === undefined) return 'refused';
+  return text === null ? 'absent' : 'garbled';
+}
+
+async function readParts(
+  store: KeyValueStore,
+  names: readonly PartName[],
+): Promise<{ parts: Part[]; losses: Loss[] }> {
   const parts: Part[] = [];
+  const losses: Loss[] = [];
   for (let start = 0; start < names.length; start += PARTS_PER_READ) {
     const batch = names.slice(start, start + PARTS_PER_READ);
     const texts = new Map(await readTexts(store, batch.map(partKey)));
     for (const name of batch) {
-      const part = parsePart(name, texts.get(partKey(name)));
-      if (part) parts.push(part);
+      const text = texts.get(partKey(name));
+      const list = parsed(text);
+      const entries: unknown[] = Array.isArray(list) ? list : [];
+      const looksSound =
+        !entries.includes(null) && typeof (entries[0] as AnyRecord | undefined)?.id === 'string';
+      const records = looksSound ? entries : entries.filter((entry) => entry && typeof entry === 'object');
+      if (records.length > 0) parts.push({ ...name, records: records as AnyRecord[] });
+      if (!looksSound) losses.push({ collection: name.collection, cause: causeOf(text) });
     }
   }
-  return parts;
-}
-
-function parsePart(name: PartName, text: string | null | undefined): Part | undefined {
-  try {
-    const records: unknown = JSON.parse(text ?? '');
-    const isSound = Array.isArray(records) && !records.includes(null) && typeof records[0]?.id === 'string';
-    return isSound ? { ...name, records } : undefined;
-  } catch {
-    return undefined;
-  }
+  return { parts, losses };
 }

@@ -1,7 +1,7 @@
 import type { Action, Change } from '@/lib/changes/changeSet';
 import type { ExportOptions } from '@/lib/exchange/export/scope';
 import type { ExportTree } from '@/lib/exchange/export/tree';
-import type { Merge } from '@/lib/exchange/import/mergeFile';
+import type { Merge } from '@/lib/merge/mergeRecords';
 import type { Records } from '@/lib/records/records';
 import type { Collection } from '@/lib/records/types';
 
@@ -19,7 +19,7 @@ export interface Repository {
   /** Adds, edits and deletes; deleting cascades. Throws, changing nothing, if the action refuses. */
   save(action: Action): Receipt;
   exportTree(options: ExportOptions): ExportTree;
-  /** Merges a file into the records, as one save. */
+  /** Merges a file into the records, as one save. Its undo is exact, so it holds only until the next edit. */
   importTree(merge: Merge): Receipt;
   /** Removes everything, including drafts, settings and the ids of deleted records. */
   eraseAll(): Promise<void>;
@@ -29,6 +29,8 @@ export interface Repository {
   onStored(listener: (changes: readonly Change[]) => void): () => void;
   /** Resolves when no write is waiting, so that `records` is exactly what is stored. */
   settled(): Promise<void>;
+  /** Finishes the waiting writes and fails all later ones, so that another writer can take over. */
+  close(): Promise<void>;
 }
 
 export function addedIds({ changes }: Pick<Receipt, 'changes'>, collection: Collection): string[] {

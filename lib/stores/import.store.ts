@@ -1,14 +1,25 @@
-import type { Merge } from '@/lib/exchange/import/mergeFile';
+import type { ImportPlan } from '@/lib/exchange/import/planImport';
+import type { Receipt } from '@/lib/storage/repository';
 
 import { createErasableStore } from './erasableStore';
 
-/** The import that is waiting for the user's answer. */
-export const useImportStore = createErasableStore<{ pending?: Merge }>({});
+interface ImportState {
+  /** The import that is waiting for the user's answers. */
+  pending?: ImportPlan;
+  /** The last import, until the next change. */
+  undoable?: Receipt;
+}
 
-export function offerImport(pending: Merge): void {
+export const useImportStore = createErasableStore<ImportState>({});
+
+export function offerImport(pending: ImportPlan): void {
   useImportStore.setState({ pending });
 }
 
 export function dropImport(): void {
   useImportStore.setState({ pending: undefined });
+}
+
+export function holdUndoableImport(undoable: Receipt | undefined): void {
+  useImportStore.setState({ undoable });
 }

@@ -1,10 +1,12 @@
+import { isUtf8 } from 'node:buffer';
+
 import { storeRecords } from '@/dev/samples/storeRecords';
 import { currentInstant } from '@/lib/basics/instants';
 import { finish } from '@/lib/basics/steps';
 import { exportFile } from '@/lib/exchange/export/exportFile';
 import { BACKUP, type ExportScope } from '@/lib/exchange/export/scope';
-import { mergeFile } from '@/lib/exchange/import/mergeFile';
-import { decodeFile, readFile } from '@/lib/exchange/import/readFile';
+import { planImport, type ImportAnswers } from '@/lib/exchange/import/planImport';
+import { readFile } from '@/lib/exchange/import/readFile';
 import type { Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
 import type { RecordLists } from '@/lib/records/types';
@@ -18,21 +20,28 @@ export function exportText(records: Records, scope: ExportScope = BACKUP, format
   return finish(exportFile(records, format, { ...scope, now: '2027-01-07T10:42:00.000Z' })).text;
 }
 
-export function previewImport(records: Records, content: string | Uint8Array, restoreDeleted = false) {
-  const file = finish(readFile(decodeFile(Buffer.from(content))));
-  return finish(mergeFile(records, { file, restoreDeleted }, { now: currentInstant(), newId: nextId }));
+export function planOf(
+  records: Records,
+  content: string | Uint8Array,
+  answers: ImportAnswers = {},
+  now = currentInstant(),
+) {
+  const bytes = Buffer.from(content);
+  const file = finish(readFile(isUtf8(bytes) ? new TextDecoder().decode(bytes) : undefined));
+  return finish(planImport(records, file, answers, { now, newId: nextId }));
 }
 
-/** From the file's bytes to the store, by the same steps as the app. */
+/** From the file's bytes to the store, by the same steps as the app. Unless told, a file with notes is one's own. */
 export async function importInto(
   repository: Repository,
   content: string | Uint8Array,
-  restoreDeleted = false,
+  answers?: ImportAnswers,
+  now?: string,
 ) {
-  const merge = previewImport(repository.records, content, restoreDeleted);
-  const { changes, stored } = repository.importTree(merge);
+  const { merge } = planOf(repository.records, content, answers, now);
+  const { changes, stored, undo } = repository.importTree(merge);
   await stored;
-  return { ...merge.preview, changes };
+  return { ...merge.preview, changes, undo };
 }
 
 export function repositoryWith(records: Partial<RecordLists>, store = new MemoryStore()) {

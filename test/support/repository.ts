@@ -18,9 +18,9 @@ export function nextId() {
 }
 
 export async function openReady(store = new MemoryStore(), options: Partial<OpenOptions> = {}) {
-  const opening = await openRepository({ store, newId: nextId, ...options });
-  if (opening.state !== 'ready') throw new Error(`The store opened as ${opening.state}`);
-  return opening.repository;
+  const launch = await openRepository({ store, newId: nextId, ...options });
+  if (launch.state !== 'ready') throw new Error(`The store opened as ${launch.state}`);
+  return launch.repository;
 }
 
 /** Saves, waits for the write, and gives the ids that it added to a collection. */

@@ -1,11 +1,22 @@
 import type { Instant } from '@/lib/basics/instants';
 import { houseSummary } from '@/lib/doors/status';
 import { orderedHouses, orderedStreets } from '@/lib/places/order';
+import { CHOICE_CHECKS } from '@/lib/records/fields/checks';
 import type { Reach } from '@/lib/records/fields/field';
 import { copier } from '@/lib/records/privacy';
 import type { Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
-import type { House, HouseStatus, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
+import { valuesOf } from '@/lib/records/tree';
+import type {
+  Deletion,
+  Draft,
+  House,
+  HouseStatus,
+  ReturnVisit,
+  Street,
+  Territory,
+  Visit,
+} from '@/lib/records/types';
 
 import { SCHEMA_VERSION, type BackedUpSettings } from '../format';
 import { includesNotes, territoriesIn, type ExportOptions } from './scope';
@@ -22,15 +33,28 @@ export interface ExportTree {
   schemaVersion: typeof SCHEMA_VERSION;
   exportedAt: Instant;
   notesIncluded: boolean;
+  handedOver?: true;
   settings?: BackedUpSettings;
+  drafts?: readonly Draft[];
+  deleted?: readonly Deletion[];
   territories: (Territory & { streets: (Street & { houses: HouseNode[] })[] })[];
 }
 
-const FURTHEST: Record<ExportOptions['contents'], Reach> = {
+const FURTHEST: Record<ExportOptions['contents'] | 'person', Reach> = {
   no_notes: 'shared',
   with_notes: 'private',
+  person: 'personal',
   backup: 'personal',
 };
+
+/** What only a backup holds. */
+function phoneState(records: Records): Pick<ExportTree, 'settings' | 'drafts' | 'deleted'> {
+  return {
+    settings: valuesOf(settingsOf(records), Object.keys(CHOICE_CHECKS)),
+    drafts: records.list('drafts'),
+    deleted: records.list('deleted'),
+  };
+}
 
 /** A snapshot: records are never changed in place, so later saves cannot reach into it. */
 export function exportTree(records: Records, options: ExportOptions): ExportTree {
@@ -45,21 +69,28 @@ export function exportTree(records: Records, options: ExportOptions): ExportTree
   };
   const houseNode = (house: House): HouseNode => {
     const { status, notAtHomeCount, lastVisitAt = null } = houseSummary(records, house.id);
+    const people = records.childrenOf('returnVisits', house.id);
+    const visitNode = (visit: Visit): Visit =>
+      // A file's calls must name someone in it, and a person may be missing after a failed read.
+      copy.visit(
+        visit.returnVisitId && !people.some(({ id }) => id === visit.returnVisitId)
+          ? { ...visit, returnVisitId: undefined }
+          : visit,
+      );
     return {
       ...copy.house(house),
       status,
       notAtHomeCount,
       lastVisitAt,
-      visits: records.childrenOf('visits', house.id).map(copy.visit),
-      returnVisits: records.childrenOf('returnVisits', house.id).map(copy.returnVisit),
+      visits: records.childrenOf('visits', house.id).map(visitNode),
+      returnVisits: people.map(copy.returnVisit),
     };
   };
-  const { defaultLeadMin, theme, lastExportAt } = settingsOf(records);
   return {
     schemaVersion: SCHEMA_VERSION,
     exportedAt: options.now,
     notesIncluded,
-    settings: options.contents === 'backup' ? { defaultLeadMin, theme, lastExportAt } : undefined,
+    ...(options.contents === 'backup' ? phoneState(records) : reach === 'personal' && { handedOver: true }),
     territories: territoriesIn(records, options).map((territory) => ({
       ...copy.territory(territory),
       streets: orderedStreets(records, territory.id).map((street) => ({

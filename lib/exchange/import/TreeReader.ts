@@ -1,17 +1,15 @@
 import { toInstant } from '@/lib/basics/instants';
-import type { Steps } from '@/lib/basics/steps';
+import { forEachInSteps, within, type Steps } from '@/lib/basics/steps';
 import { houseLabel } from '@/lib/places/address';
 import { emptyTreeLists } from '@/lib/records/descendants';
+import { fieldsWhere } from '@/lib/records/fields/table';
 import type { TreeCollection } from '@/lib/records/tree';
 import type { RecordOf } from '@/lib/records/types';
 
 import { checkRecord, excerpt, refuse } from './checkRecord';
-import { HouseSchema, ReturnVisitSchema, StreetSchema, TerritorySchema, VisitSchema } from './schemas';
+import { ENTRY_SCHEMAS, HouseChildren, StreetChildren, TerritoryChildren } from './schemas';
 
-/** In a file, an optional field may also be null. */
-type AsRead<T> = { [Field in keyof T]: undefined extends T[Field] ? T[Field] | null : T[Field] };
-
-const OPTIONAL_TEXT = new Set(['number', 'unit', 'town']);
+const OPTIONAL_FIELDS = fieldsWhere(({ optional }) => optional === true);
 
 /** A field of an entry that has not been checked yet, to say where a fault lies. */
 function peek(entry: unknown, field: string): string {
@@ -25,70 +23,66 @@ export class TreeReader {
 
   *readTerritory(entry: unknown, index: number): Steps<void> {
     const place = peek(entry, 'name') || `Territory ${index + 1}`;
-    const { streets, ...territory } = checkRecord(TerritorySchema, entry, place);
-    const createdAt = territory.createdAt ?? territory.updatedAt;
-    this.add('territories', { ...territory, createdAt }, place);
+    const territory = this.add('territories', entry, place);
+    territory.createdAt ??= territory.updatedAt;
 
+    const { streets } = checkRecord(TerritoryChildren, entry, place);
     for (const [streetIndex, streetEntry] of streets.entries()) {
       const streetPlace = `${place}, ${peek(streetEntry, 'name') || `street ${streetIndex + 1}`}`;
-      const { houses, ...street } = checkRecord(StreetSchema, streetEntry, streetPlace);
-      const streetCreatedAt = street.createdAt ?? createdAt;
-      this.add('streets', { ...street, territoryId: territory.id, createdAt: streetCreatedAt }, streetPlace);
+      const street = this.add('streets', streetEntry, streetPlace);
+      street.territoryId = territory.id;
+      street.createdAt ??= territory.createdAt;
       // Houses without a time of their own keep the file's order.
-      const start = Date.parse(streetCreatedAt);
-      houses.forEach((house, position) => this.readHouse(house, street.id, start + position, streetPlace));
-      yield (streetIndex + 1) / streets.length;
+      let time = Date.parse(street.createdAt);
+      const { houses } = checkRecord(StreetChildren, streetEntry, streetPlace);
+      yield* within(
+        streetIndex / streets.length,
+        (streetIndex + 1) / streets.length,
+        forEachInSteps(houses, (house) => this.readHouse(house, street.id, time++, streetPlace)),
+      );
     }
   }
 
   private readHouse(entry: unknown, streetId: string, fallbackTime: number, streetPlace: string): void {
     const label = houseLabel({ number: peek(entry, 'number'), unit: peek(entry, 'unit') });
     const place = `${streetPlace}, ${label ? `house ${label}` : 'a house'}`;
-    const { visits, returnVisits, ...house } = checkRecord(HouseSchema, entry, place);
-    const createdAt = house.createdAt ?? toInstant(fallbackTime);
-    this.add('houses', { ...house, streetId, createdAt }, place);
+    const house = this.add('houses', entry, place);
+    house.streetId = streetId;
+    house.createdAt ??= toInstant(fallbackTime);
 
-    const people = new Set<string>();
-    for (const personEntry of returnVisits) {
-      const person = checkRecord(ReturnVisitSchema, personEntry, place);
-      this.add(
-        'returnVisits',
-        { ...person, houseId: house.id, createdAt: person.createdAt ?? createdAt },
-        place,
-      );
-      people.add(person.id);
-    }
-    for (const visitEntry of visits) {
-      const visit = checkRecord(VisitSchema, visitEntry, place);
-      if (visit.returnVisitId && !people.has(visit.returnVisitId)) {
+    const { visits, returnVisits } = checkRecord(HouseChildren, entry, place);
+    const personIds = returnVisits.map((personEntry) => {
+      const person = this.add('returnVisits', personEntry, place);
+      person.houseId = house.id;
+      person.createdAt ??= house.createdAt;
+      return person.id;
+    });
+    visits.forEach((visitEntry) => {
+      const visit = this.add('visits', visitEntry, place);
+      visit.houseId = house.id;
+      visit.createdAt ??= visit.at;
+      if (visit.returnVisitId && !personIds.includes(visit.returnVisitId))
         refuse(
           place,
           `a call names '${excerpt(visit.returnVisitId)}', which is no return visit of this house`,
         );
-      }
-      this.add('visits', { ...visit, houseId: house.id, createdAt: visit.createdAt ?? visit.at }, place);
-    }
+    });
   }
 
-  private claim(id: string, place: string): void {
-    if (this.ids.has(id)) refuse(place, `repeated id '${excerpt(id)}'`);
-    this.ids.add(id);
-  }
+  private add<C extends TreeCollection>(collection: C, entry: unknown, place: string): RecordOf[C] {
+    const record = checkRecord<RecordOf[C]>(ENTRY_SCHEMAS[collection], entry, place);
+    if (this.ids.has(record.id)) refuse(place, `repeated id '${excerpt(record.id)}'`);
+    this.ids.add(record.id);
 
-  private add<C extends TreeCollection>(
-    collection: C,
-    read: AsRead<RecordOf[C]> & { id: string },
-    place: string,
-  ): void {
-    this.claim(read.id, place);
-
-    const fields: Record<string, unknown> = read;
+    const fields = record as object as Record<string, unknown>;
     for (const field in fields) {
       const value = fields[field];
-      if (value === null || (value === '' && OPTIONAL_TEXT.has(field))) fields[field] = undefined;
+      if (value === null || (value === '' && OPTIONAL_FIELDS[collection].includes(field)))
+        fields[field] = undefined;
     }
     if ((fields.lat === undefined) !== (fields.lng === undefined))
       refuse(place, 'a pin needs both lat and lng');
-    this.lists[collection].push(read as RecordOf[C]);
+    this.lists[collection].push(record);
+    return record;
   }
 }

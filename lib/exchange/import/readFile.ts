@@ -1,6 +1,8 @@
 import type { Instant } from '@/lib/basics/instants';
-import { within, type Steps } from '@/lib/basics/steps';
+import { mapInSteps, RECORDS_PER_STEP, within, type Steps } from '@/lib/basics/steps';
 import type { TreeLists } from '@/lib/records/descendants';
+import { DELETION_CHECK, DRAFT_CHECK } from '@/lib/records/fields/checks';
+import type { RecordLists } from '@/lib/records/types';
 
 import {
   FileError,
@@ -10,6 +12,7 @@ import {
   type BackedUpSettings,
 } from '../format';
 import { checkRecord } from './checkRecord';
+import { isTooDense } from './isTooDense';
 import { FileSchema } from './schemas';
 import { TreeReader } from './TreeReader';
 
@@ -17,8 +20,11 @@ import { TreeReader } from './TreeReader';
 export interface CheckedFile {
   exportedAt: Instant | undefined;
   notesIncluded: boolean;
+  /** It holds one person, whom someone has handed over. */
+  handedOver: boolean;
+  /** Only a backup has them. */
   settings: BackedUpSettings | undefined;
-  lists: TreeLists;
+  lists: TreeLists & Pick<RecordLists, 'drafts' | 'deleted'>;
 }
 
 const WHAT_TO_PICK = 'Choose a backup or a JSON export from Doorbook.';
@@ -28,15 +34,11 @@ export function checkFileSize(bytes: number): void {
     throw new FileError(`The file is over ${MAX_FILE_MEGABYTES} MB, which is too large to import.`);
 }
 
-export function decodeFile(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+function parseJson(text: string | undefined): unknown {
+  if (text === undefined)
     throw new FileError(`The file is not JSON text in UTF-8, or it was cut short. ${WHAT_TO_PICK}`);
-  }
-}
-
-function parseJson(text: string): unknown {
+  if (isTooDense(text))
+    throw new FileError(`The file has more entries than any Doorbook file can hold. ${WHAT_TO_PICK}`);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -61,11 +63,15 @@ function checkVersion(json: unknown): void {
   }
 }
 
-/** Throws a `FileError` at the first fault. */
-export function* readFile(text: string): Steps<CheckedFile> {
+/** Takes undefined for a file that is not UTF-8. Throws a `FileError` at the first fault. */
+export function* readFile(text: string | undefined): Steps<CheckedFile> {
   const json = parseJson(text);
   checkVersion(json);
-  const { exportedAt, notesIncluded, settings, territories } = checkRecord(FileSchema, json, 'The file');
+  const { exportedAt, settings, territories, drafts, deleted, ...marks } = checkRecord(
+    FileSchema,
+    json,
+    'The file',
+  );
 
   const reader = new TreeReader();
   for (const [index, entry] of territories.entries()) {
@@ -77,10 +83,24 @@ export function* readFile(text: string): Steps<CheckedFile> {
   }
   return {
     exportedAt: exportedAt ?? undefined,
-    notesIncluded,
+    ...marks,
     settings: settings
       ? Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== null))
       : undefined,
-    lists: reader.lists,
+    lists: {
+      ...reader.lists,
+      drafts: drafts.map((draft) => checkRecord(DRAFT_CHECK, draft, 'The drafts')),
+      deleted: yield* within(
+        1,
+        1,
+        mapInSteps(deleted, RECORDS_PER_STEP, (entry) =>
+          checkRecord(DELETION_CHECK, entry, 'The deleted ids'),
+        ),
+      ),
+    },
   };
+}
+
+export function decodeFile(bytes: Uint8Array): string {
+  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
 }

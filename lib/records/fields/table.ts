@@ -38,3 +38,9 @@ export const FIELD_GROUPS = perTable((table) => {
     ([lead, names]): FieldGroup => [lead, ...names.filter((name) => name !== lead)],
   );
 });
+
+export const FLAG_GROUP = FIELD_GROUPS.houses.find(([lead]) => lead === 'doNotCall') as FieldGroup;
+
+export function fieldOf(collection: keyof typeof FIELDS, name: string): Field {
+  return (FIELDS[collection] as FieldTable)[name] as Field;
+}

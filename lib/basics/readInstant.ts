@@ -1,4 +1,4 @@
-import { toInstant, type Instant } from '@/lib/basics/instants';
+import { toInstant, type Instant } from './instants';
 
 /** As the app writes it, on a day that needs no calendar to check. Nearly every time in a file is one of these. */
 const SURELY_VALID =

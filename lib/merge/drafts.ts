@@ -1,0 +1,64 @@
+import { isSameData } from '@/lib/basics/isSameData';
+import type { Records } from '@/lib/records/records';
+import { TREE_COLLECTIONS } from '@/lib/records/tree';
+import { EARLIER_VERSION, NO_PARENT, type Draft, type House } from '@/lib/records/types';
+
+import { newlyForgottenAt } from './forgetting';
+import { findLocal } from './matching/byId';
+import type { Levels, Match } from './matching/Level';
+import type { Merging } from './request';
+import { comparable } from './settle';
+import { losingText } from './values/typedText';
+
+export function draftsOf({ local }: Match, records: Records): Draft[] {
+  return local.flatMap(({ id }) => records.childrenOf('drafts', id));
+}
+
+/** Drafts follow their record to its merged id. */
+export function survivingDrafts(match: Match, records: Records): Draft[] {
+  const ownerId = match.merged.id;
+  const forgottenAt = newlyForgottenAt(match) ?? '';
+  return draftsOf(match, records)
+    .filter(({ savedAt }) => match.fate === 'stays' && savedAt > forgottenAt)
+    .map((draft) => (draft.ownerId === ownerId ? draft : { ...draft, ownerId }));
+}
+
+/** Text typed on this phone that loses the merge. */
+export function earlierVersions(
+  match: Match,
+  levels: Levels,
+  merging: Merging,
+  newId: () => string,
+): Draft[] {
+  const { records, source, now } = merging;
+  const remembered = (copies: Match['local']): Match['local'] =>
+    copies.map((copy) => comparable(levels[match.collection], match, copy));
+  const held = draftsOf(match, records).filter(({ form }) => form === EARLIER_VERSION);
+  return losingText(
+    { ...match, local: remembered(match.local), incoming: remembered(match.incoming) },
+    source,
+  )
+    .filter((values) => !held.some((draft) => isSameData(draft.values, values)))
+    .map((values) => ({
+      id: newId(),
+      ownerId: match.merged.id,
+      form: EARLIER_VERSION,
+      values,
+      savedAt: now,
+    }));
+}
+
+/** Those of a backup's or unread part's drafts whose record is still here. */
+export function restoredDrafts(drafts: readonly Draft[], levels: Levels, records: Records): Draft[] {
+  return drafts.flatMap((draft) => {
+    if (records.get('drafts', draft.id)) return [];
+    if (draft.ownerId === NO_PARENT) return draft;
+    return TREE_COLLECTIONS.flatMap((collection) => {
+      const own = findLocal(records, collection, draft.ownerId);
+      const match = levels[collection].find(own?.id ?? draft.ownerId);
+      const owner = match ? match.fate === 'stays' && match.merged : own;
+      const isWanted = owner && draft.savedAt > ((owner as Partial<House>).forgottenAt ?? '');
+      return isWanted ? { ...draft, ownerId: owner.id } : [];
+    });
+  });
+}

@@ -1,0 +1,44 @@
+import { isSameData } from '@/lib/basics/isSameData';
+import { forEachInSteps, type Steps } from '@/lib/basics/steps';
+import type { Change } from '@/lib/changes/changeSet';
+import type { AnyRecord, Collection, RecordLists } from '@/lib/records/types';
+
+import type { Deletions } from './Deletions';
+import { draftsOf, earlierVersions, restoredDrafts, survivingDrafts } from './drafts';
+import type { Levels, Match } from './matching/Level';
+import type { Merging } from './request';
+
+export function isUnchanged({ fate, local, merged }: Match): boolean {
+  return fate === 'stays' && local.length === 1 && isSameData(local[0], merged);
+}
+
+/** What the settled matches change on the phone. */
+export function* mergedChanges(
+  changed: readonly Match[],
+  { drafts = [], settings = [] }: Partial<RecordLists>,
+  { levels, deletions, merging }: { levels: Levels; deletions: Deletions; merging: Merging },
+  newId: () => string,
+): Steps<Change[]> {
+  const { records } = merging;
+  const changes: Change[] = [];
+  const set = (collection: Collection, id: string, after: AnyRecord | undefined): void => {
+    const before = records.get(collection, id);
+    if (!isSameData(before, after)) changes.push({ collection, id, before, after });
+  };
+
+  yield* forEachInSteps(changed, (match) => {
+    const { collection, local, merged, fate } = match;
+    if (fate === 'stays') set(collection, merged.id, merged);
+    if (local.length === 0) return;
+    for (const { id } of local) if (fate !== 'stays' || id !== merged.id) set(collection, id, undefined);
+
+    const surviving = new Map(survivingDrafts(match, records).map((draft) => [draft.id, draft]));
+    for (const { id } of draftsOf(match, records)) set('drafts', id, surviving.get(id));
+    if (fate === 'stays')
+      for (const draft of earlierVersions(match, levels, merging, newId)) set('drafts', draft.id, draft);
+  });
+  deletions.entriesAfter(levels).forEach((deletion, id) => set('deleted', id, deletion));
+  for (const draft of restoredDrafts(drafts, levels, records)) set('drafts', draft.id, draft);
+  for (const record of settings) set('settings', record.id, record);
+  return changes;
+}

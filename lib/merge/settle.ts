@@ -1,0 +1,104 @@
+import { strictlyAfter, type Instant } from '@/lib/basics/instants';
+import { withTimes } from '@/lib/changes/stamp';
+import { countedFrom, DATE_FIELD } from '@/lib/records/futureDates';
+import { fieldsOf, PARENT_FIELD, parentIdOf, type TreeRecord } from '@/lib/records/tree';
+import type { House, ReturnVisit, Visit } from '@/lib/records/types';
+
+import type { Deletions } from './Deletions';
+import { predatesForgetting, withoutForgotten } from './forgetting';
+import { copiesOf, type Level, type Levels, type Match } from './matching/Level';
+import type { Merging } from './request';
+import { addOthersCopy } from './values/othersCopies';
+import { mergeOwnCopies } from './values/ownCopies';
+import { hasSameValues } from './values/rank';
+import { withImportedTextNoted } from './values/typedText';
+
+function parentOf(level: Level, record: TreeRecord): Match | undefined {
+  return level.above?.find(parentIdOf(level.collection, record));
+}
+
+/** A copy under its parent's merged id, and without what has been forgotten. */
+export function comparable(level: Level, match: Match, copy: TreeRecord): TreeRecord {
+  const field = PARENT_FIELD[level.collection];
+  const parentId = parentOf(level, copy)?.merged.id;
+  const placed =
+    field && parentId && fieldsOf(copy)[field] !== parentId ? { ...copy, [field]: parentId } : copy;
+  return level.collection === 'houses' ? withoutForgotten(match as Match<House>, placed as House) : placed;
+}
+
+function mergeValues(level: Level, match: Match, merging: Merging): void {
+  copiesOf(match).forEach((original, index) => {
+    const copy = comparable(level, match, original);
+    if (index === 0) match.merged = copy;
+    if (merging.source === 'others') {
+      if (index >= match.local.length) addOthersCopy(match, copy, merging);
+    } else if (index > 0) match.merged = mergeOwnCopies(level.collection, match.merged, copy);
+  });
+  match.parent = parentOf(level, match.merged);
+}
+
+/** A move into a place that the other side deleted is taken back, so that the record is not lost with it. */
+function avoidDeletedParent(level: Level, match: Match, now: Instant): void {
+  const { merged } = match;
+  const field = PARENT_FIELD[level.collection];
+  const refuge = copiesOf(match).find((copy) => (parentOf(level, copy)?.fate ?? 'stays') === 'stays');
+  match.parent = parentOf(level, refuge ?? match.local[0] ?? merged);
+  if (!field || !refuge) return;
+  match.merged = {
+    ...merged,
+    [field]: match.parent?.merged.id ?? fieldsOf(refuge)[field],
+    editedAt: withTimes(merged.editedAt, [field], () => strictlyAfter(merged.editedAt?.[field], now)),
+  };
+}
+
+/** A call is wherever its person is. Without them it is a plain visit. */
+function followPerson(match: Match<Visit>, levels: Levels, { records, source }: Merging): void {
+  const { returnVisitId, houseId } = match.merged;
+  if (returnVisitId === undefined) return;
+  const found = levels.returnVisits.find(returnVisitId) as Match<ReturnVisit> | undefined;
+  const person = found ? found.fate === 'stays' && found.merged : records.get('returnVisits', returnVisitId);
+  if (person) {
+    if (person.houseId !== houseId) match.merged = { ...match.merged, houseId: person.houseId };
+    match.parent = levels.houses.find(person.houseId);
+    return;
+  }
+  // The link waits for someone who was only unread, and never deleted.
+  const isAwaited =
+    !found &&
+    !records.get('deleted', returnVisitId) &&
+    (source !== 'others' || match.local.some((own) => own.returnVisitId === returnVisitId));
+  if (!isAwaited) match.merged = { ...match.merged, returnVisitId: undefined };
+}
+
+/** A date that arrives from the future counts from its first arrival, on any of the user's devices. */
+function countFutureDate(match: Match, field: string, now: Instant): void {
+  const { collection, local, merged } = match;
+  const hasDate = (copy: TreeRecord): boolean => hasSameValues(copy, merged, [field]);
+  if (local.length > 0) {
+    const [countsFrom] = copiesOf(match)
+      .flatMap((copy) => (hasDate(copy) ? (copy.countsFrom ?? []) : []))
+      .sort();
+    if (countsFrom !== merged.countsFrom) match.merged = { ...merged, countsFrom };
+  }
+  if (!local.some(hasDate)) match.merged = countedFrom(collection, match.merged, now);
+}
+
+/** Works out one match's values and fate. The levels above it are already settled. */
+export function settle(match: Match, levels: Levels, deletions: Deletions, merging: Merging): void {
+  const { collection } = match;
+  const { source, now } = merging;
+  const level = levels[collection];
+  mergeValues(level, match, merging);
+  if (collection === 'visits') followPerson(match as Match<Visit>, levels, merging);
+  if (match.parent && match.parent.fate !== 'stays') avoidDeletedParent(level, match, now);
+  deletions.decide(match);
+
+  const callOn = (match.merged as Partial<Visit>).returnVisitId;
+  if (predatesForgetting(match) && !(callOn && levels.returnVisits.find(callOn))) match.fate = 'forgotten';
+  if (match.fate !== 'stays' || (match.merged === match.local[0] && source !== 'unreadParts')) return;
+
+  const dateField = DATE_FIELD[collection];
+  if (dateField) countFutureDate(match, dateField, now);
+  if (source === 'otherDevice' || (source !== 'others' && match.local.length > 0))
+    match.merged = withImportedTextNoted(match, source);
+}
