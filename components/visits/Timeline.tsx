@@ -1,16 +1,17 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PageList } from '@/components/layout/PageList';
 import { Card } from '@/components/ui/Card';
+import { CardSlice } from '@/components/ui/CardSlice';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useToday } from '@/hooks/clock/useClock';
 import { EPOCH, type Instant } from '@/lib/basics/instants';
 import { formatDate } from '@/lib/format/dates';
 import type { Visit } from '@/lib/records/types';
-import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { TimelineEntry } from './TimelineEntry';
 
@@ -20,6 +21,8 @@ interface TimelineProps {
   /** Where to draw the divider. */
   campaignStartedAt?: Instant;
   emptyText: string;
+  ofOnePerson?: boolean;
+  footer?: ReactNode;
   /** What scrolls above the visits. */
   children: ReactNode;
 }
@@ -28,17 +31,22 @@ export function Timeline({
   visits,
   campaignStartedAt = EPOCH,
   emptyText,
+  ofOnePerson,
+  footer,
   children,
 }: TimelineProps): ReactNode {
-  const styles = useStyles();
   const today = useToday();
   const isOld = (visit: Visit | undefined): boolean => visit !== undefined && visit.at < campaignStartedAt;
+  // Kept here, since the list hands one row's component on to other visits as it scrolls.
+  const [unfolded, setUnfolded] = useState<readonly string[]>([]);
+  const unfold = useCallback((id: string) => setUnfolded((ids) => [...ids, id]), []);
 
   return (
     <PageList
       isJoined
       items={visits}
       header={children}
+      footer={footer}
       empty={
         <Card>
           <Text size="small" color="quiet">
@@ -47,43 +55,25 @@ export function Timeline({
         </Card>
       }
       renderItem={(visit, index) => (
-        <View style={[styles.slice, index === 0 && styles.first, index === visits.length - 1 && styles.last]}>
+        <CardSlice isFirst={index === 0} isLast={index === visits.length - 1}>
           {isOld(visit) && !isOld(visits[index - 1]) && (
             <Row style={styles.divider}>
-              <View style={styles.rule} />
-              <Text centered size="caption" color="quiet">
+              <Icon glyph="campaign" size={14} color="quiet" />
+              <Text size="caption" weight="medium" color="quiet">
                 Campaign began {formatDate(campaignStartedAt, today)}
               </Text>
-              <View style={styles.rule} />
             </Row>
           )}
-          <TimelineEntry visit={visit} />
-        </View>
+          <TimelineEntry
+            visit={visit}
+            ofOnePerson={ofOnePerson}
+            showsAll={unfolded.includes(visit.id)}
+            onShowAll={unfold}
+          />
+        </CardSlice>
       )}
     />
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  slice: {
-    paddingHorizontal: SPACE.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    paddingTop: SPACE.sm,
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  last: {
-    paddingBottom: SPACE.sm,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-  divider: { paddingVertical: SPACE.sm },
-  rule: { flex: 1, minWidth: SPACE.lg, height: 1, backgroundColor: colors.border },
-}));
+const styles = StyleSheet.create({ divider: { justifyContent: 'center', paddingTop: SPACE.md } });

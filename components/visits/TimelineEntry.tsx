@@ -1,34 +1,80 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Folded } from '@/components/ui/LongText';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useToday } from '@/hooks/clock/useClock';
+import { useLooseNotes } from '@/hooks/drafts/useLooseNotes';
 import { goTo } from '@/hooks/navigation/go';
 import { useRecords } from '@/hooks/records/useRecords';
-import { findDraft } from '@/lib/actions/drafts';
+import { markOf } from '@/lib/drafts/looseNotes';
 import { formatDateTime } from '@/lib/format/dates';
 import { OUTCOME_LABELS } from '@/lib/format/words';
-import { EARLIER_VERSION, type Visit } from '@/lib/records/types';
+import { FIELDS } from '@/lib/records/fields/table';
+import type { Visit } from '@/lib/records/types';
+import { useLook } from '@/lib/theme/useLook';
+import { REPEATED_FIELDS } from '@/lib/visits/recentValues';
+import { personCalledOn } from '@/lib/visits/target';
 
 import { OUTCOME_LOOKS } from './outcomeLooks';
 import { Wishes } from './Wishes';
 
-export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Visit }): ReactNode {
-  const { id, outcome, at, notes, returnVisitId = '' } = visit;
-  const personLabel = useRecords((records) => records.get('returnVisits', returnVisitId)?.personLabel);
-  const hasEarlierVersion = useRecords(
-    (records) => findDraft(records, { ownerId: id, form: EARLIER_VERSION }) !== undefined,
+/** The scripture read, what was left, and any text of the visit's that is not saved in it. */
+function Tags({ visit }: { visit: Visit }): ReactNode {
+  const backgroundColor = useLook().colors.tones.neutral.fill;
+  const marks = [...new Set(useLooseNotes([visit.id]).map(markOf))];
+  const names = REPEATED_FIELDS.filter((name) => visit[name]);
+  if (marks.length + names.length === 0) return null;
+  return (
+    <Row wrap gap="xs" style={styles.tags}>
+      {names.map((name) => (
+        <View key={name} style={[styles.tag, { backgroundColor }]}>
+          <Text size="caption" tone="neutral">
+            {FIELDS.visits[name].label}{' '}
+            <Text size="caption" weight="semibold" tone="neutral">
+              {visit[name]}
+            </Text>
+          </Text>
+        </View>
+      ))}
+      {marks.map((mark) => (
+        <Badge key={mark} tone="warning" label={mark} />
+      ))}
+    </Row>
   );
-  const today = useToday();
+}
+
+interface TimelineEntryProps {
+  visit: Visit;
+  /** Among one person's calls, the date tells entries apart better than the outcome does. */
+  ofOnePerson?: boolean;
+  showsAll: boolean;
+  onShowAll: (id: string) => void;
+}
+
+export const TimelineEntry = memo(function TimelineEntry({
+  visit,
+  ofOnePerson,
+  showsAll,
+  onShowAll,
+}: TimelineEntryProps): ReactNode {
+  const { id, outcome, byLetter, notes } = visit;
+  const personLabel = useRecords((records) => personCalledOn(records, visit)?.personLabel);
+  const when = formatDateTime(visit.at, useToday());
+  const what = byLetter ? FIELDS.visits.byLetter.label : OUTCOME_LABELS[outcome];
 
   return (
-    <Folded texts={[notes, visit.interests, visit.requests]}>
+    <Folded
+      texts={[notes, visit.interests, visit.requests]}
+      showsAll={showsAll}
+      onShowAll={() => onShowAll(id)}
+    >
       {(shown) => (
         <Touchable
           testID="visit"
@@ -36,18 +82,18 @@ export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Vis
           onPress={() => goTo('/visit/[id]', { id })}
           style={styles.entry}
         >
-          <IconTile {...OUTCOME_LOOKS[outcome]} />
+          <IconTile {...OUTCOME_LOOKS[outcome]} {...(byLetter && { glyph: 'letter' })} />
           <Column fill>
             <Row spread>
               <Text weight="semibold" isChrome>
-                {OUTCOME_LABELS[outcome]}
+                {ofOnePerson ? when : what}
               </Text>
               <Icon glyph="edit" size={16} color="quiet" />
             </Row>
             <Text size="caption" color="quiet">
-              {formatDateTime(at, today)}
+              {ofOnePerson ? what : when}
             </Text>
-            {personLabel !== undefined && (
+            {!ofOnePerson && personLabel !== undefined && (
               <Text size="small" weight="medium" color="brand">
                 Call on {personLabel}
               </Text>
@@ -58,11 +104,7 @@ export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Vis
               </Text>
             )}
             <Wishes of={visit} shown={shown} />
-            {hasEarlierVersion && (
-              <Text size="caption" tone="warning">
-                An import replaced text here. Tap to compare.
-              </Text>
-            )}
+            <Tags visit={visit} />
           </Column>
         </Touchable>
       )}
@@ -71,5 +113,7 @@ export const TimelineEntry = memo(function TimelineEntry({ visit }: { visit: Vis
 });
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.sm },
+  entry: { flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.md },
+  tags: { marginTop: SPACE.xs },
+  tag: { maxWidth: '100%', paddingHorizontal: SPACE.sm, paddingVertical: 2, borderRadius: RADIUS.control },
 });
