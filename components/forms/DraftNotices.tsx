@@ -5,16 +5,16 @@ import type { FormControls } from '@/hooks/forms/useForm';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useSave } from '@/hooks/records/useSave';
 import { discardDrafts } from '@/lib/actions/drafts';
+import { earlierVersionsFor } from '@/lib/drafts/looseNotes';
 import { formatDate } from '@/lib/format/dates';
-import { EARLIER_VERSION, type Draft } from '@/lib/records/types';
+import type { Draft } from '@/lib/records/types';
 import { confirm } from '@/lib/stores/overlay.store';
 
 /** What a form holds besides its record: a restored draft, and text that an import replaced. */
 export function DraftNotices({ form }: { form: FormControls }): ReactNode {
   const save = useSave();
-  const drafts = useRecords((records) => records.childrenOf('drafts', form.ownerId));
-  const earlierVersions = drafts.filter(
-    (draft) => draft.form === EARLIER_VERSION && draft.id !== form.takenVersionId,
+  const earlierVersions = useRecords((records) =>
+    earlierVersionsFor(records, form).filter(({ id }) => id !== form.takenVersionId),
   );
 
   const discard = async ({ id, savedAt }: Draft): Promise<void> => {
@@ -22,7 +22,10 @@ export function DraftNotices({ form }: { form: FormControls }): ReactNode {
     if (
       await confirm({ title: 'Discard the earlier version?', message, label: 'Discard', destructive: true })
     ) {
-      await save(discardDrafts([id]), { subject: 'Discarding the earlier version' });
+      await save(discardDrafts([id]), {
+        subject: 'Discarding the earlier version',
+        done: 'Earlier version discarded',
+      });
     }
   };
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { TOUCH_TARGET } from '@/constants/theme';
 import { useToday } from '@/hooks/clock/useClock';
 import { useServices } from '@/hooks/phone/useServices';
 import type { Instant } from '@/lib/basics/instants';
@@ -8,7 +10,10 @@ import { localTime } from '@/lib/format/localTime';
 import type { DateInputProps } from '@/lib/services/dateInput';
 import { useLook } from '@/lib/theme/useLook';
 
-import { Field } from './Field';
+import { Field, FieldLabel } from './Field';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 import { ValueBox } from './ValueBox';
 
 interface DateFieldProps extends Pick<DateInputProps, 'label' | 'onChange'> {
@@ -17,6 +22,8 @@ interface DateFieldProps extends Pick<DateInputProps, 'label' | 'onChange'> {
   /** Where the picker starts when there is no date. */
   suggestion?: Instant;
   mode?: DateInputProps['mode'];
+  /** One quiet line, for a date that is usually right already. */
+  isCompact?: boolean;
   hint?: string;
   error?: string;
 }
@@ -27,6 +34,7 @@ export function DateField({
   suggestion,
   mode = 'datetime',
   onChange,
+  isCompact,
   hint,
   error,
 }: DateFieldProps): ReactNode {
@@ -41,7 +49,7 @@ export function DateField({
   };
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={isCompact ? undefined : label} hint={hint} error={error}>
       <DateInput
         label={label}
         value={value || (suggestion ?? today)}
@@ -50,8 +58,25 @@ export function DateField({
         dark={colors.isDark}
         onChange={pick}
       >
-        <ValueBox text={text} glyph="calendar" isAtFault={error !== undefined} />
+        {isCompact ? (
+          <Row spread wrap style={styles.line}>
+            <FieldLabel>{label}</FieldLabel>
+            <Row gap="xs" style={styles.value}>
+              <Text size="small" weight="semibold" color={error ? 'danger' : 'brand'}>
+                {text}
+              </Text>
+              <Icon glyph="down" size={16} color="quiet" />
+            </Row>
+          </Row>
+        ) : (
+          <ValueBox text={text} glyph="calendar" isAtFault={error !== undefined} />
+        )}
       </DateInput>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { minHeight: TOUCH_TARGET, alignContent: 'center', rowGap: 0 },
+  value: { maxWidth: '100%' },
+});

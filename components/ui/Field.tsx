@@ -4,14 +4,22 @@ import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
-import { Row } from './Stack';
 import { Text } from './Text';
 
 /** A form gives a new function each time that Save is refused. Fields at fault call it to be scrolled to. */
 export const RevealContext = createContext<((field: View) => void) | undefined>(undefined);
 
+export function FieldLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text size="small" weight="medium" color="secondary">
+      {children}
+    </Text>
+  );
+}
+
 interface FieldProps {
-  label: string;
+  /** Left out where the control shows its own. */
+  label?: string;
   counter?: string;
   hint?: string;
   error?: string;
@@ -29,17 +37,13 @@ export function Field({ label, counter, hint, error, children }: FieldProps): Re
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>
-      <Row spread wrap gap="xs">
-        <Text size="small" weight="medium" color="secondary">
-          {label}
-        </Text>
-        {counter !== undefined && (
-          <Text size="caption" color={error ? 'danger' : 'quiet'}>
-            {counter}
-          </Text>
-        )}
-      </Row>
+      {label !== undefined && <FieldLabel>{label}</FieldLabel>}
       {children}
+      {counter !== undefined && (
+        <Text size="caption" color={error ? 'danger' : 'quiet'} style={styles.counter}>
+          {counter}
+        </Text>
+      )}
       {error !== undefined && (
         <Text role="alert" size="small" color="danger">
           {error}
@@ -56,6 +60,7 @@ export function Field({ label, counter, hint, error, children }: FieldProps): Re
 
 export const useFieldStyles = themedStyles((colors) => ({
   field: { gap: SPACE.xs },
+  counter: { alignSelf: 'flex-end' },
   box: {
     minHeight: TOUCH_TARGET,
     padding: SPACE.md,

@@ -1,21 +1,29 @@
-import { useState, type ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
 import { useLook } from '@/lib/theme/useLook';
 
 import { useFieldStyles } from './Field';
 import { useTypography } from './Text';
 
-interface TextBoxProps extends TextInputProps {
+const PADDING_AND_BORDER = (SPACE.md + 1) * 2;
+/** A phone's box grows with its text by itself. A browser's must be asked to. */
+const GROWS = { textAlignVertical: 'top', fieldSizing: 'content' } as TextStyle;
+
+export interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  /** How tall a box of several lines starts. */
+  lines?: number;
   isAtFault?: boolean;
   isChrome?: boolean;
 }
 
 /** Never give it `maxLength`, which cuts pasted text without a word. */
-export function TextBox({ isAtFault, isChrome, style, ...rest }: TextBoxProps): ReactNode {
+export function TextBox({ lines = 2, isAtFault, isChrome, style, ...rest }: TextBoxProps): ReactNode {
   const { colors } = useLook();
   const styles = useFieldStyles();
-  const { lineHeight, ...typography } = useTypography({ isChrome });
+  const { lineHeight = 0, ...typography } = useTypography({ isChrome });
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
@@ -30,7 +38,7 @@ export function TextBox({ isAtFault, isChrome, style, ...rest }: TextBoxProps): 
       style={[
         styles.box,
         typography,
-        rest.multiline && { lineHeight },
+        rest.multiline && [GROWS, { lineHeight, minHeight: lines * lineHeight + PADDING_AND_BORDER }],
         isFocused && styles.focused,
         isAtFault && styles.atFault,
         style,

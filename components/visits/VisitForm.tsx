@@ -1,27 +1,34 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useNextDatePrompt } from '@/components/schedule/useNextDatePrompt';
-import type { ButtonProps } from '@/components/ui/Button';
-import { ChoiceField } from '@/components/ui/Choices';
-import { DateField } from '@/components/ui/DateField';
+import { Choices } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { useToday } from '@/hooks/clock/useClock';
-import { goBack, goOnTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import { useVisitForm, type VisitTarget } from '@/hooks/visits/useVisitForm';
-import { currentInstant } from '@/lib/basics/instants';
-import { withWishes } from '@/lib/exchange/export/noteLines';
-import { formatDate, formatNearDate } from '@/lib/format/dates';
-import { shortened } from '@/lib/format/shortened';
+import { Toggle } from '@/components/ui/Toggle';
+import { SPACE } from '@/constants/theme';
+import { goBack } from '@/hooks/navigation/go';
+import { useDeleteVisit } from '@/hooks/visits/useDeleteVisit';
+import { useVisitForm } from '@/hooks/visits/useVisitForm';
 import { OUTCOME_LABELS } from '@/lib/format/words';
-import { placeOf, streetAddress } from '@/lib/places/address';
-import { orderedVisits } from '@/lib/places/order';
 import { FIELDS } from '@/lib/records/fields/table';
-import { hasNotes } from '@/lib/records/privacy';
-import { addedIds, type Receipt } from '@/lib/storage/repository';
+import { WISH_NAMES } from '@/lib/returnVisits/wishes';
+import type { Receipt } from '@/lib/storage/repository';
+import { useLook } from '@/lib/theme/useLook';
+import { REPEATED_FIELDS } from '@/lib/visits/recentValues';
+import type { VisitTarget } from '@/lib/visits/target';
+
+import { CallAgain } from './CallAgain';
+import { LastNote } from './LastNote';
+import { RepeatedValueField } from './RepeatedValueField';
+import { VisitTime } from './VisitTime';
+
+const WISH_WIDTH = 130;
+/** Past this, a half-width box would be a tall, thin column. */
+const SHORT_WISH = 48;
 
 function titleOf({ visit, person }: VisitTarget): string {
   if (visit) return 'Edit visit';
@@ -29,67 +36,72 @@ function titleOf({ visit, person }: VisitTarget): string {
 }
 
 export function VisitForm(target: VisitTarget): ReactNode {
-  const { houseId, visit, person } = target;
-  const { form, submit, remove } = useVisitForm(target);
-  const place = useRecords((records) => placeOf(records, houseId));
-  const lastNote = useRecords((records) =>
-    orderedVisits(records, houseId).find((other) => other.id !== visit?.id && hasNotes(other)),
-  );
+  const { visit, person } = target;
+  const { form, entry, address, calledOn, recent, submit } = useVisitForm(target);
+  const remove = useDeleteVisit();
   const askNextDate = useNextDatePrompt();
-  const today = useToday();
+  const { fontScale } = useLook();
+  const hasLongWish = WISH_NAMES.some((name) => form.values[name].length > SHORT_WISH);
 
   const leave = (receipt: Receipt): void => {
     goBack();
     if (person) askNextDate(person, receipt);
   };
-  const addPerson = (receipt: Receipt): void => {
-    const firstCall = visit?.id ?? addedIds(receipt, 'visits')[0];
-    goOnTo('/house/[id]/add-return-visit', { id: houseId, firstCall });
-  };
-  const buttons: ButtonProps[] = [{ label: 'Save', onPress: () => submit(leave) }];
-  if (!person && !visit?.returnVisitId) {
-    buttons.push({ label: 'Save and add return visit', variant: 'bare', onPress: () => submit(addPerson) });
-  }
 
   return (
     <FormScreen
       title={titleOf(target)}
-      subtitle={[person?.personLabel, streetAddress(place)].filter(Boolean).join(' · ')}
+      subtitle={calledOn ? `${calledOn.personLabel} · ${address}` : address}
       action={
         visit && (
           <IconButton glyph="delete" label="Delete visit" color="danger" onPress={() => remove(visit)} />
         )
       }
       form={form}
-      buttons={buttons}
+      buttons={[{ label: 'Save', onPress: () => submit(leave) }]}
     >
-      {lastNote && (
-        <Notice
-          title={`Last note, ${formatDate(lastNote.at, today)}`}
-          message={shortened(withWishes(lastNote.notes, lastNote))}
-          maxLines={4}
-        />
-      )}
-      <ChoiceField label="Outcome" options={OUTCOME_LABELS} {...form.field('outcome')} />
-      <DateField
-        label="Date and time"
-        hint={
-          form.values.at < place.territory.campaignStartedAt
-            ? 'This is before the campaign began, so it will not change the status.'
-            : undefined
-        }
-        {...form.field('at')}
-      />
-      {form.restored && !visit && form.values.at < today && (
-        <Notice
-          tone="warning"
-          title={`This draft is dated ${formatNearDate(form.values.at, today)}`}
-          actions={[{ label: 'Date it now', onPress: () => form.set({ at: currentInstant() }) }]}
-        />
-      )}
-      <TextField rule={FIELDS.visits.notes} {...form.field('notes')} />
-      <TextField rule={FIELDS.visits.interests} {...form.field('interests')} />
-      <TextField rule={FIELDS.visits.requests} {...form.field('requests')} />
+      <LastNote target={target} isCall={calledOn !== undefined} />
+      <Column gap="md" style={styles.fields}>
+        <Column>
+          <VisitTime target={target} entry={entry} {...form.field('at')} />
+          <Field error={form.field('outcome').error}>
+            <Choices label="Outcome" options={OUTCOME_LABELS} {...form.field('outcome')} />
+          </Field>
+          {visit?.byLetter && form.values.outcome === 'literature_left' && (
+            <Toggle
+              label={FIELDS.visits.byLetter.label}
+              isOn={form.values.letter === 'on'}
+              onChange={(isOn) => form.set({ letter: isOn ? 'on' : 'off' })}
+            />
+          )}
+        </Column>
+        <TextField rule={FIELDS.visits.notes} {...form.field('notes')} />
+        <Row wrap style={styles.wishes}>
+          {WISH_NAMES.map((name) => (
+            <Column key={name} fill style={{ minWidth: hasLongWish ? '100%' : WISH_WIDTH * fontScale }}>
+              <TextField rule={FIELDS.visits[name]} lines={1} {...form.field(name)} />
+            </Column>
+          ))}
+        </Row>
+        <Column gap="sm">
+          {REPEATED_FIELDS.map((name) => (
+            <RepeatedValueField
+              key={name}
+              rule={FIELDS.visits[name]}
+              recent={recent[name]}
+              {...form.field(name)}
+            />
+          ))}
+        </Column>
+        {person && <TextField rule={FIELDS.returnVisits.nextTopic} lines={1} {...form.field('nextTopic')} />}
+        {!calledOn && <CallAgain form={form} />}
+      </Column>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The date's row brings its own air.
+  fields: { marginTop: -SPACE.sm },
+  wishes: { alignItems: 'flex-start' },
+});

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { goBack } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
 import { useSave, type SaveOptions } from '@/hooks/records/useSave';
-import { discardDrafts, keepDraft } from '@/lib/actions/drafts';
+import { discardDrafts, keepDraft, type DraftKey } from '@/lib/actions/drafts';
 import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
 import { InputError, type FieldProblems } from '@/lib/records/limits';
@@ -22,8 +22,7 @@ export interface Submission extends SaveOptions {
 }
 
 /** What the frame around any form needs. */
-export interface FormControls {
-  ownerId: string;
+export interface FormControls extends DraftKey {
   /** Counts the times that Save was refused. */
   refusals: number;
   hasProblems: boolean;
@@ -95,6 +94,7 @@ export function useForm<Values extends Record<keyof Values, string>>(
   };
 
   return {
+    form: options.form,
     ownerId: options.ownerId,
     values,
     set,

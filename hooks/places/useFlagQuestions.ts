@@ -18,8 +18,8 @@ interface FlagQuestions {
     from: Outcome | undefined,
     to: Outcome | undefined,
   ) => Promise<FlagChoices | undefined>;
-  /** Whether to go on with something at a house. It asks only if the house is flagged. */
-  mayProceed: (houseId: string, label: string) => Promise<boolean>;
+  /** Whether to go on with something at a house. It asks only if the house is flagged, or is about to be. */
+  mayProceed: (houseId: string, label: string, alongside?: { setsFlag: boolean }) => Promise<boolean>;
 }
 
 function flagQuestions(records: Records): FlagQuestions {
@@ -54,8 +54,8 @@ function flagQuestions(records: Records): FlagQuestions {
         ],
       });
     },
-    mayProceed: async (houseId, label) =>
-      !isFlagged(houseId) ||
+    mayProceed: async (houseId, label, alongside) =>
+      !(isFlagged(houseId) || alongside?.setsFlag) ||
       confirm({
         title: FLAG_WARNING,
         message: `Someone at ${addressOf(records, houseId)} asked not to be visited.`,

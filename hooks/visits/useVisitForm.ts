@@ -1,86 +1,106 @@
 import { useState } from 'react';
 
-import { useForm, type Form } from '@/hooks/forms/useForm';
-import { goBack } from '@/hooks/navigation/go';
+import { useForm, type Form, type Submission } from '@/hooks/forms/useForm';
 import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
 import { useRecords } from '@/hooks/records/useRecords';
-import { useSave } from '@/hooks/records/useSave';
-import { checkedVisit, deleteVisit, editVisit, logVisit } from '@/lib/actions/visits';
-import { currentInstant } from '@/lib/basics/instants';
+import { useRepository } from '@/hooks/records/useRepository';
+import { returnVisitProblems } from '@/lib/actions/returnVisits';
+import { saveVisit, type VisitEntry } from '@/lib/actions/saveVisit';
+import { typedTexts, type TextsOf } from '@/lib/actions/texts';
+import { checkedVisit, visitProblems } from '@/lib/actions/visits';
+import { currentInstant, type Instant } from '@/lib/basics/instants';
 import { loggedMessage } from '@/lib/format/words';
 import { addressOf } from '@/lib/places/address';
-import { hasNotes } from '@/lib/records/privacy';
-import type { Outcome, ReturnVisit, Visit } from '@/lib/records/types';
-import type { Receipt } from '@/lib/storage/repository';
-import { confirm } from '@/lib/stores/overlay.store';
+import { refuseIfAny } from '@/lib/records/limits';
+import type { Outcome, ReturnVisit } from '@/lib/records/types';
+import { recentValues, type RepeatedField } from '@/lib/visits/recentValues';
+import { personCalledOn, type VisitTarget } from '@/lib/visits/target';
 
-export interface VisitTarget {
-  houseId: string;
-  /** The visit to edit. */
-  visit?: Visit;
-  /** The person whom a new visit is a call on. */
-  person?: ReturnVisit;
-}
-
-interface VisitValues extends Pick<Visit, 'at' | 'notes' | 'interests' | 'requests'> {
+export interface VisitValues extends Required<TextsOf<'visits'>> {
   outcome: Outcome | '';
+  at: Instant;
+  letter: 'on' | 'off';
+  callAgain: 'on' | 'off';
+  personLabel: string;
+  nextTopic: string;
+  nextVisitAt: Instant;
 }
 
 interface VisitFormState {
   form: Form<VisitValues>;
-  submit: (after: (receipt: Receipt) => void) => Promise<void>;
-  remove: (visit: Visit) => Promise<void>;
+  entry: VisitEntry;
+  address: string;
+  /** Whom the visit is a call on. With nobody, the form offers "Call again". */
+  calledOn: ReturnVisit | undefined;
+  recent: Record<RepeatedField, string[]>;
+  submit: (after: Submission['after']) => Promise<void>;
 }
 
-export function useVisitForm({ houseId, visit, person }: VisitTarget): VisitFormState {
-  const address = useRecords((records) => addressOf(records, houseId));
-  const { beforeOutcomeChange } = useFlagQuestions();
-  const save = useSave();
+function toEntry(values: VisitValues, { visit, person }: VisitTarget, mayCallAgain: boolean): VisitEntry {
+  const { outcome, at, letter, callAgain, personLabel, nextTopic, nextVisitAt, ...texts } = values;
+  return {
+    input: {
+      ...texts,
+      outcome: outcome || undefined,
+      at: at === visit?.at ? undefined : at,
+      byLetter: letter === 'on',
+    },
+    callAgain:
+      mayCallAgain && callAgain === 'on'
+        ? { personLabel, nextTopic, nextVisitAt: nextVisitAt || undefined }
+        : undefined,
+    nextTopic: person && nextTopic !== (person.nextTopic ?? '') ? nextTopic : undefined,
+  };
+}
+
+export function useVisitForm(target: VisitTarget): VisitFormState {
+  const { houseId, visit, person } = target;
+  const { records } = useRepository();
+  const address = useRecords(() => addressOf(records, houseId));
+  // Fixed at opening, since saving "Call again" links the visit while the form is still on screen.
+  const [calledOn] = useState(() => person ?? personCalledOn(records, visit));
+  const [recent] = useState(() => recentValues(records, houseId));
   const [openedAt] = useState(currentInstant);
-  const { outcome = '', at = openedAt, notes = '', interests = '', requests = '' } = visit ?? {};
+  const { beforeOutcomeChange, mayProceed } = useFlagQuestions();
   const form = useForm<VisitValues>({
     form: 'visit',
     ownerId: visit?.id ?? person?.id ?? houseId,
-    initial: { outcome, at, notes, interests, requests },
-    picked: ['at'],
-    incidental: ['outcome'],
+    initial: {
+      ...typedTexts('visits', visit),
+      outcome: visit?.outcome ?? '',
+      at: visit?.at ?? openedAt,
+      letter: visit?.byLetter ? 'on' : 'off',
+      callAgain: 'off',
+      personLabel: '',
+      nextTopic: person?.nextTopic ?? '',
+      nextVisitAt: '',
+    },
+    picked: ['at', 'nextVisitAt'],
+    incidental: ['outcome', 'letter', 'callAgain'],
     remembered: visit ? [] : ['at'],
   });
+  const entry = toEntry(form.values, target, !calledOn);
 
-  const submit: VisitFormState['submit'] = (after) =>
-    form.submit(async () => {
-      const { values } = form;
-      const input = {
-        ...values,
-        outcome: values.outcome || undefined,
-        at: values.at === visit?.at ? undefined : values.at,
-      };
-      const checked = checkedVisit(input, currentInstant());
-      const choices = await beforeOutcomeChange(houseId, visit?.outcome, checked.outcome);
-      return (
-        choices && {
-          action: visit
-            ? editVisit(visit.id, input, choices)
-            : logVisit(houseId, { ...input, returnVisitId: person?.id }, choices),
-          subject: address,
-          done: visit ? `${address}: visit updated` : loggedMessage(address, checked.outcome),
-          after,
-        }
-      );
-    });
+  const prepare = async (after: Submission['after']): Promise<Submission | undefined> => {
+    const { input, callAgain } = entry;
+    const now = currentInstant();
+    refuseIfAny({ ...(callAgain && returnVisitProblems(callAgain)), ...visitProblems(input, now) });
+    const { outcome } = checkedVisit(input, now);
 
-  const remove: VisitFormState['remove'] = async (doomed) => {
-    const message = 'Its notes are deleted with it.';
-    if (
-      hasNotes(doomed) &&
-      !(await confirm({ title: 'Delete this visit?', message, label: 'Delete', destructive: true }))
-    )
-      return;
-    const choices = await beforeOutcomeChange(houseId, doomed.outcome, undefined);
-    if (!choices) return;
-    goBack();
-    await save(deleteVisit(doomed.id, choices), { subject: address, done: `${address}: visit deleted` });
+    const choices = await beforeOutcomeChange(houseId, visit?.outcome, outcome);
+    if (!choices) return undefined;
+    const setsFlag = outcome === 'do_not_call' && outcome !== visit?.outcome;
+    if (callAgain && !choices.clearFlag && !(await mayProceed(houseId, 'Add anyway', { setsFlag })))
+      return undefined;
+
+    const done = visit ? `${address}: visit updated` : loggedMessage(address, outcome);
+    return {
+      action: saveVisit(target, entry, choices),
+      subject: address,
+      done: callAgain ? `${done}, return visit added` : done,
+      after,
+    };
   };
 
-  return { form, submit, remove };
+  return { form, entry, address, calledOn, recent, submit: (after) => form.submit(() => prepare(after)) };
 }

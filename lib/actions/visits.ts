@@ -36,14 +36,14 @@ export function checkedVisit(
 /** With a `returnVisitId` it is a call on that person, which clears their next date. */
 export function logVisit(
   houseId: string,
-  input: VisitInput & { returnVisitId?: string },
+  input: VisitInput & Partial<Pick<Visit, 'id' | 'returnVisitId'>>,
   choices?: FlagChoices,
 ): Action {
   return (records, context) => {
     const { returnVisitId, at = context.now } = input;
     const sameInstant = records.childrenOf('visits', houseId).filter((visit) => visit.at === at);
     const visit: Visit = {
-      id: context.newId(),
+      id: input.id ?? context.newId(),
       houseId,
       returnVisitId,
       at,

@@ -1,5 +1,5 @@
 import { sortedBy } from '@/lib/basics/text';
-import { counted, listed } from '@/lib/format/words';
+import { counted, listed, RECORD_NOUNS } from '@/lib/format/words';
 import { PRIVATE_TEXT_FIELDS } from '@/lib/records/fields/table';
 import type { Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
@@ -42,6 +42,16 @@ export function allLooseNotes(records: Records, unstored: readonly Draft[]): Dra
     ownerId === NO_PARENT || TREE_COLLECTIONS.some((collection) => records.get(collection, ownerId));
   const notes = notesAmong(records.list('drafts'), unstored).filter(hasOwner);
   return sortedBy(notes, ({ savedAt, id }) => savedAt + id).reverse();
+}
+
+/** None unless the form edits its owner: a house's earlier note is not offered as a new visit's. */
+export function earlierVersionsFor(
+  records: Records,
+  { ownerId, form }: Pick<Draft, 'ownerId' | 'form'>,
+): Draft[] {
+  const edited = TREE_COLLECTIONS.find((collection) => RECORD_NOUNS[collection][0] === form);
+  if (!edited || !records.get(edited, ownerId)) return [];
+  return records.childrenOf('drafts', ownerId).filter((draft) => draft.form === EARLIER_VERSION);
 }
 
 export function markOf({ form }: Draft): NoteMark {

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { FieldLabel } from '@/components/ui/Field';
+import { Column, Row } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
+import { folded } from '@/lib/basics/text';
+import type { TextRule } from '@/lib/records/fields/field';
+import { useLook } from '@/lib/theme/useLook';
+
+const MOST_CHIPS = 6;
+// At normal text size.
+const LABEL_WIDTH = 66;
+const BOX_WIDTH = 104;
+const ONE_LINE_FROM = 320;
+
+interface RepeatedValueFieldProps {
+  rule: TextRule;
+  /** The latest first. */
+  recent: readonly string[];
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** A short text with its recent values as chips. Typing narrows them, and the box takes the room they leave. */
+export function RepeatedValueField({ rule, recent, value, onChange }: RepeatedValueFieldProps): ReactNode {
+  const { fontScale } = useLook();
+  const fitsOneLine = useSafeWidth() / fontScale >= ONE_LINE_FROM;
+  const typed = recent.includes(value) ? '' : folded(value.trim());
+  const offered = recent.filter((each) => folded(each).includes(typed)).slice(0, MOST_CHIPS);
+
+  const box = (
+    <TextField
+      rule={rule}
+      hidesLabel={fitsOneLine}
+      placeholder="Optional"
+      value={value}
+      onChange={onChange}
+    />
+  );
+  const chips = offered.length > 0 && (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {offered.map((each) => (
+        <Chip
+          key={each}
+          label={each}
+          isOn={each === value}
+          accessibilityHint={`${each === value ? 'Clears' : 'Fills in'} ${rule.label}`}
+          onPress={() => onChange(each === value ? '' : each)}
+        />
+      ))}
+    </ScrollView>
+  );
+
+  if (!fitsOneLine)
+    return (
+      <Column>
+        {box}
+        {chips}
+      </Column>
+    );
+  return (
+    <Row style={styles.line}>
+      <Row style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}>
+        <FieldLabel>{rule.label}</FieldLabel>
+      </Row>
+      <Column style={[styles.box, { width: BOX_WIDTH * fontScale }]}>{box}</Column>
+      {chips}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  label: { minHeight: TOUCH_TARGET },
+  box: { flexGrow: 1 },
+  // It runs to the screen's edge, where a cut chip shows that there are more.
+  scroller: { flexGrow: 0, flexShrink: 1, marginRight: -SPACE.lg },
+  chips: { gap: SPACE.sm, paddingRight: SPACE.lg },
+});
