@@ -1,12 +1,16 @@
 import { latestOf, strictlyAfter } from '@/lib/basics/instants';
-import { trimmedOrAbsent } from '@/lib/basics/text';
+import { moved } from '@/lib/basics/moved';
+import { naturalKey, trimmedOrAbsent } from '@/lib/basics/text';
 import type { Action, ActionContext } from '@/lib/changes/changeSet';
-import { houseLabel } from '@/lib/places/address';
+import { coordinatesOf, houseLabel } from '@/lib/places/address';
+import { isNamed } from '@/lib/places/houseOrder';
 import { findSame, houseKey } from '@/lib/places/identity';
-import { FIELDS } from '@/lib/records/fields/table';
-import { refuseIfAny, textProblem } from '@/lib/records/limits';
+import { namedBuildings } from '@/lib/places/order';
+import { refuseIfAny } from '@/lib/records/limits';
 import { mustGet, type Records } from '@/lib/records/records';
-import type { House, HouseNumber } from '@/lib/records/types';
+import type { Coordinates, House, HouseNumber, ReturnVisit } from '@/lib/records/types';
+
+import { storedTexts, textProblems, type TextsOf } from './texts';
 
 /** A house for each number that the street does not have yet. */
 export function newHouses(
@@ -59,15 +63,55 @@ export function addListedHouses(streetId: string, numbers: readonly HouseNumber[
   };
 }
 
-export function renumberHouse(id: string, { number, unit = '' }: HouseNumber): Action {
+/** Skips each number that the street has in any form, even as a building of flats or in other digits. */
+export function addRange(streetId: string, numbers: readonly HouseNumber[]): Action {
+  return (records, context) => {
+    const taken = new Set(records.childrenOf('houses', streetId).map(({ number }) => naturalKey(number)));
+    return addHouses(
+      streetId,
+      numbers.filter(({ number }) => !taken.has(naturalKey(number))),
+    )(records, context);
+  };
+}
+
+/** Correcting the pin corrects it too for the people there who had the same one. */
+export function editHouse(id: string, input: Partial<TextsOf<'houses'> & Coordinates>): Action {
   return (records) => {
-    const house = mustGet(records, 'houses', id);
-    const others = records.childrenOf('houses', house.streetId).filter((other) => other !== house);
-    const twin = findSame(others, houseKey, { number, unit });
-    refuseIfAny({
-      number: textProblem(FIELDS.houses.number, number) ?? (twin && alreadyThere(twin)),
-      unit: textProblem(FIELDS.houses.unit, unit),
-    });
-    return { put: { houses: [{ ...house, number: number.trim(), unit: trimmedOrAbsent(unit) }] } };
+    const before = mustGet(records, 'houses', id);
+    const typed = { ...before, ...input };
+    const problems = textProblems('houses', typed);
+    // A merge can leave two houses with one number, which must not block other edits.
+    const isRenumbered = houseKey(typed) !== houseKey(before);
+    const twin = isRenumbered
+      ? findSame(records.childrenOf('houses', before.streetId), houseKey, typed)
+      : undefined;
+    refuseIfAny(twin ? { ...problems, number: alreadyThere(twin) } : problems);
+
+    const pin = coordinatesOf(typed);
+    const sharesPin = ({ lat, lng }: ReturnVisit): boolean => lat === before.lat && lng === before.lng;
+    const followers = pin ? records.childrenOf('returnVisits', id).filter(sharesPin) : [];
+    return {
+      put: {
+        houses: [{ ...typed, ...storedTexts('houses', typed) }],
+        returnVisits: followers.map((person) => ({ ...person, ...pin })),
+      },
+    };
+  };
+}
+
+export const renumberHouse = editHouse;
+
+/** Moves a named house, with any flats of its building, down the street's order, or up if negative. */
+export function moveNamedHouse(id: string, places: number): Action {
+  return (records) => {
+    const { streetId, number } = mustGet(records, 'houses', id);
+    const names = namedBuildings(records, streetId).map((house) => naturalKey(house.number));
+    const order = moved(names, names.indexOf(naturalKey(number)), places);
+    const named = records.childrenOf('houses', streetId).filter(isNamed);
+    return {
+      put: {
+        houses: named.map((house) => ({ ...house, sortIndex: order.indexOf(naturalKey(house.number)) })),
+      },
+    };
   };
 }

@@ -1,19 +1,23 @@
+import { moved } from '@/lib/basics/moved';
 import type { Action, ActionContext } from '@/lib/changes/changeSet';
 import { findSame, streetKey } from '@/lib/places/identity';
 import { orderedStreets } from '@/lib/places/order';
-import { FIELDS } from '@/lib/records/fields/table';
-import { refuseIfAny, textProblem } from '@/lib/records/limits';
+import { refuseIfAny } from '@/lib/records/limits';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Street } from '@/lib/records/types';
 
-function checked(records: Records, street: Street): Street {
-  const others = records.childrenOf('streets', street.territoryId).filter(({ id }) => id !== street.id);
+import { storedTexts, textProblems, type TextsOf } from './texts';
+
+function checked(records: Records, street: Street, before?: Street): Street {
+  // A merge can leave two streets with one name, which must not block other edits.
+  const hasNewName = !before || streetKey(before) !== streetKey(street);
+  const hasTwin =
+    hasNewName && findSame(records.childrenOf('streets', street.territoryId), streetKey, street);
   refuseIfAny({
-    name: findSame(others, streetKey, street)
-      ? 'This territory already has a street with this name'
-      : textProblem(FIELDS.streets.name, street.name),
+    ...textProblems('streets', street),
+    ...(hasTwin && { name: 'This territory already has a street with this name' }),
   });
-  return street;
+  return { ...street, ...storedTexts('streets', street) };
 }
 
 export function newStreet(
@@ -28,26 +32,27 @@ export function newStreet(
   return { id: context.newId(), territoryId, name: name.trim(), sortIndex, createdAt: context.now };
 }
 
-export function addStreet(territoryId: string, name: string): Action {
+export function addStreet(territoryId: string, name: string, notes?: string): Action {
   return (records, context) => ({
-    put: { streets: [checked(records, newStreet(records, territoryId, name, context))] },
+    put: { streets: [checked(records, { ...newStreet(records, territoryId, name, context), notes })] },
   });
 }
 
-export function renameStreet(id: string, name: string): Action {
-  return (records) => ({
-    put: { streets: [checked(records, { ...mustGet(records, 'streets', id), name: name.trim() })] },
-  });
-}
-
-/** Moves a street one place up (-1) or down (1) in its territory's manual order. */
-export function moveStreet(id: string, places: -1 | 1): Action {
+export function editStreet(id: string, input: Partial<TextsOf<'streets'>>): Action {
   return (records) => {
-    const moved = mustGet(records, 'streets', id);
-    const streets = [...orderedStreets(records, moved.territoryId)];
-    const from = streets.indexOf(moved);
-    streets.splice(from, 1);
-    streets.splice(Math.max(0, from + places), 0, moved);
-    return { put: { streets: streets.map((street, sortIndex) => ({ ...street, sortIndex })) } };
+    const before = mustGet(records, 'streets', id);
+    return { put: { streets: [checked(records, { ...before, ...input }, before)] } };
+  };
+}
+
+export const renameStreet = (id: string, name: string): Action => editStreet(id, { name });
+
+/** Moves a street down its territory's manual order, or up if negative. */
+export function moveStreet(id: string, places: number): Action {
+  return (records) => {
+    const street = mustGet(records, 'streets', id);
+    const before = orderedStreets(records, street.territoryId);
+    const after = moved(before, before.indexOf(street), places);
+    return { put: { streets: after.map((each, sortIndex) => ({ ...each, sortIndex })) } };
   };
 }

@@ -1,29 +1,15 @@
 import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
-import type { Instant } from '@/lib/basics/instants';
+import { groupBy } from '@/lib/basics/groupBy';
 import { compareStrings, naturalKey, sortedBy } from '@/lib/basics/text';
 import type { Records } from '@/lib/records/records';
 import type { House, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
 
-// The app's order for each list. Every order is total, so it never depends on how records were stored.
+import { inHouseOrder, isNamed } from './houseOrder';
 
-const HAS_DIGIT = /\d/;
+// The app's order for each list. Every order is total, so it never depends on how records were stored.
 
 function joinKeys(...keys: string[]): string {
   return keys.join('\u0000');
-}
-
-/** Buildings with no digit come last, in the order that each was first added. */
-function inHouseOrder(houses: readonly House[]): House[] {
-  const addedAt = new Map<string, Instant>();
-  houses.forEach(({ number, createdAt }) => {
-    const building = HAS_DIGIT.test(number) ? undefined : naturalKey(number);
-    if (building === undefined || HAS_DIGIT.test(building)) return;
-    if (createdAt <= (addedAt.get(building) ?? createdAt)) addedAt.set(building, createdAt);
-  });
-  return sortedBy(houses, ({ number, unit, id }) => {
-    const building = naturalKey(number);
-    return `${addedAt.get(building) ?? ' '}${building}\u0000${unit ? naturalKey(unit) : ''}\u0000${id}`;
-  });
 }
 
 /** Negative when `a` is the newer visit. */
@@ -42,6 +28,11 @@ const sortStreetsByHand = cachedByIdentity((streets: readonly Street[]) =>
   [...streets].sort((a, b) => a.sortIndex - b.sortIndex || compareStrings(a.id, b.id)),
 );
 const sortHouses = cachedByIdentity(inHouseOrder);
+const firstDoorsOfNamed = cachedByIdentity((houses: readonly House[]) =>
+  [...groupBy(houses.filter(isNamed), ({ number }) => naturalKey(number)).values()].flatMap((doors) =>
+    doors.slice(0, 1),
+  ),
+);
 const sortVisits = cachedByIdentity((visits: readonly Visit[]) => [...visits].sort(newestFirst));
 
 export function orderedTerritories(records: Records): readonly Territory[] {
@@ -55,6 +46,11 @@ export function orderedStreets(records: Records, territoryId: string): readonly 
 
 export function orderedHouses(records: Records, streetId: string): readonly House[] {
   return sortHouses(records.childrenOf('houses', streetId));
+}
+
+/** Those that can be put in order by hand, each standing for its building. */
+export function namedBuildings(records: Records, streetId: string): readonly House[] {
+  return firstDoorsOfNamed(orderedHouses(records, streetId));
 }
 
 /** Newest first. */
