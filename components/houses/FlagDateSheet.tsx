@@ -19,7 +19,10 @@ export function FlagDateSheet({ house, address }: { house: House; address: strin
   const submit = (): void => {
     if (isAhead) return;
     closeSheet();
-    void save(dateDoNotCall(house.id, since), { subject: address, done: `${address}: date changed` });
+    void save(dateDoNotCall(house.id, since), {
+      subject: `Do not call date at ${address}`,
+      done: `${address}: date changed`,
+    });
   };
 
   return (

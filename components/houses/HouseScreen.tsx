@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { LooseNotes } from '@/components/drafts/LooseNotes';
 import { ButtonBar } from '@/components/layout/ButtonBar';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
@@ -8,10 +10,13 @@ import { useForgetItem } from '@/components/privacy/useForgetItem';
 import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Column } from '@/components/ui/Stack';
 import { Timeline } from '@/components/visits/Timeline';
+import { SPACE } from '@/constants/theme';
 import { useQuickLog } from '@/hooks/doors/useQuickLog';
 import { goBack, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
+import { useDoNotCallSwitch } from '@/hooks/places/useDoNotCallSwitch';
 import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
 import { useRecords } from '@/hooks/records/useRecords';
 import { placeOf, streetAddress } from '@/lib/places/address';
@@ -19,7 +24,8 @@ import { orderedVisits } from '@/lib/places/order';
 import type { House } from '@/lib/records/types';
 import { activeReturnVisits } from '@/lib/returnVisits/due';
 
-import { HouseStatusCard } from './HouseStatusCard';
+import { DoNotCallCard } from './DoNotCallCard';
+import { HouseSummary } from './HouseSummary';
 
 export function HouseScreen({ house }: { house: House }): ReactNode {
   const { id } = house;
@@ -34,13 +40,22 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
   const remove = useDeletePlace();
   const forgetItem = useForgetItem(id);
   const address = streetAddress(place);
+  const flipFlag = useDoNotCallSwitch(house, address);
 
+  const flagCard = <DoNotCallCard house={house} address={address} />;
+  const addPerson = {
+    glyph: 'addPerson',
+    label: 'Add return visit',
+    onPress: () => goTo('/house/[id]/add-return-visit', { id }),
+  } as const;
   const menu = (
     <MenuButton
       label="House options"
       title={address}
       items={[
         { glyph: 'edit', label: 'Edit house', onPress: () => goTo('/house/[id]/edit', { id }) },
+        addPerson,
+        !house.doNotCall && { glyph: 'doNotCall', tone: 'danger', label: 'Do not call', onPress: flipFlag },
         forgetItem,
         {
           glyph: 'delete',
@@ -59,18 +74,20 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
         visits={visits}
         campaignStartedAt={place.territory.campaignStartedAt}
         emptyText="No visits yet. Log the first one below."
+        footer={
+          <Column gap="md" style={visits.length > 0 && styles.afterVisits}>
+            <Button variant="quiet" {...addPerson} />
+            {!house.doNotCall && flagCard}
+          </Column>
+        }
       >
-        <HouseStatusCard house={house} address={address} />
-        <SectionTitle>Return visits</SectionTitle>
+        <HouseSummary house={house} />
+        {house.doNotCall && flagCard}
+        <LooseNotes ownerIds={[id, ...people.map((person) => person.id)]} />
+        {people.length > 0 && <SectionTitle>Return visits</SectionTitle>}
         {people.map((person) => (
           <ReturnVisitCard key={person.id} person={person} hidesAddress />
         ))}
-        <Button
-          variant="quiet"
-          glyph="addPerson"
-          label="Add return visit"
-          onPress={() => goTo('/house/[id]/add-return-visit', { id })}
-        />
         <SectionTitle>Visits</SectionTitle>
       </Timeline>
       <ButtonBar
@@ -89,3 +106,5 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ afterVisits: { paddingTop: SPACE.md } });

@@ -3,39 +3,57 @@ import type { ReactNode } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/hooks/forms/useForm';
+import { useIsSplit } from '@/hooks/layout/useIsSplit';
+import { goBackTo, goOnTo } from '@/hooks/navigation/go';
 import { useRecords } from '@/hooks/records/useRecords';
-import { addStreet, renameStreet } from '@/lib/actions/streets';
+import { addStreet, editStreet } from '@/lib/actions/streets';
+import { typedTexts } from '@/lib/actions/texts';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Street } from '@/lib/records/types';
+import { addedIds, type Receipt } from '@/lib/storage/repository';
 
-/** Renames the street, or adds one to the territory. */
+/** Edits the street, or adds one to the territory and opens it. */
 export function StreetForm({ territoryId, street }: { territoryId: string; street?: Street }): ReactNode {
   const territoryName = useRecords((records) => records.get('territories', territoryId)?.name);
   const form = useForm({
     form: 'street',
     ownerId: street?.id ?? territoryId,
-    initial: { name: street?.name ?? '' },
+    initial: typedTexts('streets', street),
   });
-  const { name } = form.values;
+  const { name, notes } = form.values;
+  const isSplit = useIsSplit();
+
+  const openAdded = (receipt: Receipt): void => {
+    const [id = ''] = addedIds(receipt, 'streets');
+    if (isSplit) goBackTo('/territory/[id]', { id: territoryId, streetId: id });
+    else goOnTo('/street/[id]', { id });
+  };
   const submit = (): Promise<void> =>
-    form.submit(() => ({
-      action: street ? renameStreet(street.id, name) : addStreet(territoryId, name),
-      subject: name,
-    }));
+    form.submit(() =>
+      street
+        ? { action: editStreet(street.id, form.values), subject: name }
+        : { action: addStreet(territoryId, name, notes), subject: name, after: openAdded },
+    );
 
   return (
     <FormScreen
-      title={street ? 'Rename street' : 'New street'}
+      title={street ? 'Edit street' : 'New street'}
       subtitle={territoryName}
       form={form}
       buttons={[{ label: 'Save', onPress: submit }]}
     >
       <TextField
         rule={FIELDS.streets.name}
-        autoFocus
+        autoFocus={!street}
         autoCapitalize="words"
         onSubmitEditing={submit}
         {...form.field('name')}
+      />
+      <TextField
+        rule={FIELDS.streets.notes}
+        placeholder="Optional, such as where to park"
+        hint="Private. It is shared only when you include notes."
+        {...form.field('notes')}
       />
     </FormScreen>
   );
