@@ -72,7 +72,7 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
       <TopBar title={address} subtitle={place.territory.name} action={menu} />
       <Timeline
         visits={visits}
-        campaignStartedAt={place.territory.campaignStartedAt}
+        territory={place.territory}
         emptyText="No visits yet. Log the first one below."
         footer={
           <Column gap="md" style={visits.length > 0 && styles.afterVisits}>

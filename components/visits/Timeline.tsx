@@ -9,17 +9,17 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useToday } from '@/hooks/clock/useClock';
-import { EPOCH, type Instant } from '@/lib/basics/instants';
 import { formatDate } from '@/lib/format/dates';
-import type { Visit } from '@/lib/records/types';
+import { momentOf } from '@/lib/records/futureDates';
+import type { Territory, Visit } from '@/lib/records/types';
 
 import { TimelineEntry } from './TimelineEntry';
 
 interface TimelineProps {
   /** Newest first. */
   visits: readonly Visit[];
-  /** Where to draw the divider. */
-  campaignStartedAt?: Instant;
+  /** Given one, the start of its campaign is marked. */
+  territory?: Territory;
   emptyText: string;
   ofOnePerson?: boolean;
   footer?: ReactNode;
@@ -29,14 +29,15 @@ interface TimelineProps {
 
 export function Timeline({
   visits,
-  campaignStartedAt = EPOCH,
+  territory,
   emptyText,
   ofOnePerson,
   footer,
   children,
 }: TimelineProps): ReactNode {
   const today = useToday();
-  const isOld = (visit: Visit | undefined): boolean => visit !== undefined && visit.at < campaignStartedAt;
+  const isOld = (visit: Visit | undefined): boolean =>
+    !!visit && !!territory && momentOf(visit) < momentOf(territory);
   // Kept here, since the list hands one row's component on to other visits as it scrolls.
   const [unfolded, setUnfolded] = useState<readonly string[]>([]);
   const unfold = useCallback((id: string) => setUnfolded((ids) => [...ids, id]), []);
@@ -56,11 +57,11 @@ export function Timeline({
       }
       renderItem={(visit, index) => (
         <CardSlice isFirst={index === 0} isLast={index === visits.length - 1}>
-          {isOld(visit) && !isOld(visits[index - 1]) && (
+          {territory && isOld(visit) && !isOld(visits[index - 1]) && (
             <Row style={styles.divider}>
               <Icon glyph="campaign" size={14} color="quiet" />
               <Text size="caption" weight="medium" color="quiet">
-                Campaign began {formatDate(campaignStartedAt, today)}
+                Campaign began {formatDate(territory.campaignStartedAt, today)}
               </Text>
             </Row>
           )}

@@ -5,6 +5,7 @@ import { visitProblems } from '@/lib/actions/visits';
 import { currentInstant, type Instant } from '@/lib/basics/instants';
 import { placeOf } from '@/lib/places/address';
 import { FIELDS } from '@/lib/records/fields/table';
+import { momentOf } from '@/lib/records/futureDates';
 import { backDatingHint, staleTimeWarning } from '@/lib/visits/forecasts';
 import type { VisitTarget } from '@/lib/visits/target';
 
@@ -29,7 +30,7 @@ export function useTimeAdvice(
     callAgain: callAgain && { personLabel: FIELDS.returnVisits.personLabel.fallback },
   });
   const hint = useRecords((records) =>
-    !error && at < placeOf(records, houseId).territory.campaignStartedAt
+    !error && at < momentOf(placeOf(records, houseId).territory)
       ? backDatingHint(records, houseId, saving, currentInstant())
       : undefined,
   );

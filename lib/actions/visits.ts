@@ -6,6 +6,7 @@ import { mustGet } from '@/lib/records/records';
 import type { Visit } from '@/lib/records/types';
 
 import { clearDoNotCall, dateDoNotCall, setDoNotCall, type FlagChoices } from './doNotCall';
+import { overtakeFutureDates } from './futureDates';
 import { tidyOtherCalls } from './otherCalls';
 import { clearDateForCall } from './returnVisits';
 import { storedTexts, textProblems, type TextsOf } from './texts';
@@ -52,6 +53,7 @@ export function logVisit(
       createdAt: strictlyAfter(latestOf(sameInstant.map(({ createdAt }) => createdAt)), context.now),
     };
     return chain(
+      overtakeFutureDates(houseId, at),
       () => ({ put: { visits: [visit] } }),
       visit.outcome === 'do_not_call' && setDoNotCall(houseId, choices, at),
       returnVisitId !== undefined && clearDateForCall(returnVisitId),

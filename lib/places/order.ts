@@ -1,6 +1,7 @@
 import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
 import { groupBy } from '@/lib/basics/groupBy';
 import { compareStrings, naturalKey, sortedBy } from '@/lib/basics/text';
+import { momentOf } from '@/lib/records/futureDates';
 import type { Records } from '@/lib/records/records';
 import type { House, ReturnVisit, Street, Territory, Visit } from '@/lib/records/types';
 
@@ -14,8 +15,11 @@ function joinKeys(...keys: string[]): string {
 
 /** Negative when `a` is the newer visit. */
 export function newestFirst(a: Visit, b: Visit): number {
-  if (a.at !== b.at) return a.at > b.at ? -1 : 1;
-  return compareStrings(b.createdAt, a.createdAt) || compareStrings(b.id, a.id);
+  return (
+    compareStrings(momentOf(b), momentOf(a)) ||
+    compareStrings(b.createdAt, a.createdAt) ||
+    compareStrings(b.id, a.id)
+  );
 }
 
 const sortTerritories = cachedByIdentity((territories: readonly Territory[]) =>

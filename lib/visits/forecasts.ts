@@ -7,6 +7,7 @@ import { formatDateTime } from '@/lib/format/dates';
 import { OUTCOME_LABELS, statusLabel } from '@/lib/format/words';
 import { addressOf } from '@/lib/places/address';
 import { orderedVisits } from '@/lib/places/order';
+import { momentOf } from '@/lib/records/futureDates';
 import type { Records } from '@/lib/records/records';
 
 // Words about what a save will do. They come from trying it, so they cannot drift from the status rules.
@@ -45,7 +46,7 @@ export function staleTimeWarning(
   now: Instant,
 ): { title: string; message: string | undefined } | undefined {
   const [newest] = orderedVisits(records, houseId);
-  const since = newest && newest.at > at ? newest : undefined;
+  const since = newest && momentOf(newest) > at ? newest : undefined;
   if (!since && Date.parse(now) - Date.parse(at) < STALE_AFTER_MS) return undefined;
   return {
     title: `This draft is dated ${formatDateTime(at, now)}`,
