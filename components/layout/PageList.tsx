@@ -23,6 +23,7 @@ interface PageListProps<T> {
   isJoined?: boolean;
   /** Scrolls to an item that has been added or restored. */
   revealsAdded?: boolean;
+  onEndReached?: () => void;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -34,6 +35,7 @@ export function PageList<T extends { id: string }>({
   getItemType,
   isJoined,
   revealsAdded,
+  onEndReached,
   header,
   empty,
   footer,
@@ -50,6 +52,7 @@ export function PageList<T extends { id: string }>({
       getItemType={getItemType}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      onEndReached={onEndReached}
       renderItem={({ item, index }) => (
         <View style={[readable, !isJoined && styles.spaced]}>{renderItem(item, index)}</View>
       )}
