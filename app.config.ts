@@ -7,6 +7,24 @@ const FACE_ID_TEXT = 'Doorbook uses Face ID to unlock your records, if you turn 
 /** Android's AsyncStorage stops at 6 MB unless told otherwise. An import briefly needs room for two copies. */
 const STORE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '1024' } as const;
 
+/** The files that other apps offer to open here: Doorbook's own, and address lists. */
+const OPENS_ON_IOS = [
+  'public.json',
+  'public.comma-separated-values-text',
+  'public.tab-separated-values-text',
+  'org.openxmlformats.spreadsheetml.sheet',
+];
+/** Chat apps often give JSON no type of its own, and mail from Windows calls CSV an Excel file. */
+const OPENS_ON_ANDROID = [
+  'application/json',
+  'application/octet-stream',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
 const config: ExpoConfig = {
   name: 'Doorbook',
   slug: 'doorbook',
@@ -21,6 +39,18 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     supportsTablet: true,
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Records and address lists',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: OPENS_ON_IOS,
+        },
+      ],
+      // The app is then given a copy, which it can delete, and never the user's own file.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -28,6 +58,13 @@ const config: ExpoConfig = {
     versionCode: 1,
     // Otherwise Android uploads the records to Google Drive.
     allowBackup: false,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENS_ON_ANDROID.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

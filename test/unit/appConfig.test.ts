@@ -84,6 +84,19 @@ test('the app uses scenes, without which iOS 27 stops it at launch', () => {
   });
 });
 
+test('other apps can open a file in Doorbook, and iOS hands over a copy, which the app may delete', () => {
+  expect(ios.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  expect(JSON.stringify(ios.infoPlist.CFBundleDocumentTypes)).toContain('public.json');
+  expect(application[0].activity[0]['intent-filter']).toContainEqual(
+    expect.objectContaining({
+      action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+      data: expect.arrayContaining([
+        { $: expect.objectContaining({ 'android:mimeType': 'application/json' }) },
+      ]),
+    }),
+  );
+});
+
 test('the map keys come from the environment', () => {
   expect(JSON.stringify(application[0]['meta-data'])).toContain('android-key');
   expect(ios.infoPlist.GMSApiKey).toBe('ios-key');
