@@ -1,30 +1,38 @@
 import { useState, type ReactNode } from 'react';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
+import { LooseNotes } from '@/components/drafts/LooseNotes';
 import { PageList } from '@/components/layout/PageList';
 import { Screen } from '@/components/layout/Screen';
 import { TabTopBar } from '@/components/layout/TopBar';
 import { SearchBox } from '@/components/search/SearchBox';
+import { SearchResults } from '@/components/search/SearchResults';
 import { TerritoryCard } from '@/components/territories/TerritoryCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTerritoriesInUse } from '@/hooks/home/useTerritoriesInUse';
 import { useImport } from '@/hooks/importing/useImport';
 import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import { useTerritorySearch } from '@/hooks/search/useTerritorySearch';
-import { orderedTerritories } from '@/lib/places/order';
 
 import { ContinueCard } from './ContinueCard';
-import { DueBanner } from './DueBanner';
+import { DueCount } from './DueCount';
+import { TodayCard } from './TodayCard';
+import { Welcome } from './Welcome';
 
 export function HomeScreen(): ReactNode {
   const [query, setQuery] = useState('');
-  const shown = useTerritorySearch(query);
-  const all = useRecords(orderedTerritories);
+  const { inUse, archivedCount } = useTerritoriesInUse();
   const { pickFile } = useImport();
-  const isSearching = query.trim() !== '';
-  const archivedCount = all.filter(({ archived }) => archived).length;
+
+  if (inUse.length + archivedCount === 0 && query === '') {
+    return (
+      <Welcome>
+        <LooseNotes />
+        <DueCount />
+      </Welcome>
+    );
+  }
 
   const createTerritory = (): void => {
     // A search left in place would hide the new territory.
@@ -32,19 +40,42 @@ export function HomeScreen(): ReactNode {
     goTo('/territory/new');
   };
 
-  const nothingYet = (
-    <EmptyState
-      glyph="map"
-      title={archivedCount > 0 ? 'No territories in use' : 'No territories yet'}
-      message="Create one, then add its streets and houses. Everything stays on this phone."
-      actions={[
-        { label: 'Create territory', onPress: createTerritory },
-        { label: 'Import', onPress: pickFile },
-      ]}
+  const territories = (
+    <PageList
+      revealsAdded
+      items={inUse}
+      renderItem={(territory) => <TerritoryCard territory={territory} />}
+      header={
+        <>
+          <ContinueCard />
+          <LooseNotes />
+          <TodayCard />
+          <BackupReminder />
+        </>
+      }
+      empty={
+        <EmptyState
+          glyph="map"
+          title="No territories in use"
+          message="Create one, then add its streets and houses. Everything stays on this phone."
+          actions={[
+            { label: 'Create territory', onPress: createTerritory },
+            { label: 'Paste addresses', onPress: () => goTo('/paste') },
+            { label: 'Import', onPress: pickFile },
+          ]}
+        />
+      }
+      footer={
+        archivedCount > 0 && (
+          <Button
+            variant="bare"
+            glyph="archive"
+            label={`Archived (${archivedCount})`}
+            onPress={() => goTo('/territory/archived')}
+          />
+        )
+      }
     />
-  );
-  const noMatch = (
-    <EmptyState glyph="search" title="Nothing found" message="Try part of a name, a number or a street." />
   );
 
   return (
@@ -53,33 +84,9 @@ export function HomeScreen(): ReactNode {
         title="Territories"
         action={<IconButton glyph="add" label="New territory" color="brand" onPress={createTerritory} />}
       >
-        {(all.length > 0 || isSearching) && <SearchBox query={query} onChange={setQuery} />}
+        <SearchBox query={query} onChange={setQuery} />
       </TabTopBar>
-      <PageList
-        items={shown}
-        renderItem={(territory) => <TerritoryCard territory={territory} />}
-        header={
-          !isSearching && (
-            <>
-              <ContinueCard />
-              <DueBanner />
-              <BackupReminder />
-            </>
-          )
-        }
-        empty={isSearching ? noMatch : nothingYet}
-        footer={
-          !isSearching &&
-          archivedCount > 0 && (
-            <Button
-              variant="bare"
-              glyph="archive"
-              label={`Archived (${archivedCount})`}
-              onPress={() => goTo('/territory/archived')}
-            />
-          )
-        }
-      />
+      {query.trim() ? <SearchResults query={query} /> : territories}
     </Screen>
   );
 }

@@ -4,32 +4,38 @@ import { ChoiceField } from '@/components/ui/Choices';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/forms/useForm';
 import { useRecords } from '@/hooks/records/useRecords';
-import type { ReturnVisitValues } from '@/hooks/returnVisits/useReturnVisitForm';
+import type { ReturnVisitValues } from '@/hooks/returnVisits/returnVisitValues';
 import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
 import { territoryTitle } from '@/lib/places/address';
-import { OTHER_CALLS } from '@/lib/places/otherCalls';
-import { territoriesWithStreet, type TypedAddress } from '@/lib/places/typedAddress';
+import { isOtherCalls, OTHER_CALLS } from '@/lib/places/otherCalls';
+import { territoriesWithStreet } from '@/lib/places/typedAddress';
 import { FIELDS } from '@/lib/records/fields/table';
+import type { Territory } from '@/lib/records/types';
 
-export function AddressFields({
-  form,
-  typed,
-}: {
+interface AddressFieldsProps {
   form: Form<ReturnVisitValues>;
-  typed: TypedAddress;
-}): ReactNode {
-  const territories = useRecords((records) => territoriesWithStreet(records, typed.street));
+  /** Where the address, as typed so far, would be filed. */
+  territory: Territory | undefined;
+  isNew: boolean;
+}
+
+export function AddressFields({ form, territory, isNew }: AddressFieldsProps): ReactNode {
+  const { street } = form.values;
+  const territories = useRecords((records) => territoriesWithStreet(records, street));
   const options = Object.fromEntries([
-    ...territories.map((territory) => [territory.id, territoryTitle(territory)] as const),
+    ...territories.map((option) => [option.id, territoryTitle(option)] as const),
     [OTHER_CALLS, OTHER_CALLS] as const,
   ]);
+  const advice = street.trim()
+    ? `A street in none of your territories is filed under “${OTHER_CALLS}”.`
+    : 'Met on a bus? You can leave the address out.';
 
   return (
     <>
       <TextField
         rule={FIELDS.streets.name}
         autoCapitalize="words"
-        hint={`A street in none of your territories is filed under “${OTHER_CALLS}”.`}
+        hint={isNew ? advice : `${advice} If it changes, their calls move with them.`}
         {...form.field('street')}
       />
       <TextField rule={FIELDS.houses.number} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />
@@ -38,7 +44,7 @@ export function AddressFields({
         <ChoiceField
           label="Territory"
           options={options}
-          value={typed.territoryId ?? OTHER_CALLS}
+          value={territory && !isOtherCalls(territory) ? territory.id : OTHER_CALLS}
           onChange={(filedUnder) => form.set({ filedUnder })}
         />
       )}

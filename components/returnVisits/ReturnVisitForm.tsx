@@ -4,46 +4,75 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { LocationField } from '@/components/pins/LocationField';
 import { ScheduleFields } from '@/components/schedule/ScheduleFields';
 import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextField } from '@/components/ui/TextField';
-import { useReturnVisitForm, type ReturnVisitTarget } from '@/hooks/returnVisits/useReturnVisitForm';
+import { Toggle } from '@/components/ui/Toggle';
+import type { ReturnVisitTarget } from '@/hooks/returnVisits/returnVisitValues';
+import { useReturnVisitForm } from '@/hooks/returnVisits/useReturnVisitForm';
 import { FLAG_WARNING } from '@/lib/format/words';
-import { coordinatesOf, fullAddress, streetAddress } from '@/lib/places/address';
+import { lookupAddress } from '@/lib/map/lookupAddress';
+import { streetAddress } from '@/lib/places/address';
 import { FIELDS } from '@/lib/records/fields/table';
+import { WISH_NAMES } from '@/lib/returnVisits/wishes';
 
 import { AddressFields } from './AddressFields';
 
-export function ReturnVisitForm(target: ReturnVisitTarget): ReactNode {
-  const { form, input, place, typed, submit } = useReturnVisitForm(target);
+const RULES = FIELDS.returnVisits;
+
+export function ReturnVisitForm({ person, house }: ReturnVisitTarget): ReactNode {
+  const { form, input, place, pinField, outdated, submit } = useReturnVisitForm({ person, house });
   const address = {
     ...place,
-    house: place.house ?? form.values,
-    street: place.street ?? { name: form.values.street },
+    house: house ?? form.values,
+    street: (house && place.street) ?? { name: form.values.street },
   };
+  const residence = (
+    <>
+      {!house && <AddressFields form={form} territory={place.territory} isNew={!person} />}
+      {place.house?.doNotCall && <Notice tone="danger" title={FLAG_WARNING} />}
+    </>
+  );
 
   return (
     <FormScreen
-      title={target.person ? 'Edit return visit' : 'New return visit'}
-      subtitle={typed ? undefined : streetAddress(address)}
+      title={person ? 'Edit return visit' : 'New return visit'}
+      subtitle={house && streetAddress(address)}
       form={form}
       buttons={[{ label: 'Save', onPress: submit }]}
     >
       <TextField
-        rule={FIELDS.returnVisits.personLabel}
+        rule={RULES.personLabel}
         placeholder="Such as “Older man, blue door”"
         {...form.field('personLabel')}
       />
-      {typed && <AddressFields form={form} typed={typed} />}
-      {place.house?.doNotCall && <Notice tone="danger" title={FLAG_WARNING} />}
-      <ScheduleFields form={form} choice={input} />
-      <TextField rule={FIELDS.returnVisits.interests} {...form.field('interests')} />
-      <TextField rule={FIELDS.returnVisits.requests} {...form.field('requests')} />
-      <LocationField
-        pin={coordinatesOf(input)}
-        place={place}
-        // A unit only confuses a geocoder.
-        address={fullAddress({ ...address, house: { number: address.house.number } })}
-        onChange={(pin) => form.set({ lat: String(pin?.lat ?? ''), lng: String(pin?.lng ?? '') })}
+      {!person && residence}
+      <TextField
+        rule={RULES.nextTopic}
+        placeholder="What to talk about, or bring"
+        {...form.field('nextTopic')}
       />
+      <ScheduleFields form={form} choice={input} person={person} />
+
+      <SectionTitle>About them</SectionTitle>
+      <Toggle
+        label={RULES.isStudy.label}
+        detail="Counts in each month’s people studied with"
+        isOn={form.values.study === 'on'}
+        onChange={(isOn) => form.set({ study: isOn ? 'on' : 'off' })}
+      />
+      <TextField rule={RULES.phone} inputMode="tel" placeholder="Optional" {...form.field('phone')} />
+      {WISH_NAMES.map((name) => (
+        <TextField
+          key={name}
+          rule={RULES[name]}
+          hint={outdated(name) ? `From a call. Before that: ${outdated(name)}` : undefined}
+          {...form.field(name)}
+        />
+      ))}
+
+      <SectionTitle>Where</SectionTitle>
+      {person && residence}
+      <LocationField field={pinField} place={place} address={lookupAddress(address)} />
     </FormScreen>
   );
 }

@@ -1,44 +1,31 @@
 import type { ReactNode } from 'react';
 
 import { MenuButton } from '@/components/overlays/Menu';
-import { goBack, goTo } from '@/hooks/navigation/go';
-import { useSave } from '@/hooks/records/useSave';
-import { deleteReturnVisit } from '@/lib/actions/returnVisits';
-import { counted } from '@/lib/format/words';
-import { hasNotes } from '@/lib/records/privacy';
+import { useForgetItem } from '@/components/privacy/useForgetItem';
+import { useScheduling } from '@/components/schedule/useScheduling';
+import { openReturnVisitMessage } from '@/components/sharing/MessageSheets';
+import { useNow } from '@/hooks/clock/useClock';
+import { goTo } from '@/hooks/navigation/go';
+import { useDeletePerson } from '@/hooks/returnVisits/useDeletePerson';
+import { formatDateTime } from '@/lib/format/dates';
 import type { ReturnVisit, Visit } from '@/lib/records/types';
-import { ask } from '@/lib/stores/overlay.store';
+import { ownDates } from '@/lib/returnVisits/nextDate';
 
-export function ReturnVisitMenu({
-  person,
-  calls,
-}: {
+interface ReturnVisitMenuProps {
   person: ReturnVisit;
   calls: readonly Visit[];
-}): ReactNode {
-  const { id, personLabel } = person;
-  const save = useSave();
+  onCloseVisit: () => unknown;
+  /** Called just before the person is deleted or forgotten. */
+  onLeave: () => void;
+}
 
-  const remove = async (): Promise<void> => {
-    const answers = [{ label: 'Delete', value: { eraseCallText: false }, destructive: true }];
-    if (calls.some(hasNotes))
-      answers.push({
-        label: 'Delete and erase call notes',
-        value: { eraseCallText: true },
-        destructive: true,
-      });
-    const choice = await ask({
-      title: `Delete “${personLabel}”?`,
-      message: `Their details and reminder are deleted. The house’s history keeps ${counted(calls.length, 'call')}.`,
-      answers,
-    });
-    if (!choice) return;
-    goBack();
-    await save(deleteReturnVisit(id, choice), {
-      subject: `Deleting ${personLabel}`,
-      done: 'Return visit deleted',
-    });
-  };
+export function ReturnVisitMenu({ person, calls, onCloseVisit, onLeave }: ReturnVisitMenuProps): ReactNode {
+  const { id, houseId, personLabel, state } = person;
+  const now = useNow();
+  const { setDate } = useScheduling();
+  const remove = useDeletePerson(person, calls, onLeave);
+  const forgetItem = useForgetItem(houseId, onLeave);
+  const { skip } = ownDates(person, now, calls[0]?.at);
 
   return (
     <MenuButton
@@ -48,10 +35,19 @@ export function ReturnVisitMenu({
         {
           glyph: 'edit',
           label: 'Edit return visit',
-          detail: 'Details, reminder and pin',
+          detail: 'Repeat, reminder, phone, address and pin',
           onPress: () => goTo('/return-visit/[id]/edit', { id }),
         },
+        skip !== undefined && {
+          glyph: 'skip',
+          label: 'Skip once',
+          detail: `Next: ${formatDateTime(skip, now)}`,
+          onPress: () => setDate(person, skip, 'One visit skipped'),
+        },
+        { glyph: 'share', label: 'Share return visit', onPress: () => openReturnVisitMessage(id) },
+        state === 'active' && { glyph: 'check', label: 'Close return visit', onPress: onCloseVisit },
         { glyph: 'delete', tone: 'danger', label: 'Delete return visit', onPress: remove },
+        forgetItem,
       ]}
     />
   );

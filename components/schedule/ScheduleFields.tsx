@@ -1,48 +1,61 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceField } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DateField';
-import { Column, Row } from '@/components/ui/Stack';
+import { InView } from '@/components/ui/InView';
+import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { useNow } from '@/hooks/clock/useClock';
 import type { Form } from '@/hooks/forms/useForm';
-import type { ReturnVisitValues } from '@/hooks/returnVisits/useReturnVisitForm';
-import type { Instant } from '@/lib/basics/instants';
-import { LEAD_LABELS, QUICK_DATES } from '@/lib/format/words';
+import type { ReturnVisitValues } from '@/hooks/returnVisits/returnVisitValues';
+import { describeTurn, REPEAT_LABELS } from '@/lib/format/people';
+import { LEAD_LABELS } from '@/lib/format/words';
+import type { ReturnVisit } from '@/lib/records/types';
 import { reminderTime, type ReminderChoice } from '@/lib/reminders/wanted';
-import { daysLater } from '@/lib/returnVisits/due';
+import { quickDate } from '@/lib/returnVisits/quickDates';
+import { turnOnceEdited } from '@/lib/returnVisits/repeat';
 
+import { missedReminder } from './missedReminder';
+import { QuickDateChips } from './QuickDateChips';
 import { RemindersOffNotice } from './RemindersOffNotice';
 
-function reminderHint(choice: ReminderChoice, now: Instant): string | undefined {
-  const at = reminderTime(choice);
-  if (!at) return 'Set a date to get a reminder.';
-  return at <= now ? 'That time has passed, so there will be no reminder.' : undefined;
+const REPEATS: Record<ReturnVisitValues['repeat'], string> = { 0: 'No repeat', ...REPEAT_LABELS };
+
+interface ScheduleFieldsProps {
+  form: Form<ReturnVisitValues>;
+  choice: ReminderChoice & Pick<ReturnVisit, 'repeatWeeks'>;
+  /** As saved. */
+  person: ReturnVisit | undefined;
 }
 
-export function ScheduleFields({
-  form,
-  choice,
-}: {
-  form: Form<ReturnVisitValues>;
-  choice: ReminderChoice;
-}): ReactNode {
+export function ScheduleFields({ form, choice, person }: ScheduleFieldsProps): ReactNode {
   const now = useNow();
+  const date = form.field('nextVisitAt');
+  const turn = turnOnceEdited(choice, person);
+  const isNewChoice = !person || reminderTime(choice) !== reminderTime(person);
+  const missed = isNewChoice ? missedReminder(choice, now) : undefined;
+
   return (
     <>
       <Column gap="xs">
-        <DateField label="Next visit" suggestion={daysLater(now, 1)} {...form.field('nextVisitAt')} />
-        <Row wrap style={styles.shortcuts}>
-          {QUICK_DATES.map(({ label, days }) => (
-            <Chip key={label} label={label} onPress={() => form.set({ nextVisitAt: daysLater(now, days) })} />
-          ))}
-          {choice.nextVisitAt !== undefined && (
-            <Chip label="No date" onPress={() => form.set({ nextVisitAt: '' })} />
-          )}
-        </Row>
+        <DateField label="Next visit" suggestion={quickDate('Tomorrow', now)} {...date} />
+        <QuickDateChips value={date.value} onChange={date.onChange}>
+          {date.value !== '' && <Chip label="No date" onPress={() => date.onChange('')} />}
+        </QuickDateChips>
+        {missed !== undefined && (
+          <InView>
+            <Notice tone="warning" title={missed} />
+          </InView>
+        )}
       </Column>
+      <ChoiceField
+        label="Repeat"
+        options={REPEATS}
+        hint={turn && `On ${describeTurn({ turn })}`}
+        {...form.field('repeat')}
+      />
       <Column gap="xs">
         <Toggle
           label="Reminder"
@@ -54,7 +67,7 @@ export function ScheduleFields({
             <ChoiceField
               label="Lead time"
               options={LEAD_LABELS}
-              hint={reminderHint(choice, now)}
+              hint={date.value ? undefined : 'Set a date to get a reminder.'}
               {...form.field('lead')}
             />
             <RemindersOffNotice />
@@ -64,5 +77,3 @@ export function ScheduleFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({ shortcuts: { rowGap: 0 } });

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { useNow } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
-import type { ReturnVisit } from '@/lib/records/types';
-import { groupByDueState, type DueState } from '@/lib/returnVisits/due';
+import { groupByDueState, type DueGroups } from '@/lib/returnVisits/due';
+import { narrowed, type Narrowing } from '@/lib/returnVisits/lists';
 
-export function useDueGroups(): Record<DueState, ReturnVisit[]> {
-  const returnVisits = useRecords((records) => records.list('returnVisits'));
+export function useDueGroups(narrowing: Narrowing = {}): DueGroups {
+  const returnVisits = useRecords((records) => narrowed(records, narrowing));
   const now = useNow();
   return useMemo(() => groupByDueState(returnVisits, now), [returnVisits, now]);
 }

@@ -6,9 +6,8 @@ import type { Action } from '@/lib/changes/changeSet';
 import { coordinatesOf } from '@/lib/places/address';
 import { callsOn } from '@/lib/places/order';
 import { isPlaceholder } from '@/lib/places/otherCalls';
-import type { Field } from '@/lib/records/fields/field';
-import { FIELDS } from '@/lib/records/fields/table';
-import { asStored, refuseIfAny, textProblem, type FieldProblems } from '@/lib/records/limits';
+import type { FIELDS } from '@/lib/records/fields/table';
+import { refuseIfAny, type FieldProblems } from '@/lib/records/limits';
 import { erased } from '@/lib/records/privacy';
 import { mustGet } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
@@ -19,6 +18,7 @@ import { appointmentOf, isTurn, repeatOf, turnOnceEdited } from '@/lib/returnVis
 import { newestWishes, WISH_NAMES } from '@/lib/returnVisits/wishes';
 
 import { atResidence, residenceProblems, sharePinWithHouse, vacateHouse, type Residence } from './residence';
+import { storedTexts, textProblems } from './texts';
 
 export type ReturnVisitInput = Partial<
   Omit<
@@ -27,37 +27,31 @@ export type ReturnVisitInput = Partial<
   >
 >;
 
-function perText<T>(
+/** What `before` already had is not held against them, since a file may have brought it. */
+export function returnVisitProblems(
   input: ReturnVisitInput,
-  make: (field: Field & { kind: 'text' }, text: string) => T,
-): Record<string, T> {
-  return Object.fromEntries(
-    Object.entries<Field>(FIELDS.returnVisits).flatMap(([name, field]) =>
-      field.kind === 'text' ? [[name, make(field, String(input[name as keyof ReturnVisitInput] ?? ''))]] : [],
-    ),
-  );
-}
-
-export function returnVisitProblems(input: ReturnVisitInput, where?: Residence): FieldProblems {
-  const problems = { ...perText(input, textProblem), ...residenceProblems(where) };
-  const isPhoneUsable = !input.phone?.trim() || diallable(input.phone) !== undefined;
-  return isPhoneUsable ? problems : { ...problems, phone: 'Type one phone number, in digits' };
+  where?: Residence,
+  before?: ReturnVisit,
+): FieldProblems {
+  const { phone = '', repeatWeeks } = input;
+  const isBadPhone = phone.trim() !== '' && phone !== before?.phone && !diallable(phone);
+  const lacksStart = repeatWeeks && !before?.repeatWeeks && !input.nextVisitAt;
+  return {
+    ...textProblems('returnVisits', input),
+    ...residenceProblems(where),
+    ...(isBadPhone && { phone: 'Type one phone number, in digits' }),
+    ...(lacksStart && { nextVisitAt: 'Choose the date that the repeat starts from' }),
+  };
 }
 
 function checked(person: ReturnVisit, before?: ReturnVisit): ReturnVisit {
-  const repeatTurnAt = turnOnceEdited(person, before);
-  const lacksStart = person.repeatWeeks && !before?.repeatWeeks && !repeatTurnAt;
-  refuseIfAny({
-    // An imported number that cannot be dialled must not block other edits.
-    ...returnVisitProblems(person.phone === before?.phone ? { ...person, phone: undefined } : person),
-    nextVisitAt: lacksStart ? 'Choose the date that the repeat starts from' : undefined,
-  });
+  refuseIfAny(returnVisitProblems(person, person.houseId, before));
   return {
     ...person,
-    ...perText(person, (field, text) => asStored(field, text) || (field.optional ? undefined : '')),
+    ...storedTexts('returnVisits', person),
     isStudy: person.isStudy || undefined,
     clearedVisitAt: person.nextVisitAt ? undefined : person.clearedVisitAt,
-    repeatTurnAt,
+    repeatTurnAt: turnOnceEdited(person, before),
   };
 }
 

@@ -8,3 +8,8 @@ export function localTime(instant: Instant): string {
   const day = `${date.getFullYear()}-${TWO_DIGITS[date.getMonth() + 1]}-${TWO_DIGITS[date.getDate()]}`;
   return `${day} ${TWO_DIGITS[date.getHours()]}:${TWO_DIGITS[date.getMinutes()]}`;
 }
+
+/** "2027-01-07" on the phone's clock. */
+export function localDay(instant: Instant): string {
+  return localTime(instant).slice(0, 10);
+}

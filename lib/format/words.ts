@@ -75,11 +75,6 @@ export function loggedMessage(address: string, outcome: Outcome): string {
 /** A house's number leaves the phone even when notes are off. */
 export const HOUSE_NUMBER_HINT = 'Describe the house, not the person';
 
-export const QUICK_DATES = [
-  { label: 'Tomorrow', days: 1 },
-  { label: 'Next week', days: 7 },
-];
-
 export const FLAG_WARNING = 'This house is marked do not call';
 
 /** "1 territory, 4 streets and 84 houses", leaving out the kinds that number none. */

@@ -4,7 +4,7 @@ import { mustGet, type Records } from '@/lib/records/records';
 import type { HouseNumber, Street, Territory } from '@/lib/records/types';
 
 import type { Place } from './address';
-import { findSame, houseKey, streetKey, territoryKey } from './identity';
+import { findSame, houseKey, streetKey } from './identity';
 import { isOtherCalls, OTHER_CALLS } from './otherCalls';
 
 export interface TypedAddress extends HouseNumber {
@@ -13,11 +13,11 @@ export interface TypedAddress extends HouseNumber {
   territoryId?: string;
 }
 
-/** As much of a typed address as the records already hold. */
+/** As much of a typed address as the records already hold. Someone else's "Other calls" is never used. */
 export function findPlace(records: Records, address: TypedAddress): Partial<Place> {
   const territory = address.territoryId
     ? records.get('territories', address.territoryId)
-    : findSame(records.list('territories'), territoryKey, { name: OTHER_CALLS });
+    : records.list('territories').find((other) => isOtherCalls(other) && !other.fromOthers);
   const street =
     territory && findSame(records.childrenOf('streets', territory.id), streetKey, { name: address.street });
   const house = street && findSame(records.childrenOf('houses', street.id), houseKey, address);

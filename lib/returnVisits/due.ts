@@ -1,12 +1,12 @@
-import { addDays } from 'date-fns/addDays';
-
 import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
-import { toInstant, type Instant } from '@/lib/basics/instants';
+import type { Instant } from '@/lib/basics/instants';
 import { sortedBy } from '@/lib/basics/text';
 import type { Records } from '@/lib/records/records';
 import type { ReturnVisit } from '@/lib/records/types';
 
 export type DueState = 'due' | 'upcoming' | 'no_date' | 'closed';
+
+export type DueGroups = Record<DueState, ReturnVisit[]>;
 
 export function dueStateOf(
   { state, nextVisitAt }: Pick<ReturnVisit, 'state' | 'nextVisitAt'>,
@@ -22,11 +22,8 @@ const soonestFirst = cachedByIdentity((returnVisits: readonly ReturnVisit[]) =>
 );
 
 /** Active ones soonest first, and closed ones most recently closed first. */
-export function groupByDueState(
-  returnVisits: readonly ReturnVisit[],
-  now: Instant,
-): Record<DueState, ReturnVisit[]> {
-  const groups: Record<DueState, ReturnVisit[]> = { due: [], upcoming: [], no_date: [], closed: [] };
+export function groupByDueState(returnVisits: readonly ReturnVisit[], now: Instant): DueGroups {
+  const groups: DueGroups = { due: [], upcoming: [], no_date: [], closed: [] };
   for (const returnVisit of soonestFirst(returnVisits))
     groups[dueStateOf(returnVisit, now)].push(returnVisit);
   return { ...groups, closed: sortedBy(groups.closed, ({ closedAt = '' }) => closedAt).reverse() };
@@ -39,9 +36,4 @@ const activeOnly = cachedByIdentity((returnVisits: readonly ReturnVisit[]) =>
 /** Soonest first. */
 export function activeReturnVisits(records: Records, houseId: string): readonly ReturnVisit[] {
   return activeOnly(records.childrenOf('returnVisits', houseId));
-}
-
-/** The same time of day, to the minute, some days on. */
-export function daysLater(from: Instant, days: number): Instant {
-  return toInstant(addDays(new Date(from), days).setSeconds(0, 0));
 }

@@ -4,7 +4,7 @@ import type { Records } from '@/lib/records/records';
 import type { ReturnVisit } from '@/lib/records/types';
 
 export const WISH_NAMES = ['interests', 'requests'] as const;
-type WishName = (typeof WISH_NAMES)[number];
+export type WishName = (typeof WISH_NAMES)[number];
 
 /** Each from the person's own details or from a call, whichever was written last. Neither overwrites the other. */
 export function newestWishes(records: Records, person: ReturnVisit): Record<WishName, string> {

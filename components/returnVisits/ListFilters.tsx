@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Stack';
+import type { ReturnVisitList } from '@/hooks/returnVisits/useReturnVisitList';
+import { narrowReturnVisits } from '@/lib/stores/returnVisits.store';
+
+export function ListFilters({ list: { onlyStudies, territory } }: { list: ReturnVisitList }): ReactNode {
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      <Chip
+        isChrome
+        role="switch"
+        aria-checked={onlyStudies}
+        glyph="study"
+        label="Studies"
+        isOn={onlyStudies}
+        onPress={() => narrowReturnVisits({ onlyStudies: !onlyStudies })}
+      />
+      <TerritoryFilter
+        territory={territory}
+        onChoose={(territoryId) => narrowReturnVisits({ territoryId })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+
+import { useNow, useToday } from '@/hooks/clock/useClock';
+import { useRecords } from '@/hooks/records/useRecords';
+import type { ReturnVisit, Territory } from '@/lib/records/types';
+import { sectionsOf, todaysCalls, type Section, type Segment } from '@/lib/returnVisits/lists';
+import { useReturnVisitsStore } from '@/lib/stores/returnVisits.store';
+
+import { useDueGroups } from './useDueGroups';
+
+export interface ListedPerson {
+  id: string;
+  person: ReturnVisit;
+  section: Section;
+}
+
+export interface ReturnVisitList {
+  segment: Segment;
+  onlyStudies: boolean;
+  territory: Territory | undefined;
+  /** Whether there is any return visit, however the list is narrowed. */
+  hasAnyone: boolean;
+  counts: Record<Segment, number>;
+  rows: ListedPerson[];
+  today: ReturnVisit[];
+}
+
+export function useReturnVisitList(): ReturnVisitList {
+  const { segment, onlyStudies = false, territoryId = '' } = useReturnVisitsStore();
+  const territory = useRecords((records) => records.get('territories', territoryId));
+  const hasAnyone = useRecords((records) => records.list('returnVisits').length > 0);
+  const groups = useDueGroups({ onlyStudies, territoryId: territory?.id });
+  const now = useNow();
+  const rows = useMemo(
+    () =>
+      sectionsOf(groups, segment, now).flatMap((section) =>
+        section.people.map((person) => ({ id: person.id, person, section })),
+      ),
+    [groups, segment, now],
+  );
+  const { due, upcoming, no_date, closed } = groups;
+  const counts = { due: due.length, upcoming: upcoming.length + no_date.length, closed: closed.length };
+  return { segment, onlyStudies, territory, hasAnyone, counts, rows, today: todaysCalls(groups, useToday()) };
+}
