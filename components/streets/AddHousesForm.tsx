@@ -1,42 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { ChoiceField, Choices } from '@/components/ui/Choices';
-import { Column, Row } from '@/components/ui/Stack';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { useForm } from '@/hooks/forms/useForm';
-import { addHouses, addListedHouses } from '@/lib/actions/houses';
-import { countedRecords, HOUSE_NUMBER_HINT } from '@/lib/format/words';
-import {
-  BUILDING_RULE,
-  floorsOfUnits,
-  listOfHouses,
-  rangeOfHouses,
-  rangeOfUnits,
-} from '@/lib/places/houseBatches';
-import type { HouseNumber, Street } from '@/lib/records/types';
-import { addedIds } from '@/lib/storage/repository';
-import { useLook } from '@/lib/theme/useLook';
+import { useAddHousesForm } from '@/hooks/places/useAddHousesForm';
+import { BLANK_TEXTS, describeBatch, methodsFilledIn } from '@/lib/batches/typedBatches';
+import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
+import type { Street } from '@/lib/records/types';
 
-const NUMBER_FIELD_WIDTH = 110;
+import { FieldPair } from './FieldPair';
+import { FlatsFields } from './FlatsFields';
+
 const METHODS = { range: 'Range', list: 'List', flats: 'Flats' };
 const STEPS = { '1': '1 · Every number', '2': '2 · One side' };
-const NUMBERINGS = { run: 'In a run', floors: 'By floors' };
 
-export type AddMethod = keyof typeof METHODS;
-
-interface Values extends Record<'from' | 'to' | 'list' | 'building' | 'floors' | 'doors', string> {
-  method: AddMethod;
-  step: keyof typeof STEPS;
-  numbering: keyof typeof NUMBERINGS;
-}
-
-function numbersFrom(values: Values): HouseNumber[] {
-  if (values.method === 'list') return listOfHouses(values.list);
-  if (values.method === 'range') return rangeOfHouses({ ...values, step: values.step === '2' ? 2 : 1 });
-  return values.numbering === 'floors' ? floorsOfUnits(values) : rangeOfUnits(values);
-}
+export type { AddMethod } from '@/lib/batches/typedBatches';
 
 export function AddHousesForm({
   street,
@@ -45,53 +24,13 @@ export function AddHousesForm({
   street: Street;
   method: string | undefined;
 }): ReactNode {
-  const opening = wanted === 'list' || wanted === 'flats' ? wanted : 'range';
-  const form = useForm<Values>({
-    form: `houses by ${opening}`,
-    ownerId: street.id,
-    initial: {
-      method: opening,
-      step: '1',
-      numbering: 'run',
-      from: '',
-      to: '',
-      list: '',
-      building: '',
-      floors: '',
-      doors: '',
-    },
-    incidental: ['method', 'step', 'numbering'],
-  });
-  const { method, numbering } = form.values;
-  const { fontScale } = useLook();
-
-  const submit = (): Promise<void> =>
-    form.submit(() => {
-      const numbers = numbersFrom(form.values);
-      return {
-        action: (method === 'list' ? addListedHouses : addHouses)(street.id, numbers),
-        subject: `Houses on ${street.name}`,
-        done: (receipt) => {
-          const added = addedIds(receipt, 'houses').length;
-          return `${countedRecords(added, 'houses')} added${added < numbers.length ? `, ${numbers.length - added} skipped` : ''}`;
-        },
-      };
-    });
-
-  const numberPair = (...fields: [name: 'from' | 'to' | 'floors' | 'doors', label: string][]): ReactNode => (
-    <Row wrap gap="md" style={styles.pair}>
-      {fields.map(([name, label], index) => (
-        <Column key={name} fill style={{ minWidth: NUMBER_FIELD_WIDTH * fontScale }}>
-          <TextField
-            rule={{ label }}
-            inputMode="numeric"
-            autoFocus={method === 'range' && index === 0}
-            {...form.field(name)}
-          />
-        </Column>
-      ))}
-    </Row>
+  const { form, submit } = useAddHousesForm(
+    street,
+    wanted === 'list' || wanted === 'flats' ? wanted : 'range',
   );
+  const { method } = form.values;
+  const others = methodsFilledIn(form.values).filter((other) => other !== method);
+  const reading = describeBatch(method, form.values);
 
   return (
     <FormScreen
@@ -100,13 +39,32 @@ export function AddHousesForm({
       form={form}
       buttons={[{ label: 'Add houses', onPress: submit }]}
     >
-      <Choices
-        grow
-        label="How to add"
-        options={METHODS}
-        value={method}
-        onChange={(chosen) => form.set({ ...form.values, method: chosen })}
-      />
+      <Choices grow label="How to add" options={METHODS} {...form.field('method')} />
+      {others.map((other) => (
+        <Notice
+          key={other}
+          title={`Also adding, from ${METHODS[other]}`}
+          message={describeBatch(other, form.values) ?? 'It is not finished yet.'}
+          actions={[
+            {
+              label: `Clear ${METHODS[other]}`,
+              onPress: () => form.clear(BLANK_TEXTS[other], `${METHODS[other]} cleared`),
+            },
+          ]}
+        />
+      ))}
+      {method === 'range' && (
+        <>
+          <FieldPair form={form} labels={{ from: 'From', to: 'To' }} autoFocus />
+          <ChoiceField
+            grow
+            label="Step"
+            options={STEPS}
+            hint="Numbers already on the street are left as they are."
+            {...form.field('step')}
+          />
+        </>
+      )}
       {method === 'list' && (
         <TextField
           rule={{ label: 'House numbers', isNote: true }}
@@ -116,37 +74,8 @@ export function AddHousesForm({
           {...form.field('list')}
         />
       )}
-      {method === 'flats' && (
-        <>
-          <TextField
-            rule={BUILDING_RULE}
-            autoFocus
-            hint="Its number or name on the street"
-            {...form.field('building')}
-          />
-          <ChoiceField
-            grow
-            label="Units"
-            options={NUMBERINGS}
-            hint={numbering === 'floors' ? 'Such as 101 to 112, then 201 to 212' : 'Such as 1 to 300'}
-            {...form.field('numbering')}
-          />
-        </>
-      )}
-      {method === 'flats' && numbering === 'floors'
-        ? numberPair(['floors', 'Floors'], ['doors', 'Doors per floor'])
-        : method !== 'list' && numberPair(['from', 'From'], ['to', 'To'])}
-      {method === 'range' && (
-        <ChoiceField
-          grow
-          label="Step"
-          options={STEPS}
-          hint="Numbers already on the street are left as they are."
-          {...form.field('step')}
-        />
-      )}
+      {method === 'flats' && <FlatsFields form={form} />}
+      {reading !== undefined && <Notice tone="neutral" title={reading} />}
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

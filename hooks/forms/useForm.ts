@@ -37,11 +37,20 @@ export interface FormControls extends DraftKey {
 export interface Form<Values> extends FormControls {
   values: Values;
   set: (change: Partial<Values>) => void;
+  /** Like `set`, for a change that takes text away: it offers Undo beside this message. */
+  clear: (blanks: Partial<Values>, message: string) => void;
   field: <Name extends keyof Values & string>(
     name: Name,
   ) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error: string | undefined };
   /** `prepare` may ask questions, give nothing to stop, or throw an `InputError`. A second press does nothing. */
   submit: (prepare: () => Submission | Promise<Submission | undefined>) => Promise<void>;
+}
+
+function offerUndo(message: string, undo: () => void): void {
+  ignoreSecondTap();
+  // The keyboard would hide the toast.
+  Keyboard.dismiss();
+  showToast(message, [{ label: 'Undo', onPress: undo }]);
 }
 
 export function useForm<Values extends Record<keyof Values, string>>(
@@ -110,11 +119,12 @@ export function useForm<Values extends Record<keyof Values, string>>(
       onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
       error: problems[name],
     }),
+    clear: (blanks, message) => {
+      set(blanks);
+      offerUndo(message, () => set(values));
+    },
     discardDraft: () => {
-      const bringBack = reset();
-      ignoreSecondTap();
-      Keyboard.dismiss();
-      showToast('Draft discarded', [{ label: 'Undo', onPress: bringBack }]);
+      offerUndo('Draft discarded', reset());
       setProblems({});
       setTakenVersionId(undefined);
     },

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { DraftKey } from '@/lib/actions/drafts';
 
-import { useDraft, type DraftHandle } from './useDraft';
+import { useDraft, type DraftHandle, type Typed } from './useDraft';
 
 export interface FormOptions<Values> extends DraftKey {
   /** The record as it is now. Fields that the user has not touched follow it. */
@@ -13,6 +13,8 @@ export interface FormOptions<Values> extends DraftKey {
   incidental?: readonly (keyof Values)[];
   /** Fields whose starting value differs each time the form opens, so a draft always holds them. */
   remembered?: readonly (keyof Values)[];
+  /** For a form whose fields were named otherwise in an earlier release. */
+  upgradeDraft?: (values: Typed['values']) => Typed['values'];
 }
 
 export interface RestoredDraft {
@@ -43,7 +45,8 @@ export function useFormValues<Values extends Record<keyof Values, string>>(
     Object.fromEntries(names.map((name) => [name, from[name]]));
 
   const [atStart] = useState(() => {
-    const { values = {}, base } = draft.read() ?? {};
+    const { values: kept = {}, base } = draft.read() ?? {};
+    const values = options.upgradeDraft?.(kept) ?? kept;
     const names = (Object.keys(values) as Name[]).filter((name) => name in initial);
     const outdated = names.filter((name) => base?.[name] !== undefined && base[name] !== initial[name]);
     const usable = names.filter((name) => isTyped(name) || !outdated.includes(name));

@@ -48,19 +48,18 @@ function alreadyThere(number: HouseNumber): string {
 }
 
 /** Unlike a range, a typed list names each house on purpose, so a repeat is a slip to point out. */
-export function addListedHouses(streetId: string, numbers: readonly HouseNumber[]): Action {
-  return (records, context) => {
-    const taken = new Set(records.childrenOf('houses', streetId).map(houseKey));
-    const keys = numbers.map(houseKey);
-    const problems = numbers.map((number, index) => {
-      if (taken.has(houseKey(number))) return alreadyThere(number);
-      return keys.indexOf(houseKey(number)) < index
-        ? `${houseLabel(number)} is in the list twice`
-        : undefined;
-    });
-    refuseIfAny({ list: problems.find(Boolean) });
-    return addHouses(streetId, numbers)(records, context);
-  };
+export function listedHousesProblem(
+  records: Records,
+  streetId: string,
+  numbers: readonly HouseNumber[],
+): string | undefined {
+  const taken = new Set(records.childrenOf('houses', streetId).map(houseKey));
+  const keys = numbers.map(houseKey);
+  const problems = numbers.map((number, index) => {
+    if (taken.has(houseKey(number))) return alreadyThere(number);
+    return keys.indexOf(houseKey(number)) < index ? `${houseLabel(number)} is in the list twice` : undefined;
+  });
+  return problems.find(Boolean);
 }
 
 /** Skips each number that the street has in any form, even as a building of flats or in other digits. */

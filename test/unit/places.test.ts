@@ -1,4 +1,4 @@
-import { addHouses, addListedHouses, editHouse } from '@/lib/actions/houses';
+import { addHouses, editHouse, listedHousesProblem } from '@/lib/actions/houses';
 import { addReturnVisit, editReturnVisit } from '@/lib/actions/returnVisits';
 import { addStreet } from '@/lib/actions/streets';
 import { saveTerritory } from '@/lib/actions/territories';
@@ -88,8 +88,6 @@ test.each<[Action, FieldProblems]>([
   [saveTerritory({ name: 'North 4', number: '2' }), {}],
   [addStreet('north', ' elm\u00a0street'), { name: 'This territory already has a street with this name' }],
   [editHouse('h1', { number: '2' }), { number: '2 is already on this street' }],
-  [addListedHouses('elm', listOfHouses('8, 2')), { list: '2 is already on this street' }],
-  [addListedHouses('elm', listOfHouses('8a\n8A')), { list: '8A is in the list twice' }],
   [
     logVisit('h1', { at: '2999-01-01T00:00:00.000Z' }),
     { outcome: 'Choose an outcome', at: 'A visit cannot be in the future' },
@@ -143,4 +141,12 @@ test('a named building’s units stay together and in order, whenever they were 
     'Rose Ct unit 10',
     'Ivy Ct',
   ]);
+});
+
+test.each([
+  ['8, 2', '2 is already on this street'],
+  ['8a\n8A', '8A is in the list twice'],
+])('the repeat in the list %j is pointed out', async (list, problem) => {
+  const { records } = await repositoryWith(elmStreet());
+  expect(listedHousesProblem(records, 'elm', listOfHouses(list))).toBe(problem);
 });
