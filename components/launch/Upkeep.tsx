@@ -1,5 +1,6 @@
 import { useTickingClock } from '@/hooks/clock/useClock';
 import { useFileUpkeep } from '@/hooks/launch/useFileUpkeep';
+import { useOpenedFiles } from '@/hooks/launch/useOpenedFiles';
 import { useReminderUpkeep } from '@/hooks/launch/useReminderUpkeep';
 
 /** The work that goes on behind every screen. It is a component so that its updates render nothing else. */
@@ -7,5 +8,6 @@ export function Upkeep(): null {
   useTickingClock();
   useReminderUpkeep();
   useFileUpkeep();
+  useOpenedFiles();
   return null;
 }

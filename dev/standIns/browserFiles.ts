@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { inBothForms, type FileService, type IncomingFile } from '@/lib/services/files';
+import type { FileService, IncomingFile } from '@/lib/services/files';
 
 export const useSharedText = create<string | null>(() => null);
 
@@ -36,7 +36,7 @@ export const browserFiles: FileService = {
     URL.revokeObjectURL(href);
   },
   shareText: async (text) => useSharedText.setState(text),
-  pickFile: inBothForms(() => chooseFile().then((file) => file && incoming(file))),
+  pickFile: () => chooseFile().then((file) => file && incoming(file)),
   onFileOpened(listener) {
     const listening = new AbortController();
     const take = (event: DragEvent): void => {

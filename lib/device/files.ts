@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { inBothForms, type FileFormat, type FileService, type OutgoingFile } from '@/lib/services/files';
+import type { FileFormat, FileService, OutgoingFile } from '@/lib/services/files';
 
 import { incomingFolders, pickFile } from './incomingFiles';
 import { launchingCopy, onFileOpened } from './openedFiles';
@@ -63,7 +63,7 @@ export const deviceFiles: FileService = {
       Promise.race([Share.share({ message }), new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS))]),
     ),
 
-  pickFile: inBothForms(pickFile),
+  pickFile,
   onFileOpened,
 
   async removeSharedFiles(madeBefore) {

@@ -25,8 +25,6 @@ export interface FileService {
   shareText(text: string): Promise<void>;
   /** Undefined if the user cancels. */
   pickFile(): Promise<IncomingFile | undefined>;
-  /** The earlier form, which reads the bytes at once. */
-  pickFile(checkSize: (bytes: number) => void): Promise<Uint8Array | undefined>;
   /** Hands on each file that the user opens from another app, the one that launched this one too. */
   onFileOpened(listener: (file: IncomingFile) => void): () => void;
   /** Removes the files made for sharing, and any copies of incoming ones, from this time or before. */
@@ -41,17 +39,4 @@ export interface SafetyCopy {
   /** The old copy stays whole if this fails. */
   write(text: string): Promise<void>;
   remove(): Promise<void>;
-}
-
-export function inBothForms(pick: () => Promise<IncomingFile | undefined>): FileService['pickFile'] {
-  return (async (checkSize?: (bytes: number) => void) => {
-    const file = await pick();
-    if (!file || !checkSize) return file;
-    try {
-      checkSize(file.size);
-      return await file.bytes();
-    } finally {
-      file.discard();
-    }
-  }) as FileService['pickFile'];
 }

@@ -46,7 +46,7 @@ function slugOf(text = '', maxLength = MAX_SLUG_LENGTH): string {
 
 function scopeWords(records: Records, { territoryId, contents, purpose }: ExportOptions): string[] {
   // A file's name shows in chats and notifications, so it never names the person.
-  if (String(contents) === 'person') return ['return-visit'];
+  if (contents === 'person') return ['return-visit'];
   if (territoryId === undefined) return [purpose ?? (contents === 'backup' ? 'backup' : 'all-territories')];
   const territory = mustGet(records, 'territories', territoryId);
   const number = slugOf(territory.number, FIELDS.territories.number.max);
@@ -61,7 +61,7 @@ function scopeWords(records: Records, { territoryId, contents, purpose }: Export
 /** "doorbook-north-4-no-12-with-notes-2027-01-07.csv". */
 export function fileName(records: Records, format: FileFormat, options: ExportOptions): string {
   const { contents, now } = options;
-  const warning = contents === 'with_notes' || String(contents) === 'person' ? 'with-notes' : '';
+  const warning = contents === 'with_notes' || contents === 'person' ? 'with-notes' : '';
   const words = ['doorbook', ...scopeWords(records, options), warning, localTime(now).slice(0, 10)];
   return `${words.filter(Boolean).join('-')}.${format}`;
 }

@@ -53,7 +53,3 @@ export function noteLines(records: Records, house: House, showTime: (instant: In
   });
   return privateTexts('houses', house).concat(visits, people);
 }
-
-export function withWishes(_notes: string, visit: Visit): string {
-  return visitText(visit);
-}

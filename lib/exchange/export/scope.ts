@@ -8,7 +8,7 @@ export interface ExportOptions {
   /** Left out, every territory goes, archived ones too. */
   territoryId?: string;
   /** Only `backup` adds the settings. `person` is for records narrowed to one person, whose phone number goes too. */
-  contents: 'no_notes' | 'with_notes' | 'backup';
+  contents: 'no_notes' | 'with_notes' | 'person' | 'backup';
   /** A word or two for the file's name, such as "partner". */
   purpose?: string;
   /** For the page that hands a territory back, which is made before this date is stored. */

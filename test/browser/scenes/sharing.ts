@@ -1,8 +1,30 @@
+import type { App } from '../app';
 import type { Scenes } from './stage';
 
+const chooseFirstStreet = (app: App) => app.page.getByRole('checkbox').first().click();
+
 export const sharing: Scenes = ({ territory, returnVisit }) => ({
-  'not-at-homes message': { path: `${territory}/not-at-home`, taps: ['Share not-at-homes'] },
-  'return visit message': { path: returnVisit, taps: ['Share return visit'] },
-  export: { path: territory, taps: ['Export'] },
-  'export json': { path: '/settings', taps: ['Export', 'JSON'] },
+  'not-at-homes message': {
+    path: territory,
+    taps: ['Territory options', 'Share not-at-homes'],
+    shows: /^Not at home: /,
+  },
+  'return visit message': { path: returnVisit, taps: ['Share return visit'], shows: 'Include call notes' },
+  export: { path: territory, taps: ['Export'], shows: 'A spreadsheet, with one row for each house.' },
+  'export json': { path: '/settings', taps: ['Export', 'JSON'], shows: 'This file is not a backup' },
+  'partner unchosen': { path: `${territory}/partner`, shows: 'Choose a street to see what they will get.' },
+  'partner message': {
+    path: `${territory}/partner`,
+    taps: ['Even'],
+    act: chooseFirstStreet,
+    shows: /Please fill in and send back/,
+  },
+  'partner file': {
+    path: `${territory}/partner`,
+    taps: ['Doorbook file'],
+    act: chooseFirstStreet,
+    shows: /^1 street/,
+  },
+  'hand back': { path: territory, taps: ['Hand back'], shows: 'A PDF to hand in' },
+  'archive offer': { path: territory, taps: ['Hand back', 'Share'], shows: 'Only mark as returned' },
 });

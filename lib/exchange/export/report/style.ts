@@ -29,23 +29,28 @@ dd { font-size: 10.5pt; font-weight: 600 }
 .summary > p { margin-top: 2.5mm; color: ${secondary} }
 .bar { display: flex; height: 2.2mm; border-radius: 1.1mm; overflow: hidden; background: ${border} }
 .bar span + span { border-left: 1pt solid ${surface} }
+.dot { display: inline-block; width: 2mm; height: 2mm; margin-right: 1.2mm; border-radius: 1mm }
+.neutral { background: ${border}; border: 0.5pt solid ${quiet} }
 .success { background: ${tones.success.solid} }
 .warning { background: ${tones.warning.solid} }
 .danger { background: ${tones.danger.solid} }
 
-h2 { margin: 6mm 0 1mm; font-size: 12pt; break-after: avoid }
+h2 { margin: 5mm 0 1mm; font-size: 12pt; break-after: avoid }
 h2 small { margin-left: 1mm; font-size: 9.5pt; font-weight: 400; color: ${quiet} }
 .none { color: ${quiet} }
-.flagged { margin-top: 6mm; padding: 3mm 5mm 2mm; border: 1.25pt solid ${danger}; border-radius: 3mm; -webkit-box-decoration-break: clone; box-decoration-break: clone }
+.flagged { margin-top: 5mm; padding: 3mm 5mm 2mm; border: 1.25pt solid ${danger}; border-radius: 3mm; -webkit-box-decoration-break: clone; box-decoration-break: clone }
 .flagged h2 { margin-top: 0; color: ${danger} }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-variant-numeric: tabular-nums }
-th, td { padding: 1.1mm 3mm 1.1mm 0; text-align: start; vertical-align: top }
+th, td { padding: 0.9mm 3mm 0.9mm 0; text-align: start; vertical-align: top }
 th { border-bottom: 0.75pt solid ${text} }
 td { white-space: pre-wrap }
 tr { break-inside: avoid }
 tr + tr td { border-top: 0.5pt solid ${border} }
 td .bar { margin-top: 1.2mm }
-.try { display: inline-block; min-width: 33%; padding-right: 2mm; font-size: 8.5pt; color: ${secondary} }
+ul { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 0.3mm 2mm; padding: 0; white-space: normal }
+li { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 1.5mm; line-height: 1.25; break-inside: avoid }
+li strong { min-width: 5mm }
+li span { font-size: 8pt; color: ${secondary}; white-space: pre-line }
 
-footer { margin-top: 6mm; padding-top: 2mm; border-top: 0.5pt solid ${border}; font-size: 8pt; color: ${quiet}; break-before: avoid }`);
+footer { margin-top: 3mm; padding-top: 2mm; border-top: 0.5pt solid ${border}; font-size: 8pt; color: ${quiet}; break-before: avoid }`);

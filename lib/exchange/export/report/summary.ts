@@ -8,7 +8,7 @@ import type { Territory } from '@/lib/records/types';
 import { FIGURES } from '@/lib/territories/figures';
 import { HOLDING_DATES } from '@/lib/territories/holding';
 
-import { markup, type Markup } from './html';
+import { markup, type Content, type Markup } from './html';
 
 /** Which territory it is, who held it, and between which dates. */
 export function heading(records: Records, territory: Territory): Markup {
@@ -47,11 +47,13 @@ export function bar({ houses, visited, notAtHome, visitedDoNotCall }: Progress):
 export function summary(records: Records, territory: Territory): Markup {
   const progress = territoryProgress(records, territory.id);
   const worked = datesWorked(records, territory);
-  const figure = (value: string, words: string): Markup =>
+  const figure = (value: string, words: Content): Markup =>
     markup`<p><strong>${value}</strong> ${words}</p>\n`;
+  const dot = (tone: string): Markup => markup`<span class="dot ${tone}"></span>`;
+  const visited = `${formatCount(progress.visited)} of ${countedRecords(progress.houses, 'houses')} visited`;
   return markup`<div class="summary"><div class="figures">
-${figure(`${percentVisited(progress)}%`, `of ${countedRecords(progress.houses, 'houses')} visited`)}
-${FIGURES.map(({ count, words }) => figure(formatCount(progress[count]), words))}</div>
+${figure(`${percentVisited(progress)}%`, visited)}
+${FIGURES.map(({ count, words, tone }) => figure(formatCount(progress[count]), [dot(tone), words]))}</div>
 ${bar(progress)}
 <p>${worked ? `First worked ${formatDate(worked.first)} · Last worked ${formatDate(worked.last)}` : 'Not worked in this campaign'}</p>
 </div>`;

@@ -1,5 +1,5 @@
 import type { Instant } from '@/lib/basics/instants';
-import { percentVisited, streetProgress, territoryProgress, type Progress } from '@/lib/doors/progress';
+import { percentVisited, streetProgress, territoryProgress } from '@/lib/doors/progress';
 import { houseSummary } from '@/lib/doors/status';
 import { triesAt } from '@/lib/doors/tries';
 import { formatDate, formatDateTime } from '@/lib/format/dates';
@@ -16,8 +16,6 @@ import { bar } from './summary';
 /** Each heading, with its share of the width in per cent. */
 type Columns = Readonly<Record<string, number>>;
 type Cells = Content[];
-
-const ADDRESS: Columns = { Street: 22, House: 15 };
 
 function table(title: Content, columns: Columns, rows: Cells[]): Markup {
   if (rows.length === 0) return markup`<h2>${title}</h2>\n<p class="none">None</p>`;
@@ -36,8 +34,8 @@ function houseRows(records: Records, street: Street, detailsOf: (house: House) =
   });
 }
 
-function withCount(title: string, { length }: Cells[]): Markup {
-  return markup`${title}${length > 0 && markup` <small>${countedRecords(length, 'houses')}</small>`}`;
+function withCount(title: string, count: number): Markup {
+  return markup`${title}${count > 0 && markup` <small>${countedRecords(count, 'houses')}</small>`}`;
 }
 
 /** Framed, since it is what the next holder must not miss. */
@@ -47,33 +45,38 @@ export function doNotCallTable(records: Records, territoryId: string): Markup {
       doNotCall ? [doNotCallSince ? formatDate(doNotCallSince) : 'No date'] : [],
     ),
   );
-  const list = table(withCount('Do not call', rows), { ...ADDRESS, 'Do not call since': 63 }, rows);
+  const list = table(
+    withCount('Do not call', rows.length),
+    { Street: 42, House: 34, 'Do not call since': 24 },
+    rows,
+  );
   return rows.length > 0 ? markup`<div class="flagged">${list}</div>` : list;
 }
 
 export function progressTable(records: Records, territoryId: string): Markup {
-  const row = (name: Content, progress: Progress): Cells => [
-    name,
-    `${formatCount(progress.visited)} of ${formatCount(progress.houses)} (${percentVisited(progress)}%)`,
-    bar(progress),
-    formatCount(progress.notAtHome),
-    formatCount(progress.toDo),
-  ];
-  const streets = orderedStreets(records, territoryId);
-  const rows = streets.map(({ id, name }) => row(name, streetProgress(records, id)));
-  if (streets.length > 1)
-    rows.push(row(markup`<strong>All streets</strong>`, territoryProgress(records, territoryId)));
+  const rows = orderedStreets(records, territoryId).map(({ id, name }) => {
+    const progress = streetProgress(records, id);
+    const { visited, houses, notAtHome, toDo } = progress;
+    const share = `${formatCount(visited)} of ${formatCount(houses)} (${percentVisited(progress)}%)`;
+    return [name, share, bar(progress), formatCount(notAtHome), formatCount(toDo)];
+  });
   return table('Progress', { Street: 22, Visited: 20, '': 35, 'Not at home': 15, 'To do': 8 }, rows);
 }
 
-export function notAtHomeTable(records: Records, territoryId: string): Markup {
-  const tryAt = (at: Instant): Markup => markup`<span class="try">${formatDateTime(at)} </span>`;
-  const rows = orderedStreets(records, territoryId).flatMap((street) =>
-    houseRows(records, street, ({ id }) =>
-      houseSummary(records, id).status === 'not_at_home' ? triesAt(records, id).map(tryAt) : [],
-    ),
-  );
-  return table(withCount('Not at home', rows), { ...ADDRESS, 'Not at home on': 63 }, rows);
+/** Several doors to a line, so that a territory of the usual size fits on one page. */
+export function notAtHomeTable(records: Records, territoryId: string, now: Instant): Markup {
+  const door = (house: House): Markup => {
+    const tries = triesAt(records, house.id).map((at) => `${formatDate(at, now)}, ${formatWeekdayTime(at)}`);
+    return markup`<li><strong>${houseLabel(house)}</strong> <span>${tries.join('\n')}</span></li>\n`;
+  };
+  const rows = orderedStreets(records, territoryId).flatMap(({ id, name }) => {
+    const houses = orderedHouses(records, id).filter(
+      (house) => houseSummary(records, house.id).status === 'not_at_home',
+    );
+    return houses.length > 0 ? [[name, markup`<ul>${houses.map(door)}</ul>`]] : [];
+  });
+  const title = withCount('Not at home', territoryProgress(records, territoryId).notAtHome);
+  return table(title, { Street: 22, 'Houses, and when each was tried': 78 }, rows);
 }
 
 export function notesTable(records: Records, territoryId: string): Markup {
@@ -82,5 +85,5 @@ export function notesTable(records: Records, territoryId: string): Markup {
     ...privateTexts('streets', street).map((note) => [street.name, '', note]),
     ...houseRows(records, street, (house) => asParagraphs(noteLines(records, house, formatDate))),
   ]);
-  return table('Notes', { ...ADDRESS, Notes: 63 }, rows);
+  return table('Notes', { Street: 22, House: 15, Notes: 63 }, rows);
 }

@@ -21,7 +21,7 @@ ${heading(records, { ...territory, returnedAt: options.returnedAt ?? territory.r
 ${withNotes && privateTexts('territories', territory).map((note) => markup`<p class="note">${note}</p>`)}
 ${isWorkable && summary(records, territory)}
 ${doNotCallTable(records, id)}
-${isWorkable && [progressTable(records, id), notAtHomeTable(records, id)]}
+${isWorkable && [progressTable(records, id), notAtHomeTable(records, id, options.now)]}
 ${withNotes && notesTable(records, id)}
 <footer>${territoryTitle(territory)} · Made with Doorbook on ${formatDate(options.now)}${withNotes && '. Holds private notes.'}</footer>
 </section>`;
