@@ -1,5 +1,6 @@
 import type { Instant } from '@/lib/basics/instants';
 import { trimmedOrAbsent } from '@/lib/basics/text';
+import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
 import { findSame, territoryKey } from '@/lib/places/identity';
 import { blankTerritory } from '@/lib/records/blanks';
@@ -8,6 +9,8 @@ import { asStored, refuseIfAny, textProblem } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
 import type { StreetOrder, Territory } from '@/lib/records/types';
 import { beforeReceived, HOLDING_DATES, type HoldingDates } from '@/lib/territories/holding';
+
+import { leaveFutureVisitsBehind } from './futureDates';
 
 /** A date that is left out stays as it is, and an empty one is removed. */
 export interface TerritoryInput extends HoldingDates {
@@ -65,14 +68,15 @@ export function handBack(id: string, returnedAt: Instant, { archive }: { archive
 
 /** Restores a territory as received today, with a new campaign. */
 export function workAgain(id: string): Action {
-  return (records, context) =>
-    amend(id, {
+  return (records, context) => {
+    const received = {
       archived: false,
-      campaignStartedAt: context.now,
       receivedAt: context.now,
       dueBackAt: undefined,
       returnedAt: undefined,
-    })(records, context);
+    };
+    return chain(amend(id, received), startCampaign([id]))(records, context);
+  };
 }
 
 export function setStreetOrder(id: string, streetOrder: StreetOrder): Action {
@@ -80,7 +84,7 @@ export function setStreetOrder(id: string, streetOrder: StreetOrder): Action {
 }
 
 export function startCampaign(territoryIds: readonly string[]): Action {
-  return (records, { now }) => ({
+  const start: Action = (records, { now }) => ({
     put: {
       territories: territoryIds.map((id) => ({
         ...mustGet(records, 'territories', id),
@@ -88,4 +92,5 @@ export function startCampaign(territoryIds: readonly string[]): Action {
       })),
     },
   });
+  return chain(...territoryIds.map(leaveFutureVisitsBehind), start);
 }

@@ -87,7 +87,7 @@ test.each([
     contents: 'no_notes',
     now: '2027-01-07T10:00:00.000Z',
   } as const;
-  expect(finish(exportFile(records, 'csv', options)).name).toBe(`doorbook-${slug}-2027-01-07.csv`);
+  expect(finish(exportFile(records, 'csv', options)).name).toBe(`doorbook-${slug}-no-12-2027-01-07.csv`);
 });
 
 test('the report prints markup in a name as typed, with the campaign’s first and last dates', () => {

@@ -9,6 +9,7 @@ import { counted, describeCounts } from '@/lib/format/words';
 import { placeOf } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
 import { blankTerritory } from '@/lib/records/blanks';
+import { momentOf } from '@/lib/records/futureDates';
 import type { WalkingOrder } from '@/lib/records/preferences';
 import { copier } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
@@ -66,7 +67,7 @@ export function partnerPart(records: Records, choice: PartnerChoice): Records {
     streets: doors.map(({ street }) => street),
     houses,
     visits: houses.flatMap((house) =>
-      doorVisits(records, house, ({ at }) => at >= territory.campaignStartedAt),
+      doorVisits(records, house, (visit) => momentOf(visit) >= momentOf(territory)),
     ),
   });
 }

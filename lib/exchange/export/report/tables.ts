@@ -2,7 +2,7 @@ import type { Instant } from '@/lib/basics/instants';
 import { percentVisited, streetProgress, territoryProgress } from '@/lib/doors/progress';
 import { houseSummary } from '@/lib/doors/status';
 import { triesAt } from '@/lib/doors/tries';
-import { formatDate, formatDateTime } from '@/lib/format/dates';
+import { formatDate, formatWeekdayTime } from '@/lib/format/dates';
 import { countedRecords, formatCount } from '@/lib/format/words';
 import { houseLabel } from '@/lib/places/address';
 import { orderedHouses, orderedStreets } from '@/lib/places/order';
