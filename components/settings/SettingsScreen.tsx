@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { BackupCard } from '@/components/backup/BackupCard';
-import { Page } from '@/components/layout/Page';
+import { FormScroller } from '@/components/forms/FormScroller';
 import { Screen } from '@/components/layout/Screen';
 import { TabTopBar } from '@/components/layout/TopBar';
+import { LockSetting } from '@/components/lock/LockSetting';
+import { UndoImportRow } from '@/components/merging/UndoImportRow';
 import { openExportSheet } from '@/components/sharing/ExportSheet';
+import { PublisherNameField } from '@/components/sharing/PublisherNameField';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock/useClock';
 import { useImport } from '@/hooks/importing/useImport';
@@ -48,60 +52,74 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <TabTopBar title="Settings" />
-      <Page>
-        <SectionTitle>Backup</SectionTitle>
-        <BackupCard />
+      <FormScroller barsHeight={0} refusals={0}>
+        <Column gap="md">
+          <SectionTitle>Backup</SectionTitle>
+          <BackupCard />
 
-        <SectionTitle>Records</SectionTitle>
-        <Card variant="rows">
-          <ListRow
-            glyph="share"
-            label="Export"
-            detail={
-              lastExportAt ? `Last file made ${formatNearDate(lastExportAt, today)}` : 'CSV, JSON or PDF'
-            }
-            onPress={() => openExportSheet()}
-          />
-          <ListRow glyph="import" label="Import" detail="From a backup or a JSON export" onPress={pickFile} />
-          <ListRow
-            glyph="campaign"
-            label="Start a new campaign"
-            detail="Resets progress and keeps history"
-            onPress={() => startNewCampaign()}
-          />
-        </Card>
+          <SectionTitle>Records</SectionTitle>
+          <Card variant="rows">
+            <ListRow
+              glyph="share"
+              label="Export"
+              detail={
+                lastExportAt ? `Last file made ${formatNearDate(lastExportAt, today)}` : 'CSV, JSON or PDF'
+              }
+              onPress={() => openExportSheet()}
+            />
+            <ListRow
+              glyph="import"
+              label="Import"
+              detail="From a backup or a JSON export"
+              onPress={pickFile}
+            />
+            <UndoImportRow />
+            <ListRow
+              glyph="campaign"
+              label="Start a new campaign"
+              detail="Resets progress and keeps history"
+              onPress={() => startNewCampaign()}
+            />
+          </Card>
+          <Card>
+            <PublisherNameField />
+          </Card>
 
-        <SectionTitle>Reminders</SectionTitle>
-        <Card>
-          <ReminderPermission />
-          <ChoiceField
-            label="Default lead time"
-            options={LEAD_LABELS}
-            value={`${defaultLeadMin}`}
-            onChange={(lead) => change({ defaultLeadMin: Number(lead) as LeadMinutes })}
-          />
-        </Card>
+          <SectionTitle>Reminders</SectionTitle>
+          <Card>
+            <ReminderPermission />
+            <ChoiceField
+              label="Default lead time"
+              options={LEAD_LABELS}
+              value={`${defaultLeadMin}`}
+              onChange={(lead) => change({ defaultLeadMin: Number(lead) as LeadMinutes })}
+            />
+          </Card>
 
-        <SectionTitle>Appearance</SectionTitle>
-        <Card>
-          <ChoiceField
-            grow
-            label="Theme"
-            options={THEMES}
-            value={theme}
-            onChange={(chosen) => change({ theme: chosen })}
-          />
-        </Card>
+          <SectionTitle>Appearance</SectionTitle>
+          <Card>
+            <ChoiceField
+              grow
+              label="Theme"
+              options={THEMES}
+              value={theme}
+              onChange={(chosen) => change({ theme: chosen })}
+            />
+          </Card>
 
-        <SectionTitle>Privacy</SectionTitle>
-        <Card>
-          <Text size="small" color="secondary">
-            Doorbook has no account and uploads nothing. This phone holds the only copy of your records, and a
-            backup file is the way to move them to a new one.
-          </Text>
-          <ListRow glyph="delete" tone="danger" label="Erase all data" onPress={eraseAll} />
-        </Card>
-      </Page>
+          <SectionTitle>Privacy</SectionTitle>
+          <Card>
+            <Text size="small" color="secondary">
+              Doorbook has no account and uploads nothing. This phone holds the only copy of your records, and
+              a backup file is the way to move them to a new one.
+            </Text>
+            <LockSetting />
+          </Card>
+          <Card variant="rows">
+            <ListRow glyph="delete" tone="danger" label="Erase all data" onPress={eraseAll} />
+          </Card>
+        </Column>
+      </FormScroller>
     </Screen>
   );
 }

@@ -2,14 +2,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { forgetsHousehold } from '@/lib/actions/forget';
 import { changeSettings } from '@/lib/actions/settings';
-import { currentInstant, toInstant } from '@/lib/basics/instants';
+import { toInstant } from '@/lib/basics/instants';
 import { finish, finishGently, type Steps } from '@/lib/basics/steps';
-import { RecordIndex } from '@/lib/changes/RecordIndex';
-import { resolveChanges } from '@/lib/changes/resolveChanges';
 import { jsonOf } from '@/lib/exchange/export/json';
-import { mergeFile } from '@/lib/exchange/import/mergeFile';
-import { readFile } from '@/lib/exchange/import/readFile';
-import type { Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
 import type { SafetyCopy } from '@/lib/services/files';
 import type { Repository } from '@/lib/storage/repository';
@@ -84,21 +79,4 @@ export function watchSafetyCopy(
     departures -= 1;
   };
   return { catchUp, stop };
-}
-
-/** The safety copy merged into what the store still held, which may be newer. Nothing is written. */
-export async function withSafetyCopy(
-  readable: Records,
-  copy: SafetyCopy,
-  newId: () => string,
-  onProgress?: (done: number) => void,
-): Promise<Records> {
-  const file = await finishGently(readFile(await copy.read()), onProgress);
-  const now = currentInstant();
-  const records = RecordIndex.copyOf(readable);
-  const { changeSet } = await finishGently(
-    mergeFile(records, { file, restoreDeleted: false }, { now, newId }),
-  );
-  records.apply(resolveChanges(records, changeSet, now));
-  return records;
 }

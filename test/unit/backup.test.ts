@@ -103,6 +103,28 @@ describe('the safety copy', () => {
     jest.useRealTimers();
   });
 
+  test('is renewed once on each day with changes, and again on leaving the app', async () => {
+    const { repository, copy, watch, time } = await watched();
+    const writes = [];
+    for (const days of [0, 0, 1, 0]) {
+      time.now += days * DAY;
+      await repository.save(knock()).stored;
+      await idle();
+      writes.push(copy.writes);
+    }
+    await watch.catchUp();
+    await watch.catchUp();
+    expect([...writes, copy.writes]).toEqual([1, 1, 2, 2, 3]);
+  });
+
+  test('goes with Erase', async () => {
+    const { repository, records, copy, watch } = await watched();
+    await watch.catchUp();
+    await repository.eraseAll();
+    await idle();
+    expect([copy.file, records.list('settings')]).toEqual([undefined, []]);
+  });
+
   test('is not written again for a launch or a reminder, but is if it has gone', async () => {
     const { copy, watch, time, remind, relaunchAndLeave } = await watched();
     await watch.catchUp();
