@@ -8,7 +8,6 @@ import { StreetChips } from '@/components/pickers/StreetChips';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
-import { LongText } from '@/components/ui/LongText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
@@ -84,7 +83,7 @@ export function PartnerScreen({ territory }: { territory: Territory }): ReactNod
           onChange={(sendAs) => choose({ sendAs })}
         />
         <PreviewBox>
-          <LongText text={preview ?? 'Choose a street to see what they will get.'} />
+          <Text size="small">{preview ?? 'Choose a street to see what they will get.'}</Text>
           {(preview === undefined || options.sendAs === 'file') && (
             <Text size="caption" color="quiet">
               Do-not-calls always go. Notes and people never do.

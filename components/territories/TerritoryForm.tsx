@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import { useForm, type Submission } from '@/hooks/forms/useForm';
 import { goHome, goOnTo, goTo } from '@/hooks/navigation/go';
@@ -45,14 +47,26 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
     label: 'Save and add a street',
     onPress: () => submit(openOverTerritory('/street/new')),
   };
+  // What has been typed is saved first, and the addresses then go into that territory.
   const paste = (): unknown => (form.hasTyped ? submit(openOverTerritory('/paste')) : goOnTo('/paste'));
 
   return (
     <FormScreen
       title={territory ? 'Edit territory' : 'New territory'}
       form={form}
-      buttons={territory ? [saving] : [{ ...saving, variant: 'tinted', grow: false }, goingOn]}
+      buttons={territory ? [saving] : [{ ...saving, variant: 'tinted' }, goingOn]}
     >
+      {!territory && (
+        <Card variant="rows">
+          <ListRow
+            glyph="paste"
+            label="Paste addresses"
+            detail="From a message or a spreadsheet"
+            trailing="next"
+            onPress={paste}
+          />
+        </Card>
+      )}
       <TextField
         rule={FIELDS.territories.name}
         autoFocus={!territory}
@@ -67,11 +81,10 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
         autoCapitalize="words"
         {...form.field('town')}
       />
-      {!territory && <Button variant="outlined" glyph="paste" label="Paste addresses" onPress={paste} />}
+      <TextField rule={FIELDS.territories.notes} {...form.field('notes')} />
       {HOLDING_DATES.filter((date) => territory || date !== 'returnedAt').map((date) => (
         <OptionalDateField key={date} label={FIELDS.territories[date].label} {...form.field(date)} />
       ))}
-      <TextField rule={FIELDS.territories.notes} {...form.field('notes')} />
       {territory && (
         <Button
           variant="outlined"

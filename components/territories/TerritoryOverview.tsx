@@ -23,12 +23,12 @@ import { describeHolding, isOverdue } from '@/lib/territories/holding';
 import { ProgressCard } from './ProgressCard';
 
 function ArchivedNotice({ territory }: { territory: Territory }): ReactNode {
-  const restoring = { label: 'Restore', onPress: useArchive(territory) };
+  const restoring = { label: 'Restore', grow: true, onPress: useArchive(territory) };
   const workingAgain = {
     label: 'Work it again',
-    variant: 'filled',
+    grow: true,
     onPress: useWorkAgain(territory),
-  } as const;
+  };
   return isOtherCalls(territory) ? (
     <Notice title="This territory is archived" actions={[restoring]} />
   ) : (

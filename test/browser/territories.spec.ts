@@ -95,3 +95,37 @@ test('an Undo that fails is offered until it works', async ({ app, page }) => {
   await app.tap('Undo');
   await expect.poll(() => app.storedCount('houses')).toBe(5);
 });
+
+test('the first door is logged within six taps of the first launch, and Back retraces the way', async ({
+  app,
+}) => {
+  await app.open();
+  for (const way of ['Create territory', 'Paste addresses', 'Import'])
+    await expect(app.control(way)).toBeInViewport();
+  await app.tap('Create territory');
+  await app.fill({ Name: 'North 4' });
+  await app.tap('Save and add a street');
+  await app.fill({ 'Street name': 'Elm Street' });
+  await app.tap('Save');
+  await app.fill({ 'Next door': '3' });
+  await app.tap('Not at home, 3');
+  await expect(app.door('3')).toContainText('Not at home ×1');
+  expect(app.taps).toBe(5);
+
+  await app.tap('Back');
+  await expect(app.control('1 not at home')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.control(/^North 4/)).toContainText('1 street');
+});
+
+test('addresses pasted from the New territory form go into the territory that was being typed', async ({
+  app,
+}) => {
+  await app.open('/territory/new');
+  await app.fill({ Name: 'North 4' });
+  await app.tap('Paste addresses');
+  await app.fill({ Addresses: 'Elm Street: 2-8 even' });
+  await app.tap('Import records');
+  await expect.poll(() => app.storedCount('houses')).toBe(4);
+  expect((await app.stored()).list('territories')).toMatchObject([{ name: 'North 4' }]);
+});

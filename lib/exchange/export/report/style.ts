@@ -30,7 +30,7 @@ dd { font-size: 10.5pt; font-weight: 600 }
 .bar { display: flex; height: 2.2mm; border-radius: 1.1mm; overflow: hidden; background: ${border} }
 .bar span + span { border-left: 1pt solid ${surface} }
 .dot { display: inline-block; width: 2mm; height: 2mm; margin-right: 1.2mm; border-radius: 1mm }
-.neutral { background: ${border}; border: 0.5pt solid ${quiet} }
+.dot.neutral { background: ${border}; border: 0.5pt solid ${quiet} }
 .success { background: ${tones.success.solid} }
 .warning { background: ${tones.warning.solid} }
 .danger { background: ${tones.danger.solid} }

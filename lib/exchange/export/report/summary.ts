@@ -30,16 +30,9 @@ ${number && markup`<p class="number">No. ${number}</p>`}
 ${facts.length > 0 && markup`<dl>${facts}</dl>`}`;
 }
 
-export function bar({ houses, visited, notAtHome, visitedDoNotCall }: Progress): Markup {
-  const counts = {
-    success: visited - notAtHome - visitedDoNotCall,
-    warning: notAtHome,
-    danger: visitedDoNotCall,
-  };
-  const parts = Object.entries(counts).map(
-    ([tone, count]) =>
-      count > 0 &&
-      markup`<span class="${tone}" style="width: ${((count / houses) * 100).toFixed(1)}%"></span>`,
+export function bar(progress: Progress): Markup {
+  const parts = FIGURES.filter(({ count }) => progress[count] > 0).map(
+    ({ count, tone }) => markup`<span class="${tone}" style="flex: ${progress[count]}"></span>`,
   );
   return markup`<div class="bar">${parts}</div>`;
 }
