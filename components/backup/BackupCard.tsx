@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { SPACE } from '@/constants/theme';
 import { useBackUp } from '@/hooks/backup/useBackUp';
 import { useBackupLock } from '@/hooks/backup/useBackupLock';
 import { useToday } from '@/hooks/clock/useClock';
@@ -19,12 +24,17 @@ export function BackupCard(): ReactNode {
   const { lock, turn } = useBackupLock();
   return (
     <Card variant="rows">
-      <ListRow
-        glyph="backup"
-        label="Back up everything"
-        detail={lastBackupAt ? `Last backup ${formatNearDate(lastBackupAt, today)}` : 'No backup yet'}
-        onPress={backUp}
-      />
+      <Column gap="md" style={styles.lead}>
+        <Column>
+          <Text weight="semibold">
+            {lastBackupAt ? `Last backup ${formatNearDate(lastBackupAt, today)}` : 'No backup yet'}
+          </Text>
+          <Text size="small" color="quiet">
+            Only a backup file brings your records to a new phone.
+          </Text>
+        </Column>
+        <Button glyph="backup" label="Back up everything" onPress={backUp} />
+      </Column>
       <Toggle
         glyph="key"
         label="Lock backups"
@@ -38,3 +48,5 @@ export function BackupCard(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ lead: { paddingVertical: SPACE.sm } });

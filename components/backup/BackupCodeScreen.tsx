@@ -33,7 +33,7 @@ function TypeItBack({ code, onShowAgain }: { code: string; onShowAgain: () => vo
         { label: 'Confirm code', onPress: entry.submit },
       ]}
     >
-      <Text color="secondary">Type it from the copy that you made, to be sure that your copy works.</Text>
+      <Text color="secondary">Type it from your copy, to be sure that it works.</Text>
       <CodeField entry={entry} />
     </FormScreen>
   );

@@ -26,7 +26,7 @@ export function BackupReminder(): ReactNode {
     <Notice
       tone="warning"
       title={`${visits > 0 ? counted(visits, 'visit is', 'visits are') : 'Your changes are'} not backed up`}
-      message="Your records do not move to a new phone by themselves."
+      message="This phone holds the only copy."
       actions={actions}
     />
   );

@@ -7,20 +7,20 @@ import { SPACE } from '@/constants/theme';
 import { groupsOf } from '@/lib/locks/backupCode';
 
 export function CodeCard({ code }: { code: string }): ReactNode {
-  const groups = groupsOf(code);
-  const half = groups.length / 2;
+  // Two groups to a line fit the narrowest phone at the largest text.
+  const lines = groupsOf(code, 8).map((line) => groupsOf(line).join(' '));
   return (
     <Card variant="selected">
       <Text testID="backup-code" selectable centered size="title" weight="bold" isChrome style={styles.code}>
-        {`${groups.slice(0, half).join(' ')}\n${groups.slice(half).join(' ')}`}
+        {lines.join('\n')}
       </Text>
       <Text centered size="caption" color="secondary">
-        It has no letters O, I or L, only the digits 0 and 1.
+        0 and 1 are always digits.
       </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 2, lineHeight: 40, paddingVertical: SPACE.xs, fontVariant: ['tabular-nums'] },
+  code: { letterSpacing: 3, lineHeight: 38, paddingVertical: SPACE.xs, fontVariant: ['tabular-nums'] },
 });

@@ -7,10 +7,10 @@ import { useLockSetting } from '@/hooks/lock/useLockSetting';
 import type { LockDelay } from '@/lib/locks/appLock';
 
 const DELAYS: Record<`${LockDelay}`, string> = {
-  0: 'Immediately',
-  1: '1 minute',
-  5: '5 minutes',
-  15: '15 minutes',
+  0: 'At once',
+  1: '1 min',
+  5: '5 min',
+  15: '15 min',
 };
 
 export function LockSetting(): ReactNode {
@@ -34,6 +34,7 @@ export function LockSetting(): ReactNode {
       )}
       {isOn && (
         <ChoiceField
+          grow
           label="Lock after leaving the app"
           options={DELAYS}
           value={`${delay}`}

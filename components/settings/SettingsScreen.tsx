@@ -110,8 +110,7 @@ export function SettingsScreen(): ReactNode {
           <SectionTitle>Privacy</SectionTitle>
           <Card>
             <Text size="small" color="secondary">
-              Doorbook has no account and uploads nothing. This phone holds the only copy of your records, and
-              a backup file is the way to move them to a new one.
+              Doorbook has no account and uploads nothing.
             </Text>
             <LockSetting />
           </Card>

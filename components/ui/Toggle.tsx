@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { MAX_CHROME_SCALE, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/lib/theme/themedStyles';
+import { useLook } from '@/lib/theme/useLook';
 
 import type { Glyph } from './Icon';
 import { IconTile } from './IconTile';
@@ -21,6 +22,8 @@ interface ToggleProps {
 /** The whole row is the switch, which the platform's own is too small to be. */
 export function Toggle({ glyph, label, detail, isOn, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
+  // Between a tile and the switch, large text would get a word to a line.
+  const hasRoom = useLook().fontScale <= MAX_CHROME_SCALE;
   return (
     <Touchable
       role="switch"
@@ -30,7 +33,7 @@ export function Toggle({ glyph, label, detail, isOn, onChange }: ToggleProps): R
       onPress={() => onChange(!isOn)}
       style={[styles.row, glyph && styles.listRow]}
     >
-      {glyph && <IconTile glyph={glyph} />}
+      {glyph && hasRoom && <IconTile glyph={glyph} />}
       <View style={[styles.words, glyph && styles.listWords]}>
         <Text weight={glyph ? 'semibold' : 'medium'}>{label}</Text>
         {detail !== undefined && (

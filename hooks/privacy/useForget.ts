@@ -1,8 +1,9 @@
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
-import { draftTestFor, forgetHousehold } from '@/lib/actions/forget';
+import { forgetHousehold } from '@/lib/actions/forget';
 import { describeCounts } from '@/lib/format/words';
 import { addressOf } from '@/lib/places/address';
+import { draftTestFor } from '@/lib/places/householdDrafts';
 import { subtreeOf } from '@/lib/records/descendants';
 import { mustGet, type Records } from '@/lib/records/records';
 import { forgetUnstoredDrafts } from '@/lib/stores/drafts.store';

@@ -1,14 +1,14 @@
 import { latestOf, strictlyAfter } from '@/lib/basics/instants';
 import { chain } from '@/lib/changes/chain';
 import type { Action, Change } from '@/lib/changes/changeSet';
-import { placeOf } from '@/lib/places/address';
-import { houseKey, streetKey } from '@/lib/places/identity';
+import { withTimes } from '@/lib/changes/stamp';
+import { draftTestFor } from '@/lib/places/householdDrafts';
 import { subtreeOf } from '@/lib/records/descendants';
 import { fieldsWhere } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
-import { idsOf } from '@/lib/records/tree';
-import { NO_PARENT, type Deletion, type Draft, type House } from '@/lib/records/types';
+import { everyIdOf } from '@/lib/records/tree';
+import type { Deletion, House } from '@/lib/records/types';
 
 import { setDoNotCall } from './doNotCall';
 
@@ -16,38 +16,30 @@ const ERASED_FIELDS = fieldsWhere(({ reach }) => reach === 'private' || reach ==
 
 const idOf = ({ id }: { id: string }): string => id;
 
-/** Makes the test for a household's drafts. One for a new return visit is theirs by the address typed in it. */
-export function draftTestFor(
-  records: Records,
-  houseId: string,
-): (draft: Pick<Draft, 'ownerId' | 'values'>) => boolean {
-  const { house, street } = placeOf(records, houseId);
-  const { returnVisits, visits } = subtreeOf(records, 'houses', houseId);
-  const owners = new Set([house, ...returnVisits, ...visits].flatMap(idsOf));
-  return ({ ownerId, values: { street: name = '', number = '', unit } }) =>
-    ownerId === NO_PARENT
-      ? streetKey({ name }) === streetKey(street) && houseKey({ number, unit }) === houseKey(house)
-      : owners.has(ownerId);
-}
-
 function removeHousehold(houseId: string): Action {
   return (records, { now }) => {
     const house = mustGet(records, 'houses', houseId);
     const { returnVisits, visits } = subtreeOf(records, 'houses', houseId);
     const removed = [...returnVisits, ...visits];
     // Another device's clock may be ahead, and whatever is removed must still count as from before.
-    const lastWritten = latestOf([
-      ...removed.flatMap(({ createdAt, editedAt }) => [createdAt, editedAt?.houseId]),
-      ...ERASED_FIELDS.map((field) => house.editedAt?.[field]),
+    const times = [house, ...removed].flatMap(({ createdAt, editedAt = {}, othersEditedAt = {} }) => [
+      createdAt,
+      ...Object.values(editedAt),
+      ...Object.values(othersEditedAt),
     ]);
-    const at = strictlyAfter(lastWritten, now);
-    // Empty fields are stamped too, to outrank a note or pin that only another device has.
-    const editedAt = { ...house.editedAt, ...Object.fromEntries(ERASED_FIELDS.map((field) => [field, at])) };
+    const at = strictlyAfter(latestOf(times), now);
+    const emptied: House = {
+      ...erased('houses', house),
+      forgottenAt: at,
+      // Empty fields are stamped too, to outrank a note or pin that only another device has.
+      editedAt: withTimes(house.editedAt, ERASED_FIELDS, () => at),
+      othersEditedAt: withTimes(house.othersEditedAt, ERASED_FIELDS, () => undefined),
+    };
     return {
       kind: 'verbatim',
       put: {
-        houses: [{ ...erased('houses', house), forgottenAt: at, editedAt }],
-        deleted: removed.flatMap(idsOf).map((id) => ({ id, at, forgotten: true })),
+        houses: [emptied],
+        deleted: removed.flatMap(everyIdOf).map((id) => ({ id, at, forgotten: true })),
       },
       remove: {
         returnVisits: returnVisits.map(idOf),

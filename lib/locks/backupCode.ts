@@ -12,9 +12,9 @@ export function newCode({ randomBytes }: Cipher): string {
   return Array.from(randomBytes(CODE_LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 }
 
-/** In fours, for copying by hand. */
-export function groupsOf(code: string): string[] {
-  return code.match(/.{4}/g) ?? [];
+/** For copying by hand. */
+export function groupsOf(code: string, size = 4): string[] {
+  return code.match(new RegExp(`.{${size}}`, 'g')) ?? [];
 }
 
 /** Forgives case, spacing, dashes of any kind, and O, I or L for the digits that they look like. */

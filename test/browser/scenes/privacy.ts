@@ -10,12 +10,12 @@ export const privacy: Scenes = ({ house }) => ({
   'settings with backups locked': { path, act: lockBackups, shows: 'Show backup code' },
   'settings with the app locked': {
     path,
-    taps: [...LOCK_THE_APP, '15 minutes'],
+    taps: [...LOCK_THE_APP, '15 min'],
     shows: 'Lock after leaving the app',
   },
   'lock screen': {
     path,
-    taps: [...LOCK_THE_APP, 'Immediately'],
+    taps: [...LOCK_THE_APP, 'At once'],
     act: async (app) => {
       await app.page.reload();
       await app.tap('Refuse me');
