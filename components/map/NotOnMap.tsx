@@ -31,5 +31,5 @@ export function NotOnMap({ people }: { people: readonly ReturnVisit[] }): ReactN
 
 const useStyles = themedStyles((colors) => ({
   panel: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
-  open: { flex: 1.5 },
+  open: { flex: 1 },
 }));

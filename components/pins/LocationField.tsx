@@ -102,7 +102,7 @@ function PinFields({ field, place, address }: LocationFieldProps): ReactNode {
           <InView cue={presses} style={styles.answer}>
             {field.isLooking && <Notice title="Looking… You can save without waiting." />}
             {hasFailed && <Notice tone="warning" title={PIN_FAILURES[failure]} />}
-            {showsMap && <PinMap field={field} place={place} />}
+            {showsMap && <PinMap pin={pin} place={place} onPlace={field.place} />}
           </InView>
         )}
       </Column>

@@ -15,7 +15,7 @@ export function LocationOffNotice(): ReactNode {
       tone="warning"
       title={PIN_FAILURES.denied}
       message={advice}
-      actions={[{ label: 'Open Settings', onPress: () => location.openSettings?.() }]}
+      actions={[{ label: 'Open Settings', onPress: location.openSettings }]}
     />
   );
 }

@@ -1,42 +1,85 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
-import { SPACE } from '@/constants/theme';
+import { Column } from '@/components/ui/Stack';
+import { PIN_COLORS, SPACE } from '@/constants/theme';
 import { useFirstFew } from '@/hooks/layout/useFirstFew';
 import { useServices } from '@/hooks/phone/useServices';
-import type { MapCanvasProps } from '@/lib/services/map';
+import type { MapView } from '@/hooks/pins/useMapView';
+import type { Coordinates } from '@/lib/records/types';
+import type { MapCanvasProps, MapPin, MapTrouble } from '@/lib/services/map';
 import { themedStyles } from '@/lib/theme/themedStyles';
 import { useLook } from '@/lib/theme/useLook';
 
-type MapSurfaceProps = Pick<MapCanvasProps, 'pins' | 'frame' | 'onPressPin' | 'onPressMap'> & {
-  /** Floats over the top of the map. */
-  children?: ReactNode;
-};
+import { MapButtons, type MapButton } from './MapButtons';
+import { MapNote } from './MapNote';
+import { PinFace } from './PinFace';
+import { PlainPins } from './PlainPins';
+
+const POSITION = {
+  id: 'position',
+  label: 'You are here',
+  color: PIN_COLORS.position,
+  variant: 'position',
+} as const;
+const ROOM_FOR_ZOOM = 230;
+
+interface MapSurfaceProps extends Pick<MapCanvasProps, 'pins' | 'route' | 'onPressPin' | 'onPressMap'> {
+  view: MapView;
+  position?: Coordinates;
+  /** At the top right, above those that zoom. */
+  buttons?: readonly MapButton[];
+}
 
 /** The map, or its pins on a blank ground when there are no tiles. */
-export function MapSurface({ children, ...canvas }: MapSurfaceProps): ReactNode {
+export function MapSurface({ view, position, buttons = [], ...canvas }: MapSurfaceProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useLook();
+  const dark = useLook().colors.isDark;
   const { MapCanvas, useIsOnline } = useServices();
   const isOnline = useIsOnline();
-  const pins = useFirstFew(canvas.pins);
-  const [hasTiles, setHasTiles] = useState(true);
+  // Android makes a new renderer each time that a hidden map is shown again, and frees none.
+  const isFocused = useIsFocused();
+  const [trouble, setTrouble] = useState<MapTrouble>();
+  const pins = useFirstFew<MapPin>(position ? [{ ...POSITION, ...position }, ...canvas.pins] : canvas.pins);
+  const shared = { ...canvas, pins, camera: view.camera, size: view.size };
+  const zoomButtons: MapButton[] = [
+    { glyph: 'add', label: 'Zoom in', onPress: () => view.zoomBy(1) },
+    { glyph: 'minus', label: 'Zoom out', onPress: () => view.zoomBy(-1) },
+  ];
 
   return (
-    <View style={styles.ground}>
-      {MapCanvas && (
-        <MapCanvas {...canvas} pins={pins} blank={!isOnline} dark={colors.isDark} onTiles={setHasTiles} />
-      )}
-      <View style={styles.floating}>
-        {children}
-        {!(isOnline && hasTiles) && <Notice tone="warning" title="Map unavailable offline" />}
+    <Column fill>
+      {(!isOnline || trouble === 'no_tiles') && <MapNote text="Map unavailable offline" />}
+      <View style={styles.ground} onLayout={view.onLayout}>
+        {MapCanvas && isFocused && (
+          <MapCanvas
+            key={String(dark)}
+            {...shared}
+            PinFace={PinFace}
+            dark={dark}
+            onMove={view.moveTo}
+            onTrouble={setTrouble}
+          />
+        )}
+        {trouble === 'unready' && <PlainPins {...shared} />}
+        <View style={styles.buttons}>
+          <MapButtons buttons={buttons} />
+          {view.size.height >= ROOM_FOR_ZOOM && <MapButtons buttons={zoomButtons} />}
+        </View>
       </View>
-    </View>
+    </Column>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.sunken },
-  floating: { alignItems: 'flex-start', gap: SPACE.xs, padding: SPACE.md, pointerEvents: 'box-none' },
+  buttons: {
+    position: 'absolute',
+    top: SPACE.md,
+    right: SPACE.md,
+    bottom: SPACE.md,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 }));

@@ -13,7 +13,7 @@ export const fixedLocation: LocationService = {
 };
 
 export const switchedLookup: AddressLookup = async (addressText) => {
-  const { offline, slowLookup }: Record<string, boolean | undefined> = useSwitches.getState();
+  const { offline, slowLookup } = useSwitches.getState();
   if (slowLookup) await new Promise((resolve) => setTimeout(resolve, SLOW_LOOKUP_MS));
   return offline || !navigator.onLine ? null : fixedLookup(addressText);
 };

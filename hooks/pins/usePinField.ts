@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import type { Form } from '@/hooks/forms/useForm';
 import { goBack } from '@/hooks/navigation/go';
@@ -48,6 +48,7 @@ export function usePinField(form: PinForm, collection: PinnedCollection): PinFie
   const [failure, setFailure] = useState<PinFailure>();
   const [found, setFound] = useState<NamedPin>();
   const { lat, lng } = form.values;
+  const pin = useMemo(() => (lat && lng ? { lat: Number(lat), lng: Number(lng) } : undefined), [lat, lng]);
 
   const follow = (next: Search | undefined): void => {
     setSearch(next);
@@ -102,7 +103,7 @@ export function usePinField(form: PinForm, collection: PinnedCollection): PinFie
 
   return {
     collection,
-    pin: lat && lng ? { lat: Number(lat), lng: Number(lng) } : undefined,
+    pin,
     found,
     isLooking: search !== undefined,
     failure,

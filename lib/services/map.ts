@@ -1,21 +1,36 @@
+import type { ComponentType } from 'react';
+
+import type { Camera, Size } from '@/lib/map/camera';
 import type { Coordinates } from '@/lib/records/types';
 
 export interface MapPin extends Coordinates {
   id: string;
-  /** Names the pin when it is tapped, and to screen readers. */
+  /** Names the pin to screen readers. */
   label: string;
   color: string;
+  /** A count, or a place in the day's order. */
+  text?: string;
+  /** `position` is where the user is, and cannot be pressed. */
+  variant?: 'chosen' | 'position';
 }
+
+/** `unready` is a map that has not started in good time, and so draws no pins either. */
+export type MapTrouble = 'no_tiles' | 'unready';
 
 export interface MapCanvasProps {
   pins: readonly MapPin[];
-  /** The places to have in view at first. */
-  frame: readonly Coordinates[];
-  /** Draw the pins over a blank background. */
-  blank: boolean;
+  /** Draws a pin, centred on its place. */
+  PinFace: ComponentType<{ pin: MapPin }>;
+  /** A dotted line through these places. */
+  route?: { places: readonly Coordinates[]; color: string };
+  /** Where to look. The map follows it as it changes. */
+  camera: Camera;
+  size: Size;
+  /** Read once: Android takes the style only as the map is made. */
   dark: boolean;
+  /** The user has finished panning or zooming. */
+  onMove: (camera: Camera) => void;
   onPressPin?: (id: string) => void;
-  onPressMap: (place: Coordinates) => void;
-  /** Whether tiles are arriving, where the map can tell. */
-  onTiles: (arrived: boolean) => void;
+  onPressMap?: (place: Coordinates) => void;
+  onTrouble: (trouble: MapTrouble | undefined) => void;
 }

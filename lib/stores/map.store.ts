@@ -1,7 +1,13 @@
 import { createErasableStore } from './erasableStore';
 
-export const useMapStore = createErasableStore<{ territoryId?: string }>({});
+interface MapFilter {
+  territoryId?: string;
+  /** A local date such as "2027-01-14". */
+  day?: string;
+}
 
-export function filterMap(territoryId: string | undefined): void {
-  useMapStore.setState({ territoryId });
+export const useMapStore = createErasableStore<MapFilter>({});
+
+export function filterMap(change: MapFilter): void {
+  useMapStore.setState(change);
 }

@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ALL_TERRITORIES, TerritoryOptions } from '@/components/pickers/TerritoryOptions';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
+import { useNow } from '@/hooks/clock/useClock';
+import type { MapPeople } from '@/hooks/map/useMapPeople';
+import { counted } from '@/lib/format/words';
+import { callsByDay, dayTitle } from '@/lib/plan/days';
+import { filterMap } from '@/lib/stores/map.store';
+import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
+
+const ANY_DAY = 'Any day';
+const DAYS_AT_FIRST = 14;
+
+const choose: typeof filterMap = (change) => {
+  closeSheet();
+  filterMap(change);
+};
+
+function DayOptions({ groups, day: chosen }: Pick<MapPeople, 'groups' | 'day'>): ReactNode {
+  const now = useNow();
+  const [limit, setLimit] = useState(DAYS_AT_FIRST);
+  const days = [...callsByDay(groups, now)];
+  const option = (day: string | undefined, label: string, detail?: string): ReactNode => (
+    <ListRow
+      key={label}
+      glyph="calendar"
+      tone={day === chosen ? 'brand' : 'neutral'}
+      label={label}
+      detail={detail}
+      trailing={day === chosen ? 'check' : undefined}
+      onPress={() => choose({ day })}
+    />
+  );
+  return (
+    <View>
+      {option(undefined, ANY_DAY, days.length === 0 ? 'No call has a date yet' : undefined)}
+      {days
+        .slice(0, limit)
+        .map(([day, calls]) => option(day, dayTitle(day, now), counted(calls.length, 'call')))}
+      {days.length > limit && <Button variant="bare" label="Later days" onPress={() => setLimit(Infinity)} />}
+    </View>
+  );
+}
+
+export function MapFilters({
+  territory,
+  day,
+  groups,
+}: Pick<MapPeople, 'territory' | 'day' | 'groups'>): ReactNode {
+  const now = useNow();
+  const territories = (
+    <TerritoryOptions chosenId={territory?.id} onChoose={(territoryId) => choose({ territoryId })} />
+  );
+  return (
+    <Row>
+      <Chip
+        isChrome
+        glyph="calendar"
+        label={day ? dayTitle(day, now) : ANY_DAY}
+        isOn={day !== undefined}
+        onPress={() =>
+          openSheet({ title: 'Filter by day', content: <DayOptions groups={groups} day={day} /> })
+        }
+      />
+      <Chip
+        isChrome
+        glyph="map"
+        label={territory?.name ?? ALL_TERRITORIES}
+        isOn={territory !== undefined}
+        onPress={() => openSheet({ title: 'Filter by territory', content: territories })}
+        style={styles.shrinking}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

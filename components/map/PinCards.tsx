@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { readable } from '@/components/layout/readable';
+import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SPACE } from '@/constants/theme';
+import type { ReturnVisit } from '@/lib/records/types';
+import { themedStyles } from '@/lib/theme/themedStyles';
+
+const CARDS_AT_ONCE = 12;
+const SIDE_WIDTH = 360;
+
+/** Everyone at the chosen pin. It takes room from the map, and so covers none of it. */
+export function PinCards({
+  people,
+  isBeside,
+}: {
+  people: readonly ReturnVisit[];
+  isBeside: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const [limit, setLimit] = useState(CARDS_AT_ONCE);
+  return (
+    <ScrollView
+      testID="pin-cards"
+      style={[styles.panel, isBeside ? styles.beside : styles.below]}
+      contentContainerStyle={[readable, styles.cards]}
+    >
+      {people.length > 1 && <SectionTitle>{`${people.length} people here`}</SectionTitle>}
+      {people.slice(0, limit).map((person) => (
+        <ReturnVisitCard key={person.id} person={person} />
+      ))}
+      {people.length > limit && (
+        <Button variant="bare" label="More people" onPress={() => setLimit(limit + CARDS_AT_ONCE)} />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: { flexGrow: 0, flexShrink: 0, borderColor: colors.border },
+  below: { maxHeight: '50%', borderTopWidth: 1 },
+  beside: { width: SIDE_WIDTH, borderLeftWidth: 1 },
+  cards: { gap: SPACE.sm, paddingVertical: SPACE.md },
+}));

@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { ListRow } from '@/components/ui/ListRow';
+import { useToday } from '@/hooks/clock/useClock';
+import type { Instant } from '@/lib/basics/instants';
+import { formatWeekdayDate } from '@/lib/format/dates';
+import { localDay } from '@/lib/format/localTime';
+import { startOf } from '@/lib/plan/days';
+import { QUICK_DATES, quickDate } from '@/lib/returnVisits/quickDates';
+
+interface MoveSheetProps {
+  /** The day being planned. */
+  from: string;
+  onChoose: (day: string) => void;
+}
+
+export function MoveSheet({ from, onChoose }: MoveSheetProps): ReactNode {
+  const today = useToday();
+  const [picked, setPicked] = useState<Instant>();
+
+  if (picked) {
+    const isPast = picked < today;
+    return (
+      <>
+        <DateField
+          label="Day"
+          mode="date"
+          value={picked}
+          error={isPast ? 'That day has passed' : undefined}
+          onChange={setPicked}
+        />
+        <Button label="Save" onPress={() => !isPast && onChoose(localDay(picked))} />
+      </>
+    );
+  }
+
+  const options = [
+    { label: 'Today', at: today },
+    ...QUICK_DATES.map((label) => ({ label, at: quickDate(label, today) })),
+  ];
+  return (
+    <View>
+      {options
+        .filter(({ at }) => localDay(at) !== from)
+        .map(({ label, at }) => (
+          <ListRow
+            key={label}
+            glyph="returnVisits"
+            label={label}
+            detail={formatWeekdayDate(at, today)}
+            onPress={() => onChoose(localDay(at))}
+          />
+        ))}
+      <ListRow
+        glyph="calendar"
+        label="Pick a date"
+        onPress={() => setPicked(quickDate('Tomorrow', startOf(from)))}
+      />
+    </View>
+  );
+}
