@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useReducer, useState } from 'react';
 
+import { useLooseNotes } from '@/hooks/drafts/useLooseNotes';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
 import type { Records } from '@/lib/records/records';
@@ -45,8 +46,9 @@ interface SearchState {
 export function useSearch(query: string, first: SearchOptions['first']): SearchState {
   const { records } = useRepository();
   const isFocused = useIsFocused();
+  const drafts = useLooseNotes();
   // Results that lie beneath another screen catch up when they are next seen.
-  const version = useRecords(() => (isFocused ? [records.list('drafts'), ...territoryMarks(records)] : []));
+  const version = useRecords(() => (isFocused ? territoryMarks(records) : []));
   const [preparations, notePrepared] = useReducer((count: number) => count + 1, 0);
   const [raised, setRaised] = useState({ query, limits: FIRST_LIMITS });
   const limits = raised.query === query ? raised.limits : FIRST_LIMITS;
@@ -55,9 +57,9 @@ export function useSearch(query: string, first: SearchOptions['first']): SearchS
   const sections = useMemo(
     () =>
       prepareCatalogue(source.records, SLICE_MS)
-        ? search(source.records, query, { limits, first })
+        ? search(source.records, query, { drafts, limits, first })
         : undefined,
-    [source, query, limits, first],
+    [source, query, drafts, limits, first],
   );
   const isWaiting = sections === undefined;
   useEffect(

@@ -1,11 +1,12 @@
 import type { Instant } from '@/lib/basics/instants';
+import { markOf } from '@/lib/drafts/looseNotes';
 import { formatDate } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
 import { placeOf, streetAddress, territoryTitle } from '@/lib/places/address';
 import { orderedStreets } from '@/lib/places/order';
 import { mustGet, type Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
-import { EARLIER_VERSION, type Draft, type House, type Territory } from '@/lib/records/types';
+import type { Draft, House, Territory } from '@/lib/records/types';
 
 import { marked, wordsAround, type Marked } from './excerpt';
 import type { Hit } from './hits';
@@ -30,7 +31,7 @@ export interface HitWords extends Pick<Heading, 'state'> {
 }
 
 /** The record that a draft edits or adds to, if any. */
-export function ownerOf(records: Records, { ownerId }: Draft): RecordHit | undefined {
+function ownerOf(records: Records, { ownerId }: Draft): RecordHit | undefined {
   const collection = TREE_COLLECTIONS.find((each) => records.get(each, ownerId));
   return collection && ({ collection, record: mustGet(records, collection, ownerId) } as RecordHit);
 }
@@ -94,7 +95,7 @@ function headingOf(
 function textsOf({ collection, record }: Hit, notesOnly: boolean): LabelledText[] {
   if (collection !== 'drafts') return labelledTexts(collection, record, { notesOnly });
   return typedIn(record).map((text) => ({
-    label: record.form === EARLIER_VERSION ? 'Earlier version' : 'Draft',
+    label: markOf(record),
     text,
   }));
 }

@@ -1,4 +1,5 @@
 import type { Records } from '@/lib/records/records';
+import type { Draft } from '@/lib/records/types';
 
 import { catalogueOf, type TerritoryListing } from './catalogue';
 import { findNotes, NAME_FINDERS } from './finders';
@@ -29,6 +30,8 @@ export interface Section {
 }
 
 export interface SearchOptions {
+  /** Unsaved notes and earlier versions, to search beside the records. */
+  drafts?: readonly Draft[];
   limits?: typeof FIRST_LIMITS;
   /** Comes before the others, except for a territory asked for as "No. 7". */
   first?: NameKind;
@@ -76,14 +79,14 @@ function findNearMisses(
 export function search(
   records: Records,
   typed: string,
-  { limits = FIRST_LIMITS, first }: SearchOptions = {},
+  { drafts = [], limits = FIRST_LIMITS, first }: SearchOptions = {},
 ): Section[] {
   const query = typed.length > LONGEST_QUERY ? undefined : parseQuery(typed);
   if (!query?.words.length) return [];
 
   const catalogue = catalogueOf(records);
   const notes = new BestHits(limits.notes);
-  findNotes(catalogue, records.list('drafts'), query, notes);
+  findNotes(catalogue, drafts, query, notes);
   const exact = [
     ...findNames(catalogue, query, (kind) => limits[kind], first),
     ...sectionOf('notes', notes, query),
