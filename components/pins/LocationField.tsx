@@ -15,7 +15,6 @@ import type { PinField } from '@/hooks/pins/usePinField';
 import { describePin, PIN_FAILURES } from '@/lib/map/pinWords';
 import { coordinatesOf, type Place } from '@/lib/places/address';
 
-import { EarlierLocationField } from './EarlierLocationField';
 import { LocationOffNotice } from './LocationOffNotice';
 import { PinMap } from './PinMap';
 
@@ -28,7 +27,7 @@ interface LocationFieldProps {
 }
 
 /** The Location part of a form. */
-function PinFields({ field, place, address }: LocationFieldProps): ReactNode {
+export function LocationField({ field, place, address }: LocationFieldProps): ReactNode {
   const { pin, failure, isLocationDenied } = field;
   const { MapCanvas, location } = useServices();
   const [edit, setEdit] = useState<{ of: string; text: string }>();
@@ -111,9 +110,3 @@ function PinFields({ field, place, address }: LocationFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({ answer: { gap: SPACE.sm } });
-
-export function LocationField(
-  props: LocationFieldProps | Parameters<typeof EarlierLocationField>[0],
-): ReactNode {
-  return 'field' in props ? <PinFields {...props} /> : <EarlierLocationField {...props} />;
-}

@@ -20,7 +20,7 @@ import { PlainPins } from './PlainPins';
 const POSITION = {
   id: 'position',
   label: 'You are here',
-  color: PIN_COLORS.position,
+  color: PIN_COLORS.no_date,
   variant: 'position',
 } as const;
 const ROOM_FOR_ZOOM = 230;
