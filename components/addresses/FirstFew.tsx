@@ -1,0 +1,45 @@
+import { Fragment, useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Rule } from '@/components/ui/CardSlice';
+import { counted } from '@/lib/format/words';
+
+const SHOWN_AT_A_TIME = 100;
+
+interface FirstFewProps<T> {
+  items: readonly T[];
+  atFirst: number;
+  /** As in "Show 12 more streets". */
+  noun: [one: string, many?: string];
+  isRuled?: boolean;
+  children: (item: T) => ReactNode;
+}
+
+/** A list that may run to thousands, inside a page that draws all of itself at once. */
+export function FirstFew<T>({
+  items,
+  atFirst,
+  noun: [one, many = `${one}s`],
+  isRuled,
+  children,
+}: FirstFewProps<T>): ReactNode {
+  const [extra, setExtra] = useState(0);
+  const more = Math.min(items.length - atFirst - extra, SHOWN_AT_A_TIME);
+  return (
+    <>
+      {items.slice(0, atFirst + extra).map((item, index) => (
+        <Fragment key={index}>
+          {isRuled && index > 0 && <Rule />}
+          {children(item)}
+        </Fragment>
+      ))}
+      {more > 0 && (
+        <Button
+          variant="bare"
+          label={`Show ${counted(more, `more ${one}`, `more ${many}`)}`}
+          onPress={() => setExtra(extra + more)}
+        />
+      )}
+    </>
+  );
+}

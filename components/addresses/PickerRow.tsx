@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/theme';
+import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
+
+import { FirstFew } from './FirstFew';
+
+const OPTIONS_AT_FIRST = 20;
+
+interface Picker {
+  /** Heads the sheet. */
+  title: string;
+  options: readonly (readonly [value: string, label: string | undefined])[];
+  value: string | undefined;
+  onPick: (value: string) => void;
+}
+
+function Options({ title, options, value, onPick }: Picker): ReactNode {
+  const pick = (option: string): void => {
+    closeSheet();
+    onPick(option);
+  };
+  return (
+    <View role="group" aria-label={title}>
+      <FirstFew isRuled items={options} atFirst={OPTIONS_AT_FIRST} noun={['choice']}>
+        {([option, label]) => (
+          <Touchable role="radio" aria-checked={option === value} onPress={() => pick(option)}>
+            <Row spread>
+              <Text
+                weight={option === value ? 'semibold' : 'regular'}
+                color={option === value ? 'brand' : 'text'}
+              >
+                {label}
+              </Text>
+              {option === value && <Icon glyph="check" color="brand" />}
+            </Row>
+          </Touchable>
+        )}
+      </FirstFew>
+    </View>
+  );
+}
+
+interface PickerRowProps extends Picker {
+  label: string;
+  labelDetail?: string;
+  shown: string;
+  shownDetail?: string;
+  isDanger?: boolean;
+}
+
+/** Says how something is read, and opens the other ways in a sheet. */
+export function PickerRow({
+  label,
+  labelDetail,
+  shown,
+  shownDetail,
+  isDanger,
+  ...picker
+}: PickerRowProps): ReactNode {
+  const open = (): void => {
+    Keyboard.dismiss();
+    openSheet({ title: picker.title, content: <Options {...picker} /> });
+  };
+  const caption = (text: string | undefined): ReactNode =>
+    text !== undefined && (
+      <Text size="caption" color="quiet" numberOfLines={1}>
+        {text}
+      </Text>
+    );
+  return (
+    <Touchable onPress={open} style={styles.row}>
+      <Row fill wrap spread style={styles.words}>
+        <Column style={styles.side}>
+          <Text size="small" color="secondary">
+            {label}
+          </Text>
+          {caption(labelDetail)}
+        </Column>
+        <Column style={[styles.side, styles.shown]}>
+          <Text size="small" weight="semibold" color={isDanger ? 'danger' : 'text'}>
+            {shown}
+          </Text>
+          {caption(shownDetail)}
+        </Column>
+      </Row>
+      <Icon glyph="down" color="quiet" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  words: { rowGap: 0 },
+  side: { maxWidth: '100%' },
+  shown: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,89 @@
+import { houseKey, streetKey } from '@/lib/places/identity';
+import type { HouseNumber } from '@/lib/records/types';
+
+import { remembering } from '../words/remembering';
+import { looksLikeStreet, looseStreetKey } from '../words/streets';
+import { isLeadIn, isLikelyTalk, isTalk } from './vocabulary';
+
+export interface KnownStreet {
+  name: string;
+  doors: readonly HouseNumber[];
+}
+
+/** `rest` is what stood around the street's name. */
+export type Recognised = { kind: 'street'; street: string; rest?: string } | { kind: 'doubtful' | 'talk' };
+
+const LONGEST_NAME = 8;
+const LONGEST_DOUBTFUL_NAME = 5;
+const LONGEST_SENTENCE = 40;
+
+/** The streets and doors of the territory being added to, and those that the message has named so far. */
+export class KnownPlaces {
+  private readonly keyOf = remembering(looseStreetKey);
+  private readonly names = new Map<string, string>();
+  private readonly stored = new Map<string, { name: string; doors: Set<string> }>();
+  private readonly shortNames = new Map<string, string | undefined>();
+  private readonly houseNames = new Set<string>();
+
+  constructor(streets: readonly KnownStreet[]) {
+    for (const { name, doors } of streets) {
+      this.learnStreet(name);
+      this.stored.set(streetKey({ name }), { name, doors: new Set(doors.map(houseKey)) });
+      doors.forEach(({ number }) => this.learnHouse(number));
+    }
+  }
+
+  get streets(): string[] {
+    return [...this.names.values()];
+  }
+
+  readonly isStreet = (name: string): boolean => this.names.has(this.keyOf(name));
+
+  isHouse(number: string): boolean {
+    return this.houseNames.has(houseKey({ number }));
+  }
+
+  isStored(street: string, door: HouseNumber): boolean {
+    return this.stored.get(streetKey({ name: street }))?.doors.has(houseKey(door)) ?? false;
+  }
+
+  learnHouse(number: string): void {
+    if (!/^\d+$/.test(number)) this.houseNames.add(houseKey({ number }));
+  }
+
+  /** Gives the name that the street goes by, which is its first spelling. */
+  learnStreet(name: string): string {
+    const key = this.keyOf(name);
+    const known = this.stored.get(streetKey({ name }))?.name ?? this.names.get(key);
+    if (known !== undefined) return known;
+    this.names.set(key, name);
+    for (const short of new Set([key.replace(/ [^ ]+$/, ''), key.replace(/^[^ ]+ /, '')])) {
+      this.shortNames.set(short, this.shortNames.has(short) ? undefined : name);
+    }
+    return name;
+  }
+
+  /** `mayBeShort` lets "Oak" stand for Oak Road, if no other street fits. */
+  recognise(text: string, mayBeShort: boolean): Recognised {
+    if (this.isStreet(text)) return { kind: 'street', street: text };
+    const short = mayBeShort ? this.shortNames.get(this.keyOf(text)) : undefined;
+    if (short) return { kind: 'street', street: short };
+
+    const words = text.split(' ');
+    if (words.length > LONGEST_SENTENCE) return { kind: 'talk' };
+    for (let start = 0; start < words.length; start += 1) {
+      if (isLeadIn(words[start])) continue;
+      const talk = words.slice(start).findIndex(isTalk);
+      const length = talk < 0 ? words.length - start : talk;
+      for (let end = start + Math.min(length, LONGEST_NAME); end > start; end -= 1) {
+        const street = words.slice(start, end).join(' ');
+        if (!this.isStreet(street) && !looksLikeStreet(street)) continue;
+        return { kind: 'street', street, rest: [...words.slice(0, start), ...words.slice(end)].join(' ') };
+      }
+      start += length;
+    }
+    const isName =
+      words.length <= LONGEST_DOUBTFUL_NAME && !words.some(isLikelyTalk) && /[^\d\s&+#.]/.test(text);
+    return { kind: isName ? 'doubtful' : 'talk' };
+  }
+}

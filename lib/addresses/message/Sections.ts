@@ -1,0 +1,83 @@
+import { OUTCOME_LABELS } from '@/lib/format/words';
+
+import type { Asker } from '../questions';
+import { quoted } from '../words/plain';
+import { hasRange } from './doubtfulNames';
+import type { LineReading } from './LineReader';
+import type { Line } from './lines';
+import { isDoNotCall, isSignOff, type Label } from './vocabulary';
+
+interface Section {
+  label: Exclude<Label, 'except'>;
+  /** `line` is a label with doors of its own, which the next line may or may not carry on. */
+  holds: 'nothing' | 'numbers' | 'addresses' | 'line';
+}
+
+/** Carries a heading such as "Do not call:" on to the lines below it, and asks where its end is unclear. */
+export class Sections {
+  private section: Section | undefined;
+  private readonly streetsMet = new Set<string>();
+
+  constructor(private readonly asker: Asker) {}
+
+  close(): void {
+    this.section = undefined;
+  }
+
+  apply(line: Line, reading: LineReading): LineReading {
+    const result = this.labelled(line, reading);
+    reading.clauses.forEach(({ street }) => street && this.streetsMet.add(street));
+    return result;
+  }
+
+  private labelled(line: Line, reading: LineReading): LineReading {
+    const { clauses, heading } = reading;
+    const { section } = this;
+    if (heading || clauses.some(({ label }) => label)) {
+      const label = heading ?? clauses.find(({ items }) => items.length > 0)?.label;
+      this.section = label && label !== 'except' ? { label, holds: heading ? 'nothing' : 'line' } : undefined;
+      return reading;
+    }
+    if (!section) return reading;
+    if (clauses.length === 0) {
+      const isWithin = section.holds !== 'line' && !line.followsGap && !isSignOff(line.text);
+      const isMissed = isWithin && isDoNotCall(section.label) && reading.unused.length > 0;
+      return isMissed ? { ...reading, missesDoNotCall: true } : reading;
+    }
+    if (!(this.goesOn(section, line, reading) ?? this.ask(section, line))) {
+      this.close();
+      return reading;
+    }
+    if (clauses.some(({ street }) => street)) section.holds = 'addresses';
+    else if (section.holds !== 'addresses') section.holds = 'numbers';
+    return { ...reading, clauses: clauses.map((clause) => ({ ...clause, label: section.label })) };
+  }
+
+  /** Undefined if it could be either. */
+  private goesOn({ holds }: Section, { followsGap }: Line, { clauses }: LineReading): boolean | undefined {
+    const items = clauses.flatMap((clause) => clause.items);
+    const streets = clauses.flatMap(({ street }) => street ?? []);
+    const isNewStreet = streets.some((street) => !this.streetsMet.has(street));
+    if (holds === 'line') {
+      const mayGoOn =
+        !followsGap && !hasRange(items) && (isNewStreet ? items.length === 1 : items.length > 0);
+      return mayGoOn ? undefined : false;
+    }
+    if (!isNewStreet) return followsGap && holds === 'numbers' ? undefined : true;
+    if (holds === 'nothing')
+      return (followsGap && this.streetsMet.size > 0) || hasRange(items) ? undefined : true;
+    if (hasRange(items)) return followsGap || holds === 'numbers' ? false : undefined;
+    return holds === 'addresses' && !followsGap ? true : undefined;
+  }
+
+  private ask({ label }: Section, { text }: Line): boolean {
+    const name = OUTCOME_LABELS[label === 'flag' ? 'do_not_call' : label];
+    const answer = this.asker.ask({
+      id: `section ${text}`,
+      topic: 'placing',
+      title: `Is ${quoted(text)} still under ${quoted(name)}?`,
+      options: { within: name, outside: 'Ordinary' },
+    });
+    return answer === 'within';
+  }
+}

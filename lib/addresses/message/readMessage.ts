@@ -1,0 +1,104 @@
+import { mapInSteps, within, type Steps } from '@/lib/basics/steps';
+
+import type { Asker } from '../questions';
+import type { LeftOut, Reading } from '../reading';
+import { mentionsDoNotCall } from '../words/doNotCall';
+import { DoorPlacer, type Statement } from './DoorPlacer';
+import { KnownPlaces, type KnownStreet } from './KnownPlaces';
+import { LineReader, type LineReading } from './LineReader';
+import { filledLines, type Line } from './lines';
+import { asOwnMessage, type OwnLine } from './ownMessages';
+import { partsOf, type DoorItem } from './parts';
+import { Sections } from './Sections';
+import { titleOf } from './titles';
+import { isDoNotCall } from './vocabulary';
+
+const LINES_PER_STEP = 50;
+const LINES_SHARE = 0.7;
+/** Far more than one street's list, and it bounds the work that a line can cause. */
+const LONGEST_LINE = 10_000;
+const SAYS_NONE = /\b(?:no|sin|sem) (?:new )?(?:dn|do.not|n[aã]?o )/i;
+
+function bareDoorsIn(line: OwnLine | undefined, places: KnownPlaces): DoorItem[] | undefined {
+  const parts = line && !line.street ? partsOf(line.text, places.isStreet) : [];
+  const doors = parts.flatMap((part) => (part.kind === 'doors' ? part.items : []));
+  return doors.length > 0 && parts.every(({ kind }) => kind !== 'name') ? doors : undefined;
+}
+
+function unusedIn(
+  { at, typed, text }: Line,
+  { clauses, heading, unused, missesDoNotCall }: LineReading,
+): LeftOut | undefined {
+  // Whatever went wrong above, a line that speaks of a do-not-call and marks none is never passed over.
+  const marksNone = !isDoNotCall(heading) && !clauses.some(({ label }) => isDoNotCall(label));
+  const rest = unused.join(' … ');
+  if (
+    missesDoNotCall ||
+    (marksNone && mentionsDoNotCall(rest) && (/\d/.test(rest) || !SAYS_NONE.test(rest)))
+  ) {
+    return { at, text: typed, cause: 'No door could be found for it', isDoNotCall: true };
+  }
+  if (unused.length === 0) return undefined;
+  const isWhole = clauses.length === 0 && !heading && text !== '';
+  return {
+    at,
+    text: isWhole ? typed : rest,
+    cause: isWhole ? 'No address' : 'The rest of the line is used',
+    isDoNotCall: false,
+  };
+}
+
+/** The first statement below the last street, unless bare do-not-calls also stand under earlier ones. */
+function summaryStart(statements: readonly Statement[]): number {
+  const last = statements.findLastIndex(
+    ({ street, label, items }) => street && (!label || items.length === 0),
+  );
+  const isBare = ({ street, label }: Statement): boolean => !street && label !== undefined;
+  return statements.slice(0, Math.max(0, last)).some(isBare) ? Infinity : last + 1;
+}
+
+/** `known` are the streets of the territory that it is for. Throws a `FileError` past a limit. */
+export function* readMessage(message: string, known: readonly KnownStreet[], asker: Asker): Steps<Reading> {
+  const places = new KnownPlaces(known);
+  const leftOut: LeftOut[] = [];
+  const all = filledLines(message).filter(({ at, typed }) => {
+    if (typed.length <= LONGEST_LINE) return true;
+    leftOut.push({ at, text: typed, cause: 'The line is too long', isDoNotCall: mentionsDoNotCall(typed) });
+    return false;
+  });
+  const own = asOwnMessage(all, places);
+  const title = own ? own.title : titleOf(all, places);
+  const lines: readonly OwnLine[] = own?.lines ?? all.filter((line) => line !== title?.line);
+
+  const sections = new Sections(asker);
+  const statements: Statement[] = [];
+  const reading = mapInSteps([...lines.entries()], LINES_PER_STEP, ([index, line]) => {
+    if (line.street !== undefined) {
+      sections.close();
+      statements.push({ street: places.learnStreet(line.street), items: [], line });
+    }
+    const reader = new LineReader(line, places, asker, () => bareDoorsIn(lines[index + 1], places));
+    const said = sections.apply(line, reader.read());
+    said.clauses.forEach((clause) => statements.push({ ...clause, line }));
+    const unused = unusedIn(line, said);
+    if (unused) leftOut.push(unused);
+  });
+  yield* within(0, LINES_SHARE, reading);
+
+  const placer = new DoorPlacer(places, asker);
+  const summary = own ? Infinity : summaryStart(statements);
+  const placing = mapInSteps([...statements.entries()], LINES_PER_STEP, ([index, statement]) =>
+    placer.place(statement, index >= summary),
+  );
+  yield* within(LINES_SHARE, 1, placing);
+
+  const { streets } = placer.book;
+  return {
+    territories:
+      streets.length > 0
+        ? [{ key: '', name: title?.name, number: title?.number, town: title?.town, streets }]
+        : [],
+    leftOut: [...leftOut, ...placer.leftOut].sort((a, b) => a.at - b.at),
+    remarks: [],
+  };
+}

@@ -1,0 +1,45 @@
+import { FileError } from '@/lib/exchange/format';
+import { countedRecords } from '@/lib/format/words';
+import { listOfHouses } from '@/lib/places/houseBatches';
+import { InputError, MAX_HOUSES_AT_ONCE } from '@/lib/records/limits';
+import type { HouseNumber } from '@/lib/records/types';
+
+import { expandItems } from './message/expandItems';
+import { onlyDoorsIn, type DoorItem } from './message/parts';
+import { answerTo, Asker, type Answers, type Question } from './questions';
+import { quoted, tidy } from './words/plain';
+
+export interface HouseList {
+  houses: readonly HouseNumber[];
+  questions: readonly Question[];
+  /** Why it cannot be added yet. */
+  problem?: string;
+}
+
+const PLAIN_NUMBERS = /^[ \t]*\d+[a-z]?(?:[ \t]+\d+[a-z]?)+[ \t]*$/gim;
+
+function itemsOf(list: string): DoorItem[] {
+  // Parted first, since a long run of them is no house's name and must not be refused as one.
+  const entries = listOfHouses(list.replace(PLAIN_NUMBERS, (run) => run.replace(/[ \t]+/g, ',')));
+  return entries.flatMap(({ number }) => onlyDoorsIn(tidy(number)) ?? { text: number });
+}
+
+/** One street's houses, as typed. Unlike in a message, any words between commas are a house's name. */
+export function readHouseList(list: string, answers: Answers): HouseList {
+  const asker = new Asker(answers);
+  const houses: HouseNumber[] = [];
+  try {
+    for (const house of expandItems(itemsOf(list), { asker, isKnown: () => false, asksAlways: true })) {
+      if (houses.push(house) > MAX_HOUSES_AT_ONCE) {
+        throw new InputError({
+          list: `Add at most ${countedRecords(MAX_HOUSES_AT_ONCE, 'houses')} at a time.`,
+        });
+      }
+    }
+  } catch (error) {
+    if (!(error instanceof InputError || error instanceof FileError)) throw error;
+    return { houses: [], questions: asker.questions, problem: error.message };
+  }
+  const open = asker.questions.find((question) => answerTo(question, answers) === undefined);
+  return { houses, questions: asker.questions, problem: open && `Choose what ${quoted(open.title)} means` };
+}

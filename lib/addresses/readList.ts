@@ -1,0 +1,60 @@
+import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
+import type { Steps } from '@/lib/basics/steps';
+import { orderedStreets } from '@/lib/places/order';
+import type { Records } from '@/lib/records/records';
+
+import { nameOfFile } from './adding/territoryNames';
+import { pastedCells } from './files/pastedCells';
+import { readMessage } from './message/readMessage';
+import { Asker, type Answers, type Question } from './questions';
+import type { ListedTerritory, Reading } from './reading';
+import type { ListSource } from './source';
+import { layoutsOf, type Layout } from './table/layouts';
+import { readTables } from './table/readTables';
+
+export interface ListReading extends Reading {
+  /** Undefined for a message. */
+  layouts: readonly Layout[] | undefined;
+  questions: readonly Question[];
+}
+
+const tablesIn = cachedByIdentity((source: ListSource) => ({
+  tables: 'tables' in source ? source.tables : pastedCells(source.text),
+}));
+
+function withSuggestedName(territory: ListedTerritory): ListedTerritory {
+  const { name, number, streets } = territory;
+  return name || number
+    ? territory
+    : { ...territory, isUnnamed: true, name: `${streets[0]?.name ?? ''} area` };
+}
+
+/** A message is read in the light of the territory that it is for. Throws a `FileError` past a limit. */
+export function* readList(
+  source: ListSource,
+  answers: Answers,
+  records: Records,
+  territoryId?: string,
+): Steps<ListReading> {
+  const asker = new Asker(answers);
+  const { tables } = tablesIn(source);
+  const layouts = tables && layoutsOf(tables, answers);
+  let reading: Reading;
+  if (layouts || 'tables' in source) {
+    reading = yield* readTables(
+      layouts ?? [],
+      'fileName' in source ? nameOfFile(source.fileName) : '',
+      asker,
+    );
+  } else {
+    const streets = territoryId === undefined ? [] : orderedStreets(records, territoryId);
+    const known = streets.map(({ id, name }) => ({ name, doors: records.childrenOf('houses', id) }));
+    reading = yield* readMessage(source.text, known, asker);
+  }
+  return {
+    ...reading,
+    territories: reading.territories.map(withSuggestedName),
+    layouts,
+    questions: asker.questions,
+  };
+}

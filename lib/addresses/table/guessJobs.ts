@@ -1,0 +1,176 @@
+import { isHouseNumber } from '../words/doorWords';
+import { looksLikeStreet } from '../words/streets';
+import { most, sampleOf, type Table } from './findTable';
+import { senseOf, type Sense } from './headings';
+import { SHARED_JOBS, type Job } from './jobs';
+import { isTick, meaningOfStatus } from './meanings';
+import { splitPin } from './pins';
+import { isWholeAddress } from './wholeAddress';
+
+interface Column {
+  sense: Sense | undefined;
+  sample: readonly string[];
+  job: Job;
+}
+
+const ONE_EACH = [
+  'street',
+  'number',
+  'address',
+  'unit',
+  'floor',
+  'since',
+  'territory',
+  'territoryNumber',
+  'category',
+  'town',
+  'lat',
+  'lng',
+  'pin',
+] as const;
+
+const COORDINATE = /^[-−]?\d{1,3}[.,]\d{2,}$/;
+const SHORT_NUMBER = /^[a-z]{0,2}-?\d{1,5}[a-z]?$/i;
+/** A column of marks has few different values. */
+const MOST_MARKS = 3;
+const LONGEST_MARK = 3;
+
+class Guess {
+  readonly columns: Column[];
+
+  constructor(private readonly table: Table) {
+    this.columns = table.headings.map((heading, index) => ({
+      sense: senseOf(heading),
+      sample: sampleOf(table, index),
+      job: 'none',
+    }));
+  }
+
+  byHeadings(): void {
+    ONE_EACH.forEach((job) => this.give(job, this.headed(job)));
+    this.give('town', this.headed('district'));
+    this.columns.forEach((column, index) => {
+      const { sense, sample } = column;
+      if (SHARED_JOBS.includes(sense)) column.job = sense as Job;
+      if (sense === 'state' && sample.some(meaningOfStatus)) column.job = 'status';
+      if (sense === 'date' && this.columns[index - 1]?.job === 'doNotCall') this.give('since', column);
+    });
+    // With nothing else to mark them, having a date is what makes a do-not-call.
+    if (!this.doing('status') && !this.doing('doNotCall')) this.give('doNotCall', this.doing('since'));
+    const territory = this.doing('territory');
+    if (territory?.sample.every((value) => SHORT_NUMBER.test(value))) this.give('territoryNumber', territory);
+  }
+
+  /** "Address" may hold only streets, "Street" whole addresses, and "#" only the rows' numbers. */
+  settleAddress(): void {
+    const named = this.doing('street') ?? this.doing('address');
+    const isWhole = named !== undefined && most(named.sample, isWholeAddress);
+    const counts = this.columns.filter(({ sense, sample }) => sense === 'count' && sample.length > 0);
+    const numbers = counts.find(({ sample }) => !countsRows(sample, isWhole));
+    this.give('number', numbers ?? (isWhole ? undefined : counts.at(-1)));
+
+    const number = this.doing('number');
+    if (!named) return;
+    const repeatsNumber = number !== undefined && isWhole && this.holds(named, number);
+    if (repeatsNumber) number.job = 'none';
+    if (number && !repeatsNumber) named.job = 'street';
+    else if (this.doing('address') && named.job === 'street') named.job = 'none';
+    else if (isWhole) named.job = 'address';
+
+    this.columns.forEach((column) => {
+      if (column.sense === 'streetKind' && named.job === 'street') column.job = 'street';
+      if (column.sense === 'suffix' && this.columns[this.columns.indexOf(column) - 1] === number) {
+        column.job = number?.job ?? 'none';
+      }
+    });
+  }
+
+  addressByValues(): void {
+    if (!this.doing('street') && !this.doing('address')) {
+      this.give(
+        'address',
+        this.unknown(({ sample }) => most(sample, isWholeAddress)),
+      );
+      if (this.doing('address')) return;
+      this.give(
+        'street',
+        this.unknown(({ sample }) => most(sample, looksLikeStreet)) ?? this.unknown(repeatsNames),
+      );
+    }
+    if (this.doing('address') || this.headed('count')) return;
+    const isNumber = ({ sample }: Column): boolean => most(sample, isHouseNumber);
+    const unsorted = this.unknown((column) => isNumber(column) && !countsRows(column.sample, false));
+    this.give('number', unsorted ?? this.unknown(isNumber));
+  }
+
+  othersByValues(): void {
+    const isCoordinate = ({ sample }: Column): boolean => most(sample, (value) => COORDINATE.test(value));
+    const lat = this.unknown(isCoordinate);
+    const lng = lat && this.columns[this.columns.indexOf(lat) + 1];
+    if (lng && !lng.sense && isCoordinate(lng) && !this.table.isRecognised) {
+      this.give('lat', lat);
+      this.give('lng', lng);
+    }
+    this.give(
+      'pin',
+      this.unknown(({ sample }) => most(sample, (value) => splitPin(value)[1])),
+    );
+    // Marks under a heading that we cannot read may be do-not-calls, so they are asked about.
+    const isMarks = ({ sample }: Column): boolean =>
+      most(sample, (value) => isTick(value) || meaningOfStatus(value)) ||
+      (!this.table.isRecognised && areShortMarks(sample));
+    for (let marks = this.unknown(isMarks); marks; marks = this.unknown(isMarks)) marks.job = 'status';
+  }
+
+  private doing(job: Job): Column | undefined {
+    return this.columns.find((column) => column.job === job);
+  }
+
+  private headed(sense: Sense): Column | undefined {
+    const all = this.columns.filter((column) => column.sense === sense);
+    return all.find(({ sample }) => sample.length > 0) ?? all[0];
+  }
+
+  private unknown(test: (column: Column) => boolean): Column | undefined {
+    return this.columns.find((column) => !column.sense && column.job === 'none' && test(column));
+  }
+
+  private give(job: Job, column: Column | undefined): void {
+    if (column && !this.doing(job)) column.job = job;
+  }
+
+  private holds(whole: Column, part: Column): boolean {
+    const [wholeAt, partAt] = [this.columns.indexOf(whole), this.columns.indexOf(part)];
+    return most(this.table.body.slice(0, whole.sample.length), ({ cells }) => {
+      const number = String(cells[partAt] ?? '');
+      return number === '' || String(cells[wholeAt]).split(/[ ,]/).includes(number);
+    });
+  }
+}
+
+/** 1, 2, 3 and so on. Beside whole addresses, any whole numbers that never repeat are taken for a count. */
+function countsRows(sample: readonly string[], isAnyOrder: boolean): boolean {
+  if (!isAnyOrder) return sample.every((value, index) => Number(value) === index + 1);
+  return most(sample, (value) => Number.isInteger(Number(value))) && new Set(sample).size === sample.length;
+}
+
+/** A street's name comes again and again, as a householder's does not. */
+function repeatsNames({ sample }: Column): boolean {
+  const isName = (value: string): boolean => value.length > LONGEST_MARK && !/\d/.test(value);
+  return most(sample, isName) && new Set(sample).size * 3 <= sample.length * 2;
+}
+
+function areShortMarks(sample: readonly string[]): boolean {
+  const isMark = (value: string): boolean => value.length <= LONGEST_MARK && !/\d/.test(value);
+  return most(sample, isMark) && new Set(sample).size <= MOST_MARKS;
+}
+
+/** Each column's job, from its heading and, where that says too little, its values. */
+export function guessJobs(table: Table): Job[] {
+  const guess = new Guess(table);
+  guess.byHeadings();
+  guess.addressByValues();
+  guess.settleAddress();
+  guess.othersByValues();
+  return guess.columns.map(({ job }) => job);
+}

@@ -1,0 +1,122 @@
+import { HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
+import { plain } from '../words/plain';
+import { endsLikeStreet, looksLikeStreet, needsNumber } from '../words/streets';
+
+/** Which side of the street's name the house number is on. */
+export type NumberSide = 'before' | 'after';
+
+export interface SplitAddress {
+  street: string;
+  /** Empty if it has none. */
+  number: string;
+  unit?: string;
+}
+
+/** No address is this long, and the search for its number need not be either. */
+const LONGEST_ADDRESS = 300;
+const NUMBER = `(?:${HOUSE_NUMBER}|${WITHOUT_NUMBER})`;
+const NUMBER_SIGN = '(?:(?:n[o°r]|nro|num)\\.? ?|n\\.°? ?|# ?)';
+const UNIT = new RegExp(
+  `(?:^|,? |,)${UNIT_WORD}(?:\\.? ?# ?|\\. ?| )((?:[a-z]{0,2}-?\\d[a-z\\d°-]*|[a-z]{1,2})\\b°?)`,
+);
+const HASH_UNIT = /,? ?# ?([a-z\d-]+)(?=,|$)/;
+const LEADING = new RegExp(`^${NUMBER_SIGN}?(${NUMBER})(?:, ?| )(?=[^ ])`);
+const TRAILING = new RegExp(
+  `(?:, ?| |\\.(?=\\d))${NUMBER_SIGN}?(${NUMBER}(?: [a-z](?=,|$))?)(?=$|,| - | \\(| \\d{1,2}\\.?°)`,
+  'g',
+);
+const FLOOR_AND_DOOR = /^,? ?(\d{1,2}\.?°[^,]{0,12}|\d{1,2} ?[a-z]|bajo[^,]{0,8})(?=,|$)/;
+const POST_BOX =
+  /^(?:p\.? ?o\.? ?box|post office box|apartado|caixa postal|boite postale|postfach|casella postale)\b/i;
+
+export function isPostBox(address: string): boolean {
+  return /^[pacb]/i.test(address) && POST_BOX.test(plain(address));
+}
+
+/** What the pattern's group, which ends the match, found in the plain text, as the user wrote it. */
+function groupIn(text: string, match: RegExpExecArray): string {
+  const end = match.index + match[0].length;
+  return text.slice(end - (match[1] ?? '').length, end);
+}
+
+function takeUnit(address: string, pattern: RegExp): { rest: string; unit: string } | undefined {
+  const match = pattern.exec(plain(address));
+  if (!match) return undefined;
+  const rest = address.slice(0, match.index) + address.slice(match.index + match[0].length);
+  return { rest: rest.replace(/^[, ]+/, ''), unit: groupIn(address, match) };
+}
+
+/** Without the town and postcode. */
+function firstPart(text: string): string {
+  return (text.split(/,| [-–] | \(/)[0] ?? '').trim();
+}
+
+function numberBefore(address: string): SplitAddress | undefined {
+  const match = LEADING.exec(plain(address));
+  if (!match) return undefined;
+  const [whole, number = ''] = match;
+  const start = whole.lastIndexOf(number);
+  const rest = address.slice(whole.length);
+  const hashed = takeUnit(rest, HASH_UNIT);
+  const street = firstPart(hashed?.rest ?? rest);
+  return street
+    ? { street, number: address.slice(start, start + number.length), unit: hashed?.unit }
+    : undefined;
+}
+
+function numberAfter(address: string): SplitAddress | undefined {
+  const text = plain(address);
+  for (const match of text.matchAll(TRAILING)) {
+    const street = address.slice(0, match.index + (match[0].startsWith('.') ? 1 : 0));
+    if (street.includes(',')) return undefined;
+    if (street === '' || (!match[0].startsWith(',') && needsNumber(street))) continue;
+    const rest = address.slice(match.index + match[0].length);
+    const floor = FLOOR_AND_DOOR.exec(plain(rest));
+    return { street, number: groupIn(address, match), unit: floor ? groupIn(rest, floor) : undefined };
+  }
+  return undefined;
+}
+
+/** "Rose Cottage, Mill Lane" or "Oak House, 12 Mill Lane". Anything else is a street with no number. */
+function namedHouse(address: string): SplitAddress {
+  const [first = '', second = ''] = address.split(',').map((part) => part.trim());
+  if (looksLikeStreet(first) && !/^\d/.test(second)) return { street: first, number: '' };
+  if (!looksLikeStreet(second)) return { street: first, number: '' };
+  return numberBefore(second) ?? { street: second, number: first };
+}
+
+/** A row written the other way round from its column is taken only where that cannot be mistaken. */
+function otherWayRound(address: string, side: NumberSide): SplitAddress | undefined {
+  const split = side === 'before' ? numberAfter(address) : numberBefore(address);
+  return split && (side === 'before' ? looksLikeStreet : endsLikeStreet)(split.street) ? split : undefined;
+}
+
+export function splitAddress(address: string, side: NumberSide): SplitAddress {
+  if (address.length > LONGEST_ADDRESS) return { street: address, number: '' };
+  const { rest = address, unit } = takeUnit(address, UNIT) ?? {};
+  const split =
+    (side === 'before' ? numberBefore(rest) : numberAfter(rest)) ??
+    otherWayRound(rest, side) ??
+    namedHouse(rest);
+  return unit ? { ...split, unit } : split;
+}
+
+function sidesOf(address: string): NumberSide[] {
+  if (address.length > LONGEST_ADDRESS || isPostBox(address)) return [];
+  const rest = takeUnit(address, UNIT)?.rest ?? address;
+  const hasName = (split: SplitAddress | undefined): boolean => /[^\d\s.,:+()/-]/.test(split?.street ?? '');
+  return [
+    ...(hasName(numberBefore(rest)) ? (['before'] as const) : []),
+    ...(hasName(numberAfter(rest)) ? (['after'] as const) : []),
+  ];
+}
+
+export function isWholeAddress(text: string): boolean {
+  return sidesOf(text).length > 0;
+}
+
+/** The side that fits more of a column's addresses. */
+export function usualSide(addresses: readonly string[]): NumberSide {
+  const sides = addresses.flatMap(sidesOf);
+  return sides.filter((side) => side === 'after').length * 2 > sides.length ? 'after' : 'before';
+}

@@ -1,0 +1,25 @@
+import { plain, squashed, wordSet } from './plain';
+
+// Patterns for plain text, shared by a whole address in a cell and a door in a message.
+
+export const UNIT_WORD =
+  '(?:apartments?|apartamento|appartement|apto|appt|apts?|ap|units?|flats?|suite|ste|depto|dpto|interno|int|wohnung|whg|piso|lot|room)';
+
+/** "12", "4a", "E4", "12-B", "127B-15", "120/3", "421 1/2", "12 bis". */
+export const HOUSE_NUMBER =
+  '(?!\\d+(?:st|nd|rd|th|er|eme)\\b)[a-z]?\\d{1,6}(?:bis|ter|[a-z])?(?:[-/](?:\\d{1,6}[a-z]?|[a-z]\\b)){0,3}(?: 1/2| ?[¼½¾]| (?:bis|ter)\\b)?';
+
+export const WITHOUT_NUMBER = 's/n[o°]?';
+
+const NUMBERLESS = wordSet('sn sno snc sinnumero semnumero sansnumero ohnenummer senzanumero nonumber');
+
+/** "S/N" and its kin, which name a door without telling it from the next. */
+export function isNumberless(number: string): boolean {
+  return !/\d/.test(number) && NUMBERLESS.has(squashed(number));
+}
+
+const ONLY_NUMBER = new RegExp(`^${HOUSE_NUMBER}$`);
+
+export function isHouseNumber(text: string): boolean {
+  return ONLY_NUMBER.test(plain(text));
+}
