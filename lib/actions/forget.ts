@@ -1,4 +1,4 @@
-import { latestOf, strictlyAfter } from '@/lib/basics/instants';
+import { latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { chain } from '@/lib/changes/chain';
 import type { Action, Change } from '@/lib/changes/changeSet';
 import { withTimes } from '@/lib/changes/stamp';
@@ -8,7 +8,7 @@ import { fieldsWhere } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
 import { everyIdOf } from '@/lib/records/tree';
-import type { Deletion, House } from '@/lib/records/types';
+import type { Deletion, House, Mergeable } from '@/lib/records/types';
 
 import { setDoNotCall } from './doNotCall';
 
@@ -16,17 +16,22 @@ const ERASED_FIELDS = fieldsWhere(({ reach }) => reach === 'private' || reach ==
 
 const idOf = ({ id }: { id: string }): string => id;
 
+function timesOf({ editedAt, othersEditedAt }: Mergeable, field: string): (Instant | undefined)[] {
+  return [editedAt?.[field], othersEditedAt?.[field]];
+}
+
 function removeHousehold(houseId: string): Action {
   return (records, { now }) => {
     const house = mustGet(records, 'houses', houseId);
     const { returnVisits, visits } = subtreeOf(records, 'houses', houseId);
     const removed = [...returnVisits, ...visits];
-    // Another device's clock may be ahead, and whatever is removed must still count as from before.
-    const times = [house, ...removed].flatMap(({ createdAt, editedAt = {}, othersEditedAt = {} }) => [
-      createdAt,
-      ...Object.values(editedAt),
-      ...Object.values(othersEditedAt),
-    ]);
+    const drafts = records.list('drafts').filter(draftTestFor(records, houseId));
+    // A clock may have been ahead, and whatever is removed must still count as from before.
+    const times = [
+      ...removed.flatMap((record) => [record.createdAt, ...timesOf(record, 'houseId')]),
+      ...ERASED_FIELDS.flatMap((field) => timesOf(house, field)),
+      ...drafts.map(({ savedAt }) => savedAt),
+    ];
     const at = strictlyAfter(latestOf(times), now);
     const emptied: House = {
       ...erased('houses', house),
@@ -44,7 +49,7 @@ function removeHousehold(houseId: string): Action {
       remove: {
         returnVisits: returnVisits.map(idOf),
         visits: visits.map(idOf),
-        drafts: records.list('drafts').filter(draftTestFor(records, houseId)).map(idOf),
+        drafts: drafts.map(idOf),
       },
     };
   };
