@@ -1,91 +1,84 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TYPE, type ColorName } from '@/constants/theme';
-import { useQuickLog } from '@/hooks/doors/useQuickLog';
-import { useRepository } from '@/hooks/records/useRepository';
-import { addressOf, houseLabel } from '@/lib/places/address';
-import type { WalkingOrder } from '@/lib/records/preferences';
-import type { House } from '@/lib/records/types';
-import { openSheet } from '@/lib/stores/overlay.store';
+import { useTextScale } from '@/hooks/layout/useTextScale';
 import { themedStyles } from '@/lib/theme/themedStyles';
-import { useLook } from '@/lib/theme/useLook';
 
-import { AnsweredSheet } from './AnsweredSheet';
+import type { RowShape } from './rowShape';
 
-interface DoorButtonsProps {
-  house: House;
-  order: WalkingOrder | undefined;
-  /** On a line of their own. */
-  isStacked: boolean;
+export interface ButtonsLayout {
+  shape: RowShape;
+  isChrome?: boolean;
 }
 
-const PAIR_WIDTH = 172;
+interface DoorButtonsProps extends ButtonsLayout {
+  /** Names the door for a screen reader. */
+  door: string;
+  /** At a door that needs nothing more. */
+  isQuiet?: boolean;
+  onNotAtHome: () => unknown;
+  onAnswered: () => unknown;
+}
+
+const PAIR_WIDTHS = { inline: 162, narrow: 136 };
 const HEIGHT_WITHOUT_LABEL = 40;
 
-/** A row's two ways to log a visit. A do-not-call gets a warning of the same size instead. */
-export const DoorButtons = memo(function DoorButtons({
-  house,
-  order,
-  isStacked,
+/** Whatever stands in for the buttons takes this size too, so that a row never changes. */
+export function useButtonsSize({ shape, isChrome }: ButtonsLayout): ViewStyle {
+  const scale = useTextScale({ isChrome });
+  return {
+    width: shape === 'stacked' ? undefined : PAIR_WIDTHS[shape] * scale,
+    height: HEIGHT_WITHOUT_LABEL + TYPE.caption.lineHeight * scale,
+  };
+}
+
+/** The two ways to log a door. */
+export function DoorButtons({
+  door,
+  isQuiet,
+  onNotAtHome,
+  onAnswered,
+  ...layout
 }: DoorButtonsProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useLook();
-  const { records } = useRepository();
-  const log = useQuickLog();
-  const size = {
-    width: isStacked ? undefined : PAIR_WIDTH * Math.max(1, fontScale),
-    height: HEIGHT_WITHOUT_LABEL + TYPE.caption.lineHeight * fontScale,
-  };
+  const isNarrow = layout.shape === 'narrow';
 
-  if (house.doNotCall) {
+  const button = (
+    label: string,
+    glyph: Glyph,
+    color: 'text' | 'brand',
+    onPress: () => unknown,
+  ): ReactNode => {
+    const ink: ColorName = isQuiet ? 'quiet' : color;
     return (
-      <View style={[styles.warning, size]}>
-        <Icon glyph="doNotCall" size={24} color="danger" />
-      </View>
+      <Touchable
+        aria-label={door ? `${label}, ${door}` : label}
+        onPress={onPress}
+        style={[styles.button, isNarrow && styles.narrow, !isQuiet && styles[color]]}
+      >
+        {!isNarrow && <Icon glyph={glyph} color={ink} />}
+        <Text centered size="caption" weight="semibold" color={ink} isChrome={layout.isChrome}>
+          {label}
+        </Text>
+      </Touchable>
     );
-  }
-
-  const button = (label: string, glyph: Glyph, color: ColorName, onPress: () => unknown): ReactNode => (
-    <Touchable aria-label={`${label}, ${houseLabel(house)}`} onPress={onPress} style={styles.button}>
-      <Icon glyph={glyph} color={color} />
-      <Text size="caption" weight="semibold" color={color} numberOfLines={1}>
-        {label}
-      </Text>
-    </Touchable>
-  );
+  };
   return (
-    <View style={[styles.pair, size]}>
-      {button('Not at home', 'notAtHome', 'text', () => log(house.id, 'not_at_home', { order }))}
-      {button('Answered', 'answered', 'brand', () =>
-        openSheet({
-          title: addressOf(records, house.id),
-          content: <AnsweredSheet houseId={house.id} order={order} />,
-        }),
-      )}
+    <View style={[styles.pair, useButtonsSize(layout)]}>
+      {button('Not at home', 'notAtHome', 'text', onNotAtHome)}
+      {button('Answered', 'conversation', 'brand', onAnswered)}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
-  pair: { flexDirection: 'row', gap: SPACE.sm },
-  button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 74,
-    alignItems: 'center',
-    gap: 2,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  warning: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.tones.danger.fill,
-  },
+  pair: { flexDirection: 'row', gap: SPACE.xs },
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, borderRadius: RADIUS.control },
+  narrow: { flexBasis: 0 },
+  text: { backgroundColor: colors.tones.neutral.fill },
+  brand: { backgroundColor: colors.isDark ? colors.tones.brand.fill : colors.tint },
 }));

@@ -1,121 +1,117 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { readable } from '@/components/layout/readable';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACE } from '@/constants/theme';
-import { useToday } from '@/hooks/clock/useClock';
+import { SPACE, TYPE } from '@/constants/theme';
+import { useDoor, type Door } from '@/hooks/doors/useDoor';
+import type { BeginSelecting } from '@/hooks/doors/useSelection';
+import { useTextScale } from '@/hooks/layout/useTextScale';
 import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import type { Instant } from '@/lib/basics/instants';
-import { houseSummary, type HouseSummary } from '@/lib/doors/status';
-import { formatBrief, formatMonth } from '@/lib/format/dates';
+import { isToDo } from '@/lib/doors/status';
 import { statusLabel } from '@/lib/format/words';
 import { houseLabel } from '@/lib/places/address';
-import type { WalkingOrder } from '@/lib/records/preferences';
 import type { House } from '@/lib/records/types';
-import { activeReturnVisits } from '@/lib/returnVisits/due';
-import { themedStyles } from '@/lib/theme/themedStyles';
-import { useLook } from '@/lib/theme/useLook';
 
-import { DoorButtons } from './DoorButtons';
-import { NARROW_ROOM, rowShape } from './rowShape';
+import { HouseButtons } from './HouseButtons';
+import { fitsOnTile, NumberTile } from './NumberTile';
+import { RowFrame } from './RowFrame';
+import type { RowShape } from './rowShape';
 import { StatusChip } from './StatusChip';
-import { Tries } from './Tries';
+import { STATUS_TONES } from './statusTones';
+import { Tick } from './Tick';
+import { TimeMarks } from './TimeMarks';
 
-export interface DoorRowProps {
+export interface RowProps {
+  shape: RowShape;
+  /** Undefined unless doors are being selected. */
+  isSelected: boolean | undefined;
+  onSelect: BeginSelecting;
+}
+
+interface DoorRowProps extends RowProps {
   house: House;
-  /** The row's width over the text scale. */
-  room: number;
-  order?: WalkingOrder;
   showsTries?: boolean;
 }
 
-const NUMBER_WIDTH = 52;
-/** Keeps an empty line's height. */
-const BLANK_LINE = '\u00a0';
+/** The chip and two lines. Room for all is always kept, so that no change of status resizes the row. */
+const STATUS_LINES = 3;
+const STATUS_GAPS = 8;
 
-function whenLine(
-  house: House,
-  { lastVisitAt, nextVisitAt }: HouseSummary & { nextVisitAt?: Instant },
-  today: Instant,
-): string {
-  if (house.doNotCall) return house.doNotCallSince ? `Since ${formatMonth(house.doNotCallSince)}` : '';
-  if (nextVisitAt) return `Due ${formatBrief(nextVisitAt, today)}`;
-  return lastVisitAt ? formatBrief(lastVisitAt, today) : '';
+function Words({ line, mark }: Pick<Door, 'line' | 'mark'>): ReactNode {
+  if (!line && !mark) return null;
+  const marked = mark && (
+    <Text size="caption" weight="semibold" color="brand">
+      {mark}
+    </Text>
+  );
+  // Text that could be lost comes first, in case the end is cut off.
+  const [first, second] = mark === 'Note' ? [line, marked] : [marked, line];
+  return (
+    <Text size="caption" color="secondary" numberOfLines={STATUS_LINES - 1}>
+      {first}
+      {first && second && ' · '}
+      {second}
+    </Text>
+  );
 }
 
-export const DoorRow = memo(function DoorRow({ house, room, order, showsTries }: DoorRowProps): ReactNode {
-  const { id, number, unit } = house;
-  const styles = useStyles();
-  const { fontScale } = useLook();
-  const today = useToday();
-  // A list can hold on to a row for a moment after its house is deleted.
-  const summary = useRecords(
-    (records) =>
-      records.get('houses', id) && {
-        ...houseSummary(records, id),
-        nextVisitAt: activeReturnVisits(records, id)[0]?.nextVisitAt,
-      },
-  );
-  if (!summary) return null;
+export const DoorRow = memo(function DoorRow({
+  house,
+  shape,
+  showsTries,
+  isSelected,
+  onSelect,
+}: DoorRowProps): ReactNode {
+  const { id, number, unit, doNotCall } = house;
+  const minHeight = TYPE.caption.lineHeight * useTextScale() * STATUS_LINES + STATUS_GAPS;
+  const door = useDoor(house, showsTries);
+  if (!door) return null;
 
-  const shape = rowShape(house, room);
-  const isInline = shape === 'inline';
-  const when = whenLine(house, summary, today);
+  const { summary, timesTried } = door;
+  const label = houseLabel(house);
+  const title = fitsOnTile(number) ? unit && `Unit ${unit}` : label;
+  const isSelecting = isSelected !== undefined;
+  const select = (): void => onSelect([house]);
+  const behaviour = isSelecting
+    ? ({ role: 'checkbox', 'aria-checked': isSelected, disabled: doNotCall, onPress: select } as const)
+    : { onPress: () => goTo('/house/[id]', { id }), onLongPress: select };
+
   return (
-    <View testID={`door-${houseLabel(house)}`} style={styles.divided}>
-      <Column gap="xs" style={[readable, styles.padded]}>
-        <View style={shape === 'stacked' ? styles.lines : styles.line}>
-          <Touchable
-            aria-label={`House ${houseLabel(house)}: ${statusLabel(summary)}`}
-            accessibilityHint={when}
-            onPress={() => goTo('/house/[id]', { id })}
-            style={styles[shape]}
-          >
-            <View style={isInline && { minWidth: NUMBER_WIDTH * fontScale }}>
-              {/* In a block of flats, it is the unit that tells one door from the next. */}
-              {isInline && unit !== undefined && (
-                <Text size="caption" color="secondary">
-                  {number} unit
-                </Text>
-              )}
-              <Text size="heading" weight="bold">
-                {isInline ? (unit ?? number) : houseLabel(house)}
-              </Text>
-            </View>
-            <View style={shape === 'stacked' && room >= NARROW_ROOM ? styles.line : styles.status}>
-              <StatusChip summary={summary} />
-              {(when !== '' || !isInline) && (
-                <Text size="caption" color="quiet" numberOfLines={1}>
-                  {when || BLANK_LINE}
-                </Text>
-              )}
-            </View>
-          </Touchable>
-          <DoorButtons house={house} order={order} isStacked={shape === 'stacked'} />
-        </View>
-        {showsTries && <Tries house={house} room={room} />}
-      </Column>
-    </View>
+    <RowFrame testID={`door-${label}`} shape={shape} isWarning={doNotCall}>
+      <Touchable
+        aria-label={`House ${label}: ${statusLabel(summary)}`}
+        accessibilityHint={door.hint}
+        style={styles.door}
+        {...behaviour}
+      >
+        <NumberTile number={number} glyph={unit ? 'flats' : 'house'} tone={STATUS_TONES[summary.status]} />
+        <Column fill>
+          {title && (
+            <Text size="small" weight="semibold" style={styles.title}>
+              {title}
+            </Text>
+          )}
+          <View style={[styles.status, !title && styles.alone, { minHeight }]}>
+            {!timesTried && <StatusChip summary={summary} />}
+            <Words {...door} />
+            {timesTried && <TimeMarks tried={timesTried} />}
+          </View>
+        </Column>
+        {isSelecting && !doNotCall && <Tick isOn={isSelected} />}
+      </Touchable>
+      {!isSelecting && (
+        <HouseButtons house={house} door={label} shape={shape} isQuiet={!isToDo(summary.status)} />
+      )}
+    </RowFrame>
   );
 });
 
-const useStyles = themedStyles((colors) => ({
-  divided: { borderBottomWidth: 1, borderColor: colors.border },
-  padded: { paddingVertical: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  lines: { gap: SPACE.sm },
-  inline: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: SPACE.xs,
-  },
-  narrow: { flex: 1 },
-  stacked: { gap: SPACE.xs },
-  status: { flexShrink: 1, alignItems: 'flex-start', gap: 2 },
-}));
+const styles = StyleSheet.create({
+  door: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  // Balances the spare line beneath.
+  title: { paddingTop: SPACE.md },
+  status: { alignItems: 'flex-start', gap: 2, paddingTop: 2 },
+  alone: { justifyContent: 'center' },
+});

@@ -1,18 +1,15 @@
-import { houseLabel } from '@/lib/places/address';
-import type { HouseNumber } from '@/lib/records/types';
+import { READABLE_WIDTH } from '@/constants/theme';
 
-/** `inline` is one line. `narrow` puts the status under the number. `stacked` gives the buttons their own line. */
+/** `narrow` buttons do without their icons. `stacked` ones have a line of their own. */
 export type RowShape = 'inline' | 'narrow' | 'stacked';
 
 // Widths in points at normal text size.
-const INLINE_ROOM = 372;
-export const NARROW_ROOM = 316;
-const INLINE_CHARACTERS = 4;
-const NARROW_CHARACTERS = 12;
+const INLINE_ROOM = 356;
+const NARROW_ROOM = 312;
 
-/** Never depends on the status, so that logging a visit cannot resize a row. */
-export function rowShape(house: HouseNumber, room: number): RowShape {
-  const longestPart = Math.max(house.number.length, house.unit?.length ?? 0);
-  if (room >= INLINE_ROOM && longestPart <= INLINE_CHARACTERS) return 'inline';
-  return room >= NARROW_ROOM && houseLabel(house).length <= NARROW_CHARACTERS ? 'narrow' : 'stacked';
+/** Depends on no door, so that all rows are alike and logging a visit cannot resize one. */
+export function rowShape(width: number, textScale: number): RowShape {
+  const room = Math.min(width, READABLE_WIDTH) / Math.max(1, textScale);
+  if (room >= INLINE_ROOM) return 'inline';
+  return room >= NARROW_ROOM ? 'narrow' : 'stacked';
 }

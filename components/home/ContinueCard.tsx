@@ -4,28 +4,15 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SPLIT_WIDTH } from '@/constants/theme';
-import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
-import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import { lastWorkedVisit, streetProgress } from '@/lib/doors/progress';
-import { formatCount } from '@/lib/format/words';
-import { houseLabel, placeOf } from '@/lib/places/address';
+import { useContinue } from '@/hooks/doors/useContinue';
+import { leftToDo } from '@/lib/format/doorWords';
+import { houseLabel } from '@/lib/places/address';
 
 export function ContinueCard(): ReactNode {
-  const resume = useRecords((records) => {
-    const visit = lastWorkedVisit(records);
-    const place = visit && placeOf(records, visit.houseId);
-    return place && { ...place, toDo: streetProgress(records, place.street.id).toDo };
-  });
-  const isSplit = useSafeWidth() >= SPLIT_WIDTH;
+  const resume = useContinue();
   if (!resume) return null;
 
-  const { house, street, territory, toDo } = resume;
-  const open = (): void =>
-    isSplit
-      ? goTo('/territory/[id]', { id: territory.id, streetId: street.id, resumeAt: house.id })
-      : goTo('/street/[id]', { id: street.id, resumeAt: house.id });
+  const { house, street, territory, progress, open } = resume;
   return (
     <Card variant="brand" onPress={open}>
       <Row>
@@ -34,10 +21,10 @@ export function ContinueCard(): ReactNode {
             Continue
           </Text>
           <Text size="heading" weight="semibold" color="onBrand">
-            {street.name}, at {houseLabel(house)}
+            {street.name}, {house ? `at ${houseLabel(house)}` : 'from the start'}
           </Text>
           <Text size="small" color="onBrand">
-            {territory.name} · {formatCount(toDo)} to do
+            {territory.name} · {leftToDo(progress)}
           </Text>
         </Column>
         <Icon glyph="forward" size={24} color="onBrand" />

@@ -6,12 +6,12 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { readable } from '@/components/layout/readable';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_CHROME_SCALE, RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { useTextScale } from '@/hooks/layout/useTextScale';
 import { useServices } from '@/hooks/phone/useServices';
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 import { hideToast, takeToastAction, useToastStore, type ToastAction } from '@/lib/stores/toast.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
-import { useLook } from '@/lib/theme/useLook';
 
 /** Long enough to notice a slip on the way to the next door. */
 const SHOWN_FOR_MS = 10_000;
@@ -21,7 +21,7 @@ const CONFIG: ToastConfig = { success: () => <ToastCard /> };
 
 /** The height that a toast takes with its margins. A list of doors keeps this much free beneath it. */
 export function useToastRoom(): number {
-  const scale = Math.min(Math.max(useLook().fontScale, 1), MAX_CHROME_SCALE);
+  const scale = useTextScale({ isChrome: true });
   return TYPE.small.lineHeight * scale * MESSAGE_LINES + SPACE.md + MARGIN * 2;
 }
 

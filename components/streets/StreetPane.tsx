@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { BarWord } from '@/components/doors/BarWord';
 import { DoorList } from '@/components/doors/DoorList';
-import { TotalsBar } from '@/components/doors/TotalsBar';
+import { SelectBar } from '@/components/doors/SelectBar';
 import { Page } from '@/components/layout/Page';
+import { readable } from '@/components/layout/readable';
 import { TopBar } from '@/components/layout/TopBar';
-import { MenuButton } from '@/components/overlays/Menu';
-import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { ListRowProps } from '@/components/ui/ListRow';
-import { Column } from '@/components/ui/Stack';
-import { useWalk } from '@/hooks/doors/useWalk';
-import { goTo } from '@/hooks/navigation/go';
-import { useDeletePlace } from '@/hooks/places/useDeletePlace';
-import { useRecords } from '@/hooks/records/useRecords';
-import { streetProgress } from '@/lib/doors/progress';
-import { WHOLE_STREET } from '@/lib/doors/walking';
+import { Column, Row } from '@/components/ui/Stack';
+import { SPACE } from '@/constants/theme';
+import { useSelection } from '@/hooks/doors/useSelection';
+import { useStreetWalk } from '@/hooks/doors/useStreetWalk';
+import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Street } from '@/lib/records/types';
 
-import type { AddMethod } from './AddHousesForm';
+import { NextDoorBar } from './NextDoorBar';
+import { NoDoorsShown } from './NoDoorsShown';
+import { StreetMenu } from './StreetMenu';
+import { StreetNote } from './StreetNote';
+import { StreetTotals } from './StreetTotals';
 import { WalkControls } from './WalkControls';
+import { waysToAdd } from './waysToAdd';
 
 interface StreetPaneProps {
   street: Street;
   width: number;
-  /** The house to open at, in the walking order last used. */
+  /** The house to open at, in place of wherever the street was left. */
   resumeAtId?: string;
   showsBack?: boolean;
   onLeave: () => void;
@@ -38,71 +41,65 @@ export function StreetPane({
   showsBack = true,
   onLeave,
 }: StreetPaneProps): ReactNode {
-  const { id, name, territoryId } = street;
-  const territoryName = useRecords((records) => records.get('territories', territoryId)?.name);
-  const { houses, hasHouses, order, choices, choose } = useWalk(id, resumeAtId);
-  const remove = useDeletePlace();
+  const walk = useStreetWalk(street, resumeAtId);
+  const { territory, rows, hasHouses, addsAsIWalk } = walk;
+  const [selection, select] = useSelection(walk.shown);
+  const adding = waysToAdd(street.id, walk);
 
-  const addBy = (method: AddMethod) => (): void => goTo('/street/[id]/add-houses', { id, method });
-  const adding: (ButtonProps & ListRowProps)[] = [
-    { glyph: 'add', label: 'Add range', onPress: addBy('range') },
-    { glyph: 'list', label: 'Add a list', onPress: addBy('list') },
-    { glyph: 'flats', label: 'Add flats', onPress: addBy('flats') },
-  ];
-  const menu = (
-    <MenuButton
-      label="Street options"
-      title={name}
-      items={[
-        ...adding,
-        { glyph: 'share', label: 'Share not-at-homes', onPress: () => openNotAtHomeMessage(territoryId, id) },
-        { glyph: 'edit', label: 'Rename street', onPress: () => goTo('/street/[id]/edit', { id }) },
-        {
-          glyph: 'delete',
-          tone: 'danger',
-          label: 'Delete street',
-          onPress: () => remove('streets', id, name, onLeave),
-        },
-      ]}
-    />
+  const action = selection ? (
+    <BarWord label="Cancel" onPress={selection.end} />
+  ) : (
+    <StreetMenu street={street} walk={walk} onSelect={select} onLeave={onLeave} />
   );
+  const footer = (
+    <Row wrap style={[readable, styles.footer]}>
+      {adding.map((button) => (
+        <Button key={button.label} grow variant="quiet" {...button} />
+      ))}
+    </Row>
+  );
+
+  let bar: ReactNode;
+  if (selection) bar = <SelectBar selection={selection} />;
+  else if (addsAsIWalk || !hasHouses) bar = <NextDoorBar street={street} walk={walk} width={width} />;
+  else if (territory && !isOtherCalls(territory)) bar = <StreetTotals streetId={street.id} />;
 
   return (
     <Column fill>
-      <TopBar title={name} subtitle={territoryName} onBack={showsBack ? onLeave : null} action={menu}>
-        {hasHouses && <WalkControls order={order} onChoose={choose} />}
+      <TopBar
+        title={street.name}
+        subtitle={territory?.name}
+        onBack={showsBack ? onLeave : null}
+        action={action}
+      >
+        {hasHouses && <WalkControls hasSides order={walk.order} onChoose={walk.choose} />}
       </TopBar>
-      {houses.length > 0 ? (
+      {rows.length > 0 && (
         <DoorList
-          key={choices}
-          items={houses}
+          key={walk.layoutKey}
+          items={rows}
           width={width}
-          order={order}
-          startAtId={choices === 0 ? resumeAtId : undefined}
-          footer={adding.map((button) => (
-            <Button key={button.label} variant="quiet" {...button} />
-          ))}
+          walk={walk}
+          selectedIds={selection?.ids}
+          onSelect={select}
+          header={<StreetNote street={street} />}
+          footer={selection ? undefined : footer}
         />
-      ) : (
+      )}
+      {rows.length === 0 && hasHouses && <NoDoorsShown walk={walk} />}
+      {!hasHouses && (
         <Page>
-          {hasHouses ? (
-            <EmptyState
-              glyph="check"
-              title="No doors to show"
-              message="No house on this street fits the filter."
-              actions={[{ label: 'Show every door', onPress: () => choose(WHOLE_STREET) }]}
-            />
-          ) : (
-            <EmptyState
-              glyph="house"
-              title="No houses yet"
-              message="Add a run of numbers, type a list, or set up a block of flats."
-              actions={adding}
-            />
-          )}
+          <EmptyState
+            glyph="house"
+            title="No houses yet"
+            message="Add the numbers now, or just start walking: the bar below adds each door as you log it."
+            actions={adding}
+          />
         </Page>
       )}
-      {hasHouses && <TotalsBar progressOf={streetProgress} id={id} />}
+      {bar}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingVertical: SPACE.lg } });

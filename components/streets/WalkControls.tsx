@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { readable } from '@/components/layout/readable';
+import { FilterBar } from '@/components/doors/FilterBar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { ChoiceField, Choices } from '@/components/ui/Choices';
-import { SPACE } from '@/constants/theme';
-import type { WalkingOrder } from '@/lib/records/preferences';
+import { ChoiceField } from '@/components/ui/Choices';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
+import type { WalkingOrder } from '@/lib/walks/walk';
 
 const FILTERS: Record<WalkingOrder['filter'], string> = {
   all: 'All',
@@ -49,39 +47,35 @@ function OrderChoices({ order: opening, onChoose }: WalkControlsProps): ReactNod
   );
 }
 
-export function WalkControls({ order, onChoose }: WalkControlsProps): ReactNode {
+/** A building has no sides, so there the arrow turns the order round at once. */
+export function WalkControls({
+  order,
+  onChoose,
+  hasSides,
+}: WalkControlsProps & { hasSides?: boolean }): ReactNode {
   const { filter, side, reversed } = order;
+  const direction = reversed ? 'reversed' : 'forward';
+  const arrow = hasSides
+    ? {
+        label: side === 'both' ? 'Both' : SIDES[side],
+        'aria-label': `Walking order: ${SIDES[side]}, ${direction}`,
+        onPress: () =>
+          openSheet({ title: 'Walking order', content: <OrderChoices order={order} onChoose={onChoose} /> }),
+      }
+    : {
+        label: '',
+        'aria-label': `Walking order: ${direction}`,
+        onPress: () => onChoose({ reversed: !reversed }),
+      };
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={[readable, styles.scroller]}
-      contentContainerStyle={styles.controls}
-    >
-      <View>
-        <Choices
-          isChrome
-          label="Show"
-          options={FILTERS}
-          value={filter}
-          onChange={(chosen) => onChoose({ filter: chosen })}
-        />
-      </View>
+    <FilterBar options={FILTERS} value={filter} onChoose={(chosen) => onChoose({ filter: chosen })}>
       <Chip
         isChrome
-        glyph="order"
-        label={side === 'both' ? 'Both' : SIDES[side]}
-        aria-label={`Walking order: ${SIDES[side]}, ${reversed ? 'reversed' : 'forward'}`}
+        glyph={reversed ? 'arrowUp' : 'arrowDown'}
         isOn={side !== 'both' || reversed}
-        onPress={() =>
-          openSheet({ title: 'Walking order', content: <OrderChoices order={order} onChoose={onChoose} /> })
-        }
+        {...arrow}
       />
-    </ScrollView>
+    </FilterBar>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { paddingHorizontal: 0 },
-  controls: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs, paddingHorizontal: SPACE.sm },
-});

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Row } from '@/components/ui/Stack';
 import { goTo } from '@/hooks/navigation/go';
+import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Street, Territory } from '@/lib/records/types';
 
 import { StreetRow } from './StreetRow';
@@ -35,10 +36,12 @@ export function StreetList({ territory, streets, chosenId, onChoose }: StreetLis
       />
       <PageList
         isJoined
+        revealsAdded
         items={streets}
         renderItem={(street, index) => (
           <StreetRow
             street={street}
+            showsProgress={!isOtherCalls(territory)}
             isFirst={index === 0}
             isLast={index === streets.length - 1}
             isChosen={street.id === chosenId}

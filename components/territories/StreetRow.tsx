@@ -19,6 +19,7 @@ const PERCENT_WIDTH = 36;
 
 interface StreetRowProps {
   street: Street;
+  showsProgress: boolean;
   isFirst: boolean;
   isLast: boolean;
   isChosen: boolean;
@@ -26,7 +27,14 @@ interface StreetRowProps {
 }
 
 /** One row of the card that lists a territory's streets. */
-export function StreetRow({ street, isFirst, isLast, isChosen, onChoose }: StreetRowProps): ReactNode {
+export function StreetRow({
+  street,
+  showsProgress,
+  isFirst,
+  isLast,
+  isChosen,
+  onChoose,
+}: StreetRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useLook();
   const progress = useStreetProgress(street.id);
@@ -38,21 +46,24 @@ export function StreetRow({ street, isFirst, isLast, isChosen, onChoose }: Stree
             {street.name}
           </Text>
           <Text size="caption" color="secondary">
-            {countedRecords(progress.houses, 'houses')} · {leftToDo(progress)}
+            {countedRecords(progress.houses, 'houses')}
+            {showsProgress && progress.houses > 0 && ` · ${leftToDo(progress)}`}
           </Text>
         </Row>
-        <Row gap="xs">
-          <Column fill>
-            <VisitedBar progress={progress} />
-          </Column>
-          <Text
-            size="caption"
-            color="secondary"
-            style={[styles.percent, { width: PERCENT_WIDTH * fontScale }]}
-          >
-            {percentVisited(progress)}%
-          </Text>
-        </Row>
+        {showsProgress && (
+          <Row gap="xs">
+            <Column fill>
+              <VisitedBar progress={progress} />
+            </Column>
+            <Text
+              size="caption"
+              color="secondary"
+              style={[styles.percent, { width: PERCENT_WIDTH * fontScale }]}
+            >
+              {percentVisited(progress)}%
+            </Text>
+          </Row>
+        )}
       </Touchable>
     </View>
   );

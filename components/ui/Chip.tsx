@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
+  /** Empty for an icon alone, which then needs an `aria-label`. */
   label: string;
   glyph?: Glyph;
   isOn?: boolean;
@@ -22,9 +23,11 @@ export function Chip({ label, glyph, isOn, isChrome, style, ...rest }: ChipProps
     <Touchable style={[styles.target, style]} {...rest}>
       <Row gap="xs" style={[styles.pill, isOn && styles.on]}>
         {glyph && <Icon glyph={glyph} size={16} color={color} />}
-        <Text size="small" weight="medium" color={color} isChrome={isChrome} numberOfLines={1}>
-          {label}
-        </Text>
+        {label !== '' && (
+          <Text size="small" weight="medium" color={color} isChrome={isChrome} numberOfLines={1}>
+            {label}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );

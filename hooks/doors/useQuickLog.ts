@@ -3,53 +3,58 @@ import { useServices } from '@/hooks/phone/useServices';
 import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
-import { rememberWalk } from '@/lib/actions/settings';
 import { logVisit } from '@/lib/actions/visits';
-import { chain } from '@/lib/changes/chain';
+import type { Action } from '@/lib/changes/changeSet';
+import { houseSummary } from '@/lib/doors/status';
 import { loggedMessage } from '@/lib/format/words';
-import { placeOf, streetAddress } from '@/lib/places/address';
-import type { WalkingOrder } from '@/lib/records/preferences';
+import { addressOf } from '@/lib/places/address';
+import { mustGet } from '@/lib/records/records';
 import type { Outcome } from '@/lib/records/types';
 import { addedIds, type Receipt } from '@/lib/storage/repository';
-import type { ToastAction } from '@/lib/stores/toast.store';
+import { asStepOfRun, type ToastAction } from '@/lib/stores/toast.store';
 
-export interface QuickLogOptions {
-  /** The order in which the street is being walked, for Continue. */
-  order?: WalkingOrder;
-  returnVisitId?: string;
-}
+type SaveVisit = (logging: Action, address: string, outcome: Outcome) => Promise<Receipt | undefined>;
 
 export type QuickLog = (
   houseId: string,
   outcome: Outcome,
-  options?: QuickLogOptions,
+  call?: { returnVisitId?: string },
 ) => Promise<Receipt | undefined>;
 
+const visitIdOf = (receipt: Receipt): string => addedIds(receipt, 'visits')[0] ?? '';
+
 function addNotes(receipt: Receipt): ToastAction {
-  return {
-    label: 'Add notes',
-    onPress: () => goTo('/visit/[id]', { id: addedIds(receipt, 'visits')[0] ?? '' }),
+  return { label: 'Add notes', onPress: () => goTo('/visit/[id]', { id: visitIdOf(receipt) }) };
+}
+
+/** Saves an action that logs one visit, with a tick and a toast whose Undo leads on to the tap before. */
+export function useSaveVisit(): SaveVisit {
+  const { records } = useRepository();
+  const { haptics } = useServices();
+  const save = useSave();
+
+  return (logging, address, outcome) => {
+    const subject = loggedMessage(address, outcome);
+    const withCount = (receipt: Receipt): string => {
+      const { houseId } = mustGet(records, 'visits', visitIdOf(receipt));
+      const { notAtHomeCount } = houseSummary(records, houseId);
+      return notAtHomeCount > 1 ? `${subject} ×${notAtHomeCount}` : subject;
+    };
+    const toast = outcome === 'not_at_home' ? { done: withCount } : { done: subject, offer: addNotes };
+    haptics.tick();
+    return asStepOfRun(() => save(logging, { subject, ...toast }));
   };
 }
 
 /** Logs a visit dated now, with no form. Only Do not call asks first. */
 export function useQuickLog(): QuickLog {
   const { records } = useRepository();
-  const { haptics } = useServices();
   const questions = useFlagQuestions();
-  const save = useSave();
+  const saveVisit = useSaveVisit();
 
-  return async (houseId, outcome, { order, returnVisitId } = {}) => {
+  return async (houseId, outcome, call) => {
     const choices = outcome === 'do_not_call' ? await questions.beforeSetting(houseId) : {};
     if (!choices) return undefined;
-    haptics.tick();
-    const place = placeOf(records, houseId);
-    const message = loggedMessage(streetAddress(place), outcome);
-    const logging = logVisit(houseId, { outcome, returnVisitId }, choices);
-    return save(order ? chain(logging, rememberWalk(place.street.id, order)) : logging, {
-      subject: message,
-      done: message,
-      offer: outcome === 'not_at_home' ? undefined : addNotes,
-    });
+    return saveVisit(logVisit(houseId, { outcome, ...call }, choices), addressOf(records, houseId), outcome);
   };
 }

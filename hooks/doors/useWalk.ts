@@ -1,52 +1,82 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
-import { useSave } from '@/hooks/records/useSave';
-import { rememberWalk } from '@/lib/actions/settings';
-import { lastWorkedVisit, streetProgress } from '@/lib/doors/progress';
-import { hiddenByFilter, housesToWalk, resumedOrder, WHOLE_STREET } from '@/lib/doors/walking';
-import { orderedHouses } from '@/lib/places/order';
-import type { WalkingOrder } from '@/lib/records/preferences';
-import { settingsOf } from '@/lib/records/settings';
+import { hiddenByFilter, housesToWalk, isOnSide, nearestShown } from '@/lib/doors/walking';
+import { openingWalk, type WalkScope } from '@/lib/doors/walkMemory';
 import type { House } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/walks/walk';
 
-interface Walk {
-  houses: readonly House[];
-  hasHouses: boolean;
+import { useWalkMemory } from './useWalkMemory';
+
+interface View {
   order: WalkingOrder;
-  /** Counts the orders chosen since the street was opened. */
-  choices: number;
-  choose: (change: Partial<WalkingOrder>) => void;
+  hidden: ReadonlySet<string>;
+  /** Changes whenever the list must be laid out afresh, from `startAtId`. */
+  layoutKey: number;
+  startAtId: string | undefined;
+  /** A new object each time that a door should be scrolled to. */
+  revealed?: { houseId: string };
 }
 
-/** A street's doors in walking order. A filter applies only when chosen, so no row leaves under the thumb. */
-export function useWalk(streetId: string, resumeAtId?: string): Walk {
+export interface DoorsInOrder extends Omit<View, 'hidden'> {
+  shown: readonly House[];
+  choose: (change: Partial<WalkingOrder>) => void;
+  /** Brings a door into view, even one that the side or the filter left out. */
+  reveal: (house: House) => void;
+  notePlace: (houseId: string | undefined) => void;
+}
+
+/** A street's or building's doors in walking order. A filter applies only when chosen, so no row leaves under the thumb. */
+export function useWalk(scope: WalkScope, houses: readonly House[], resumeAtId?: string): DoorsInOrder {
   const { records } = useRepository();
-  const save = useSave();
-  const all = useRecords(() => orderedHouses(records, streetId));
+  const memory = useWalkMemory(scope);
 
-  const [{ order, hidden, choices }, setView] = useState(() => {
-    const resumeAt = resumeAtId ? records.get('houses', resumeAtId) : undefined;
-    const first = resumeAt ? resumedOrder(settingsOf(records), resumeAt) : WHOLE_STREET;
-    const filteredOut = hiddenByFilter(records, streetId, first.filter);
-    if (resumeAt) filteredOut.delete(resumeAt.id);
-    return { order: first, hidden: filteredOut, choices: 0 };
+  const [view, setView] = useState((): View => {
+    const { order, placeId } = openingWalk(records, scope, houses, resumeAtId);
+    const hidden = hiddenByFilter(records, houses, order.filter);
+    if (resumeAtId) hidden.delete(resumeAtId);
+    const startAtId =
+      placeId && nearestShown(houses, housesToWalk(houses, order, hidden), order, placeId)?.id;
+    return { order, hidden, startAtId, layoutKey: 0 };
   });
+  const placeId = useRef(view.startAtId);
+  const shown = useMemo(
+    () => housesToWalk(houses, view.order, view.hidden),
+    [houses, view.order, view.hidden],
+  );
 
-  const choose: Walk['choose'] = (change) => {
-    const next = { ...order, ...change };
-    setView((view) => ({
-      order: next,
-      hidden: hiddenByFilter(records, streetId, next.filter),
-      choices: view.choices + 1,
-    }));
-    const { lastWorked } = streetProgress(records, streetId);
-    if (lastWorked && lastWorked === lastWorkedVisit(records)) {
-      void save(rememberWalk(streetId, next), { subject: 'Walking order' });
-    }
+  const choose: DoorsInOrder['choose'] = (change) => {
+    const order = { ...view.order, ...change };
+    // Another side or direction is walked from its start.
+    if (order.side !== view.order.side || order.reversed !== view.order.reversed) placeId.current = undefined;
+    const hidden = hiddenByFilter(records, houses, order.filter);
+    const doors = housesToWalk(houses, order, hidden);
+    const startAtId = nearestShown(houses, doors, order, placeId.current)?.id;
+    setView((before) =>
+      shallow(doors, housesToWalk(houses, before.order, before.hidden))
+        ? { ...before, order, hidden }
+        : { order, hidden, startAtId, layoutKey: before.layoutKey + 1 },
+    );
+    memory.keep({ order, placeId: placeId.current });
   };
 
-  const houses = useMemo(() => housesToWalk(all, order, hidden), [all, order, hidden]);
-  return { houses, hasHouses: all.length > 0, order, choices, choose };
+  const reveal: DoorsInOrder['reveal'] = (house) => {
+    const order: WalkingOrder = isOnSide(house, view.order.side)
+      ? view.order
+      : { ...view.order, side: 'both' };
+    const hidden = new Set([...view.hidden].filter((id) => id !== house.id));
+    setView({ ...view, order, hidden, revealed: { houseId: house.id } });
+    if (order !== view.order) memory.keep({ order });
+  };
+
+  const notePlace = useCallback(
+    (houseId: string | undefined) => {
+      placeId.current = houseId;
+      memory.keepSoon({ placeId: houseId });
+    },
+    [memory],
+  );
+
+  return { ...view, shown, choose, reveal, notePlace };
 }

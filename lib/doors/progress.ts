@@ -1,9 +1,10 @@
 import type { Instant } from '@/lib/basics/instants';
+import { isOtherCalls } from '@/lib/places/otherCalls';
 import { subtreeOf } from '@/lib/records/descendants';
 import { cachedById, type Records } from '@/lib/records/records';
 import type { House, HouseStatus, Territory, Visit } from '@/lib/records/types';
 
-import { houseSummary, isFollowUp, isToDo, newerVisit } from './status';
+import { houseSummary, isFollowUp, isInCampaign, isToDo, newerVisit } from './status';
 
 export interface Progress {
   houses: number;
@@ -79,11 +80,12 @@ export function percentVisited({ visited, houses }: Pick<Progress, 'visited' | '
   return Math.min(99, Math.max(1, Math.round((visited / houses) * 100)));
 }
 
-/** Where work stopped, among the territories that are not archived. */
+/** Where work stopped, among the territories that are being worked. */
 export function lastWorkedVisit(records: Records): Visit | undefined {
   let newest: Visit | undefined;
-  for (const { id, archived } of records.list('territories')) {
-    if (!archived) newest = newerVisit(territoryProgress(records, id).lastWorked, newest);
+  for (const territory of records.list('territories')) {
+    if (territory.archived || isOtherCalls(territory)) continue;
+    newest = newerVisit(territoryProgress(records, territory.id).lastWorked, newest);
   }
   return newest;
 }
@@ -93,12 +95,12 @@ export function datesWorked(
   records: Records,
   territory: Territory,
 ): { first: Instant; last: Instant } | undefined {
-  const last = territoryProgress(records, territory.id).lastWorked?.at;
-  if (last === undefined || last < territory.campaignStartedAt) return undefined;
-  let first = last;
+  const last = territoryProgress(records, territory.id).lastWorked;
+  if (!last || !isInCampaign(last, territory)) return undefined;
+  let first = last.at;
   for (const visit of subtreeOf(records, 'territories', territory.id).visits) {
-    const isEarlier = visit.at >= territory.campaignStartedAt && visit.at < first;
+    const isEarlier = isInCampaign(visit, territory) && visit.at < first;
     if (isEarlier && !isFollowUp(visit, records.childrenOf('returnVisits', visit.houseId))) first = visit.at;
   }
-  return { first, last };
+  return { first, last: last.at };
 }

@@ -1,14 +1,16 @@
 import type { Instant } from '@/lib/basics/instants';
 import { placeOf } from '@/lib/places/address';
 import { newestFirst } from '@/lib/places/order';
+import { momentOf } from '@/lib/records/futureDates';
 import { cachedById } from '@/lib/records/records';
-import type { House, HouseStatus, ReturnVisit, Visit } from '@/lib/records/types';
+import type { House, HouseStatus, ReturnVisit, Territory, Visit } from '@/lib/records/types';
 
 export interface HouseSummary {
   status: HouseStatus;
   /** Every not-at-home of the campaign, even those before someone answered. */
   notAtHomeCount: number;
   /** Of any campaign. */
+  lastVisit: Visit | undefined;
   lastVisitAt: Instant | undefined;
   visitedInCampaign: boolean;
   /** The newest visit that is not a follow-up call. */
@@ -17,6 +19,10 @@ export interface HouseSummary {
 
 export function newerVisit(a: Visit | undefined, b: Visit | undefined): Visit | undefined {
   return a && (!b || newestFirst(a, b) < 0) ? a : b;
+}
+
+export function isInCampaign(visit: Visit, territory: Territory): boolean {
+  return momentOf(visit) >= momentOf(territory);
 }
 
 /** A call on someone already known. The visit at which they were met is part of working the street. */
@@ -29,7 +35,7 @@ function deriveStatus(
   house: House,
   visits: readonly Visit[],
   returnVisits: readonly ReturnVisit[],
-  campaignStartedAt: Instant,
+  territory: Territory,
 ): HouseSummary {
   let lastWorked: Visit | undefined;
   let lastCall: Visit | undefined;
@@ -37,17 +43,24 @@ function deriveStatus(
   for (const visit of visits) {
     if (visit.returnVisitId && isFollowUp(visit, returnVisits)) lastCall = newerVisit(visit, lastCall);
     else lastWorked = newerVisit(visit, lastWorked);
-    if (visit.outcome === 'not_at_home' && visit.at >= campaignStartedAt) notAtHomeCount += 1;
+    if (visit.outcome === 'not_at_home' && isInCampaign(visit, territory)) notAtHomeCount += 1;
   }
   const newest = newerVisit(lastWorked, lastCall);
-  const visitedInCampaign = newest !== undefined && newest.at >= campaignStartedAt;
+  const visitedInCampaign = newest !== undefined && isInCampaign(newest, territory);
 
   let status: HouseStatus = 'unvisited';
   if (house.doNotCall) status = 'do_not_call';
   else if (returnVisits.some(({ state }) => state === 'active')) status = 'return_visit';
   else if (visitedInCampaign) status = newest.outcome === 'not_at_home' ? 'not_at_home' : 'contacted';
 
-  return { status, notAtHomeCount, lastVisitAt: newest?.at, visitedInCampaign, lastWorked };
+  return {
+    status,
+    notAtHomeCount,
+    lastVisit: newest,
+    lastVisitAt: newest?.at,
+    visitedInCampaign,
+    lastWorked,
+  };
 }
 
 export const houseSummary = cachedById((records, houseId): HouseSummary => {
@@ -56,7 +69,7 @@ export const houseSummary = cachedById((records, houseId): HouseSummary => {
     house,
     records.childrenOf('visits', houseId),
     records.childrenOf('returnVisits', houseId),
-    territory.campaignStartedAt,
+    territory,
   );
 });
 

@@ -1,7 +1,7 @@
 import { naturalKey } from '@/lib/basics/text';
-import type { Settings, WalkingOrder } from '@/lib/records/preferences';
 import type { Records } from '@/lib/records/records';
 import type { House } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/walks/walk';
 
 import { houseSummary, isToDo } from './status';
 
@@ -16,10 +16,10 @@ export function isOnSide({ number }: House, side: WalkingOrder['side']): boolean
 /** The houses that a status filter leaves out, as things stand now. */
 export function hiddenByFilter(
   records: Records,
-  streetId: string,
+  houses: readonly House[],
   filter: WalkingOrder['filter'],
 ): Set<string> {
-  const houses = filter === 'all' ? [] : records.childrenOf('houses', streetId);
+  if (filter === 'all') return new Set();
   const isHidden = (id: string): boolean => {
     const { status } = houseSummary(records, id);
     return status !== 'do_not_call' && !(filter === 'to_do' ? isToDo(status) : status === filter);
@@ -39,8 +39,16 @@ export function housesToWalk(
   return order.reversed ? shown.reverse() : shown;
 }
 
-/** The order last used on this house's street, widened to both sides if it would leave the house out. */
-export function resumedOrder({ lastWalk }: Settings, house: House): WalkingOrder {
-  if (lastWalk?.streetId !== house.streetId) return WHOLE_STREET;
-  return isOnSide(house, lastWalk.order.side) ? lastWalk.order : { ...lastWalk.order, side: 'both' };
+/** The door itself if it is shown, or else the next on the way that is, or the last. */
+export function nearestShown(
+  houses: readonly House[],
+  shown: readonly House[],
+  { reversed }: WalkingOrder,
+  houseId: string | undefined,
+): House | undefined {
+  const way = reversed ? [...houses].reverse() : houses;
+  const start = way.findIndex(({ id }) => id === houseId);
+  if (start < 0) return undefined;
+  const isShown = new Set(shown);
+  return way.slice(start).find((house) => isShown.has(house)) ?? shown.at(-1);
 }

@@ -4,13 +4,13 @@ import { toInstant } from '@/lib/basics/instants';
 import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { percentVisited, streetProgress } from '@/lib/doors/progress';
 import { houseSummary, type HouseSummary } from '@/lib/doors/status';
-import { untriedTimes } from '@/lib/doors/tries';
+import { timesTried } from '@/lib/doors/tries';
 import { hiddenByFilter, housesToWalk, WHOLE_STREET } from '@/lib/doors/walking';
 import { houseLabel } from '@/lib/places/address';
 import { orderedHouses } from '@/lib/places/order';
-import type { WalkingOrder } from '@/lib/records/preferences';
 import { settingsOf } from '@/lib/records/settings';
 import type { House } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/walks/walk';
 import { caseRecords, CASES_TEXT } from '@/test/support/fixtures';
 import { openReady, setUpStreet } from '@/test/support/repository';
 
@@ -53,20 +53,20 @@ test.each<[Partial<WalkingOrder>, string]>([
   [{ side: 'odd' }, '1,3,5,7,9,11,15,Blue farmhouse'],
 ])('walking %j keeps do-not-calls in view', (change, labels) => {
   const order = { ...WHOLE_STREET, ...change };
-  const walk = housesToWalk(
-    orderedHouses(records, street.id),
-    order,
-    hiddenByFilter(records, street.id, order.filter),
-  );
+  const all = orderedHouses(records, street.id);
+  const walk = housesToWalk(all, order, hiddenByFilter(records, all, order.filter));
   expect(walk.map(houseLabel).join()).toBe(labels);
 });
 
 test.each([
-  [['2027-01-07T16:59'], ['weekday_evening', 'weekend']],
-  [['2027-01-07T17:00'], ['weekend', 'weekday_daytime']],
-  [['2027-01-09T18:00', '2027-01-08T09:00', '2027-01-08T19:00'], []],
-])('tries at %j leave %j untried', (tries, untried) => {
-  expect(untriedTimes(tries.map((time) => toInstant(new Date(time))))).toEqual(untried);
+  [['2027-01-07T16:59'], ['weekday_daytime']],
+  [['2027-01-07T17:00'], ['weekday_evening']],
+  [
+    ['2027-01-09T18:00', '2027-01-08T09:00', '2027-01-08T19:00'],
+    ['weekday_daytime', 'weekday_evening', 'weekend'],
+  ],
+])('tries at %j cover %j', (tries, times) => {
+  expect(timesTried(tries.map((time) => toInstant(new Date(time))))).toEqual(times);
 });
 
 test('the backup reminder comes after 30 days of changes, and a backup resets it', async () => {

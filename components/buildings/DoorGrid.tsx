@@ -1,0 +1,124 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+
+import { bringIntoView } from '@/components/layout/bringIntoView';
+import { RecycledList, type RecycledListRef } from '@/components/layout/RecycledList';
+import { useToastRoom } from '@/components/overlays/ToastHost';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useTextScale } from '@/hooks/layout/useTextScale';
+import { layOutGrid } from '@/lib/doors/grid';
+import { unitLabel } from '@/lib/format/doorWords';
+import type { House } from '@/lib/records/types';
+import { themedStyles } from '@/lib/theme/themedStyles';
+
+import { GridCell } from './GridCell';
+
+// In points at normal text size.
+const CHARACTER_WIDTH = 11;
+const CELL_MARGINS = 6;
+const ROOMY_CELL = 96;
+/** A longer unit takes a second line. */
+const LONGEST_LINE = 12;
+/** The rows that stay in view above the chosen door when the grid opens. */
+const ROWS_ABOVE = 2;
+
+interface Marking extends Pick<ComponentProps<typeof GridCell>, 'onChoose' | 'onSelect'> {
+  chosen: House;
+  selectedIds: ReadonlySet<string> | undefined;
+}
+
+interface DoorGridProps extends Marking {
+  all: readonly House[];
+  shown: readonly House[];
+  width: number;
+}
+
+/** Reaches the cells without passing through the list, which would measure all its rows again on each tap. */
+const MarkingContext = createContext<Marking | undefined>(undefined);
+
+function GridRow({
+  doors,
+  cellWidth,
+  columns,
+}: {
+  doors: readonly House[];
+  cellWidth: number;
+  columns: number;
+}): ReactNode {
+  const styles = useStyles();
+  const marking = useContext(MarkingContext);
+  if (!marking) return null;
+  const { chosen, selectedIds, ...handlers } = marking;
+  return (
+    <View style={[styles.row, { width: cellWidth * columns }]}>
+      {doors.map((house, column) => (
+        <View key={column} style={{ width: cellWidth }}>
+          <GridCell
+            house={house}
+            isMarked={selectedIds ? selectedIds.has(house.id) : house.id === chosen.id}
+            isSelecting={selectedIds !== undefined}
+            {...handlers}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function DoorGrid({ all, shown, width, ...marking }: DoorGridProps): ReactNode {
+  const styles = useStyles();
+  const scale = useTextScale();
+  const toastRoom = useToastRoom();
+  const list = useRef<RecycledListRef<readonly House[]>>(null);
+
+  const { rows, columns, cellWidth } = useMemo(() => {
+    const room = width - SPACE.sm * 2;
+    const longest = all.reduce((most, house) => Math.max(most, unitLabel(house).length), 0);
+    const needed = Math.max(
+      TOUCH_TARGET,
+      Math.min(longest, LONGEST_LINE) * CHARACTER_WIDTH * scale + CELL_MARGINS,
+    );
+    const grid = layOutGrid(all, shown, Math.max(1, Math.floor(room / needed)));
+    return { ...grid, cellWidth: Math.min(room / grid.columns, Math.max(needed, ROOMY_CELL * scale)) };
+  }, [all, shown, width, scale]);
+
+  const chosenRow = rows.findIndex((doors) => doors.some(({ id }) => id === marking.chosen.id));
+  const [openingRow] = useState(chosenRow);
+  const shownRow = useRef(openingRow);
+  useEffect(() => {
+    if (shownRow.current !== chosenRow) bringIntoView(list.current, chosenRow, toastRoom);
+    shownRow.current = chosenRow;
+  }, [chosenRow, toastRoom]);
+
+  const grid = useMemo(
+    () => (
+      <RecycledList
+        ref={list}
+        data={rows}
+        initialScrollIndex={openingRow > ROWS_ABOVE ? openingRow - ROWS_ABOVE : undefined}
+        renderItem={({ item }) => <GridRow doors={item} cellWidth={cellWidth} columns={columns} />}
+        contentContainerStyle={{ paddingTop: SPACE.sm, paddingBottom: toastRoom }}
+      />
+    ),
+    [rows, columns, cellWidth, openingRow, toastRoom],
+  );
+  return (
+    <View role={marking.selectedIds ? 'group' : 'radiogroup'} aria-label="Doors" style={styles.grid}>
+      <MarkingContext value={marking}>{grid}</MarkingContext>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flex: 1, backgroundColor: colors.surface },
+  row: { flexDirection: 'row', alignSelf: 'center' },
+}));

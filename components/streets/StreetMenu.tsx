@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { MenuButton } from '@/components/overlays/Menu';
+import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
+import type { StreetWalk } from '@/hooks/doors/useStreetWalk';
+import { goTo } from '@/hooks/navigation/go';
+import { useDeletePlace } from '@/hooks/places/useDeletePlace';
+import type { Street } from '@/lib/records/types';
+
+import { waysToAdd } from './waysToAdd';
+
+interface StreetMenuProps {
+  street: Street;
+  walk: StreetWalk;
+  onSelect: () => void;
+  onLeave: () => void;
+}
+
+export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps): ReactNode {
+  const { id, name, territoryId } = street;
+  const remove = useDeletePlace();
+  return (
+    <MenuButton
+      label="Street options"
+      title={name}
+      items={[
+        walk.hasHouses && { glyph: 'select', label: 'Select', onPress: onSelect },
+        ...waysToAdd(id, walk),
+        { glyph: 'share', label: 'Share not-at-homes', onPress: () => openNotAtHomeMessage(territoryId, id) },
+        { glyph: 'edit', label: 'Rename street', onPress: () => goTo('/street/[id]/edit', { id }) },
+        {
+          glyph: 'delete',
+          tone: 'danger',
+          label: 'Delete street',
+          onPress: () => remove('streets', id, name, onLeave),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useServices } from '@/hooks/phone/useServices';
+import { useDeletePlace } from '@/hooks/places/useDeletePlace';
+import { useSave } from '@/hooks/records/useSave';
+import { logAtEach, type SharedVisit } from '@/lib/actions/doors';
+import { whatHappened } from '@/lib/format/doorWords';
+import { counted, countedRecords } from '@/lib/format/words';
+
+import { confirmDoNotCall } from './confirmDoNotCall';
+import type { Selection } from './useSelection';
+
+interface SelectedDoors {
+  log: (visit: SharedVisit) => Promise<void>;
+  remove: () => Promise<void>;
+}
+
+/** Each is one save with one Undo, and ends the selecting. */
+export function useSelectedDoors({ houses, toggle, end }: Selection): SelectedDoors {
+  const { haptics } = useServices();
+  const save = useSave();
+  const deletePlace = useDeletePlace();
+  const ids = houses.map(({ id }) => id);
+  const doors = counted(ids.length, 'door');
+
+  return {
+    async log(visit) {
+      if (visit.outcome === 'do_not_call' && !(await confirmDoNotCall(doors))) return;
+      const message = `${doors}: ${whatHappened(visit).toLowerCase()}`;
+      haptics.tick();
+      end();
+      // If the save fails they are selected again, ready for another try.
+      if (!(await save(logAtEach(ids, visit), { subject: message, done: message }))) toggle(houses);
+    },
+    remove: () => deletePlace('houses', ids, countedRecords(ids.length, 'houses'), end),
+  };
+}

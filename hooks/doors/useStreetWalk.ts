@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react';
+
+import { useOnAdded } from '@/hooks/layout/useOnAdded';
+import { useRecords } from '@/hooks/records/useRecords';
+import { useRepository } from '@/hooks/records/useRepository';
+import { rowsOf, type Building } from '@/lib/doors/buildings';
+import { recalledWalk } from '@/lib/doors/walkMemory';
+import { orderedHouses } from '@/lib/places/order';
+import type { House, Street, Territory } from '@/lib/records/types';
+
+import { useWalk, type DoorsInOrder } from './useWalk';
+import { useWalkMemory } from './useWalkMemory';
+
+export interface StreetWalk extends DoorsInOrder {
+  territory: Territory | undefined;
+  rows: readonly (House | Building)[];
+  hasHouses: boolean;
+  addsAsIWalk: boolean;
+  setAddsAsIWalk: (isOn: boolean) => void;
+}
+
+export function useStreetWalk({ id, territoryId }: Street, resumeAtId?: string): StreetWalk {
+  const scope = { id, streetId: id };
+  const { records } = useRepository();
+  const territory = useRecords(() => records.get('territories', territoryId));
+  const houses = useRecords(() => orderedHouses(records, id));
+  const walk = useWalk(scope, houses, resumeAtId);
+  const memory = useWalkMemory(scope);
+  const [addsAsIWalk, setAdds] = useState(() => recalledWalk(records, scope).addsAsIWalk ?? false);
+  const rows = useMemo(() => rowsOf(houses, walk.shown), [houses, walk.shown]);
+  useOnAdded(houses, walk.reveal);
+
+  const setAddsAsIWalk = (isOn: boolean): void => {
+    if (isOn === addsAsIWalk) return;
+    setAdds(isOn);
+    memory.keep({ addsAsIWalk: isOn });
+  };
+  return { ...walk, territory, rows, hasHouses: houses.length > 0, addsAsIWalk, setAddsAsIWalk };
+}
