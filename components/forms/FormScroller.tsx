@@ -59,6 +59,7 @@ export function FormScroller({ barsHeight, refusals, children }: FormScrollerPro
     <View ref={frame} collapsable={false} style={styles.frame}>
       <KeyboardAwareScrollView
         ref={scroller}
+        tabIndex={0}
         bottomOffset={barsHeight + SPACE.xl}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FormScreen } from '@/components/forms/FormScreen';
-import { useNextDatePrompt } from '@/components/schedule/useNextDatePrompt';
+import { useScheduling } from '@/components/schedule/useScheduling';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -39,13 +39,13 @@ export function VisitForm(target: VisitTarget): ReactNode {
   const { visit, person } = target;
   const { form, entry, address, calledOn, recent, submit } = useVisitForm(target);
   const remove = useDeleteVisit();
-  const askNextDate = useNextDatePrompt();
+  const { askAfterCall } = useScheduling();
   const { fontScale } = useLook();
   const hasLongWish = WISH_NAMES.some((name) => form.values[name].length > SHORT_WISH);
 
   const leave = (receipt: Receipt): void => {
     goBack();
-    if (person) askNextDate(person, receipt);
+    if (person) askAfterCall(person, receipt);
   };
 
   return (

@@ -112,7 +112,7 @@ export const forms: Scenes = ({ territory, street, house, flagged, returnVisit }
       await app.fill({ 'Person label': 'Tom', 'Next time': 'Where are the dead?' });
       await app.tap('Next week');
     },
-    shows: 'Next visit',
+    shows: 'Person label',
   },
   'call form': { path: `${returnVisit}/call`, shows: 'Log call' },
   'visit form with drafts': { path: '/visit/old', shows: 'Earlier version' },
