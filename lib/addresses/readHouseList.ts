@@ -1,7 +1,7 @@
 import { FileError } from '@/lib/exchange/format';
 import { countedRecords } from '@/lib/format/words';
 import { listOfHouses } from '@/lib/places/houseBatches';
-import { InputError, MAX_HOUSES_AT_ONCE } from '@/lib/records/limits';
+import { InputError, MAX_HOUSES_AT_ONCE, refuseIfAny } from '@/lib/records/limits';
 import type { HouseNumber } from '@/lib/records/types';
 
 import { expandItems } from './message/expandItems';
@@ -10,7 +10,7 @@ import { answerTo, Asker, type Answers, type Question } from './questions';
 import { quoted, tidy } from './words/plain';
 
 export interface HouseList {
-  houses: readonly HouseNumber[];
+  houses: HouseNumber[];
   questions: readonly Question[];
   /** Why it cannot be added yet. */
   problem?: string;
@@ -42,4 +42,11 @@ export function readHouseList(list: string, answers: Answers): HouseList {
   }
   const open = asker.questions.find((question) => answerTo(question, answers) === undefined);
   return { houses, questions: asker.questions, problem: open && `Choose what ${quoted(open.title)} means` };
+}
+
+/** Throws an `InputError` for the field `list`, unless it can be added. */
+export function checkedHouseList(list: string, answers: Answers = {}): HouseNumber[] {
+  const { houses, problem } = readHouseList(list, answers);
+  refuseIfAny({ list: problem });
+  return houses;
 }
