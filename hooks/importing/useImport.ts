@@ -1,3 +1,4 @@
+import { useUnlockFile } from '@/hooks/backup/useUnlockFile';
 import { useFileJob } from '@/hooks/files/useFileJob';
 import { goTo } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
@@ -25,13 +26,17 @@ interface Importing {
 export function useImport(): Importing {
   const { records } = useRepository();
   const services = useServices();
+  const unlock = useUnlockFile();
   const runJob = useFileJob(IMPORT_FAILED);
 
   const preview = (incoming: IncomingFile): Promise<void> =>
     withProgress('Reading the file', async (report) => {
       checkFileSize(incoming.size);
       if (incoming.size > LARGE_FILE_BYTES) await reportAndDraw(report, 0);
-      const file = await finishGently(within(0, READ_SHARE, readFile(await incoming.text())), report);
+      const stored = await incoming.text();
+      const text = stored && (await unlock(stored));
+      if (stored && text === undefined) return;
+      const file = await finishGently(within(0, READ_SHARE, readFile(text)), report);
       const planning = planImport(records, file, {}, contextOf(services));
       offerImport(await finishGently(within(READ_SHARE, 1, planning), report));
       goTo('/import');

@@ -12,8 +12,11 @@ function laterOf(a: Deletion | undefined, b: Deletion | undefined): Deletion | u
 }
 
 /** The deletion that still holds against a record, if any. */
-function deletionOf(record: TreeRecord, find: (id: string) => Deletion | undefined): Deletion | undefined {
-  const aliases = record.fromOthers ? record.othersIds : record.formerIds;
+function deletionOf(
+  record: TreeRecord,
+  find: (id: string) => Deletion | undefined,
+  aliases = record.formerIds,
+): Deletion | undefined {
   const last = aliases ? aliases.map(find).reduce(laterOf, find(record.id)) : find(record.id);
   return last && (last.forgotten || (last.at ?? EPOCH) >= (record.keptAt ?? EPOCH)) ? last : undefined;
 }
@@ -38,7 +41,8 @@ export class Deletions {
 
   /** A side that holds a record has not deleted it, whatever it did to a place since joined to it. */
   against({ local, incoming, merged }: Match): Deletion | undefined {
-    if (local.length === 0) return deletionOf(merged, this.here);
+    const aliases = this.merging.source === 'others' ? merged.othersIds : merged.formerIds;
+    if (local.length === 0) return deletionOf(merged, this.here, aliases);
     return incoming.length === 0 ? deletionOf(merged, this.there) : undefined;
   }
 
@@ -46,11 +50,11 @@ export class Deletions {
   decide(match: Match): void {
     const { local, incoming, merged, parent } = match;
     const { chosen, deletes, now } = this.merging;
-    const here = deletionOf(merged, this.here);
+    const deletion = this.against(match);
+    const here = deletion ?? deletionOf(merged, this.here);
     const there = deletionOf(merged, this.there);
     if (!here && !there && !parent?.deletedWith) return;
 
-    const deletion = this.against(match);
     match.deletedWith = parent?.deletedWith ?? (deletion && match);
     const top = match.deletedWith;
     const goes = local.length > 0 ? deletes : top && !chosen.has(choiceKey('restore', top.merged.id));

@@ -57,16 +57,15 @@ function followPerson(match: Match<Visit>, levels: Levels, { records, source }: 
   if (returnVisitId === undefined) return;
   const found = levels.returnVisits.find(returnVisitId) as Match<ReturnVisit> | undefined;
   const person = found ? found.fate === 'stays' && found.merged : records.get('returnVisits', returnVisitId);
-  if (person) {
+  // Someone else's word that a visit was a call may not move it.
+  const isTrusted = source !== 'others' || match.local.some((own) => own.returnVisitId === returnVisitId);
+  if (person && (isTrusted || match.local.length === 0 || person.houseId === houseId)) {
     if (person.houseId !== houseId) match.merged = { ...match.merged, houseId: person.houseId };
     match.parent = levels.houses.find(person.houseId);
     return;
   }
   // The link waits for someone who was only unread, and never deleted.
-  const isAwaited =
-    !found &&
-    !records.get('deleted', returnVisitId) &&
-    (source !== 'others' || match.local.some((own) => own.returnVisitId === returnVisitId));
+  const isAwaited = isTrusted && !found && !records.get('deleted', returnVisitId);
   if (!isAwaited) match.merged = { ...match.merged, returnVisitId: undefined };
 }
 

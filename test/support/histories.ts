@@ -3,15 +3,16 @@ import * as fc from 'fast-check';
 import { deletePlace } from '@/lib/actions/deletePlace';
 import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
 import { keepDraft } from '@/lib/actions/drafts';
-import { addHouses, renumberHouse } from '@/lib/actions/houses';
+import { addHouses, editHouse } from '@/lib/actions/houses';
 import {
   addReturnVisit,
   closeReturnVisit,
   deleteReturnVisit,
   editReturnVisit,
+  moveReturnVisit,
   reopenReturnVisit,
 } from '@/lib/actions/returnVisits';
-import { addStreet, moveStreet, renameStreet } from '@/lib/actions/streets';
+import { addStreet, moveStreet, editStreet } from '@/lib/actions/streets';
 import { setArchived, saveTerritory, startCampaign } from '@/lib/actions/territories';
 import { deleteVisit, editVisit, logVisit } from '@/lib/actions/visits';
 import { toInstant } from '@/lib/basics/instants';
@@ -37,11 +38,12 @@ const KINDS = [
   ...['territory', 'street', 'houses', 'houses', 'visit', 'visit', 'visit', 'call', 'person', 'person'],
   ...[
     'editTerritory',
-    'renameStreet',
+    'editStreet',
     'moveStreet',
     'renumber',
     'editVisit',
     'editPerson',
+    'move',
     'close',
     'reopen',
   ],
@@ -102,11 +104,12 @@ function actionFor(
     person: house && addReturnVisit(house.id, about, visit?.id),
     editTerritory:
       territory && saveTerritory({ name, town: 'Eastwick', notes: text('territory') }, territory.id),
-    renameStreet: street && renameStreet(street.id, name),
+    editStreet: street && editStreet(street.id, { name }),
     moveStreet: street && moveStreet(street.id, variant % 2 ? 1 : -1),
-    renumber: house && renumberHouse(house.id, number),
+    renumber: house && editHouse(house.id, number),
     editVisit: visit && editVisit(visit.id, said),
     editPerson: person && editReturnVisit(person.id, variant % 2 ? about : wishes),
+    move: person && house && moveReturnVisit(person.id, variant % 5 ? house.id : undefined),
     close: person && closeReturnVisit(person.id),
     reopen: person && reopenReturnVisit(person.id),
     flag: house && setDoNotCall(house.id),

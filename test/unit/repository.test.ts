@@ -2,7 +2,7 @@ import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
 import { deletePlace } from '@/lib/actions/deletePlace';
 import { keepDraft } from '@/lib/actions/drafts';
-import { addHouses, renumberHouse } from '@/lib/actions/houses';
+import { addHouses, editHouse } from '@/lib/actions/houses';
 import { addReturnVisit, editReturnVisit } from '@/lib/actions/returnVisits';
 import { deleteVisit, logVisit } from '@/lib/actions/visits';
 import { houseSummary } from '@/lib/doors/status';
@@ -73,9 +73,9 @@ test('only edited fields are stamped, groups together, and always later than bef
   const [id] = (await setUpStreet(repository)).houseIds;
   expect(repository.records.get('houses', id)?.editedAt).toBeUndefined();
 
-  repository.save(renumberHouse(id, { number: '7' }));
-  repository.save(renumberHouse(id, { number: '7', unit: 'B' }));
-  expect(repository.save(renumberHouse(id, { number: '7', unit: 'B' })).changes).toEqual([]);
+  repository.save(editHouse(id, { number: '7' }));
+  repository.save(editHouse(id, { number: '7', unit: 'B' }));
+  expect(repository.save(editHouse(id, { number: '7', unit: 'B' })).changes).toEqual([]);
   expect(repository.records.get('houses', id)?.editedAt).toEqual({
     number: '2027-01-07T00:00:00.001Z',
     unit: '2027-01-07T00:00:00.001Z',

@@ -4,7 +4,7 @@ import { mergeRecords, type Merge } from '@/lib/merge/mergeRecords';
 import type { Answers, Source } from '@/lib/merge/request';
 import type { Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
-import { TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
+import { everyIdOf, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
 
 import { excerpt, refuse } from './checkRecord';
 import type { CheckedFile } from './readFile';
@@ -45,9 +45,15 @@ export function* planImport(
   let source: Source = isEmpty ? 'copy' : 'otherDevice';
   if (isOthers || answers.owner === 'others') source = 'others';
 
-  const settings = isRestore
-    ? [{ ...settingsOf(records), ...file.settings, lastBackupAt: file.exportedAt }]
-    : [];
+  const restoresNothing =
+    records.list('deleted').length > 0 &&
+    file.lists.territories.every((territory) =>
+      everyIdOf(territory).some((id) => records.get('deleted', id)),
+    );
+  const settings =
+    isRestore && !restoresNothing
+      ? [{ ...settingsOf(records), ...file.settings, lastBackupAt: file.exportedAt }]
+      : [];
   const merge = yield* mergeRecords(
     records,
     { source, incoming: { ...file.lists, settings }, answers },
