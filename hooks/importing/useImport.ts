@@ -1,8 +1,10 @@
+import { openListFile } from '@/hooks/addresses/openListFile';
 import { useUnlockFile } from '@/hooks/backup/useUnlockFile';
 import { useFileJob } from '@/hooks/files/useFileJob';
 import { goTo } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
 import { useRepository } from '@/hooks/records/useRepository';
+import { isAddressList } from '@/lib/addresses/files/readListFile';
 import { finishGently, within } from '@/lib/basics/steps';
 import { contextOf } from '@/lib/changes/changeSet';
 import { planImport } from '@/lib/exchange/import/planImport';
@@ -34,6 +36,7 @@ export function useImport(): Importing {
       checkFileSize(incoming.size);
       if (incoming.size > LARGE_FILE_BYTES) await reportAndDraw(report, 0);
       const stored = await incoming.text();
+      if (isAddressList(incoming.name, stored)) return openListFile(incoming, stored, report);
       const text = stored && (await unlock(stored));
       if (stored && text === undefined) return;
       const file = await finishGently(within(0, READ_SHARE, readFile(text)), report);

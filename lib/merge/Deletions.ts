@@ -73,10 +73,14 @@ export class Deletions {
     const matches = TREE_COLLECTIONS.flatMap((collection) =>
       levels[collection].matches().filter(({ fate, merged }) => fate !== 'stays' || merged.keptAt),
     );
-    for (const { fate, local, merged } of matches) {
+    for (const { collection, fate, local, merged } of matches) {
       if (local.length === 0 || (fate !== 'deleted' && fate !== 'forgotten')) continue;
       const at = deletionOf(merged, this.there)?.at ?? strictlyAfter(merged.keptAt, this.merging.now);
-      for (const id of everyIdOf(merged))
+      // Someone else's id for this place may also be that of another which stays.
+      const stays = (id: string): boolean =>
+        (levels[collection].find(id)?.fate ?? (this.merging.records.get(collection, id) && 'stays')) ===
+        'stays';
+      for (const id of everyIdOf(merged).filter((known) => !stays(known)))
         entries.set(
           id,
           laterOf(entries.get(id), fate === 'deleted' ? { id, at } : { id, at, forgotten: true }),

@@ -40,7 +40,7 @@ export interface ExportTree {
   territories: (Territory & { streets: (Street & { houses: HouseNode[] })[] })[];
 }
 
-const FURTHEST: Record<ExportOptions['contents'] | 'person', Reach> = {
+const FURTHEST: Record<ExportOptions['contents'], Reach> = {
   no_notes: 'shared',
   with_notes: 'private',
   person: 'personal',
