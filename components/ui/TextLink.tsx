@@ -14,7 +14,7 @@ export function TextLink({
   ...rest
 }: TouchableProps & { label: string; glyph?: Glyph }): ReactNode {
   return (
-    <Touchable style={styles.link} {...rest}>
+    <Touchable meaning={label} style={styles.link} {...rest}>
       {glyph && <Icon glyph={glyph} size={16} color="brand" />}
       <Text size="small" weight="semibold" color="brand">
         {label}

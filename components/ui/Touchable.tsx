@@ -9,20 +9,22 @@ const JUST_PRESSED_MS = 300;
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
+  /** Names the action of a control that can turn into another, as "Select all" does. */
+  meaning?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /**
- * The base of every control: big enough for a thumb, and dimmed while pressed. If pressing it removes it,
+ * The base of every control: big enough for a thumb, and dimmed while pressed. If pressing it removes or changes it,
  * whatever takes its place is spared the second half of a double tap.
  */
-export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ onPress, meaning, style, ...rest }: TouchableProps): ReactNode {
   const pressedAt = useRef(0);
   useLayoutEffect(
     () => () => {
       if (Date.now() - pressedAt.current < JUST_PRESSED_MS) ignoreSecondTap();
     },
-    [],
+    [meaning],
   );
 
   const press = (): void => {
