@@ -10,7 +10,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...rest }: StackProps): ReactNode {
-  return <View style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} {...rest} />;
+  return <View style={[gap && GAPS[gap], fill && styles.fill, style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -24,6 +24,11 @@ export function Row({ gap = 'sm', wrap, spread, style, ...rest }: RowProps): Rea
     <Column gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />
   );
 }
+
+/** Registered like any other style, so that a browser too lets a caller's `rowGap` win. */
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
