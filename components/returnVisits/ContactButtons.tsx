@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import type { Glyph } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { useServices } from '@/hooks/phone/useServices';
 import { useMapsApp } from '@/hooks/pins/useMapsApp';
@@ -17,27 +19,19 @@ export function ContactButtons({ person }: { person: ReturnVisit }): ReactNode {
 
   const open = (scheme: string, lacking: string): Promise<void> =>
     openLink(`${scheme}:${number}`).catch(() => tell(lacking, `Their number is ${person.phone}.`));
+  // Each is as wide as its word, so that all three fit on one line.
+  const button = (glyph: Glyph, label: string, onPress: () => unknown): ReactNode => (
+    <View style={styles.share}>
+      <Button variant="tinted" glyph={glyph} label={label} onPress={onPress} />
+    </View>
+  );
   return (
     <Row wrap>
-      {number !== undefined && (
-        <>
-          <Button
-            variant="tinted"
-            grow
-            glyph="phone"
-            label="Call"
-            onPress={() => open('tel', 'The call was not started')}
-          />
-          <Button
-            variant="tinted"
-            grow
-            glyph="message"
-            label="Message"
-            onPress={() => open('sms', 'No app for messages')}
-          />
-        </>
-      )}
-      {openMaps && <Button variant="tinted" grow glyph="directions" label="Maps" onPress={openMaps} />}
+      {number !== undefined && button('phone', 'Call', () => open('tel', 'The call was not started'))}
+      {number !== undefined && button('message', 'Message', () => open('sms', 'No app for messages'))}
+      {openMaps && button('directions', 'Maps', openMaps)}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ share: { flexGrow: 1, maxWidth: '100%' } });

@@ -71,7 +71,7 @@ export function PersonSummary({
           </Text>
         )}
         {!isBrief && (
-          <Text size="caption" color="quiet">
+          <Text size="caption" color="quiet" numberOfLines={4}>
             {hidesAddress ? contact.replace(/^./, (first) => first.toUpperCase()) : `${address} · ${contact}`}
           </Text>
         )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { MenuButton } from '@/components/overlays/Menu';
 import { useForgetItem } from '@/components/privacy/useForgetItem';
 import { useScheduling } from '@/components/schedule/useScheduling';
+import { openHandOverSheet } from '@/components/sharing/HandOverSheet';
 import { openReturnVisitMessage } from '@/components/sharing/MessageSheets';
 import { useNow } from '@/hooks/clock/useClock';
 import { goTo } from '@/hooks/navigation/go';
@@ -45,6 +46,12 @@ export function ReturnVisitMenu({ person, calls, onCloseVisit, onLeave }: Return
           onPress: () => setDate(person, skip, 'One visit skipped'),
         },
         { glyph: 'share', label: 'Share return visit', onPress: () => openReturnVisitMessage(id) },
+        {
+          glyph: 'send',
+          label: 'Hand over',
+          detail: 'A file for whoever will call on them next',
+          onPress: () => openHandOverSheet(id),
+        },
         state === 'active' && { glyph: 'check', label: 'Close return visit', onPress: onCloseVisit },
         { glyph: 'delete', tone: 'danger', label: 'Delete return visit', onPress: remove },
         forgetItem,

@@ -25,7 +25,7 @@ function dueText(person: ReturnVisit, state: DueState, now: Instant): string {
   if (state === 'closed') return closedAt ? `Closed ${formatNearDate(closedAt, now)}` : 'Closed';
   if (nextVisitAt) return `${state === 'due' ? 'Due' : 'Next'}: ${formatDateTime(nextVisitAt, now)}`;
   const { keep } = ownDates(person, now);
-  return keep ? `Was booked for ${formatDateTime(keep, now)}` : 'Not scheduled';
+  return keep ? `Was: ${formatDateTime(keep, now)}` : 'Not scheduled';
 }
 
 export function DueLine({ person }: { person: ReturnVisit }): ReactNode {

@@ -26,7 +26,8 @@ export function useScheduling(): Scheduling {
   const subjectFor = ({ houseId }: ReturnVisit): string => `Next visit at ${addressOf(records, houseId)}`;
 
   const setDate: Scheduling['setDate'] = (person, nextVisitAt, done, follows) => {
-    const missed = missedReminder({ ...person, nextVisitAt }, currentInstant());
+    const now = currentInstant();
+    const missed = nextVisitAt && nextVisitAt > now && missedReminder({ ...person, nextVisitAt }, now);
     void save(scheduleReturnVisit(person.id, nextVisitAt), {
       subject: subjectFor(person),
       done: missed ? `No reminder: too soon. ${done}` : done,

@@ -32,6 +32,7 @@ const NOTES = [
   'Friendly, but busy with the children. Took a leaflet and asked what time we usually come round.',
   'Speaks Greek: Καλημέρα went down well.',
 ];
+const TOPICS = [undefined, 'Lesson 11, point 4', 'Why do we grow old?', 'Show the video'];
 const INTERESTS = ['Family life', 'Why there is suffering', 'History', ''];
 const REQUESTS = ['Large print', 'Call after six', '', ''];
 const OUTCOME_MIX: Outcome[] = [
@@ -106,6 +107,8 @@ export function sampleRecords(shape: SampleShape, now: number): TreeLists {
     personLabel: named(nth(PEOPLE, index), FIELDS.returnVisits.personLabel),
     interests: noted(pick(INTERESTS)),
     requests: noted(pick(REQUESTS)),
+    nextTopic: TOPICS[index % TOPICS.length],
+    ...(index % 20 === 1 && { isStudy: true, repeatWeeks: 1, phone: '020 7946 0018' }),
     nextVisitAt: index % 5 === 3 ? undefined : inDaytime(index % 4 === 0 ? 1 + random() : -1 - random() * 20),
     reminderOn: true,
     reminderLeadMin: 60,

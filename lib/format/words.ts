@@ -1,5 +1,4 @@
 import type { HouseSummary } from '@/lib/doors/status';
-import type { TimeOfWeek } from '@/lib/doors/tries';
 import { TREE_COLLECTIONS, type TreeCollection } from '@/lib/records/tree';
 import type { HouseStatus, LeadMinutes, Outcome } from '@/lib/records/types';
 
@@ -23,12 +22,6 @@ export const LEAD_LABELS: Record<`${LeadMinutes}`, string> = {
   0: 'At the time',
   60: '1 hour before',
   1440: '1 day before',
-};
-
-export const TIME_OF_WEEK_LABELS: Record<TimeOfWeek, string> = {
-  weekday_evening: 'weekday evening',
-  weekend: 'weekend',
-  weekday_daytime: 'weekday daytime',
 };
 
 export const RECORD_NOUNS: Record<TreeCollection, [one: string, many?: string]> = {

@@ -24,6 +24,7 @@ export interface Tally {
 
 export interface HistoryDay extends Tally {
   day: Instant;
+  visits: readonly Visit[];
   /** Those with the most doors first. */
   streets: string[];
 }
@@ -65,7 +66,7 @@ function historyDay(records: Records, day: Instant, visits: readonly Visit[]): H
   const streets = [...groupBy(doors, ({ streetId }) => mustGet(records, 'streets', streetId).name)]
     .sort(([, a], [, b]) => b.length - a.length)
     .map(([name]) => name);
-  return { day, streets, ...tally(records, visits, doors.length) };
+  return { day, visits, streets, ...tally(records, visits, doors.length) };
 }
 
 /** The month that holds `time`, by the phone's clock. */

@@ -30,8 +30,9 @@ test('Today shows the calls to come and the doors done, and leads to each month'
   await expect(app.part('month').nth(1)).toHaveText(
     'December 20261 door1 conversation1 call1 person studied with',
   );
-  await page.mouse.wheel(0, 600);
   await expect(app.text('June 2026')).toBeVisible();
+  await app.tap(/^Today/, '4 Elm Street', 'Log visit', 'Conversation', 'Save', 'Back');
+  await expect(app.control(/^Today/)).toContainText('2 doors · 2 conversations');
 });
 
 test('tomorrow’s eight are reviewed in two taps, and the lists narrow', async ({ app }) => {

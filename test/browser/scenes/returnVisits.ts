@@ -43,7 +43,7 @@ export const returnVisits: Scenes = ({ records: { houses }, returnVisit }) => {
 
   return {
     home: { path: '/', extra, shows: 'Due return visits' },
-    history: { path: '/history', extra, shows: 'January 2027' },
+    history: { path: '/history', extra, taps: [/^Today/], shows: 'January 2027' },
     'history empty': { path: '/history', empty: true, shows: /^Nothing yet this month/ },
     'return visits empty': { path: '/return-visits', empty: true, shows: 'Nobody is due' },
     due: { ...list, switches: { denyReminders: true }, shows: 'Due now' },
