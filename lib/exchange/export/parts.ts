@@ -10,11 +10,11 @@ import { placeOf } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
 import { blankTerritory } from '@/lib/records/blanks';
 import { momentOf } from '@/lib/records/futureDates';
-import type { WalkingOrder } from '@/lib/records/preferences';
 import { copier } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { House, Street, Territory, Visit } from '@/lib/records/types';
 import { newestWishes } from '@/lib/returnVisits/wishes';
+import type { WalkingOrder } from '@/lib/walks/walk';
 
 // Parts of the records, each as an index of its own. What is not in the index cannot get into the file.
 
