@@ -1,11 +1,12 @@
 import { useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { readable } from '@/components/layout/readable';
 import { RevealContext } from '@/components/ui/Field';
 import { ScrollIntoViewContext } from '@/components/ui/InView';
 import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/lib/theme/themedStyles';
 
 interface FormScrollerProps {
   /** The height of the bars that ride on top of the keyboard. */
@@ -17,6 +18,7 @@ interface FormScrollerProps {
 
 /** A form's fields, scrolled so that whichever matters now is clear of the keyboard and the buttons. */
 export function FormScroller({ barsHeight, refusals, children }: FormScrollerProps): ReactNode {
+  const styles = useStyles();
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const frame = useRef<View>(null);
   const content = useRef<View>(null);
@@ -76,7 +78,7 @@ export function FormScroller({ barsHeight, refusals, children }: FormScrollerPro
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.surface },
   content: { gap: SPACE.lg, paddingVertical: SPACE.lg },
-});
+}));

@@ -9,8 +9,10 @@ import { MenuButton } from '@/components/overlays/Menu';
 import { useForgetItem } from '@/components/privacy/useForgetItem';
 import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column } from '@/components/ui/Stack';
+import { Toggle } from '@/components/ui/Toggle';
 import { Timeline } from '@/components/visits/Timeline';
 import { SPACE } from '@/constants/theme';
 import { useQuickLog } from '@/hooks/doors/useQuickLog';
@@ -24,7 +26,7 @@ import { orderedVisits } from '@/lib/places/order';
 import type { House } from '@/lib/records/types';
 import { activeReturnVisits } from '@/lib/returnVisits/due';
 
-import { DoNotCallCard } from './DoNotCallCard';
+import { DoNotCallSince } from './DoNotCallSince';
 import { HouseSummary } from './HouseSummary';
 
 export function HouseScreen({ house }: { house: House }): ReactNode {
@@ -42,7 +44,6 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
   const address = streetAddress(place);
   const flipFlag = useDoNotCallSwitch(house, address);
 
-  const flagCard = <DoNotCallCard house={house} address={address} />;
   const addPerson = {
     glyph: 'addPerson',
     label: 'Add return visit',
@@ -55,7 +56,12 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
       items={[
         { glyph: 'edit', label: 'Edit house', onPress: () => goTo('/house/[id]/edit', { id }) },
         addPerson,
-        !house.doNotCall && { glyph: 'doNotCall', tone: 'danger', label: 'Do not call', onPress: flipFlag },
+        {
+          glyph: 'doNotCall',
+          tone: 'danger',
+          label: house.doNotCall ? 'Clear do not call' : 'Do not call',
+          onPress: flipFlag,
+        },
         forgetItem,
         {
           glyph: 'delete',
@@ -77,12 +83,14 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
         footer={
           <Column gap="md" style={visits.length > 0 && styles.afterVisits}>
             <Button variant="quiet" {...addPerson} />
-            {!house.doNotCall && flagCard}
+            <Card variant="rows">
+              <Toggle label="Do not call" isOn={house.doNotCall} onChange={flipFlag} />
+            </Card>
           </Column>
         }
       >
         <HouseSummary house={house} />
-        {house.doNotCall && flagCard}
+        {house.doNotCall && <DoNotCallSince house={house} address={address} />}
         <LooseNotes ownerIds={[id, ...people.map((person) => person.id)]} />
         {people.length > 0 && <SectionTitle>Return visits</SectionTitle>}
         {people.map((person) => (

@@ -19,6 +19,8 @@ const ONE_LINE_FROM = 320;
 
 interface RepeatedValueFieldProps {
   rule: TextRule;
+  /** Shown until there are recent values to say what the field is for. */
+  example: string;
   /** The latest first. */
   recent: readonly string[];
   value: string;
@@ -26,7 +28,13 @@ interface RepeatedValueFieldProps {
 }
 
 /** A short text with its recent values as chips. Typing narrows them, and the box takes the room they leave. */
-export function RepeatedValueField({ rule, recent, value, onChange }: RepeatedValueFieldProps): ReactNode {
+export function RepeatedValueField({
+  rule,
+  example,
+  recent,
+  value,
+  onChange,
+}: RepeatedValueFieldProps): ReactNode {
   const { fontScale } = useLook();
   const fitsOneLine = useSafeWidth() / fontScale >= ONE_LINE_FROM;
   const typed = recent.includes(value) ? '' : folded(value.trim());
@@ -36,7 +44,7 @@ export function RepeatedValueField({ rule, recent, value, onChange }: RepeatedVa
     <TextField
       rule={rule}
       hidesLabel={fitsOneLine}
-      placeholder="Optional"
+      placeholder={recent.length > 0 ? 'Optional' : example}
       value={value}
       onChange={onChange}
     />

@@ -26,6 +26,7 @@ import { LastNote } from './LastNote';
 import { RepeatedValueField } from './RepeatedValueField';
 import { VisitTime } from './VisitTime';
 
+const EXAMPLES = { scripture: 'Such as Ps 37:29', left: 'Such as a tract' };
 const WISH_WIDTH = 130;
 /** Past this, a half-width box would be a tall, thin column. */
 const SHORT_WISH = 48;
@@ -60,10 +61,10 @@ export function VisitForm(target: VisitTarget): ReactNode {
       form={form}
       buttons={[{ label: 'Save', onPress: () => submit(leave) }]}
     >
-      <LastNote target={target} isCall={calledOn !== undefined} />
       <Column gap="md" style={styles.fields}>
-        <Column>
+        <Column gap="xs">
           <VisitTime target={target} entry={entry} {...form.field('at')} />
+          <LastNote target={target} isCall={calledOn !== undefined} />
           <Field error={form.field('outcome').error}>
             <Choices label="Outcome" options={OUTCOME_LABELS} {...form.field('outcome')} />
           </Field>
@@ -88,6 +89,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
             <RepeatedValueField
               key={name}
               rule={FIELDS.visits[name]}
+              example={EXAMPLES[name]}
               recent={recent[name]}
               {...form.field(name)}
             />

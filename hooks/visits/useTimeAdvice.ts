@@ -29,8 +29,9 @@ export function useTimeAdvice(
     input: { at: input.at, outcome: input.outcome ?? 'conversation' },
     callAgain: callAgain && { personLabel: FIELDS.returnVisits.personLabel.fallback },
   });
+  const mayChangeStatus = input.at !== undefined || input.outcome !== visit?.outcome;
   const hint = useRecords((records) =>
-    !error && at < momentOf(placeOf(records, houseId).territory)
+    mayChangeStatus && !error && at < momentOf(placeOf(records, houseId).territory)
       ? backDatingHint(records, houseId, saving, currentInstant())
       : undefined,
   );

@@ -29,5 +29,5 @@ export function deletionMessage(
     lossWarning(looseNotesOf(records, ownerIds, unstored)),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n\n');
 }
