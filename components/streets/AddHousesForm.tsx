@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { HouseListReading } from '@/components/addresses/HouseListReading';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { ChoiceField, Choices } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
@@ -24,13 +25,13 @@ export function AddHousesForm({
   street: Street;
   method: string | undefined;
 }): ReactNode {
-  const { form, submit } = useAddHousesForm(
+  const { form, typedList, submit } = useAddHousesForm(
     street,
     wanted === 'list' || wanted === 'flats' ? wanted : 'range',
   );
   const { method } = form.values;
   const others = methodsFilledIn(form.values).filter((other) => other !== method);
-  const reading = describeBatch(method, form.values);
+  const reading = method === 'list' ? undefined : describeBatch(method, form.values);
 
   return (
     <FormScreen
@@ -44,7 +45,7 @@ export function AddHousesForm({
         <Notice
           key={other}
           title={`Also adding, from ${METHODS[other]}`}
-          message={describeBatch(other, form.values) ?? 'It is not finished yet.'}
+          message={describeBatch(other, form.values, typedList.answers) ?? 'It is not finished yet.'}
           actions={[
             {
               label: `Clear ${METHODS[other]}`,
@@ -74,6 +75,7 @@ export function AddHousesForm({
           {...form.field('list')}
         />
       )}
+      {method === 'list' && <HouseListReading {...typedList} />}
       {method === 'flats' && <FlatsFields form={form} />}
       {reading !== undefined && <Notice tone="neutral" title={reading} />}
     </FormScreen>

@@ -1,3 +1,4 @@
+import { useHouseList, type TypedHouseList } from '@/hooks/addresses/useHouseList';
 import { useForm, type Form, type Submission } from '@/hooks/forms/useForm';
 import { useRepository } from '@/hooks/records/useRepository';
 import { addHouses, addRange, listedHousesProblem } from '@/lib/actions/houses';
@@ -5,6 +6,7 @@ import {
   ALL_BLANK,
   batchOf,
   methodsFilledIn,
+  splitBatch,
   withUnitsApart,
   type AddMethod,
   type BatchValues,
@@ -12,11 +14,12 @@ import {
 import { chain } from '@/lib/changes/chain';
 import { countedRecords } from '@/lib/format/words';
 import { refuseIfAny } from '@/lib/records/limits';
-import type { HouseNumber, Street } from '@/lib/records/types';
+import type { Street } from '@/lib/records/types';
 import { addedIds } from '@/lib/storage/repository';
 
 interface AddHousesFormState {
   form: Form<BatchValues>;
+  typedList: TypedHouseList;
   submit: () => Promise<void>;
 }
 
@@ -38,11 +41,14 @@ export function useAddHousesForm(street: Street, opening: AddMethod): AddHousesF
     upgradeDraft: (draft) => withUnitsApart(draft, opening),
   });
 
-  const readOrShow = (method: AddMethod): HouseNumber[] => {
+  // Setting the field again takes away its error.
+  const typedList = useHouseList(form.values.list, () => form.set({ list: form.values.list }));
+
+  const readOrShow = (method: AddMethod): ReturnType<typeof splitBatch> => {
     try {
-      const numbers = batchOf(method, form.values);
-      if (method === 'list') refuseIfAny({ list: listedHousesProblem(records, street.id, numbers) });
-      return numbers;
+      const batch = splitBatch(method, form.values, batchOf(method, form.values, typedList.answers));
+      if (method === 'list') refuseIfAny({ list: listedHousesProblem(records, street.id, batch.named) });
+      return batch;
     } catch (error) {
       form.set({ method });
       throw error;
@@ -52,14 +58,12 @@ export function useAddHousesForm(street: Street, opening: AddMethod): AddHousesF
   const prepare = (): Submission => {
     const filledIn = methodsFilledIn(form.values);
     const methods = filledIn.length > 0 ? filledIn : [form.values.method];
-    const batches = methods.map((method) => ({ method, numbers: readOrShow(method) }));
-    const typed = batches.flatMap(({ numbers }) => numbers).length;
+    const batches = methods.map(readOrShow);
+    const named = batches.flatMap((batch) => batch.named);
+    const covered = batches.flatMap((batch) => batch.covered);
+    const typed = named.length + covered.length;
     return {
-      action: chain(
-        ...batches.map(({ method, numbers }) =>
-          (method === 'range' ? addRange : addHouses)(street.id, numbers),
-        ),
-      ),
+      action: chain(addHouses(street.id, named), addRange(street.id, covered)),
       subject: `Houses on ${street.name}`,
       done: (receipt) => {
         const added = addedIds(receipt, 'houses').length;
@@ -68,5 +72,5 @@ export function useAddHousesForm(street: Street, opening: AddMethod): AddHousesF
     };
   };
 
-  return { form, submit: () => form.submit(prepare) };
+  return { form, typedList, submit: () => form.submit(prepare) };
 }

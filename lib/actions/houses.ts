@@ -98,8 +98,6 @@ export function editHouse(id: string, input: Partial<TextsOf<'houses'> & Coordin
   };
 }
 
-export const renumberHouse = editHouse;
-
 /** Moves a named house, with any flats of its building, down the street's order, or up if negative. */
 export function moveNamedHouse(id: string, places: number): Action {
   return (records) => {

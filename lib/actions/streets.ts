@@ -45,8 +45,6 @@ export function editStreet(id: string, input: Partial<TextsOf<'streets'>>): Acti
   };
 }
 
-export const renameStreet = (id: string, name: string): Action => editStreet(id, { name });
-
 /** Moves a street down its territory's manual order, or up if negative. */
 export function moveStreet(id: string, places: number): Action {
   return (records) => {

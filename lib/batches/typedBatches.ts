@@ -1,11 +1,13 @@
+import type { Answers } from '@/lib/addresses/questions';
+import { checkedHouseList } from '@/lib/addresses/readHouseList';
+import { plainDigits } from '@/lib/basics/text';
 import { counted, countedRecords } from '@/lib/format/words';
-import { floorsOfUnits, listOfHouses, rangeOfHouses, rangeOfUnits } from '@/lib/places/houseBatches';
+import { floorsOfUnits, rangeOfHouses, rangeOfUnits } from '@/lib/places/houseBatches';
 import { InputError } from '@/lib/records/limits';
 import type { Draft, HouseNumber } from '@/lib/records/types';
 
 // The form for adding houses has three tabs. Each keeps its own text, and all that are filled in are added.
 
-/** In the order of adding: a range comes last, since it skips whatever is there already. */
 export const BLANK_TEXTS = {
   flats: { building: '', firstUnit: '', lastUnit: '', floors: '', doors: '' },
   list: { list: '' },
@@ -31,8 +33,8 @@ export function methodsFilledIn(values: BatchValues): AddMethod[] {
 }
 
 /** Throws an `InputError` unless that tab's text makes sense. */
-export function batchOf(method: AddMethod, values: BatchValues): HouseNumber[] {
-  if (method === 'list') return listOfHouses(values.list);
+export function batchOf(method: AddMethod, values: BatchValues, answers?: Answers): HouseNumber[] {
+  if (method === 'list') return checkedHouseList(values.list, answers);
   if (method === 'range') return rangeOfHouses({ ...values, step: values.step === '2' ? 2 : 1 });
   const flats = {
     ...values,
@@ -42,10 +44,22 @@ export function batchOf(method: AddMethod, values: BatchValues): HouseNumber[] {
   return values.numbering === 'floors' ? floorsOfUnits(flats) : rangeOfUnits(flats);
 }
 
+/** Parts the houses that were asked for one by one from those that a range, in a list too, merely covers. */
+export function splitBatch(
+  method: AddMethod,
+  { list }: BatchValues,
+  numbers: readonly HouseNumber[],
+): Record<'named' | 'covered', HouseNumber[]> {
+  const words = new Set(method === 'list' ? plainDigits(list).split(/[\s,;，、؛،]+/) : []);
+  const isCovered = ({ number, unit }: HouseNumber): boolean =>
+    !unit && /^\d+$/.test(number) && !words.has(number);
+  return { named: numbers.filter((number) => !isCovered(number)), covered: numbers.filter(isCovered) };
+}
+
 /** "5 houses: 1, 3, 5 … 9", or nothing while the text makes no sense yet. */
-export function describeBatch(method: AddMethod, values: BatchValues): string | undefined {
+export function describeBatch(method: AddMethod, values: BatchValues, answers?: Answers): string | undefined {
   try {
-    const labels = batchOf(method, values).map(({ number, unit }) => unit ?? number);
+    const labels = batchOf(method, values, answers).map(({ number, unit }) => unit ?? number);
     const count =
       method === 'flats' ? counted(labels.length, 'flat') : countedRecords(labels.length, 'houses');
     return `${count}: ${labels.length > 5 ? `${labels.slice(0, 3).join(', ')} … ${labels.at(-1)}` : labels.join(', ')}`;

@@ -94,5 +94,3 @@ export async function tell(title: string, message: string): Promise<void> {
 export function showProgress(progress: OverlayState['progress']): void {
   useOverlayStore.setState({ progress });
 }
-
-export { reportProblem } from './problems.store';

@@ -75,7 +75,7 @@ test('7. Close a return visit', async ({ app }) => {
   await expect(app.text('No pins yet')).toBeVisible();
   await expect(app.control(/^Pin: /)).toHaveCount(0);
   await app.expectReminders([]);
-  await app.tap('Return Visits', 'Closed');
+  await app.tap('Return Visits', /^Closed/);
   await expect(app.control(/^Older man/)).toContainText('Closed today');
 });
 
@@ -92,7 +92,7 @@ test('9. Offline lookup', async ({ app }) => {
   await app.tap('Add return visit');
   await app.fill({ 'Person label': 'Lodger' });
   await app.tap('Look up address');
-  await expect(app.text('Address not found or offline')).toBeVisible();
+  await expect(app.text('Address not found or offline')).toBeInViewport();
   await app.tap('Save');
   await expect(app.control(/^Lodger/)).toBeVisible();
   expect((await app.stored()).list('returnVisits').map(coordinatesOf)).toEqual([undefined]);

@@ -10,7 +10,7 @@ test('a whole journey: set up, work the doors, hand back, and move to a new phon
   const addStreetWith = async (name: string, way: string[], values: Record<string, string>) => {
     await app.tap('Add street');
     await app.fill({ 'Street name': name });
-    await app.tap('Save', new RegExp(`^${name}`), ...way);
+    await app.tap('Save', ...way);
     await app.fill(values);
     await app.tap('Add houses');
   };
@@ -26,12 +26,16 @@ test('a whole journey: set up, work the doors, hand back, and move to a new phon
   await knock(1, 2, 4, 5, 6, 7, 8);
   await app.tap('Answered, 3', 'Log visit with notes', 'Conversation');
   await app.fill({ 'Conversation notes': 'Καλημέρα 🌻', Interests: 'History' });
-  await app.tap('Save and add return visit');
+  await app.tap('Call again');
   await app.fill({ 'Person label': 'Older man, blue door' });
   await app.tap(
     'Next week',
+    'Save',
+    /^House 3:/,
+    'Add a note',
     'Look up address',
     'Save',
+    'Back',
     'Answered, 9',
     'Do not call',
     'Mark do not call',
@@ -43,6 +47,7 @@ test('a whole journey: set up, work the doors, hand back, and move to a new phon
     Floors: '20',
     'Doors per floor': '10',
   });
+  await app.tap(/^Building 5/);
   await knock(...[101, 102, 103, 104, 105, 106, 107, 108, 109].map((unit) => `5 unit ${unit}`));
   await expect(app.part('totals')).toContainText('9 of 200 visited');
   await app.tap('Back');

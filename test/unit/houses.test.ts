@@ -1,6 +1,6 @@
 import { addHouses, addRange, editHouse, moveNamedHouse } from '@/lib/actions/houses';
 import { editStreet } from '@/lib/actions/streets';
-import { ALL_BLANK, batchOf, withUnitsApart, type BatchValues } from '@/lib/batches/typedBatches';
+import { ALL_BLANK, batchOf, splitBatch, withUnitsApart, type BatchValues } from '@/lib/batches/typedBatches';
 import { houseLabel } from '@/lib/places/address';
 import { namedBuildings, orderedHouses } from '@/lib/places/order';
 import type { HouseNumber } from '@/lib/records/types';
@@ -56,6 +56,15 @@ test('a range skips a number that has flats, or is there in other digits', async
   const { repository, labels } = await streetOf([{ number: '12', unit: 'A' }, { number: '١٤' }]);
   repository.save(addRange('elm', range('10', '16')));
   expect(labels()).toBe('10,12 unit A,١٤,16');
+});
+
+test('a range inside a list only covers its numbers, so it too skips those already there', () => {
+  const { covered } = splitBatch(
+    'list',
+    { ...BLANK, list: '2 4, 7-9, Barn' },
+    named('2', '4', '7', '8', '9', 'Barn'),
+  );
+  expect(covered).toEqual(named('7', '8', '9'));
 });
 
 test('named houses move with their flats, after the numbers, and a new one joins at the end', async () => {
