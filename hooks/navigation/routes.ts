@@ -28,12 +28,12 @@ export interface RouteParams {
   '/street/[id]': OfRecord & { resumeAt?: string };
   '/street/[id]/add-houses': OfRecord & { method?: string };
   '/street/[id]/building': OfRecord & { number: string; resumeAt?: string };
-  '/street/[id]/edit': OfRecord;
+  '/street/[id]/edit': OfRecord & { focus?: 'notes' };
   '/street/[id]/order': OfRecord;
   '/street/[id]/rename-building': OfRecord & { number: string };
   '/house/[id]': OfRecord;
-  '/house/[id]/add-return-visit': OfRecord & { firstCall?: string };
-  '/house/[id]/edit': OfRecord;
+  '/house/[id]/add-return-visit': OfRecord;
+  '/house/[id]/edit': OfRecord & { focus?: 'notes' };
   '/visit/new': { houseId: string };
   '/visit/[id]': OfRecord;
   '/return-visit/new': None;

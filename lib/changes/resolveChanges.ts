@@ -11,7 +11,7 @@ import {
   type TreeCollection,
   type TreeRecord,
 } from '@/lib/records/tree';
-import type { AnyRecord, Collection } from '@/lib/records/types';
+import type { AnyRecord, Collection, House } from '@/lib/records/types';
 
 import type { Change, ChangeSet } from './changeSet';
 import { StagedRecords } from './StagedRecords';
@@ -69,8 +69,10 @@ function removeFromTree(staging: StagedRecords, collection: TreeCollection, id: 
       if (record.id !== id && above && staging.get(above, parentId)) continue;
       staging.set(level, record.id, undefined);
       const at = strictlyAfter(record.keptAt, now);
+      const { forgottenAt } = record as Partial<House>;
       for (const deletedId of everyIdOf(record))
-        if (!staging.get(level, deletedId)) staging.set('deleted', deletedId, { id: deletedId, at });
+        if (!staging.get(level, deletedId))
+          staging.set('deleted', deletedId, { id: deletedId, at, forgottenAt });
       for (const draft of staging.beneath.childrenOf('drafts', record.id))
         staging.set('drafts', draft.id, undefined);
     }

@@ -1,14 +1,17 @@
-import { EPOCH, latestOf, strictlyAfter } from '@/lib/basics/instants';
+import { EPOCH, latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { everyIdOf, idsOf, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
-import type { Deletion } from '@/lib/records/types';
+import type { Deletion, House } from '@/lib/records/types';
 
-import type { Levels, Match } from './matching/Level';
+import { copiesOf, type Level, type Levels, type Match } from './matching/Level';
 import { choiceKey, type Merging } from './request';
 
 function laterOf(a: Deletion | undefined, b: Deletion | undefined): Deletion | undefined {
   if (!a || !b) return a ?? b;
   if (a.forgotten !== b.forgotten) return a.forgotten ? a : b;
-  return (b.at ?? EPOCH) > (a.at ?? EPOCH) ? b : a;
+  const later = (b.at ?? EPOCH) > (a.at ?? EPOCH) ? b : a;
+  return a.forgottenAt === b.forgottenAt
+    ? later
+    : { ...later, forgottenAt: latestOf([a.forgottenAt, b.forgottenAt]) };
 }
 
 /** The deletion that still holds against a record, if any. */
@@ -46,6 +49,12 @@ export class Deletions {
     return incoming.length === 0 ? deletionOf(merged, this.there) : undefined;
   }
 
+  forgottenAt(house: Match<House>): Instant | undefined {
+    const copies = copiesOf(house);
+    const deletions = copies.flatMap(everyIdOf).flatMap((id) => [this.here(id), this.there(id)]);
+    return latestOf([...copies, ...deletions].map((witness) => witness?.forgottenAt));
+  }
+
   /** Sets the match's fate, once its parent's is known. */
   decide(match: Match): void {
     const { local, incoming, merged, parent } = match;
@@ -73,21 +82,25 @@ export class Deletions {
     const matches = TREE_COLLECTIONS.flatMap((collection) =>
       levels[collection].matches().filter(({ fate, merged }) => fate !== 'stays' || merged.keptAt),
     );
-    for (const { collection, fate, local, merged } of matches) {
-      if (local.length === 0 || (fate !== 'deleted' && fate !== 'forgotten')) continue;
-      const at = deletionOf(merged, this.there)?.at ?? strictlyAfter(merged.keptAt, this.merging.now);
-      // Someone else's id for this place may also be that of another which stays.
-      const stays = (id: string): boolean =>
-        (levels[collection].find(id)?.fate ?? (this.merging.records.get(collection, id) && 'stays')) ===
-        'stays';
-      for (const id of everyIdOf(merged).filter((known) => !stays(known)))
-        entries.set(
-          id,
-          laterOf(entries.get(id), fate === 'deleted' ? { id, at } : { id, at, forgotten: true }),
-        );
+    for (const match of matches) {
+      for (const entry of this.entriesFor(match, levels[match.collection]))
+        entries.set(entry.id, laterOf(entries.get(entry.id), entry));
     }
     for (const { fate, merged } of matches)
       if (fate === 'stays') for (const id of idsOf(merged)) entries.set(id, undefined);
     return entries;
+  }
+
+  private entriesFor({ collection, fate, local, merged }: Match, level: Level): Deletion[] {
+    if (local.length === 0 || (fate !== 'deleted' && fate !== 'forgotten')) return [];
+    const { records, now } = this.merging;
+    const at = deletionOf(merged, this.there)?.at ?? strictlyAfter(merged.keptAt, now);
+    const { forgottenAt } = merged as Partial<House>;
+    // Someone else's id for this place may also be that of another, which stays.
+    const stays = (id: string): unknown =>
+      level.find(id) ? level.find(id)?.fate === 'stays' : records.get(collection, id);
+    return everyIdOf(merged)
+      .filter((id) => !stays(id))
+      .map((id) => (fate === 'deleted' ? { id, at, forgottenAt } : { id, at, forgotten: true }));
   }
 }

@@ -1,7 +1,8 @@
 import { isSameData } from '@/lib/basics/isSameData';
+import { isTypedFor } from '@/lib/places/householdDrafts';
 import type { Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
-import { EARLIER_VERSION, NO_PARENT, type Draft, type House } from '@/lib/records/types';
+import { EARLIER_VERSION, NO_PARENT, type Draft, type House, type Street } from '@/lib/records/types';
 
 import { newlyForgottenAt } from './forgetting';
 import { findLocal } from './matching/byId';
@@ -21,6 +22,18 @@ export function survivingDrafts(match: Match, records: Records): Draft[] {
   return draftsOf(match, records)
     .filter(({ savedAt }) => match.fate === 'stays' && savedAt > forgottenAt)
     .map((draft) => (draft.ownerId === ownerId ? draft : { ...draft, ownerId }));
+}
+
+/** Whether a new return visit's draft is for a household that was forgotten after it was typed. */
+export function isForForgottenAddress(draft: Draft, levels: Levels): boolean {
+  return levels.houses
+    .matches()
+    .some(
+      ({ forgottenAt = '', merged, parent }) =>
+        parent &&
+        draft.savedAt <= forgottenAt &&
+        isTypedFor(draft, { house: merged as House, street: parent.merged as Street }),
+    );
 }
 
 /** Text typed on this phone that loses the merge. */
@@ -52,7 +65,7 @@ export function earlierVersions(
 export function restoredDrafts(drafts: readonly Draft[], levels: Levels, records: Records): Draft[] {
   return drafts.flatMap((draft) => {
     if (records.get('drafts', draft.id)) return [];
-    if (draft.ownerId === NO_PARENT) return draft;
+    if (draft.ownerId === NO_PARENT) return isForForgottenAddress(draft, levels) ? [] : draft;
     return TREE_COLLECTIONS.flatMap((collection) => {
       const own = findLocal(records, collection, draft.ownerId);
       const match = levels[collection].find(own?.id ?? draft.ownerId);

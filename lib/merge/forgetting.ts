@@ -1,11 +1,11 @@
-import { EPOCH, latestOf, type Instant } from '@/lib/basics/instants';
+import { EPOCH, type Instant } from '@/lib/basics/instants';
 import { withTimes } from '@/lib/changes/stamp';
 import { fieldsWhere } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
 import { valuesOf, type TreeRecord } from '@/lib/records/tree';
 import type { House } from '@/lib/records/types';
 
-import { copiesOf, type Match } from './matching/Level';
+import type { Match } from './matching/Level';
 
 // A house keeps the time at which its household was forgotten. A side that has not heard yet loses all from before.
 
@@ -16,14 +16,14 @@ function writtenAt(record: TreeRecord, field: string): Instant | undefined {
 }
 
 /** Takes the older private values out of a house's copies, before any can win or become an Earlier version. */
-export function withoutForgotten(match: Match<House>, copy: House): House {
-  const forgottenAt = latestOf(copiesOf(match).map((house) => house.forgottenAt));
+export function withoutForgotten({ forgottenAt }: Match<House>, copy: House): House {
   if (forgottenAt === undefined || copy.forgottenAt === forgottenAt) return copy;
   const older = PRIVATE_FIELDS.filter((field) => (writtenAt(copy, field) ?? EPOCH) <= forgottenAt);
   return {
     ...copy,
     ...valuesOf(erased('houses', copy), older),
-    editedAt: withTimes(copy.editedAt, older, () => undefined),
+    forgottenAt,
+    editedAt: withTimes(copy.editedAt, older, () => forgottenAt),
     othersEditedAt: withTimes(copy.othersEditedAt, older, () => undefined),
   };
 }

@@ -1,10 +1,10 @@
 import { isSameData } from '@/lib/basics/isSameData';
 import { forEachInSteps, type Steps } from '@/lib/basics/steps';
 import type { Change } from '@/lib/changes/changeSet';
-import type { AnyRecord, Collection, RecordLists } from '@/lib/records/types';
+import { NO_PARENT, type AnyRecord, type Collection, type RecordLists } from '@/lib/records/types';
 
 import type { Deletions } from './Deletions';
-import { draftsOf, earlierVersions, restoredDrafts, survivingDrafts } from './drafts';
+import { draftsOf, earlierVersions, isForForgottenAddress, restoredDrafts, survivingDrafts } from './drafts';
 import type { Levels, Match } from './matching/Level';
 import type { Merging } from './request';
 
@@ -37,6 +37,8 @@ export function* mergedChanges(
     if (fate === 'stays')
       for (const draft of earlierVersions(match, levels, merging, newId)) set('drafts', draft.id, draft);
   });
+  for (const draft of records.childrenOf('drafts', NO_PARENT))
+    if (isForForgottenAddress(draft, levels)) set('drafts', draft.id, undefined);
   deletions.entriesAfter(levels).forEach((deletion, id) => set('deleted', id, deletion));
   for (const draft of restoredDrafts(drafts, levels, records)) set('drafts', draft.id, draft);
   for (const record of settings) set('settings', record.id, record);

@@ -87,6 +87,7 @@ export function settle(match: Match, levels: Levels, deletions: Deletions, mergi
   const { collection } = match;
   const { source, now } = merging;
   const level = levels[collection];
+  if (collection === 'houses') match.forgottenAt = deletions.forgottenAt(match as Match<House>);
   mergeValues(level, match, merging);
   if (collection === 'visits') followPerson(match as Match<Visit>, levels, merging);
   if (match.parent && match.parent.fate !== 'stays') avoidDeletedParent(level, match, now);

@@ -63,6 +63,8 @@ export interface Deletion {
   at?: Instant;
   /** At the household's request: it is never listed or restored. */
   forgotten?: true;
+  /** A deleted house's time of forgetting, so that restoring the house does not restore its household. */
+  forgottenAt?: Instant;
 }
 
 /** Text that belongs to no saved record. It never leaves the phone, and goes with its owner. */

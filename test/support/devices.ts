@@ -7,6 +7,7 @@ import type { RecordLists } from '@/lib/records/types';
 import type { Repository } from '@/lib/storage/repository';
 
 import { exportText, importInto, planOf, repositoryWith } from './exchange';
+import { aPerson, aVisit, elmStreet } from './fixtures';
 import { steadyClock } from './histories';
 import { MemoryStore } from './MemoryStore';
 import { nextId } from './repository';
@@ -68,4 +69,21 @@ export class Device {
   houses(number: string) {
     return this.records.list('houses').filter((house) => house.number === number);
   }
+}
+
+/** Both hold 1 to 21 Elm Street, and Tom at number 1 with one call. */
+export function twoDevices() {
+  const records = {
+    ...elmStreet(21),
+    returnVisits: [aPerson('h1', { id: 'tom', personLabel: 'Tom', requests: 'A tract' })],
+    visits: [
+      aVisit('h1', '2026-06-01T10:00:00.000Z', {
+        id: 'call',
+        returnVisitId: 'tom',
+        outcome: 'conversation',
+        notes: 'Works nights',
+      }),
+    ],
+  };
+  return Promise.all([Device.with(records), Device.with(records)]);
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@/lib/basics/instants';
 import type { Records } from '@/lib/records/records';
 import type { TreeCollection, TreeRecord } from '@/lib/records/tree';
 
@@ -24,6 +25,8 @@ export interface Match<T extends TreeRecord = TreeRecord> {
   deletedWith?: Match;
   /** An incoming place has its name, and joins it unless the user says otherwise. */
   hasNamesake?: boolean;
+  /** For a house, the latest forgetting that either side knows of, even one that has since deleted it. */
+  forgottenAt?: Instant;
   offers?: Offer[];
 }
 

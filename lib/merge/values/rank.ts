@@ -28,14 +28,14 @@ export function standingOf(collection: TreeCollection, record: TreeRecord, group
 
 /** The greater rank wins: by standing, then the later edit, then filled over empty, and last by value. */
 export function rankOf(collection: TreeCollection, record: TreeRecord, group: FieldGroup): string {
-  const othersTime = record.othersEditedAt?.[group[0]] ?? EPOCH;
+  const othersTime = record.othersEditedAt?.[group[0]];
   return JSON.stringify([
     standingOf(collection, record, group),
-    ownEditTime(record, group) ?? othersTime,
+    ownEditTime(record, group) ?? othersTime ?? EPOCH,
     isFilled(collection, record, group[0]),
     group.map((field) => fieldsOf(record)[field] ?? ''),
     group.map((field) => record.editedAt?.[field] ?? ''),
-    othersTime,
+    othersTime ?? '',
   ]);
 }
 

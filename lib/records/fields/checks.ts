@@ -119,6 +119,7 @@ export const DELETION_CHECK = v.object({
   id,
   at: v.optional(instant),
   forgotten: v.optional(v.literal(true, 'must be true or absent')),
+  forgottenAt: v.optional(instant),
 });
 
 /** The settings that a backup carries. */
