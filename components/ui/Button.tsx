@@ -39,6 +39,7 @@ export function Button({
   const color: ColorName = destructive && variant !== 'filled' ? 'danger' : LABEL_COLORS[variant];
   return (
     <Touchable
+      meaning={label}
       onPress={onPress}
       style={[
         styles.button,

@@ -21,7 +21,7 @@ const FILE_TYPES: Record<FileFormat, { mimeType: string; UTI: string }> = {
 };
 
 /** In points: as wide as A4 and as tall as Letter, so that it prints unscaled on either. Only iOS reads the margins. */
-const PAGE = { width: 595, height: 792, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
+const PAGE = { width: 595, height: 792, margins: { top: 40, right: 45, bottom: 40, left: 45 } };
 
 /** A mail app may read a file long after it was shared, so a later one never takes its path. */
 async function writeExport({ name, format, text }: OutgoingFile): Promise<File> {

@@ -1,5 +1,7 @@
 import { logVisit } from '@/lib/actions/visits';
+import { readList } from '@/lib/addresses/readList';
 import { currentInstant } from '@/lib/basics/instants';
+import { finish } from '@/lib/basics/steps';
 import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { houseSummary } from '@/lib/doors/status';
 import { partnerMessage } from '@/lib/exchange/export/messages';
@@ -51,6 +53,19 @@ Not at home:
 Spoke:
 New do not call:`,
   );
+});
+
+test('the message, once filled in, is read as what the partner wrote and no more', () => {
+  const records = new RecordIndex(north());
+  const text = partnerMessage(records, EVEN_SIDE)
+    .replace('Not at home:', 'Not at home: 2, 6')
+    .replace('Spoke:', 'Spoke:4')
+    .replace('New do not call:', 'New do not call: 10');
+  const [{ streets }] = finish(readList({ text }, {}, records, 'north')).territories;
+  const logged = streets[0].doors.flatMap(({ number, outcomes = [] }) =>
+    outcomes.map((outcome) => `${number} ${outcome}`),
+  );
+  expect(logged).toEqual(['2 not_at_home', '4 conversation', '6 not_at_home', '10 do_not_call']);
 });
 
 test('leaving out the doors that are done keeps the do-not-calls', () => {

@@ -107,9 +107,10 @@ test.each([
   ['1|2|3|4|5|6|8|10|12|14', '1-6 all, 8-14 even'],
   ['1|3|3a|5|7|20', '1-7 odd, 3a, 20'],
   ['1|2|3', '1, 2, 3'],
+  ['2|4/1|4/2|4/3|4/4|4/B|5/1|6', '2, 6; 4 units 1-4, B; 5 unit 1'],
   [
     '007|12/4|12/2, left|413-419|The "Old" Barn',
-    '"007", 12 unit 4, 12 unit "2, left", "413-419", "The ""Old"" Barn"',
+    '"007", "413-419", "The ""Old"" Barn"; 12 units 4, "2, left"',
   ],
 ])('the doors %s are written as %s', (doors, text) => {
   const houses = doors.split('|').map((door) => ({ number: door.split('/')[0], unit: door.split('/')[1] }));

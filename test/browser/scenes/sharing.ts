@@ -10,6 +10,12 @@ export const sharing: Scenes = ({ territory, returnVisit }) => ({
     shows: /^Not at home: /,
   },
   'return visit message': { path: returnVisit, taps: ['Share return visit'], shows: 'Include call notes' },
+  'hand over': { path: returnVisit, taps: ['Return visit options', 'Hand over'], shows: 'Include calls' },
+  'close offer': {
+    path: returnVisit,
+    taps: ['Return visit options', 'Hand over', 'Share'],
+    shows: 'Keep open',
+  },
   export: { path: territory, taps: ['Export'], shows: 'A spreadsheet, with one row for each house.' },
   'export json': { path: '/settings', taps: ['Export', 'JSON'], shows: 'This file is not a backup' },
   'partner unchosen': { path: `${territory}/partner`, shows: 'Choose a street to see what they will get.' },

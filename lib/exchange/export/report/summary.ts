@@ -23,8 +23,7 @@ export function heading(records: Records, territory: Territory): Markup {
   ];
   return markup`<header>
 <div><p class="kind">Territory record</p>
-<h1>${name}</h1>
-${town && markup`<p class="town">${town}</p>`}</div>
+<h1>${name}${town && markup` <small>${town}</small>`}</h1></div>
 ${number && markup`<p class="number">No. ${number}</p>`}
 </header>
 ${facts.length > 0 && markup`<dl>${facts}</dl>`}`;
