@@ -6,12 +6,6 @@ import type { FIELDS } from './fields/table';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
-export interface WalkingOrder {
-  filter: 'all' | 'to_do' | 'not_at_home';
-  side: 'both' | 'odd' | 'even';
-  reversed: boolean;
-}
-
 export interface Settings extends WalkSettings {
   id: 'settings';
   defaultLeadMin: (typeof FIELDS.returnVisits.reminderLeadMin.of)[number];
