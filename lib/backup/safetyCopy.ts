@@ -4,7 +4,8 @@ import { forgetsHousehold } from '@/lib/actions/forget';
 import { changeSettings } from '@/lib/actions/settings';
 import { toInstant } from '@/lib/basics/instants';
 import { finish, finishGently, type Steps } from '@/lib/basics/steps';
-import { jsonOf } from '@/lib/exchange/export/json';
+import { jsonOf, prepareTree } from '@/lib/exchange/export/json';
+import { BACKUP } from '@/lib/exchange/export/scope';
 import { settingsOf } from '@/lib/records/settings';
 import type { SafetyCopy } from '@/lib/services/files';
 import type { Repository } from '@/lib/storage/repository';
@@ -32,7 +33,7 @@ export function watchSafetyCopy(
   const isEmpty = (): boolean => repository.records.list('territories').length === 0;
 
   // Android stops timers in the background, so leaving ends the pauses, even those of a renewal under way.
-  const run = (steps: Steps<string>): string | Promise<string> => {
+  const run = <T>(steps: Steps<T>): T | Promise<T> => {
     if (departures > 0) return finish(steps);
     const hurried = new Promise<void>((resolve) => (hurry = resolve)).then(() => finish(steps));
     return Promise.race([finishGently(steps), hurried]).finally(() => (hurry = undefined));
@@ -41,9 +42,11 @@ export function watchSafetyCopy(
   const renew = async (): Promise<void> => {
     await repository.settled();
     if (!isStale && (await copy.writtenAt()) !== undefined) return;
+    await run(prepareTree(repository.records, BACKUP));
+    await repository.settled();
     isStale = false;
     lastTry = clock();
-    const text = await run(jsonOf(repository.exportTree({ contents: 'backup', now: toInstant(lastTry) })));
+    const text = await run(jsonOf(repository.exportTree({ ...BACKUP, now: toInstant(lastTry) })));
     // Everything may have been erased while the text was being made.
     await repository.settled();
     await (isEmpty() ? copy.remove() : copy.write(text));

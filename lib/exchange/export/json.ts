@@ -1,9 +1,23 @@
 import type { Steps } from '@/lib/basics/steps';
+import { houseSummary } from '@/lib/doors/status';
+import { orderedHouses } from '@/lib/places/order';
+import type { Records } from '@/lib/records/records';
 
 import { FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../format';
+import { streetsIn, type ExportScope } from './scope';
 import type { ExportTree } from './tree';
 
 const MAX_BYTES_PER_CHARACTER = 3;
+
+/** The tree is a snapshot and cannot pause, so the orders and statuses that it needs are cached in steps first. */
+export function* prepareTree(records: Records, scope: ExportScope): Steps<void> {
+  for (const { street } of streetsIn(records, scope)) {
+    // It may have been deleted during a pause.
+    if (records.get('streets', street.id))
+      orderedHouses(records, street.id).forEach(({ id }) => houseSummary(records, id));
+    yield 0;
+  }
+}
 
 /** A record's JSON, left open at the start of a last member that is a list. */
 function openedAt(list: string, record: object, index = 0): string {
