@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Stack';
-import { useAppLockStore } from '@/lib/stores/appLock.store';
+import { hidesApp, useAppLockStore } from '@/lib/stores/appLock.store';
 
 import { Cover } from './Cover';
 import { LockScreen } from './LockScreen';
@@ -12,8 +12,8 @@ import { LockScreen } from './LockScreen';
  * the place on a street, and wherever a reminder or link has led meanwhile are there after unlocking.
  */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
-  const { delay, isLocked, isAway, arrivals } = useAppLockStore();
-  const isHidden = isLocked || (isAway && delay !== undefined);
+  const { isLocked, arrivals } = useAppLockStore();
+  const isHidden = useAppLockStore(hidesApp);
   return (
     <Column fill>
       <Column

@@ -1,5 +1,5 @@
 import type { Services } from '@/lib/services/services';
-import { startErrand, useAppLockStore, whenUnlocked } from '@/lib/stores/appLock.store';
+import { hidesApp, startErrand, useAppLockStore, whenUnlocked } from '@/lib/stores/appLock.store';
 
 /** Android answers a shared text before its sheet has even opened. */
 const SHEET_OPENS_MS = 2000;
@@ -31,7 +31,7 @@ export function underLock(services: Services): Services {
     reminders: { ...reminders, requestPermission: asErrand(reminders.requestPermission) },
     location: { ...location, currentPosition: asErrand(location.currentPosition) },
     announce(message) {
-      if (!useAppLockStore.getState().isLocked) announce(message);
+      if (!hidesApp(useAppLockStore.getState())) announce(message);
     },
   };
 }

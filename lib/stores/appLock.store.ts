@@ -21,6 +21,10 @@ export const useAppLockStore = create<AppLockState>(() => ({
   hasNoPasscode: false,
 }));
 
+export function hidesApp({ delay, isLocked, isAway }: AppLockState): boolean {
+  return isLocked || (isAway && delay !== undefined);
+}
+
 let absence: Absence | undefined;
 let errands: { endsAt: number }[] = [];
 
