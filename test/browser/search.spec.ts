@@ -23,7 +23,7 @@ test('Home finds an address, every note and an earlier version, and keeps up wit
   const find = (text: string) => app.fill({ 'Search territories': text });
   await app.open('/', records());
   await find('3 Elm');
-  await expect(app.part('result')).toHaveText([/^3 Elm Street/, /^María/]);
+  await expect(app.part('result')).toHaveText([/^3 Elm Street/, /^María/, /Bees, part 3/]);
   await find('elm stret');
   await expect(app.text('Near misses')).toBeVisible();
 
