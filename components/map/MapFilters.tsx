@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ALL_TERRITORIES, TerritoryOptions } from '@/components/pickers/TerritoryOptions';
+import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,10 +16,10 @@ import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 const ANY_DAY = 'Any day';
 const DAYS_AT_FIRST = 14;
 
-const choose: typeof filterMap = (change) => {
+function chooseDay(day: string | undefined): void {
   closeSheet();
-  filterMap(change);
-};
+  filterMap({ day });
+}
 
 function DayOptions({ groups, day: chosen }: Pick<MapPeople, 'groups' | 'day'>): ReactNode {
   const now = useNow();
@@ -33,7 +33,7 @@ function DayOptions({ groups, day: chosen }: Pick<MapPeople, 'groups' | 'day'>):
       label={label}
       detail={detail}
       trailing={day === chosen ? 'check' : undefined}
-      onPress={() => choose({ day })}
+      onPress={() => chooseDay(day)}
     />
   );
   return (
@@ -53,28 +53,20 @@ export function MapFilters({
   groups,
 }: Pick<MapPeople, 'territory' | 'day' | 'groups'>): ReactNode {
   const now = useNow();
-  const territories = (
-    <TerritoryOptions chosenId={territory?.id} onChoose={(territoryId) => choose({ territoryId })} />
-  );
   return (
     <Row>
       <Chip
         isChrome
-        glyph="calendar"
+        glyph="down"
         label={day ? dayTitle(day, now) : ANY_DAY}
         isOn={day !== undefined}
         onPress={() =>
           openSheet({ title: 'Filter by day', content: <DayOptions groups={groups} day={day} /> })
         }
       />
-      <Chip
-        isChrome
-        glyph="map"
-        label={territory?.name ?? ALL_TERRITORIES}
-        isOn={territory !== undefined}
-        onPress={() => openSheet({ title: 'Filter by territory', content: territories })}
-        style={styles.shrinking}
-      />
+      <View style={styles.shrinking}>
+        <TerritoryFilter territory={territory} onChoose={(territoryId) => filterMap({ territoryId })} />
+      </View>
     </Row>
   );
 }

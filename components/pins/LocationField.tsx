@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useServices } from '@/hooks/phone/useServices';
 import type { PinField } from '@/hooks/pins/usePinField';
 import { describePin, PIN_FAILURES } from '@/lib/map/pinWords';
@@ -40,7 +40,7 @@ export function LocationField({ field, place, address }: LocationFieldProps): Re
   const canLookUp = !(isLocationDenied && location.isNeededForLookup);
   const hasFailed = failure !== undefined && failure !== 'denied';
   // Google's map is mounted only when asked for, since it reports to Google.
-  const showsMap = MapCanvas !== undefined && (isPlacing || (hasLookedUp && pin !== undefined));
+  const showsMap = MapCanvas !== undefined && (isPlacing || (hasLookedUp && !!pin && !!field.found));
 
   const dropLookup = useEffectEvent(field.dropLookup);
   useEffect(() => dropLookup(), [address]);
@@ -67,16 +67,18 @@ export function LocationField({ field, place, address }: LocationFieldProps): Re
   return (
     <Field label="Location">
       <Column gap="sm">
-        <Row>
-          <Icon glyph="pin" color={pin ? 'brand' : 'quiet'} />
-          <Text>{describePin(pin, [field.found, housePin && { ...housePin, where: 'at the house' }])}</Text>
+        <Row wrap spread gap="xs">
+          <Row style={styles.status}>
+            <Icon glyph="pin" color={pin ? 'brand' : 'quiet'} />
+            <Text>{describePin(pin, [field.found, housePin && { ...housePin, where: 'at the house' }])}</Text>
+          </Row>
+          {pin && <Button variant="bare" label="Remove pin" onPress={() => field.place(undefined)} />}
         </Row>
         <Row wrap>
           {housePin && option('house', 'Use house location', () => field.place(housePin))}
           {!isLocationDenied && option('locate', 'Use current location', field.locate)}
           {canLookUp && option('search', 'Look up address', lookUp)}
           {MapCanvas && option('pin', pin ? 'Move pin' : 'Place pin', () => setIsPlacing(true))}
-          {pin && option('close', 'Remove pin', () => field.place(undefined))}
         </Row>
         {isLocationDenied &&
           (failure === 'denied' ? (
@@ -109,4 +111,7 @@ export function LocationField({ field, place, address }: LocationFieldProps): Re
   );
 }
 
-const styles = StyleSheet.create({ answer: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  status: { minHeight: TOUCH_TARGET, maxWidth: '100%' },
+  answer: { gap: SPACE.sm },
+});

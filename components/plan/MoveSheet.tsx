@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { DateTile } from '@/components/schedule/DateTile';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/clock/useClock';
 import type { Instant } from '@/lib/basics/instants';
 import { formatWeekdayDate } from '@/lib/format/dates';
@@ -42,23 +42,22 @@ export function MoveSheet({ from, onChoose }: MoveSheetProps): ReactNode {
     ...QUICK_DATES.map((label) => ({ label, at: quickDate(label, today) })),
   ];
   return (
-    <View>
+    <Row wrap>
       {options
         .filter(({ at }) => localDay(at) !== from)
         .map(({ label, at }) => (
-          <ListRow
+          <DateTile
             key={label}
-            glyph="returnVisits"
             label={label}
             detail={formatWeekdayDate(at, today)}
             onPress={() => onChoose(localDay(at))}
           />
         ))}
-      <ListRow
-        glyph="calendar"
+      <DateTile
         label="Pick a date"
+        detail="Any other day"
         onPress={() => setPicked(quickDate('Tomorrow', startOf(from)))}
       />
-    </View>
+    </Row>
   );
 }

@@ -6,7 +6,7 @@ import { PIN_COLORS } from '@/constants/theme';
 import { useNow } from '@/hooks/clock/useClock';
 import { useMapView } from '@/hooks/pins/useMapView';
 import { counted } from '@/lib/format/words';
-import { joinPins } from '@/lib/map/joinPins';
+import { joinPins, type Joined } from '@/lib/map/joinPins';
 import { pinLabel } from '@/lib/map/pins';
 import type { Stop } from '@/lib/plan/stops';
 import type { Coordinates } from '@/lib/records/types';
@@ -16,6 +16,12 @@ import { openSheet } from '@/lib/stores/overlay.store';
 
 function nameOf({ number, person }: Stop): string {
   return `${number}. ${person.personLabel}`;
+}
+
+/** "4", "4·5" or, where the numbers will not fit, "4+". */
+function numbersOf(spot: Joined<Stop>): string {
+  const all = spot.map(({ number }) => number).join('·');
+  return all.length <= 3 ? all : `${spot[0].number}+`;
 }
 
 interface PlanMapProps {
@@ -33,18 +39,23 @@ export function PlanMap({ stops, start, onPressStop }: PlanMapProps): ReactNode 
   const spots = useMemo(() => joinPins(pinned, zoom), [pinned, zoom]);
 
   const pins = spots.map((spot): MapPin => {
-    const [{ id, lat, lng, number }] = spot;
+    const [{ id, lat, lng }] = spot;
     const isDue = spot.some(({ person }) => dueStateOf(person, now) === 'due');
-    const text = spot.length > 1 ? `${number}+` : String(number);
     return {
       id,
       lat,
       lng,
-      text,
+      text: numbersOf(spot),
       label: pinLabel(spot.map(nameOf)),
       color: isDue ? PIN_COLORS.due : PIN_COLORS.upcoming,
     };
   });
+
+  // The line runs through the pins as they are drawn, and so never ends in an empty place.
+  const drawnAt = new Map<Coordinates, Coordinates>(
+    spots.flatMap((spot) => spot.map((stop) => [stop, spot[0]] as const)),
+  );
+  const way = places.map((place) => drawnAt.get(place) ?? place);
 
   const press = (id: string): void => {
     const spot = spots.find(([first]) => first.id === id);
@@ -63,7 +74,7 @@ export function PlanMap({ stops, start, onPressStop }: PlanMapProps): ReactNode 
       view={view}
       pins={pins}
       position={start}
-      route={places.length > 1 ? { places, color: PIN_COLORS.upcoming } : undefined}
+      route={way.length > 1 ? { places: way, color: PIN_COLORS.upcoming } : undefined}
       buttons={view.hasMoved ? [{ glyph: 'route', label: 'Show the whole way', onPress: view.showAll }] : []}
       onPressPin={press}
     />

@@ -8,33 +8,24 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { PositionNote } from '@/components/pins/MapNote';
 import { Rule } from '@/components/ui/CardSlice';
-import { Chip } from '@/components/ui/Chip';
-import { Choices } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column, Row } from '@/components/ui/Stack';
-import { SPACE } from '@/constants/theme';
+import { Column } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/clock/useClock';
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
-import { goTo } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
 import { usePlan } from '@/hooks/plan/usePlan';
-import { counted } from '@/lib/format/words';
+import { openPerson } from '@/hooks/returnVisits/open';
 import { dayTitle } from '@/lib/plan/days';
-import { formatDistance } from '@/lib/plan/distance';
-import type { PlanOrder, Stop } from '@/lib/plan/stops';
+import type { Stop } from '@/lib/plan/stops';
+import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { MoveBar } from './MoveBar';
 import { PlanMap } from './PlanMap';
+import { PlanTopBar } from './PlanTopBar';
 import { StopRow } from './StopRow';
 
-const ORDERS: Record<PlanOrder, string> = { time: 'By time', shortest: 'Shortest way' };
 const LIST_WIDTH = 380;
-
-function summaryOf(stops: readonly Stop[]): string {
-  const metres = stops.reduce((sum, stop) => sum + (stop.metres ?? 0), 0);
-  return counted(stops.length, 'call') + (metres > 0 ? ` · ${formatDistance(metres)} in straight lines` : '');
-}
 
 export function PlanScreen({ day: askedDay }: { day: string | undefined }): ReactNode {
   const styles = useStyles();
@@ -47,8 +38,13 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
   const [chosen, setChosen] = useState<readonly string[]>();
   const allIds = stops.map(({ id }) => id);
 
+  const toggleChoosing = (): void => {
+    ignoreSecondTap();
+    setChosen(chosen ? undefined : []);
+  };
+
   const press = ({ id }: Stop): void => {
-    if (!chosen) goTo('/return-visit/[id]', { id });
+    if (!chosen) openPerson(id);
     else setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   };
 
@@ -69,17 +65,14 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
 
   return (
     <Screen>
-      <TopBar title={title} subtitle={summaryOf(stops)}>
-        <Row spread wrap style={styles.controls}>
-          <Choices isChrome label="Order" options={ORDERS} value={order} onChange={chooseOrder} />
-          <Chip
-            isChrome
-            glyph={chosen ? 'close' : 'returnVisits'}
-            label={chosen ? 'Cancel' : 'Move'}
-            onPress={() => setChosen(chosen ? undefined : [])}
-          />
-        </Row>
-      </TopBar>
+      <PlanTopBar
+        title={title}
+        stops={stops}
+        order={order}
+        isChoosing={chosen !== undefined}
+        onOrder={chooseOrder}
+        onToggleChoosing={toggleChoosing}
+      />
       {!start && !chosen && <PositionNote status={positionStatus} />}
       <Column fill style={isSplit && styles.sideBySide}>
         {hasMap && (isSplit || !chosen) && (
@@ -116,7 +109,6 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
 }
 
 const useStyles = themedStyles((colors) => ({
-  controls: { gap: 0, paddingHorizontal: SPACE.lg },
   sideBySide: { flexDirection: 'row-reverse' },
   map: { flex: 2 },
   list: { backgroundColor: colors.surface },

@@ -11,15 +11,17 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useNow } from '@/hooks/clock/useClock';
 import { useMapsApp } from '@/hooks/pins/useMapsApp';
 import { useRecords } from '@/hooks/records/useRecords';
+import { usePersonFacts } from '@/hooks/returnVisits/usePersonFacts';
 import type { Instant } from '@/lib/basics/instants';
 import { formatNearDate, formatTime, formatWeekday } from '@/lib/format/dates';
 import { STATUS_LABELS } from '@/lib/format/words';
-import { addressOf } from '@/lib/places/address';
 import { formatDistance } from '@/lib/plan/distance';
 import type { Stop } from '@/lib/plan/stops';
 import { dueStateOf } from '@/lib/returnVisits/due';
 import { newestWishes } from '@/lib/returnVisits/wishes';
 import { themedStyles } from '@/lib/theme/themedStyles';
+
+const SAME_PLACE_METRES = 5;
 
 function whenText(at: Instant, now: Instant): string {
   const daysLate = differenceInCalendarDays(now, at);
@@ -29,7 +31,8 @@ function whenText(at: Instant, now: Instant): string {
 
 function distanceText({ pin, metres }: Stop): string | undefined {
   if (!pin) return 'no pin';
-  return metres === undefined ? undefined : formatDistance(metres);
+  if (metres === undefined) return undefined;
+  return metres < SAME_PLACE_METRES ? 'same place' : formatDistance(metres);
 }
 
 interface StopRowProps {
@@ -44,14 +47,8 @@ export function StopRow({ stop, isChosen, onPress }: StopRowProps): ReactNode {
   const { person } = stop;
   const now = useNow();
   const openMaps = useMapsApp(person);
-  const { address, isFlagged, topic } = useRecords((records) => {
-    const house = records.get('houses', person.houseId);
-    return {
-      address: house && addressOf(records, house.id),
-      isFlagged: house?.doNotCall,
-      topic: person.nextTopic ?? newestWishes(records, person).interests,
-    };
-  });
+  const { address, isFlagged } = usePersonFacts(person);
+  const topic = useRecords((records) => person.nextTopic ?? newestWishes(records, person).interests);
   const tone = dueStateOf(person, now) === 'due' ? 'danger' : 'brand';
   const isChoosing = isChosen !== undefined;
 
@@ -69,7 +66,9 @@ export function StopRow({ stop, isChosen, onPress }: StopRowProps): ReactNode {
           </Text>
         </View>
         <Column fill style={styles.words}>
-          <Text weight="semibold">{person.personLabel}</Text>
+          <Text weight="semibold" numberOfLines={2}>
+            {person.personLabel}
+          </Text>
           {isFlagged && <Badge label={STATUS_LABELS.do_not_call} tone="danger" />}
           {topic !== '' && (
             <Text size="small" color="secondary" numberOfLines={2}>
