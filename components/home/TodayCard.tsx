@@ -95,7 +95,12 @@ export function TodayCard(): ReactNode {
             onPress={() => (awaiting.length === 1 ? openPerson(waiting.id) : openList('upcoming'))}
           />
         )}
-        <Line glyph="steps" label={describeDone(done)} link="History" onPress={() => goTo('/history')} />
+        <Line
+          glyph="steps"
+          label={done ? describeDone(done) : 'Counting doors…'}
+          link="History"
+          onPress={() => goTo('/history')}
+        />
       </Column>
     </Card>
   );

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useNow, useToday } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useDueGroups } from '@/hooks/returnVisits/useDueGroups';
@@ -10,16 +12,18 @@ interface TodaysWork {
   calls: ReturnVisit[];
   /** Those whose last call left the next date unanswered. */
   awaiting: ReturnVisit[];
-  done: Tally;
+  /** Counted just after Home first shows, so that launch does not wait for it. */
+  done: Tally | undefined;
 }
 
 export function useTodaysWork(): TodaysWork {
   const groups = useDueGroups();
   const today = useToday();
   const now = useNow();
+  const hasOpened = useDeferredValue(true, false);
   return {
     calls: todaysCalls(groups, today),
     awaiting: groups.no_date.filter((person) => awaitsNextDate(person, now)),
-    done: useRecords((records) => dayTally(records, today)),
+    done: useRecords((records) => (hasOpened ? dayTally(records, today) : undefined)),
   };
 }

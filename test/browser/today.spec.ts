@@ -62,11 +62,8 @@ test('on a tablet the person opens beside the list, clear of the toast, and stay
   await app.open('/return-visits', twoDays());
   await app.tap('Upcoming 9', /Lesson 11/, 'Reschedule', 'Saturday');
   await expect(app.control(/Ann 10/)).toBeVisible();
-  const [undo, logCall] = [
-    await app.control('Undo').boundingBox(),
-    await app.control('Log call').boundingBox(),
-  ];
-  expect(undo!.y + undo!.height).toBeLessThan(logCall!.y);
+  const topOf = async (name: string) => (await app.control(name).boundingBox())!.y;
+  await expect.poll(() => topOf('Undo')).toBeLessThan((await topOf('Log call')) - 48);
   await page.setViewportSize({ width: 700, height: 1024 });
   await app.tap('Return visit options', 'Delete return visit', 'Delete');
   await expect(app.control('Upcoming 8')).toBeVisible();

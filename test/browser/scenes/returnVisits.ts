@@ -59,6 +59,20 @@ export const returnVisits: Scenes = ({ records: { houses }, returnVisit }) => {
     },
     'next date': { ...tom, taps: ['Not at home'], shows: 'Not now' },
     'pick a date': { path: returnVisit, taps: ['Reschedule', 'Pick a date'], shows: 'Next visit' },
+    'other calls': {
+      path: '/return-visit/new',
+      empty: true,
+      act: async (app) => {
+        await app.fill({ 'Person label': 'Woman on the bus' });
+        await app.tap('Save', /^Other calls/, /^No address/);
+      },
+      shows: 'Return visit',
+    },
+    'not interested': {
+      ...tom,
+      taps: ['Log call', 'Not interested', 'Save'],
+      shows: 'You can reopen it later',
+    },
     'return visit form': { ...tom, path: `${tom.path}/edit`, shows: 'Edit return visit' },
     'return visit from its tab': {
       path: '/return-visit/new',
