@@ -76,8 +76,8 @@ export const DARK: Palette = {
   },
 };
 
-/** Far apart in hue, which is all that Android keeps of a pin's colour. */
-export const PIN_COLORS = { due: '#e11d1d', upcoming: '#8b3dff', no_date: '#0891b2' };
+/** Each carries a white number at 4.5:1. */
+export const PIN_COLORS = { due: '#e11d1d', upcoming: '#8b3dff', no_date: '#0e7490', position: '#2563eb' };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 20, pill: 999 };

@@ -58,7 +58,9 @@ function ToastCard(): ReactNode {
 export function ToastHost(): ReactNode {
   const { announce } = useServices();
   const insets = useSafeAreaInsets();
-  const bottom = useToastStore(({ bar }) => bar?.height ?? insets.bottom);
+  const bottom = useToastStore(
+    ({ bars }) => bars.reduce((sum, { height }) => sum + height, 0) || insets.bottom,
+  );
   const left = useToastStore(({ pane }) => insets.left + (pane?.left ?? 0));
 
   useEffect(

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { MenuButton } from '@/components/overlays/Menu';
 import { openNotAtHomeMessage } from '@/components/sharing/MessageSheets';
+import { useHasHousesToSort } from '@/hooks/doors/useStreets';
 import type { StreetWalk } from '@/hooks/doors/useStreetWalk';
 import { goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
@@ -19,6 +20,8 @@ interface StreetMenuProps {
 export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps): ReactNode {
   const { id, name, territoryId } = street;
   const remove = useDeletePlace();
+  const canSort = useHasHousesToSort(id);
+  const edit = (): void => goTo('/street/[id]/edit', { id });
   return (
     <MenuButton
       label="Street options"
@@ -27,7 +30,13 @@ export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps)
         walk.hasHouses && { glyph: 'select', label: 'Select', onPress: onSelect },
         ...waysToAdd(id, walk),
         { glyph: 'share', label: 'Share not-at-homes', onPress: () => openNotAtHomeMessage(territoryId, id) },
-        { glyph: 'edit', label: 'Rename street', onPress: () => goTo('/street/[id]/edit', { id }) },
+        canSort && {
+          glyph: 'order',
+          label: 'Sort named houses',
+          onPress: () => goTo('/street/[id]/order', { id }),
+        },
+        { glyph: 'note', label: street.notes ? 'Edit note' : 'Add a note', onPress: edit },
+        { glyph: 'edit', label: 'Rename street', onPress: edit },
         {
           glyph: 'delete',
           tone: 'danger',

@@ -5,14 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceField } from '@/components/ui/Choices';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
-import type { WalkingOrder } from '@/lib/walks/walk';
+import { SIDE_LABELS, type WalkingOrder } from '@/lib/walks/walk';
 
 const FILTERS: Record<WalkingOrder['filter'], string> = {
   all: 'All',
   to_do: 'To do',
   not_at_home: 'Not at home',
 };
-const SIDES: Record<WalkingOrder['side'], string> = { both: 'Both sides', odd: 'Odd', even: 'Even' };
 const DIRECTIONS = { forward: 'Forward', reversed: 'Reversed' };
 
 interface WalkControlsProps {
@@ -31,7 +30,7 @@ function OrderChoices({ order: opening, onChoose }: WalkControlsProps): ReactNod
       <ChoiceField
         grow
         label="Side"
-        options={SIDES}
+        options={SIDE_LABELS}
         value={order.side}
         onChange={(side) => choose({ side })}
       />
@@ -57,8 +56,8 @@ export function WalkControls({
   const direction = reversed ? 'reversed' : 'forward';
   const arrow = hasSides
     ? {
-        label: side === 'both' ? 'Both' : SIDES[side],
-        'aria-label': `Walking order: ${SIDES[side]}, ${direction}`,
+        label: side === 'both' ? 'Both' : SIDE_LABELS[side],
+        'aria-label': `Walking order: ${SIDE_LABELS[side]}, ${direction}`,
         onPress: () =>
           openSheet({ title: 'Walking order', content: <OrderChoices order={order} onChoose={onChoose} /> }),
       }

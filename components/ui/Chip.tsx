@@ -20,7 +20,7 @@ export function Chip({ label, glyph, isOn, isChrome, style, ...rest }: ChipProps
   const styles = useStyles();
   const color = isOn ? 'brand' : 'secondary';
   return (
-    <Touchable style={[styles.target, style]} {...rest}>
+    <Touchable meaning={label} style={[styles.target, style]} {...rest}>
       <Row gap="xs" style={[styles.pill, isOn && styles.on]}>
         {glyph && <Icon glyph={glyph} size={16} color={color} />}
         {label !== '' && (

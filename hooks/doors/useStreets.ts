@@ -1,6 +1,6 @@
 import { useRecords } from '@/hooks/records/useRecords';
 import { streetProgress, type Progress } from '@/lib/doors/progress';
-import { orderedStreets } from '@/lib/places/order';
+import { namedBuildings, orderedStreets } from '@/lib/places/order';
 import type { Street } from '@/lib/records/types';
 
 export function useStreetsOf(territoryId: string): readonly Street[] {
@@ -9,4 +9,8 @@ export function useStreetsOf(territoryId: string): readonly Street[] {
 
 export function useStreetProgress(streetId: string): Progress {
   return useRecords((records) => streetProgress(records, streetId));
+}
+
+export function useHasHousesToSort(streetId: string): boolean {
+  return useRecords((records) => namedBuildings(records, streetId).length > 1);
 }

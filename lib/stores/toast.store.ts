@@ -16,13 +16,13 @@ interface ToastState {
   toast?: ToastContent;
   /** The toasts of taps made one after another, ending with the one in view. */
   run: readonly ToastContent[];
-  /** The bar of buttons at the foot of the screen in view, which a toast must stay above. */
-  bar?: { height: number };
+  /** The bars of buttons stacked at the foot of the screen in view, which a toast must stay above. */
+  bars: readonly { height: number }[];
   /** The side of a split view that toasts keep to. */
   pane?: { left: number };
 }
 
-export const useToastStore = create<ToastState>(() => ({ run: [] }));
+export const useToastStore = create<ToastState>(() => ({ run: [], bars: [] }));
 
 export function showToast(
   message: string,
@@ -62,8 +62,8 @@ export function takeToastAction(action: ToastAction): void {
 /** Keeps toasts above a bar of this height. Returns how to stop. */
 export function keepToastsAbove(height: number): () => void {
   const bar = { height };
-  useToastStore.setState({ bar });
-  return () => useToastStore.setState((state) => (state.bar === bar ? { bar: undefined } : state));
+  useToastStore.setState(({ bars }) => ({ bars: [...bars, bar] }));
+  return () => useToastStore.setState(({ bars }) => ({ bars: bars.filter((other) => other !== bar) }));
 }
 
 /** Keeps toasts in the pane that begins here. Returns how to stop. */
