@@ -15,7 +15,7 @@ import { isPlaceholder } from '@/lib/places/otherCalls';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { House } from '@/lib/records/types';
 
-export function HouseForm({ house }: { house: House }): ReactNode {
+export function HouseForm({ house, startsAtNote }: { house: House; startsAtNote: boolean }): ReactNode {
   const { id, lat = '', lng = '' } = house;
   const place = useRecords((records) => placeOf(records, id));
   const address = streetAddress(place);
@@ -48,12 +48,17 @@ export function HouseForm({ house }: { house: House }): ReactNode {
       )}
       <TextField
         rule={FIELDS.houses.notes}
-        placeholder="Dog in the garden, use the side door"
+        autoFocus={startsAtNote}
+        placeholder="Such as “Use the side door”"
         hint="Private. It is shared only when you include notes."
         {...form.field('notes')}
       />
       {hasAddress && (
-        <LocationField field={pinField} place={place} address={lookupAddress({ ...place, house: form.values })} />
+        <LocationField
+          field={pinField}
+          place={place}
+          address={lookupAddress({ ...place, house: form.values })}
+        />
       )}
     </FormScreen>
   );

@@ -18,13 +18,14 @@ export function HouseSummary({ house }: { house: House }): ReactNode {
   const { id, notes } = house;
   const summary = useRecords((records) => houseSummary(records, id));
   const edit = (): void => goTo('/house/[id]/edit', { id });
+  const editNote = (): void => goTo('/house/[id]/edit', { id, focus: 'notes' });
   return (
     <>
       <Row spread wrap>
         <StatusChip summary={summary} />
         <Row wrap style={{ maxWidth: '100%' }}>
           {coordinatesOf(house) && <Chip glyph="pin" label="Pinned" isChrome onPress={edit} />}
-          <Chip glyph="note" label={notes ? 'Edit note' : 'Add a note'} isChrome onPress={edit} />
+          <Chip glyph="note" label={notes ? 'Edit note' : 'Add a note'} isChrome onPress={editNote} />
         </Row>
       </Row>
       {!!notes && (

@@ -12,8 +12,14 @@ import { FIELDS } from '@/lib/records/fields/table';
 import type { Street } from '@/lib/records/types';
 import { addedIds, type Receipt } from '@/lib/storage/repository';
 
+interface StreetFormProps {
+  territoryId: string;
+  street?: Street;
+  startsAtNote?: boolean;
+}
+
 /** Edits the street, or adds one to the territory and opens it. */
-export function StreetForm({ territoryId, street }: { territoryId: string; street?: Street }): ReactNode {
+export function StreetForm({ territoryId, street, startsAtNote }: StreetFormProps): ReactNode {
   const territoryName = useRecords((records) => records.get('territories', territoryId)?.name);
   const form = useForm({
     form: 'street',
@@ -44,13 +50,14 @@ export function StreetForm({ territoryId, street }: { territoryId: string; stree
     >
       <TextField
         rule={FIELDS.streets.name}
-        autoFocus={!street}
+        autoFocus={!startsAtNote}
         autoCapitalize="words"
         onSubmitEditing={submit}
         {...form.field('name')}
       />
       <TextField
         rule={FIELDS.streets.notes}
+        autoFocus={startsAtNote}
         placeholder="Optional, such as where to park"
         hint="Private. It is shared only when you include notes."
         {...form.field('notes')}

@@ -58,8 +58,8 @@ test('the visit form preselects nothing, shows the last note and judges the time
   await app.fill({ 'Date and time': '2027-01-08T10:00' });
   await app.tap('Save');
   await expect(app.page.getByRole('alert')).toHaveText([
-    'Choose an outcome',
     'A visit cannot be in the future',
+    'Choose an outcome',
   ]);
 
   await app.fill({ 'Date and time': '2026-11-30T10:00' });

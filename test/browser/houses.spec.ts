@@ -57,9 +57,7 @@ test('two taps on one arrow move a street twice', async ({ app }) => {
 test('a named house is dragged into place', async ({ app, page }) => {
   const records = elmStreet(3);
   ['Ash', 'Barn', 'Croft'].forEach((number, index) => (records.houses[index].number = number));
-  await app.open('/street/elm', records);
-  await app.tap('Street options', 'Sort named houses');
-  await app.readyForTaps();
+  await app.open('/street/elm/order', records);
   await app.part('drag-Ash').hover();
   const { x, y, height } = (await app.part('drag-Croft').boundingBox())!;
   await page.mouse.down();
