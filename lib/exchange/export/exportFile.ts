@@ -3,7 +3,7 @@ import type { Records } from '@/lib/records/records';
 import type { FileFormat, OutgoingFile } from '@/lib/services/files';
 
 import { writeCsv } from './csv';
-import { writeJson } from './json';
+import { prepareTree, writeJson } from './json';
 import { fileName } from './names';
 import { writeReport } from './report/writeReport';
 import type { ExportOptions } from './scope';
@@ -11,7 +11,10 @@ import { exportTree } from './tree';
 
 const WRITERS: Record<FileFormat, (records: Records, options: ExportOptions) => Steps<string>> = {
   csv: writeCsv,
-  json: (records, options) => writeJson(exportTree(records, options)),
+  *json(records, options) {
+    yield* prepareTree(records, options);
+    return yield* writeJson(exportTree(records, options));
+  },
   pdf: writeReport,
 };
 

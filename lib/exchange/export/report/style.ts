@@ -8,7 +8,7 @@ const { text, secondary, quiet, border, sunken, surface, brand, danger, tones } 
 export const STYLE = new Markup(`
 @page { margin: 14mm 16mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${quiet} } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { font: 9.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${text}; background: ${surface}; overflow-wrap: anywhere }
+body { padding: 0 1px; font: 9.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${text}; background: ${surface}; overflow-wrap: anywhere }
 section + section { break-before: page }
 
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 6mm; padding-bottom: 3.5mm; border-bottom: 1.5pt solid ${brand} }
