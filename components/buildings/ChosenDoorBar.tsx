@@ -42,13 +42,7 @@ export function ChosenDoorBar({ house, width }: { house: House; width: number })
         </Touchable>
       }
       buttons={(layout) => (
-        <HouseButtons
-          {...layout}
-          house={house}
-          door={unitLabel(house)}
-          isQuiet={!isToDo(summary.status)}
-          movesOn
-        />
+        <HouseButtons {...layout} house={house} door={unitLabel(house)} isQuiet={!isToDo(summary.status)} />
       )}
     />
   );

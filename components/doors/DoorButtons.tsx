@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { Icon, type Glyph } from '@/components/ui/Icon';
@@ -6,12 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TYPE, type ColorName } from '@/constants/theme';
 import { useTextScale } from '@/hooks/layout/useTextScale';
+import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 import type { RowShape } from './rowShape';
 
 export interface ButtonsLayout {
   shape: RowShape;
+  /** In a bar, where after a tap they stand for the next door. */
   isChrome?: boolean;
 }
 
@@ -46,6 +48,16 @@ export function DoorButtons({
 }: DoorButtonsProps): ReactNode {
   const styles = useStyles();
   const isNarrow = layout.shape === 'narrow';
+  const wasPressed = useRef(false);
+  useLayoutEffect(() => {
+    if (wasPressed.current && layout.isChrome) ignoreSecondTap();
+    wasPressed.current = false;
+  }, [door, layout.isChrome]);
+
+  const logNotAtHome = (): void => {
+    wasPressed.current = true;
+    onNotAtHome();
+  };
 
   const button = (
     label: string,
@@ -69,7 +81,7 @@ export function DoorButtons({
   };
   return (
     <View style={[styles.pair, useButtonsSize(layout)]}>
-      {button('Not at home', 'notAtHome', 'text', onNotAtHome)}
+      {button('Not at home', 'notAtHome', 'text', logNotAtHome)}
       {button('Answered', 'conversation', 'brand', onAnswered)}
     </View>
   );

@@ -25,7 +25,7 @@ interface DoorListProps {
   items: readonly Item[];
   width: number;
   /** Keeps the list's place, and says where it starts. */
-  walk?: Pick<DoorsInOrder, 'startAtId' | 'revealed' | 'notePlace'>;
+  walk: Partial<Pick<DoorsInOrder, 'startAtId' | 'revealed' | 'notePlace'>>;
   selectedIds: ReadonlySet<string> | undefined;
   onSelect: BeginSelecting;
   showsTries?: boolean;
@@ -43,7 +43,7 @@ function doorsOf(item: Item | undefined): readonly House[] {
 export function DoorList({
   items,
   width,
-  walk,
+  walk: { startAtId, revealed, notePlace },
   selectedIds,
   onSelect,
   showsTries,
@@ -56,9 +56,8 @@ export function DoorList({
   const toastRoom = useToastRoom();
   const indexOf = (houseId: string | undefined): number =>
     houseId === undefined ? -1 : items.findIndex((item) => doorsOf(item).some(({ id }) => id === houseId));
-  const [startIndex] = useState(() => indexOf(walk?.startAtId));
+  const [startIndex] = useState(() => indexOf(startAtId));
 
-  const revealed = walk?.revealed;
   const reveal = useEffectEvent((houseId: string) =>
     bringIntoView(list.current, indexOf(houseId), toastRoom),
   );
@@ -95,7 +94,7 @@ export function DoorList({
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => {
           const top = nativeEvent.contentOffset.y > 0 ? list.current?.getFirstVisibleIndex() : undefined;
-          walk?.notePlace(doorsOf(items[top ?? -1])[0]?.id);
+          notePlace?.(doorsOf(items[top ?? -1])[0]?.id);
         }}
         renderItem={({ item }) => draw(item)}
         ListHeaderComponent={header}

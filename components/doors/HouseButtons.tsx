@@ -8,7 +8,6 @@ import { goTo } from '@/hooks/navigation/go';
 import { useRepository } from '@/hooks/records/useRepository';
 import { addressOf } from '@/lib/places/address';
 import type { House } from '@/lib/records/types';
-import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 
 import { openAnsweredSheet } from './AnsweredSheet';
 import { DoorButtons, useButtonsSize, type ButtonsLayout } from './DoorButtons';
@@ -18,16 +17,10 @@ interface HouseButtonsProps extends ButtonsLayout {
   /** Names the door for a screen reader. */
   door: string;
   isQuiet: boolean;
-  /** After a tap they stand for another door, which the second half of a double tap must not log. */
-  movesOn?: boolean;
 }
 
 /** A listed door's buttons. A do-not-call gets a warning of the same size instead. */
-export const HouseButtons = memo(function HouseButtons({
-  house,
-  movesOn,
-  ...look
-}: HouseButtonsProps): ReactNode {
+export const HouseButtons = memo(function HouseButtons({ house, ...look }: HouseButtonsProps): ReactNode {
   const { records } = useRepository();
   const log = useQuickLog();
   const size = useButtonsSize(look);
@@ -43,10 +36,7 @@ export const HouseButtons = memo(function HouseButtons({
   return (
     <DoorButtons
       {...look}
-      onNotAtHome={() => {
-        if (movesOn) ignoreSecondTap();
-        return log(houseId, 'not_at_home');
-      }}
+      onNotAtHome={() => log(houseId, 'not_at_home')}
       onAnswered={() =>
         openAnsweredSheet(addressOf(records, houseId), {
           houseId,

@@ -62,7 +62,7 @@ export function StreetPane({
   let bar: ReactNode;
   if (selection) bar = <SelectBar selection={selection} />;
   else if (addsAsIWalk || !hasHouses) bar = <NextDoorBar street={street} walk={walk} width={width} />;
-  else if (territory && !isOtherCalls(territory)) bar = <StreetTotals streetId={street.id} />;
+  else bar = <StreetTotals streetId={street.id} showsProgress={!territory || !isOtherCalls(territory)} />;
 
   return (
     <Column fill>
@@ -86,6 +86,7 @@ export function StreetPane({
           footer={selection ? undefined : footer}
         />
       )}
+      {rows.length === 0 && <StreetNote street={street} />}
       {rows.length === 0 && hasHouses && <NoDoorsShown walk={walk} />}
       {!hasHouses && (
         <Page>

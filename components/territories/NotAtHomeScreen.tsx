@@ -49,7 +49,7 @@ function Total({ territoryId, filter }: { territoryId: string; filter: TriesFilt
 }
 
 export function NotAtHomeScreen({ territory }: { territory: Territory }): ReactNode {
-  const { filter, choose, rows, shown } = useNotAtHomes(territory.id);
+  const { filter, choose, rows, shown, revealed } = useNotAtHomes(territory.id);
   const [selection, select] = useSelection(shown);
   const width = useSafeWidth();
   const hasAny = rows.length > 0 || filter !== 'all';
@@ -69,6 +69,7 @@ export function NotAtHomeScreen({ territory }: { territory: Territory }): ReactN
           key={filter}
           items={rows}
           width={width}
+          walk={{ revealed }}
           selectedIds={selection?.ids}
           onSelect={select}
           showsTries

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { VisitedBar } from '@/components/progress/VisitedBar';
+import { CardSlice } from '@/components/ui/CardSlice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -39,42 +40,47 @@ export function StreetRow({
   const { fontScale } = useLook();
   const progress = useStreetProgress(street.id);
   return (
-    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last, isChosen && styles.chosen]}>
-      <Touchable onPress={() => onChoose(street.id)} style={styles.content}>
-        <Row spread wrap style={styles.words}>
-          <Text weight="semibold" color={isChosen ? 'brand' : 'text'}>
-            {street.name}
-          </Text>
-          <Text size="caption" color="secondary">
-            {countedRecords(progress.houses, 'houses')}
-            {showsProgress && progress.houses > 0 && ` · ${leftToDo(progress)}`}
-          </Text>
-        </Row>
-        {showsProgress && (
-          <Row gap="xs">
-            <Column fill>
-              <VisitedBar progress={progress} />
-            </Column>
-            <Text
-              size="caption"
-              color="secondary"
-              style={[styles.percent, { width: PERCENT_WIDTH * fontScale }]}
-            >
-              {percentVisited(progress)}%
+    <View style={isLast && styles.last}>
+      <CardSlice isFirst={isFirst} isLast={isLast}>
+        <Touchable onPress={() => onChoose(street.id)} style={[styles.content, isChosen && styles.chosen]}>
+          <Row spread wrap style={styles.words}>
+            <Text weight="semibold" color={isChosen ? 'brand' : 'text'}>
+              {street.name}
+            </Text>
+            <Text size="caption" color="secondary">
+              {countedRecords(progress.houses, 'houses')}
+              {showsProgress && progress.houses > 0 && ` · ${leftToDo(progress)}`}
             </Text>
           </Row>
-        )}
-      </Touchable>
+          {showsProgress && (
+            <Row gap="xs">
+              <Column fill>
+                <VisitedBar progress={progress} />
+              </Column>
+              <Text
+                size="caption"
+                color="secondary"
+                style={[styles.percent, { width: PERCENT_WIDTH * fontScale }]}
+              >
+                {percentVisited(progress)}%
+              </Text>
+            </Row>
+          )}
+        </Touchable>
+      </CardSlice>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  slice: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { marginBottom: SPACE.md, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  last: { marginBottom: SPACE.md },
   chosen: { backgroundColor: colors.tint },
-  content: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  content: {
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    marginHorizontal: -SPACE.md,
+    borderRadius: RADIUS.card - SPACE.xs,
+  },
   words: { rowGap: 0 },
   percent: { textAlign: 'right' },
 }));

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useOnAdded } from '@/hooks/layout/useOnAdded';
 import { useRepository } from '@/hooks/records/useRepository';
 import { cursorAt, followVisits, nextToDo } from '@/lib/doors/cursor';
 import type { House } from '@/lib/records/types';
@@ -30,5 +31,6 @@ export function useChosenDoor(
     ({ id }: House) => setCursor(({ from }) => cursorAt(records, id, from)),
     [records],
   );
+  useOnAdded(shown, choose);
   return [chosen, choose];
 }

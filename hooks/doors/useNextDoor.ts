@@ -14,8 +14,8 @@ import { FLAG_WARNING } from '@/lib/format/words';
 import { streetAddress } from '@/lib/places/address';
 import { FIELDS } from '@/lib/records/fields/table';
 import { textProblem } from '@/lib/records/limits';
-import type { House, Outcome, Street } from '@/lib/records/types';
-import { confirm, ignoreSecondTap } from '@/lib/stores/overlay.store';
+import type { Outcome, Street } from '@/lib/records/types';
+import { confirm } from '@/lib/stores/overlay.store';
 
 import { confirmDoNotCall } from './confirmDoNotCall';
 import { useQuickLog, useSaveVisit } from './useQuickLog';
@@ -64,8 +64,6 @@ export function useNextDoor(street: Street, { reveal, setAddsAsIWalk }: StreetWa
   };
 
   const moveOn = (): void => {
-    // The same button is about to stand for the door after.
-    ignoreSecondTap();
     setTyped(undefined);
     setRefusedText(undefined);
     setAddsAsIWalk(true);

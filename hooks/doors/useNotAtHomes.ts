@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useNow } from '@/hooks/clock/useClock';
+import { useOnAdded } from '@/hooks/layout/useOnAdded';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
 import { currentInstant } from '@/lib/basics/instants';
@@ -10,22 +11,30 @@ import { notAtHomeTotal } from '@/lib/format/doorWords';
 import { orderedHouses, orderedStreets } from '@/lib/places/order';
 import type { House, Street } from '@/lib/records/types';
 
-interface NotAtHomes {
+import type { DoorsInOrder } from './useWalk';
+
+interface NotAtHomes extends Pick<DoorsInOrder, 'shown' | 'revealed'> {
   filter: TriesFilter;
   choose: (filter: TriesFilter) => void;
   /** Each street, followed by its doors. */
   rows: readonly (Street | House)[];
-  shown: readonly House[];
 }
+
+const withTheirStreets = (houses: readonly House[]): string[] =>
+  houses.flatMap(({ id, streetId }) => [id, streetId]);
 
 /** The doors that passed the filter when it was chosen, so that none leaves under the thumb, and their streets' do-not-calls. */
 export function useNotAtHomes(territoryId: string): NotAtHomes {
   const { records } = useRepository();
-  const passing = (filter: TriesFilter): { filter: TriesFilter; ids: ReadonlySet<string> } => {
-    const houses = notAtHomesIn(records, territoryId, filter, currentInstant());
-    return { filter, ids: new Set(houses.flatMap(({ id, streetId }) => [id, streetId])) };
-  };
-  const [{ filter, ids }, setPassed] = useState(() => passing('all'));
+  const passing = (chosen: TriesFilter): House[] =>
+    notAtHomesIn(records, territoryId, chosen, currentInstant());
+  const [filter, setFilter] = useState<TriesFilter>('all');
+  const [ids, setIds] = useState(() => new Set(withTheirStreets(passing(filter))));
+  const [revealed, setRevealed] = useState<NotAtHomes['revealed']>();
+  // An Undo can give work back to a door that the filter has tidied away.
+  const returned = useRecords(() => passing(filter).filter(({ id }) => !ids.has(id)));
+  useOnAdded(returned, () => setIds(new Set([...ids, ...withTheirStreets(returned)])));
+
   // Logging a visit changes neither of these, so a tap does not build the list again.
   const streets = useRecords(() => orderedStreets(records, territoryId).filter(({ id }) => ids.has(id)));
   const houseLists = useRecords(() => streets.map(({ id }) => orderedHouses(records, id)));
@@ -37,7 +46,14 @@ export function useNotAtHomes(territoryId: string): NotAtHomes {
       shown: doors.flat(),
     };
   }, [streets, houseLists, ids]);
-  return { ...lists, filter, choose: (chosen) => setPassed(passing(chosen)) };
+  useOnAdded(lists.shown, ({ id }) => setRevealed({ houseId: id }), filter);
+
+  const choose = (chosen: TriesFilter): void => {
+    setFilter(chosen);
+    setIds(new Set(withTheirStreets(passing(chosen))));
+    setRevealed(undefined);
+  };
+  return { ...lists, filter, choose, revealed };
 }
 
 /** A sentence that counts the doors still passing the filter. */

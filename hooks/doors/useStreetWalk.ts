@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { useOnAdded } from '@/hooks/layout/useOnAdded';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
 import { rowsOf, type Building } from '@/lib/doors/buildings';
@@ -28,7 +27,6 @@ export function useStreetWalk({ id, territoryId }: Street, resumeAtId?: string):
   const memory = useWalkMemory(scope);
   const [addsAsIWalk, setAdds] = useState(() => recalledWalk(records, scope).addsAsIWalk ?? false);
   const rows = useMemo(() => rowsOf(houses, walk.shown), [houses, walk.shown]);
-  useOnAdded(houses, walk.reveal);
 
   const setAddsAsIWalk = (isOn: boolean): void => {
     if (isOn === addsAsIWalk) return;

@@ -1,8 +1,10 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { useOnAdded } from '@/hooks/layout/useOnAdded';
+import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
-import { hiddenByFilter, housesToWalk, isOnSide, nearestShown } from '@/lib/doors/walking';
+import { hiddenByFilter, housesToWalk, isOnSide, nearestShown, passesFilter } from '@/lib/doors/walking';
 import { openingWalk, type WalkScope } from '@/lib/doors/walkMemory';
 import type { House } from '@/lib/records/types';
 import type { WalkingOrder } from '@/lib/walks/walk';
@@ -61,14 +63,24 @@ export function useWalk(scope: WalkScope, houses: readonly House[], resumeAtId?:
     memory.keep({ order, placeId: placeId.current });
   };
 
+  const passesAgain = (id: string): boolean =>
+    view.hidden.has(id) && !!records.get('houses', id) && passesFilter(records, id, view.order.filter);
+
   const reveal: DoorsInOrder['reveal'] = (house) => {
     const order: WalkingOrder = isOnSide(house, view.order.side)
       ? view.order
       : { ...view.order, side: 'both' };
-    const hidden = new Set([...view.hidden].filter((id) => id !== house.id));
+    const hidden = new Set([...view.hidden].filter((id) => id !== house.id && !passesAgain(id)));
     setView({ ...view, order, hidden, revealed: { houseId: house.id } });
     if (order !== view.order) memory.keep({ order });
   };
+
+  useOnAdded(houses, reveal);
+  // An Undo can give work back to a door that the filter has tidied away.
+  useOnAdded(
+    useRecords(() => houses.filter(({ id }) => passesAgain(id))),
+    reveal,
+  );
 
   const notePlace = useCallback(
     (houseId: string | undefined) => {

@@ -1,17 +1,26 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-/** Reports the first of the items that were added or restored, as soon as their screen is in view. */
-export function useOnAdded<T extends { id: string }>(items: readonly T[], onAdded: (first: T) => void): void {
+/**
+ * Reports the first of the items that were added or restored, as soon as their screen is in view.
+ * Those that come with a change of `filter` are not new.
+ */
+export function useOnAdded<T extends { id: string }>(
+  items: readonly T[],
+  onAdded: (first: T) => void,
+  filter?: string,
+): void {
   const isFocused = useIsFocused();
-  const seen = useRef(items);
+  const seen = useRef({ items, filter });
   const report = useEffectEvent(onAdded);
 
   useEffect(() => {
-    if (!isFocused || seen.current === items) return;
-    const known = new Set(seen.current.map(({ id }) => id));
-    seen.current = items;
+    if (!isFocused) return;
+    const before = seen.current;
+    seen.current = { items, filter };
+    if (before.items === items || before.filter !== filter) return;
+    const known = new Set(before.items.map(({ id }) => id));
     const first = items.find(({ id }) => !known.has(id));
     if (first) report(first);
-  }, [items, isFocused]);
+  }, [items, filter, isFocused]);
 }

@@ -1,8 +1,9 @@
+import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
 import { compareStrings, nameKey, plainDigits } from '@/lib/basics/text';
 import { houseLabel } from '@/lib/places/address';
 import { orderedHouses } from '@/lib/places/order';
 import { cachedById, type Records } from '@/lib/records/records';
-import type { House } from '@/lib/records/types';
+import type { House, HouseNumber } from '@/lib/records/types';
 
 import { buildingNumbered, type Building } from './buildings';
 import { houseSummary } from './status';
@@ -87,18 +88,28 @@ export function doorAfter(records: Records, streetId: string, text: string): str
   return passed ? following(records, streetId, passed, lastTwoNumbers(records, streetId)[0]) : '';
 }
 
+/** A do-not-call at 12A must be found under "12 a", and in another script's digits. */
+function looseKey(label: string): string {
+  return nameKey(plainDigits(label)).replace(/ (?=\D)|(\D) /g, '$1');
+}
+
+const byLooseKey = cachedByIdentity(
+  (street: readonly House[]) =>
+    new Map<string, HouseNumber>([
+      ...street.map(({ number }) => [looseKey(number), { number }] as const),
+      ...street.map((house) => [looseKey(houseLabel(house)), house] as const),
+    ]),
+);
+
 /** What the street already has under this text: one house, or the flats that share it as their number. */
 export function doorNamed(
   records: Records,
   streetId: string,
   text: string,
 ): { house?: House; flats?: Building } {
-  const building = buildingNumbered(records, streetId, text);
-  if (building) {
-    const house = building.houses.find(({ unit }) => unit === undefined);
-    return house ? { house } : { flats: building };
-  }
-  const key = nameKey(text);
-  const isThatFlat = (house: House): boolean => !!house.unit && nameKey(houseLabel(house)) === key;
-  return { house: key.includes(' ') ? orderedHouses(records, streetId).find(isThatFlat) : undefined };
+  const exact = buildingNumbered(records, streetId, text);
+  const like = exact ? undefined : byLooseKey(orderedHouses(records, streetId)).get(looseKey(text));
+  const building = like ? buildingNumbered(records, streetId, like.number) : exact;
+  const house = building?.houses.find(({ unit }) => unit === like?.unit);
+  return house ? { house } : { flats: building };
 }

@@ -13,18 +13,19 @@ export function isOnSide({ number }: House, side: WalkingOrder['side']): boolean
   return lastDigit === undefined || (Number(lastDigit) % 2 === 1) === (side === 'odd');
 }
 
+export function passesFilter(records: Records, houseId: string, filter: WalkingOrder['filter']): boolean {
+  if (filter === 'all') return true;
+  const { status } = houseSummary(records, houseId);
+  return status === 'do_not_call' || (filter === 'to_do' ? isToDo(status) : status === filter);
+}
+
 /** The houses that a status filter leaves out, as things stand now. */
 export function hiddenByFilter(
   records: Records,
   houses: readonly House[],
   filter: WalkingOrder['filter'],
 ): Set<string> {
-  if (filter === 'all') return new Set();
-  const isHidden = (id: string): boolean => {
-    const { status } = houseSummary(records, id);
-    return status !== 'do_not_call' && !(filter === 'to_do' ? isToDo(status) : status === filter);
-  };
-  return new Set(houses.map(({ id }) => id).filter(isHidden));
+  return new Set(houses.map(({ id }) => id).filter((id) => !passesFilter(records, id, filter)));
 }
 
 /** A do-not-call is a warning to whoever walks the street, so it shows even if flagged after filtering. */

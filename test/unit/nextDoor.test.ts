@@ -63,10 +63,12 @@ test('one Undo takes back the visit, the house and the guess', async () => {
   expect(guessNextDoor(records, streetId)).toBe('6');
 });
 
-test('typed text finds a house whatever its case, a flat by its label, and flats by their number', async () => {
+test('typed text finds a house however it is written, a flat by its label, and flats by their number', async () => {
   const { repository, records, streetId } = await streetWith(['12A']);
   repository.save(addHouses(streetId, [{ number: '14', unit: '2' }]));
-  expect(doorNamed(records, streetId, ' 12a ').house?.number).toBe('12A');
+  for (const text of [' 12a ', '12 a', '١٢A'])
+    expect(doorNamed(records, streetId, text).house?.number).toBe('12A');
+  expect(doorNamed(records, streetId, '1 4')).toEqual({});
   expect(doorNamed(records, streetId, '14 Unit 2').house?.unit).toBe('2');
   expect(doorNamed(records, streetId, '14')).toEqual({ flats: expect.objectContaining({ number: '14' }) });
 });
