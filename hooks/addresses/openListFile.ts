@@ -13,8 +13,11 @@ export async function openListFile(
   text: string | undefined,
   report: ReportProgress,
 ): Promise<void> {
-  const pause = file.size > LARGE_LIST_BYTES ? (done: number) => reportAndDraw(report, done) : undefined;
-  await pause?.(0);
+  if (file.size > LARGE_LIST_BYTES) await reportAndDraw(report, 0);
+  const pause = (done: number): Promise<void> => {
+    report(done);
+    return new Promise((resolve) => setTimeout(resolve));
+  };
   offerListFile(await readListFile(file, text, pause));
   goTo('/import-addresses');
 }

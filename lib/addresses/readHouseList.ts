@@ -16,12 +16,14 @@ export interface HouseList {
   problem?: string;
 }
 
-const PLAIN_NUMBERS = /^[ \t]*\d+[a-z]?(?:[ \t]+\d+[a-z]?)+[ \t]*$/gim;
+const ENTRY = /[^,;\n]+/g;
+const PLAIN_NUMBERS = /^\d+[a-z]?(?: \d+[a-z]?)+$/i;
 
 function itemsOf(list: string): DoorItem[] {
   // Parted first, since a long run of them is no house's name and must not be refused as one.
-  const entries = listOfHouses(list.replace(PLAIN_NUMBERS, (run) => run.replace(/[ \t]+/g, ',')));
-  return entries.flatMap(({ number }) => onlyDoorsIn(tidy(number)) ?? { text: number });
+  const parted = (entry: string): string => (PLAIN_NUMBERS.test(entry) ? entry.replaceAll(' ', ',') : entry);
+  const entries = listOfHouses(list.replace(ENTRY, (entry) => parted(tidy(entry))));
+  return entries.flatMap(({ number }) => onlyDoorsIn(number) ?? { text: number });
 }
 
 /** One street's houses, as typed. Unlike in a message, any words between commas are a house's name. */

@@ -5,10 +5,16 @@ import { formatCount, listed } from '@/lib/format/words';
 export type Cell = string | Date;
 export type Row = readonly Cell[];
 
+export interface NumberedRow {
+  /** Its number in the spreadsheet. */
+  at: number;
+  cells: Row;
+}
+
 export interface Sheet {
   name: string;
-  /** Empty rows too, so that a row's place is its number in the spreadsheet. */
-  rows: readonly Row[];
+  /** Without the empty ones. */
+  rows: readonly NumberedRow[];
 }
 
 export const MAX_ROWS = 20_000;

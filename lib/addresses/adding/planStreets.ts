@@ -97,6 +97,7 @@ function planDoors(streetId: string, doors: readonly ListedDoor[], planning: Pla
     };
     if (unit) house.unit = unit;
     if (doNotCallSince && dayOf(doNotCallSince) <= dayOf(now)) house.doNotCallSince = doNotCallSince;
+    if (outcomes?.includes('do_not_call')) house.doNotCallSince = planning.loggedAt;
     if (notes) house.notes = notes;
     if (lat !== undefined) Object.assign(house, { lat, lng });
     const isNew = !findLocal(records, 'houses', id);

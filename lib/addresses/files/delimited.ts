@@ -3,7 +3,7 @@ import { parse } from 'papaparse';
 import { groupBy } from '@/lib/basics/groupBy';
 import { FileError } from '@/lib/exchange/format';
 
-import { checkRowCount, isFilled, MAX_TOP_ROWS, type Row } from '../sheet';
+import { checkRowCount, isFilled, MAX_TOP_ROWS, type NumberedRow } from '../sheet';
 import { headerScore } from '../table/findTable';
 
 /** Of two that fit alike, the earlier wins: a comma is also part of addresses and decimals. */
@@ -52,9 +52,9 @@ export function bestSeparator(text: string): Fit {
 }
 
 /** The rows of CSV, TSV or copied cells. Throws a `FileError`. */
-export function readDelimited(text: string, { separator } = bestSeparator(text)): Row[] {
-  const rows: Row[] = [];
-  let filled = 0;
+export function readDelimited(text: string, { separator } = bestSeparator(text)): NumberedRow[] {
+  const rows: NumberedRow[] = [];
+  let at = 0;
   // A space before an opening quote would make the quote part of the cell.
   const spacedQuote = new RegExp(`([${separator}]) +"(?!"[^${separator}\\n])`, 'g');
   const lines = text.replace(/\r\n?/g, '\n').replace(spacedQuote, '$1"');
@@ -64,15 +64,14 @@ export function readDelimited(text: string, { separator } = bestSeparator(text))
     // Its fast mode splits the whole text before the first row, which a refusal would have to wait for.
     fastMode: false,
     step: ({ data, errors }) => {
+      at += 1;
       // An open quote swallows the rows below, and any do-not-call among them.
       if (errors.length > 0 && (data.some((cell) => cell.includes('\n')) || errors.length > 1)) {
-        throw new FileError(
-          `Row ${rows.length + 1} has a quotation mark (") that is never closed. Remove it.`,
-        );
+        throw new FileError(`Row ${at} has a quotation mark (") that is never closed. Remove it.`);
       }
-      const row = data.map(unguarded);
-      if (isFilled(row)) filled += 1;
-      checkRowCount(rows.push(row) > MAX_LINES + 1 ? Infinity : filled - MAX_TOP_ROWS);
+      const cells = data.map(unguarded);
+      if (isFilled(cells)) rows.push({ at, cells });
+      checkRowCount(at > MAX_LINES + 1 ? Infinity : rows.length - MAX_TOP_ROWS);
     },
   });
   return rows;

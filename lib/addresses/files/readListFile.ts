@@ -5,7 +5,7 @@ import type { Sheet } from '../sheet';
 import type { ListFile } from '../source';
 import { tablesOf } from '../table/layouts';
 import { bestSeparator, readDelimited } from './delimited';
-import { checkUnpackedSize, readWorkbook } from './workbook';
+import { checkUnpackedSize, readWorkbook, type Pause } from './workbook';
 
 const ZIP_START = 'PK';
 const OLD_OFFICE_START = '\xd0\xcf';
@@ -28,10 +28,9 @@ function whyUnreadable(name: string, start: string): string {
     : `The file is neither UTF-8 text nor a workbook. ${WHAT_TO_PICK}`;
 }
 
-type Pause = Parameters<typeof readWorkbook>[1];
 type Incoming = Pick<IncomingFile, 'name' | 'size' | 'bytes'>;
 
-async function sheetsOf(file: Incoming, text: string | undefined, pause: Pause): Promise<Sheet[]> {
+async function sheetsOf(file: Incoming, text: string | undefined, pause?: Pause): Promise<Sheet[]> {
   if (text !== undefined && !text.includes('\0') && !text.startsWith('%PDF')) {
     return [{ name: '', rows: readDelimited(text) }];
   }

@@ -1,17 +1,22 @@
-import { unzipSync, zipSync, type Unzipped } from 'fflate';
+import { unzipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { FileError } from '@/lib/exchange/format';
 
-import { checkRowCount, MAX_TOP_ROWS, type Cell, type Sheet } from '../sheet';
-import { sheetExtent } from './sheetExtent';
+import { checkRowCount, isFilled, MAX_TOP_ROWS, type Cell, type NumberedRow, type Sheet } from '../sheet';
+import { SmallWorkbooks, type RawRow } from './SmallWorkbooks';
 
-export const MAX_UNPACKED_MEGABYTES = 50;
-const MAX_CELLS = 5_000_000;
-const NEEDED_PART = /^xl\/(_rels\/workbook\.xml\.rels|(worksheets\/)?[^/]+\.xml)$/;
+/** Lets the screen draw, and is told how far the reading has come from 0 to 1. */
+export type Pause = (done: number) => Promise<void>;
+
+const MAX_UNPACKED_MEGABYTES = 50;
+const ROWS_AT_A_TIME = 500;
+/** A value past column ZZ, up to which the library would fill in every row. */
+const FAR_CELL = /^r="[A-Z]{3}/;
+const NEEDED_PART =
+  /^xl\/(_rels\/workbook\.xml\.rels|(worksheets\/|workbook|styles|sharedStrings)[^/]*\.xml)$/i;
 /** What a spreadsheet shows of a number. The digits beyond are the noise of binary fractions. */
 const SHOWN_DIGITS = 15;
-const UNPACKED_SHARE = 0.3;
 
 export function checkUnpackedSize(bytes: number): void {
   if (bytes <= MAX_UNPACKED_MEGABYTES * 1_000_000) return;
@@ -33,19 +38,23 @@ function unpack(bytes: Uint8Array): Unzipped {
   return unzipSync(bytes, { filter: ({ name }) => NEEDED_PART.test(name) });
 }
 
-function checkParts(parts: Unzipped): void {
-  if (!parts['xl/workbook.xml']) {
-    throw new FileError('The file is not an Excel workbook. Save the list as XLSX or “CSV UTF-8”.');
+function lastValueOf({ cells }: RawRow): string {
+  const end = Math.max(cells.lastIndexOf('</v>'), cells.includes('</is>') ? cells.lastIndexOf('</is>') : 0);
+  return cells.slice(cells.lastIndexOf('r="', end));
+}
+
+function checkedRows(workbooks: SmallWorkbooks): RawRow[] {
+  const rows: RawRow[] = [];
+  const sheets = new Set<string>();
+  for (const row of workbooks.filledRows()) {
+    checkRowCount(rows.push(row) - sheets.add(row.path).size * MAX_TOP_ROWS);
+    if (FAR_CELL.test(lastValueOf(row))) {
+      throw new FileError(
+        `Row ${row.at} has a value far to the right of the list. Copy just the list into a new file.`,
+      );
+    }
   }
-  const extents = Object.entries(parts)
-    .filter(([name]) => name.startsWith('xl/worksheets/'))
-    .map(([, xml]) => sheetExtent(xml));
-  checkRowCount(extents.reduce((sum, { filledRows }) => sum + Math.max(0, filledRows - MAX_TOP_ROWS), 0));
-  if (extents.reduce((sum, { cells }) => sum + cells, 0) > MAX_CELLS) {
-    throw new FileError(
-      'The workbook has values far below or to the right of its list. Copy just the list into a new file.',
-    );
-  }
+  return rows;
 }
 
 function asCell(value: unknown): Cell {
@@ -57,25 +66,35 @@ function asCell(value: unknown): Cell {
   return value instanceof Date && !Number.isNaN(value.getTime()) ? value : '';
 }
 
-/** Throws a `FileError`. `pause` is awaited ahead of the parse, which cannot stop to let the screen draw. */
-export async function readWorkbook(
-  bytes: Uint8Array,
-  pause?: (done: number) => Promise<void>,
-): Promise<Sheet[]> {
+async function readSheets(workbooks: SmallWorkbooks, pause: Pause | undefined): Promise<Sheet[]> {
+  const rows = checkedRows(workbooks);
+  const sheets = new Map<string, NumberedRow[]>();
+  for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
+    if (start > 0) await pause?.(start / rows.length);
+    const lot = rows.slice(start, start + ROWS_AT_A_TIME);
+    for (const { sheet, data } of await readXlsxFile(workbooks.holding(lot))) {
+      const read = sheets.get(sheet) ?? [];
+      sheets.set(sheet, read);
+      data.forEach((values, index) => {
+        const cells = values.map(asCell);
+        if (isFilled(cells)) read.push({ at: lot[index]?.at ?? 0, cells });
+      });
+    }
+  }
+  return [...sheets].map(([name, read]) => ({ name, rows: read }));
+}
+
+/** Throws a `FileError`. */
+export async function readWorkbook(bytes: Uint8Array, pause?: Pause): Promise<Sheet[]> {
   try {
     const parts = unpack(bytes);
-    checkParts(parts);
-    await pause?.(UNPACKED_SHARE);
-    // The library inflates a large part in a Worker, which Hermes lacks. Stored parts need no inflating.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer as ArrayBuffer);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(asCell)) }));
+    if (parts['xl/workbook.xml']) return await readSheets(new SmallWorkbooks(parts), pause);
   } catch (error) {
     if (error instanceof FileError) throw error;
     throw new FileError(
       'The workbook is damaged or was cut short. Ask for it again, or save it anew as XLSX.',
-      {
-        cause: error,
-      },
+      { cause: error },
     );
   }
+  throw new FileError('The file is not an Excel workbook. Save the list as XLSX or “CSV UTF-8”.');
 }

@@ -74,7 +74,11 @@ export class LineReader {
       else if (part.kind === 'label') this.labelOnwards(part.label);
     });
     const { reading } = this;
-    if (isDoNotCall(reading.heading) && !this.line.text.endsWith(':') && this.parts.length > 1) {
+    if (
+      isDoNotCall(reading.heading) &&
+      !this.line.text.endsWith(':') &&
+      this.parts.length + reading.unused.length > 1
+    ) {
       return { ...reading, heading: undefined, missesDoNotCall: true };
     }
     return reading;

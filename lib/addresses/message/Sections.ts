@@ -11,10 +11,13 @@ interface Section {
   label: Exclude<Label, 'except'>;
   /** `line` is a label with doors of its own, which the next line may or may not carry on. */
   holds: 'nothing' | 'numbers' | 'addresses' | 'line';
+  start: Line;
 }
 
 /** Carries a heading such as "Do not call:" on to the lines below it, and asks where its end is unclear. */
 export class Sections {
+  /** Each "DNC" that stands alone and turned out to head nothing. It may be about the line above. */
+  readonly bareHeadings = new Set<Line>();
   private section: Section | undefined;
   private readonly streetsMet = new Set<string>();
 
@@ -35,7 +38,9 @@ export class Sections {
     const { section } = this;
     if (heading || clauses.some(({ label }) => label)) {
       const label = heading ?? clauses.find(({ items }) => items.length > 0)?.label;
-      this.section = label && label !== 'except' ? { label, holds: heading ? 'nothing' : 'line' } : undefined;
+      this.section =
+        label && label !== 'except' ? { label, holds: heading ? 'nothing' : 'line', start: line } : undefined;
+      if (isDoNotCall(heading) && !line.text.includes(':')) this.bareHeadings.add(line);
       return reading;
     }
     if (!section) return reading;
@@ -48,6 +53,7 @@ export class Sections {
       this.close();
       return reading;
     }
+    this.bareHeadings.delete(section.start);
     if (clauses.some(({ street }) => street)) section.holds = 'addresses';
     else if (section.holds !== 'addresses') section.holds = 'numbers';
     return { ...reading, clauses: clauses.map((clause) => ({ ...clause, label: section.label })) };
@@ -64,8 +70,7 @@ export class Sections {
       return mayGoOn ? undefined : false;
     }
     if (!isNewStreet) return followsGap && holds === 'numbers' ? undefined : true;
-    if (holds === 'nothing')
-      return (followsGap && this.streetsMet.size > 0) || hasRange(items) ? undefined : true;
+    if (holds === 'nothing') return this.streetsMet.size > 0 || hasRange(items) ? undefined : true;
     if (hasRange(items)) return followsGap || holds === 'numbers' ? false : undefined;
     return holds === 'addresses' && !followsGap ? true : undefined;
   }

@@ -3,7 +3,7 @@ import { splitTitle } from '../words/splitTitle';
 import { looksLikeStreet } from '../words/streets';
 import type { KnownPlaces } from './KnownPlaces';
 import type { Line } from './lines';
-import { partsOf } from './parts';
+import { partsOf, type Part } from './parts';
 import type { Title } from './titles';
 import { unquoted } from './tokens';
 import { isSignOff } from './vocabulary';
@@ -25,6 +25,10 @@ const FIRST_REPLY_LINE = /^(?:Do not call|Not at home):/i;
 const LAST_REPLY_LINE = /^New do not call:/i;
 const REPLY_LINE = /^(?:(?:New )?do not call|Not at home|Spoke):/i;
 const STREET_LINE = /^("(?:[^"]|"")+"|[^:"]+):(?: (.*))?$/;
+const NAME = '(?:\\w+|"(?:[^"]|"")+")';
+const DOOR = `${NAME}(?: unit ${NAME})?`;
+const WRITTEN_DOOR = new RegExp(`^${DOOR}$`);
+const WRITTEN_LIST = new RegExp(`^(?:(?:\\d+-\\d+ (?:odd|even|all)|(?=[\\d"])${DOOR})(?:, |$))*$`);
 const NOT_AT_HOME_TITLE = /^Not at home: (.+)$/i;
 const TRIED = /^(.+?) \(tried [^)]*\)(.*)$/i;
 const NONE = /^None(?: on .+)?$/i;
@@ -61,7 +65,7 @@ function partnerMessage(lines: readonly Line[]): OwnMessage | undefined {
 
 /** Release 1.0 wrote "5-7" and "Rose Cottage" without quotes. */
 function asOneDoor(label: string): string {
-  if (label.includes('"') && /^"|" *$/.test(label)) return label;
+  if (label.includes('"') && WRITTEN_DOOR.test(label)) return label;
   const [, number = label, unit] = /^(.+) unit (.+)$/i.exec(label) ?? [];
   const quote = (text: string): string => `"${text.replace(/["“”„«»]/g, '""')}"`;
   return unit === undefined ? quote(number) : `${quote(number)} unit ${quote(unit)}`;
@@ -115,15 +119,26 @@ function notAtHomeList(lines: readonly Line[], places: KnownPlaces): OwnMessage 
 function chosenDoors([title, ...rest]: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
   if (!title || rest.length === 0 || !rest.every(({ followsGap }) => followsGap)) return undefined;
   const named = splitTitle(title.typed);
+  const lines = rest
+    .flatMap((line) => asStreetLine(line) ?? [])
+    .filter(({ text }) => WRITTEN_LIST.test(text));
+  const parts = (text = ''): Part[] => partsOf(text, places.isStreet);
+  const isLabel = ({ street }: OwnLine): boolean =>
+    parts(street).at(-1)?.kind === 'label' || mentionsDoNotCall(street ?? '');
+  // "Oak Rd 1, 3" on top is one more street, and "Yew Hill" or "North 4" a title.
+  const doors = parts(named.name).flatMap((part) => (part.kind === 'doors' ? part.items : []));
+  const { kind } = places.recognise(named.name, false);
   const isTitle =
-    named.number ||
-    (places.recognise(named.name, false).kind === 'doubtful' && !/:|\d[-–, ]+\d/.test(named.name));
-  const lines = rest.flatMap((line) => asStreetLine(line) ?? []);
-  const hasLabel = ({ typed }: Line): boolean =>
-    partsOf(typed, places.isStreet).some(({ kind }) => kind === 'label');
-  return isTitle && lines.length === rest.length && ![title, ...lines].some(hasLabel)
-    ? { title: named, lines }
-    : undefined;
+    /^\d+$/.test(named.name) ||
+    (doors.length < 2 &&
+      !doors[0]?.range &&
+      (kind === 'doubtful' || (kind === 'street' && doors.length === 0)));
+  const fits =
+    lines.length === rest.length &&
+    !lines.some(isLabel) &&
+    !/:/.test(named.name) &&
+    parts(named.name).every((part) => part.kind !== 'label');
+  return fits && (named.number || isTitle) ? { title: named, lines } : undefined;
 }
 
 export function asOwnMessage(lines: readonly Line[], places: KnownPlaces): OwnMessage | undefined {

@@ -25,18 +25,20 @@ function bareDoorsIn(line: OwnLine | undefined, places: KnownPlaces): DoorItem[]
   return doors.length > 0 && parts.every(({ kind }) => kind !== 'name') ? doors : undefined;
 }
 
+function unplaced({ at, typed }: Line): LeftOut {
+  return { at, text: typed, cause: 'No door could be found for it', isDoNotCall: true };
+}
+
 function unusedIn(
-  { at, typed, text }: Line,
+  line: Line,
   { clauses, heading, unused, missesDoNotCall }: LineReading,
 ): LeftOut | undefined {
-  // Whatever went wrong above, a line that speaks of a do-not-call and marks none is never passed over.
-  const marksNone = !isDoNotCall(heading) && !clauses.some(({ label }) => isDoNotCall(label));
+  const { at, typed, text } = line;
+
   const rest = unused.join(' … ');
-  if (
-    missesDoNotCall ||
-    (marksNone && mentionsDoNotCall(rest) && (/\d/.test(rest) || !SAYS_NONE.test(rest)))
-  ) {
-    return { at, text: typed, cause: 'No door could be found for it', isDoNotCall: true };
+  const speaksOfOne = mentionsDoNotCall(rest) && (/\d/.test(rest) || !SAYS_NONE.test(rest));
+  if (missesDoNotCall || speaksOfOne) {
+    return unplaced(line);
   }
   if (unused.length === 0) return undefined;
   const isWhole = clauses.length === 0 && !heading && text !== '';
@@ -98,7 +100,9 @@ export function* readMessage(message: string, known: readonly KnownStreet[], ask
       streets.length > 0
         ? [{ key: '', name: title?.name, number: title?.number, town: title?.town, streets }]
         : [],
-    leftOut: [...leftOut, ...placer.leftOut].sort((a, b) => a.at - b.at),
+    leftOut: [...leftOut, ...[...sections.bareHeadings].map(unplaced), ...placer.leftOut].sort(
+      (a, b) => a.at - b.at,
+    ),
     remarks: [],
   };
 }

@@ -5,7 +5,7 @@ import { cellText, type Row } from '../sheet';
 import { UNIT_WORD } from '../words/doorWords';
 import { withoutDoNotCall } from '../words/doNotCall';
 import { quoted, tidy } from '../words/plain';
-import { sampleOf } from './findTable';
+import { isOwnExport, sampleOf } from './findTable';
 import { columnsWith, JOBS, type Job } from './jobs';
 import { layoutId, type Layout } from './layouts';
 import { orderOfDates, readListedDate, type DateOrder } from './listedDates';
@@ -20,6 +20,8 @@ const AS_AMOUNT = /^(\d{1,3}),(\d{3})(?:\.0+)?$|^(\d+)[.,]00?$/;
 
 /** Reads one value at a time from a table's rows. Columns that share a job are read as one. */
 export class RowCells {
+  /** Doorbook wrote it, so each cell is a house's number or unit exactly, however odd. */
+  readonly isExact: boolean;
   private readonly columns: Record<Job, number[]>;
   private readonly side: NumberSide;
   private readonly dateOrder: DateOrder | undefined;
@@ -29,6 +31,8 @@ export class RowCells {
       Job,
       number[]
     >;
+
+    this.isExact = isOwnExport(table);
 
     const addresses = this.columns.address.flatMap((column) => sampleOf(table, column));
     this.side = usualSide(addresses);
@@ -77,6 +81,7 @@ export class RowCells {
     const part = (job: Job, joint?: string): string =>
       isMarked ? withoutDoNotCall(this.text(cells, job, joint)) : this.text(cells, job, joint);
     const street = part('street');
+    if (this.isExact) return { street, number: part('number'), unit: part('unit') || undefined };
     const number = part('number', '').replace(AS_AMOUNT, '$1$2$3');
     const wholeText = street && number ? '' : part('address', ', ');
     const whole = wholeText ? splitAddress(wholeText, this.side) : undefined;

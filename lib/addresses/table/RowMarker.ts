@@ -1,8 +1,8 @@
-import { cellText, rowText, type Row } from '../sheet';
+import { cellText, rowText, type NumberedRow, type Row } from '../sheet';
 import { mentionsDoNotCall, saysOnlyDoNotCall, withoutDoNotCall } from '../words/doNotCall';
 import { quoted, squashed, tidy } from '../words/plain';
 import { remembering } from '../words/remembering';
-import { columnName, type NumberedRow } from './findTable';
+import { columnName } from './findTable';
 import { columnsWith } from './jobs';
 import type { Layout } from './layouts';
 import { isListedDate } from './listedDates';
@@ -63,7 +63,11 @@ export class RowMarker {
       section.lastRow = at;
       found.push(section.mark);
     }
-    return found.some(({ meaning }) => meaning === 'doNotCall') ? found : [...found, ...this.datesIn(cells)];
+    // Nothing else in a row needs asking about once its status says do not call.
+    const isFlagged = found.some(({ topic, meaning }) => topic === 'status' && meaning === 'doNotCall');
+    return isFlagged
+      ? found.filter(({ topic, suggested }) => topic === 'status' || suggested)
+      : [...found, ...this.datesIn(cells)];
   }
 
   private sectionMark(heading: string, where: string, suggested?: 'doNotCall'): Mark {

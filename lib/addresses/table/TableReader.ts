@@ -4,17 +4,16 @@ import { FIELDS } from '@/lib/records/fields/table';
 
 import type { Asker } from '../questions';
 import type { LeftOut, ListedDoor, TerritoryNames } from '../reading';
-import { cellText, rowText, type Row } from '../sheet';
+import { cellText, rowText, type NumberedRow, type Row } from '../sheet';
 import { mentionsDoNotCall, saysOnlyDoNotCall } from '../words/doNotCall';
 import { isHouseNumber } from '../words/doorWords';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
-import type { NumberedRow } from './findTable';
 import type { Layout } from './layouts';
 import type { Marks } from './Marks';
 import type { Remarks } from './Remarks';
 import { RowCells } from './RowCells';
-import { addressFault, BECAME_DATE } from './rowFaults';
+import { addressFault, BECAME_DATE, lengthFault } from './rowFaults';
 import { RowMarker } from './RowMarker';
 import type { SplitAddress } from './wholeAddress';
 
@@ -34,6 +33,8 @@ export interface Entry {
   town: string;
   street: string;
   door: ListedDoor;
+  /** From Doorbook's own CSV, where a number that also has units is still a door. */
+  isExact: boolean;
 }
 
 /** What the readers of a file's sheets share. */
@@ -83,7 +84,7 @@ export class TableReader {
   private readRow(row: NumberedRow, next: NumberedRow | undefined): Entry | undefined {
     const { at, cells } = row;
     if (this.repeatsHeader(cells)) return this.leaveOut(row, 'The headings again');
-    if (TOTAL.test(cellText(cells.find(Boolean))))
+    if (!this.values.isExact && TOTAL.test(cellText(cells.find(Boolean))))
       return this.leaveOut(row, 'A total', mentionsDoNotCall(rowText(cells)));
     if (this.takeAsHeading(row, next)) return undefined;
     this.followTerritory(row);
@@ -115,6 +116,7 @@ export class TableReader {
       town: this.values.text(cells, 'town'),
       street: address.street,
       door: this.doorOf(row, address, doNotCall),
+      isExact: this.values.isExact,
     };
   }
 
@@ -126,6 +128,7 @@ export class TableReader {
 
   private faultOf(cells: Row, own: SplitAddress, address: SplitAddress): string | undefined {
     if (this.values.becameDate(cells, 'number') || this.values.becameDate(cells, 'unit')) return BECAME_DATE;
+    if (own.street && this.values.isExact) return lengthFault(address);
     if (own.street || own.number) return addressFault(address);
     const isDescribed = this.values.note(cells) !== '' || this.values.pin(cells) !== 'none';
     return this.hasBorrowedStreet && isDescribed ? addressFault(address) : 'No street or number';

@@ -1,13 +1,7 @@
-import { cellText, isFilled, MAX_TOP_ROWS, type Row, type Sheet } from '../sheet';
+import { cellText, MAX_TOP_ROWS, type NumberedRow, type Row, type Sheet } from '../sheet';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
 import { isAddressSense, senseOf } from './headings';
-
-export interface NumberedRow {
-  /** Its number in the spreadsheet. */
-  at: number;
-  cells: Row;
-}
 
 /** A sheet's filled rows, parted at its header. */
 export interface Table {
@@ -58,22 +52,27 @@ function unknownStart(top: readonly NumberedRow[]): { start: number; hasHeader: 
 }
 
 export function findTable({ name, rows }: Sheet): Table {
-  const filled: NumberedRow[] = [];
-  rows.forEach((cells, index) => isFilled(cells) && filled.push({ at: index + 1, cells }));
-  const top = filled.slice(0, MAX_TOP_ROWS);
+  const top = rows.slice(0, MAX_TOP_ROWS);
   const scores = top.map(({ cells }) => headerScore(cells));
   const best = Math.max(0, ...scores);
   const { start, hasHeader } =
     best > 0 ? { start: scores.indexOf(best), hasHeader: true } : unknownStart(top);
-  const header = hasHeader ? filled[start]?.cells : undefined;
-  const width = filled.slice(start).reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const header = hasHeader ? rows[start]?.cells : undefined;
+  const width = rows.slice(start).reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   return {
     name,
-    titles: filled.slice(0, start),
+    titles: rows.slice(0, start),
     headings: Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, at) => tidy(cellText(header?.[at]))),
     isRecognised: best > 0,
-    body: filled.slice(hasHeader ? start + 1 : start),
+    body: rows.slice(hasHeader ? start + 1 : start),
   };
+}
+
+export function isOwnExport({ headings }: Table): boolean {
+  return headings
+    .join()
+    .toLowerCase()
+    .startsWith('territory,street,house,unit,status,lastvisitat,visit count');
 }
 
 const SAMPLE_SIZE = 200;

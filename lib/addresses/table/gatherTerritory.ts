@@ -60,7 +60,7 @@ export function gatherTerritory(
       book.addNumberless(street, { ...door, number: door.number || NO_NUMBER });
       continue;
     }
-    const isBuilding = !door.unit && withUnits.size > 0 && withUnits.has(buildingOf(entry));
+    const isBuilding = !door.unit && !entry.isExact && withUnits.size > 0 && withUnits.has(buildingOf(entry));
     if (isBuilding && !door.doNotCall) {
       const text = streetAddress({ house: door, street: { name: street } });
       leftOut.push({ at, sheet, text, cause: 'A building, whose units are listed', isDoNotCall: false });

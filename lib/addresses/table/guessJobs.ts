@@ -1,9 +1,9 @@
 import { isHouseNumber } from '../words/doorWords';
 import { looksLikeStreet } from '../words/streets';
-import { most, sampleOf, type Table } from './findTable';
+import { isOwnExport, most, sampleOf, type Table } from './findTable';
 import { senseOf, type Sense } from './headings';
 import { SHARED_JOBS, type Job } from './jobs';
-import { isTick, meaningOfStatus } from './meanings';
+import { isTick, isTickOrNo, meaningOfStatus } from './meanings';
 import { splitPin } from './pins';
 import { isWholeAddress } from './wholeAddress';
 
@@ -57,7 +57,7 @@ class Guess {
     });
     // With nothing else to mark them, having a date is what makes a do-not-call.
     if (!this.doing('status') && !this.doing('doNotCall')) this.give('doNotCall', this.doing('since'));
-    const territory = this.doing('territory');
+    const territory = isOwnExport(this.table) ? undefined : this.doing('territory');
     if (territory?.sample.every((value) => SHORT_NUMBER.test(value))) this.give('territoryNumber', territory);
   }
 
@@ -117,7 +117,8 @@ class Guess {
     );
     // Marks under a heading that we cannot read may be do-not-calls, so they are asked about.
     const isMarks = ({ sample }: Column): boolean =>
-      most(sample, (value) => isTick(value) || meaningOfStatus(value)) ||
+      most(sample, meaningOfStatus) ||
+      (sample.some(isTick) && most(sample, isTickOrNo)) ||
       (!this.table.isRecognised && areShortMarks(sample));
     for (let marks = this.unknown(isMarks); marks; marks = this.unknown(isMarks)) marks.job = 'status';
   }
@@ -172,5 +173,6 @@ export function guessJobs(table: Table): Job[] {
   guess.addressByValues();
   guess.settleAddress();
   guess.othersByValues();
-  return guess.columns.map(({ job }) => job);
+  // Our own notes cell holds visits and people, which are no note on the house.
+  return guess.columns.map(({ job }) => (job === 'note' && isOwnExport(table) ? 'none' : job));
 }

@@ -64,6 +64,7 @@ const SENSES = new Map(
   ),
 );
 const SMALL_WORDS = / (?:de la|de|del|do|da|du|di|della|of|or|and|o|y|e|et|und|ou|&|\+) /g;
+const STATUS_WORD = /^\D*(?:status|statut)\D*$/;
 const DATE_WORD = /date|since|fecha|desde|data|depuis|datum|seit/;
 const LONGEST_HEADING = 60;
 
@@ -77,6 +78,7 @@ export function senseOf(cell: string): Sense | undefined {
   const known = lookUp(heading) ?? lookUp(heading.replace(/ ?\(.*\)$/, ''));
   if (known) return known;
   const words = plain(heading);
+  if (STATUS_WORD.test(words) && !mentionsDoNotCall(words)) return 'status';
   // "DNC 2019" is a value, and "DNC (yes/no)" a heading.
   if (/\d/.test(words) || !mentionsDoNotCall(words.replace(DATE_WORD, ' ').replace(/^is|_/g, ' '))) {
     return undefined;

@@ -21,7 +21,12 @@ const YES = wordSet('1 y yes true s si sim verdadero verdadeiro oui vrai j ja wa
 const NO = wordSet('0 n no false falso nao non faux nein falsch na ☐');
 
 export function isTick(value: string): boolean {
-  return TICKS.has(squashed(value));
+  const word = squashed(value);
+  return TICKS.has(word) || (/\D/.test(word) && YES.has(word));
+}
+
+export function isTickOrNo(value: string): boolean {
+  return isTick(value) || NO.has(squashed(value));
 }
 
 /** In a column of statuses, where "x" or "yes" could mean anything. */
