@@ -16,10 +16,10 @@ import { usePartner } from '@/hooks/sharing/usePartner';
 import { useSendTodaysDoors, useTodaysDoorCount } from '@/hooks/sharing/useTodaysDoors';
 import { counted } from '@/lib/format/words';
 import type { Territory } from '@/lib/records/types';
+import { SIDE_LABELS } from '@/lib/walks/walk';
 
 import { PreviewBox } from './PreviewBox';
 
-const SIDES = { both: 'Both sides', odd: 'Odd', even: 'Even' };
 const WAYS_TO_SEND = { message: 'Message', file: 'Doorbook file' };
 
 function Afterwards({ territoryId }: { territoryId: string }): ReactNode {
@@ -65,7 +65,7 @@ export function PartnerScreen({ territory }: { territory: Territory }): ReactNod
         />
         <ChoiceField
           label="Side"
-          options={SIDES}
+          options={SIDE_LABELS}
           value={options.side}
           onChange={(side) => choose({ side })}
         />

@@ -29,7 +29,7 @@ test('streets are renamed, deleted and sorted, and A–Z keeps the manual order 
   await expect(app.part('totals')).toContainText('of 19 visited');
   await app.tap('Back', /^Orchard Close/, 'Street options', 'Delete street');
   await expect(app.dialog).toContainText('20 houses');
-  await app.tap('Delete', 'Territory options', 'Sort streets', 'Station Lane', 'Move up');
+  await app.tap('Delete', 'Territory options', 'Sort streets', 'Station Lane', 'Move up, Station Lane');
   await expect.poll(order).toBe('YSH');
   await app.tap('A–Z');
   await expect.poll(order).toBe('HSY');

@@ -12,7 +12,11 @@ export const disk = {
 
 type Segment = string | { uri: string };
 const join = (segments: Segment[]) =>
-  segments.map((segment) => (typeof segment === 'string' ? segment : segment.uri)).join('/');
+  segments
+    .map((segment, index) =>
+      typeof segment !== 'string' ? segment.uri : index > 0 ? encodeURI(segment) : segment,
+    )
+    .join('/');
 const nameOf = (uri: string) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
 
 export class File {
