@@ -6,7 +6,7 @@ import { COLLECTIONS, PARENT_COLLECTION, TREE_COLLECTIONS } from '@/lib/records/
 import { Deletions } from './Deletions';
 import { dropEmptyStandIns } from './dropStandIns';
 import { inheritFlags } from './inheritFlags';
-import { Level, type Levels } from './matching/Level';
+import { isOnBothSides, Level, type Levels, type Match } from './matching/Level';
 import { isUnchanged, mergedChanges } from './mergedChanges';
 import { mergeLevel } from './mergeLevel';
 import { previewOf, type Preview } from './preview/preview';
@@ -59,9 +59,13 @@ export function* mergeRecords(
   const passedOn = inheritFlags(levels, merging);
   dropEmptyStandIns(levels, records);
 
-  const notable = TREE_COLLECTIONS.flatMap((collection) =>
-    levels[collection].matches().filter((match) => !isUnchanged(match) || match.deletedWith || match.offers),
-  );
+  // An unread part's text was typed here, so its losing matters even where nothing else changes.
+  const isNotable = (match: Match): unknown =>
+    !isUnchanged(match) ||
+    match.deletedWith ||
+    match.offers ||
+    (source === 'unreadParts' && isOnBothSides(match));
+  const notable = TREE_COLLECTIONS.flatMap((collection) => levels[collection].matches().filter(isNotable));
   const isThisPhones = source === 'copy' || source === 'unreadParts';
   const changing = mergedChanges(notable, isThisPhones ? incoming : {}, work, newId);
   const changes = yield* within(MATCHING_SHARE, 0.9, changing);

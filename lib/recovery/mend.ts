@@ -32,7 +32,7 @@ const STORED_CHECKS = perCollection((collection) =>
   ),
 );
 
-function standInFor(name: string, field: Field, date: string, newId: () => string): unknown {
+function standInForField(name: string, field: Field, date: unknown, newId: () => string): unknown {
   if (field.optional) return undefined;
   switch (field.kind) {
     case 'text':
@@ -52,50 +52,64 @@ function standInFor(name: string, field: Field, date: string, newId: () => strin
   }
 }
 
-/** The record itself if it is sound. Otherwise a copy with a stand-in for each damaged field. */
-export function mended(collection: Collection, record: AnyRecord, { now, newId }: ActionContext): AnyRecord {
-  const stored = fieldsOf(record);
+function standInFor(
+  name: string,
+  field: Field | undefined,
+  record: AnyRecord,
+  { now, newId }: ActionContext,
+): unknown {
+  const { createdAt, at, values } = fieldsOf(record);
+  const date = [createdAt, at].find((time) => v.is(instant, time)) ?? now;
+  if (field) return standInForField(name, field, date, newId);
+  const typed = Object.entries(typeof values === 'object' ? { ...values } : {});
+  const others: Record<string, unknown> = {
+    ...DEFAULT_SETTINGS,
+    id: newId(),
+    createdAt: date,
+    updatedAt: date,
+    savedAt: now,
+    ownerId: NO_PARENT,
+    form: '',
+    values: Object.fromEntries(typed.filter(([, text]) => typeof text === 'string')),
+  };
+  return others[name];
+}
+
+function repairsOf(
+  collection: Collection,
+  record: AnyRecord,
+  context: ActionContext,
+): Record<string, unknown> {
   const table: FieldTable = isTreeCollection(collection) ? FIELDS[collection] : {};
   const repairs: Record<string, unknown> = {};
   for (const [name, check] of STORED_CHECKS[collection]) {
-    const value = stored[name];
+    const value = fieldsOf(record)[name];
     const field = table[name];
     // Text is worth keeping even if it is too long.
     if (field?.kind === 'text' && typeof value === 'string' && (value !== '' || !field.required)) continue;
     const { success, output } = v.safeParse(check, value ?? undefined);
-    if (success && value !== null) {
-      if (typeof output !== 'object' && output !== value) repairs[name] = output;
-      continue;
-    }
-    const date = [stored.createdAt, stored.at].find((time) => v.is(instant, time)) ?? now;
-    const texts = Object.entries(Object(value)).filter(
-      ([, text]) => typeof value === 'object' && typeof text === 'string',
-    );
-    const others: Record<string, unknown> = {
-      ...DEFAULT_SETTINGS,
-      id: newId(),
-      createdAt: date,
-      updatedAt: date,
-      savedAt: now,
-      ownerId: NO_PARENT,
-      form: '',
-      values: Object.fromEntries(texts),
-    };
-    repairs[name] = field ? standInFor(name, field, String(date), newId) : others[name];
+    if (!success) repairs[name] = standInFor(name, field, record, context);
+    else if (typeof output !== 'object' && output !== value) repairs[name] = output;
   }
+  const { lat, lng } = { ...fieldsOf(record), ...repairs };
+  return (lat === undefined) === (lng === undefined)
+    ? repairs
+    : { ...repairs, lat: undefined, lng: undefined };
+}
+
+/** The record itself if it is sound. Otherwise a copy with a stand-in for each damaged field. */
+export function mended(collection: Collection, record: AnyRecord, context: ActionContext): AnyRecord {
+  const repairs = repairsOf(collection, record, context);
   if (Object.keys(repairs).length === 0) return record;
   if (!isTreeCollection(collection)) return { ...record, ...repairs };
 
   // The stand-ins are not the user's own values, so a backup's outrank them.
   const repaired = { ...record, ...repairs } as TreeRecord;
   const groups = FIELD_GROUPS[collection].filter(([lead]) => lead in repairs);
+  const leads = groups.map(([lead]) => lead);
   return {
     ...repaired,
     editedAt: withTimes(repaired.editedAt, groups.flat(), () => undefined),
-    othersEditedAt: withTimes(
-      repaired.othersEditedAt,
-      groups.map(([lead]) => lead),
-      () => EPOCH,
-    ),
+    othersEditedAt: withTimes(repaired.othersEditedAt, leads, () => EPOCH),
   };
 }

@@ -64,10 +64,10 @@ const everything = (records: Records) =>
     records.list(collection).map((record) => ({ collection, record })),
   );
 
-function successor(records: Records, collection: TreeCollection, id: string): TreeRecord | undefined {
-  return (
-    records.get(collection, id) ?? records.list(collection).find((other) => everyIdOf(other).includes(id))
-  );
+/** Someone else's id may be known to two of my places. */
+function successors(records: Records, collection: TreeCollection, id: string): readonly TreeRecord[] {
+  const same = records.get(collection, id);
+  return same ? [same] : records.list(collection).filter((other) => everyIdOf(other).includes(id));
 }
 
 function expectSound(records: Records) {
@@ -99,8 +99,9 @@ async function send(from: Device, to: Device, file: string, answers: ImportAnswe
 
   const isMentioned = (house: House) =>
     doNotCalls.some((line) => nameKey(line).startsWith(nameKey(houseLabel(house))));
-  const now = (house: House) => successor(records, 'houses', house.id) as House | undefined;
-  const stands = (house: House) => now(house)?.doNotCall && houseKey(now(house)!) === houseKey(house);
+  const now = (house: House) => successors(records, 'houses', house.id) as House[];
+  const stands = (house: House) =>
+    now(house).some((other) => other.doNotCall && houseKey(other) === houseKey(house));
   const standsAtAddress = (house: House) => flagged(to).some((other) => houseKey(other) === houseKey(house));
   const unmentioned = [
     ...flaggedBefore.filter((house) => !stands(house) && !isStandIn(house)),
@@ -108,7 +109,7 @@ async function send(from: Device, to: Device, file: string, answers: ImportAnswe
       (house) => !standsAtAddress(house) && !isStandIn(house) && doNotCalls.length === 0,
     ),
     ...flagged(to).filter((house) => !flaggedBefore.some(({ id }) => everyIdOf(house).includes(id))),
-  ].filter((house) => !isMentioned(now(house) ?? house));
+  ].filter((house) => ![house, ...now(house)].some(isMentioned));
   expect(unmentioned).toEqual([]);
 
   if (answers.owner === 'others' && !answers.chosen?.length) {
@@ -153,13 +154,13 @@ class TypedText {
   expectKept({ agreedToDelete = false } = {}) {
     const { records } = this.device;
     for (const [key, { collection, id, field, text }] of this.texts) {
-      const record = successor(records, collection, id);
-      if (!record && agreedToDelete) this.texts.delete(key);
-      else
-        expect([
-          record,
-          ...records.childrenOf('drafts', record?.id ?? '').map(({ values }) => values),
-        ]).toContainEqual(expect.objectContaining({ [field]: text }));
+      const held = successors(records, collection, id).flatMap((record) => [
+        fieldsOf(record)[field],
+        ...records.childrenOf('drafts', record.id).map(({ values }) => values[field]),
+      ]);
+      if (agreedToDelete && !records.get(collection, id) && (held.length === 0 || records.get('deleted', id)))
+        this.texts.delete(key);
+      else expect(held).toContain(text);
     }
   }
 }

@@ -244,7 +244,11 @@ test('the preview speaks of territories and doors, and names every do-not-call t
     '5 Elm Street (North 4): deleted',
     '2 Elm Street (North 4): set',
   ]);
-  expect(notices).toEqual({ campaignRestarted: new Set(['North 4']), archived: new Set(['North 4']) });
+  expect(notices).toEqual({
+    campaignRestarted: new Set(['North 4']),
+    archived: new Set(['North 4']),
+    textReplaced: new Set(['40 Elm Street (North 4)']),
+  });
 });
 
 describe.each(['a file', 'this phone’s own clock'])('dates in the future, from %s', (origin) => {

@@ -29,6 +29,11 @@ interface HouseNode extends House {
   returnVisits: readonly ReturnVisit[];
 }
 
+/** Made only as it is written, since copying every visit before the first pause would stall the screen. */
+interface Deferred<T> {
+  toJSON: () => T;
+}
+
 export interface ExportTree {
   schemaVersion: typeof SCHEMA_VERSION;
   exportedAt: Instant;
@@ -37,7 +42,7 @@ export interface ExportTree {
   settings?: BackedUpSettings;
   drafts?: readonly Draft[];
   deleted?: readonly Deletion[];
-  territories: (Territory & { streets: (Street & { houses: HouseNode[] })[] })[];
+  territories: (Territory & { streets: (Street & { houses: Deferred<HouseNode>[] })[] })[];
 }
 
 const FURTHEST: Record<ExportOptions['contents'], Reach> = {
@@ -67,9 +72,10 @@ export function exportTree(records: Records, options: ExportOptions): ExportTree
     returnVisit: copier('returnVisits', reach),
     visit: copier('visits', reach),
   };
-  const houseNode = (house: House): HouseNode => {
+  const houseNode = (house: House): Deferred<HouseNode> => {
     const { status, notAtHomeCount, lastVisitAt = null } = houseSummary(records, house.id);
     const people = records.childrenOf('returnVisits', house.id);
+    const visits = records.childrenOf('visits', house.id);
     const visitNode = (visit: Visit): Visit =>
       // A file's calls must name someone in it, and a person may be missing after a failed read.
       copy.visit(
@@ -77,14 +83,15 @@ export function exportTree(records: Records, options: ExportOptions): ExportTree
           ? { ...visit, returnVisitId: undefined }
           : visit,
       );
-    return {
+    const toJSON = (): HouseNode => ({
       ...copy.house(house),
       status,
       notAtHomeCount,
       lastVisitAt,
-      visits: records.childrenOf('visits', house.id).map(visitNode),
+      visits: visits.map(visitNode),
       returnVisits: people.map(copy.returnVisit),
-    };
+    });
+    return { toJSON };
   };
   return {
     schemaVersion: SCHEMA_VERSION,

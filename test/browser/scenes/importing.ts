@@ -1,20 +1,34 @@
+import { deletePlace } from '@/lib/actions/deletePlace';
+import { clearDoNotCall, setDoNotCall } from '@/lib/actions/doNotCall';
+import { editHouse } from '@/lib/actions/houses';
+import { startCampaign } from '@/lib/actions/territories';
+import { editVisit, logVisit } from '@/lib/actions/visits';
+import type { App } from '@/test/browser/app';
+import { Device } from '@/test/support/devices';
 import { CASES_TEXT } from '@/test/support/fixtures';
 
 import type { Scenes } from './stage';
 
-export const importing: Scenes = () => ({
-  'import preview': {
-    path: '/settings',
-    act: async (app) => {
-      await app.pick(CASES_TEXT);
-      await app.control('Import records').waitFor();
-    },
-  },
-  'import refused': {
-    path: '/settings',
-    act: async (app) => {
-      await app.pick('{}');
-      await app.dialog.waitFor();
-    },
-  },
-});
+export const importing: Scenes = ({ records }) => {
+  const importAs = (owner: string) => async (app: App) => {
+    const other = await Device.with(records);
+    const [first, second, , fourth, flagged] = records.houses;
+    other.do(
+      logVisit(first.id, { outcome: 'not_at_home' }),
+      setDoNotCall(second.id),
+      editHouse(fourth.id, { number: '4b' }),
+      clearDoNotCall(flagged.id),
+      editVisit('old', { notes: 'Works days.' }),
+      startCampaign([records.territories[0].id]),
+      deletePlace('streets', 'elm'),
+    );
+    await app.pick(other.file());
+    await app.tap(owner);
+  };
+  return {
+    'whose file': { path: '/settings', act: (app) => app.pick(CASES_TEXT), shows: 'Whose file is it?' },
+    'my own file': { path: '/settings', act: importAs('Mine'), shows: 'Deleted on your other device' },
+    'their file': { path: '/settings', act: importAs("Someone else's"), shows: 'Their later changes' },
+    refused: { path: '/settings', act: (app) => app.pick('{}'), shows: 'Could not import this file' },
+  };
+};
