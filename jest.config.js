@@ -1,6 +1,7 @@
-const { transform } = require('jest-expo/jest-preset');
+const SOURCE = '\\.[jt]sx?$';
+const ENTRY = '^(?!.*node_modules).*\\bindex\\.tsx$';
+const babelFor = (system) => require(`jest-expo/${system}/jest-preset`).transform[SOURCE];
 
-const babel = transform['\\.[jt]sx?$'];
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
@@ -14,7 +15,28 @@ const UNCOMPILED = [
   'lucide-react-native',
   '@shopify/flash-list',
   '@gorhom',
+  'supercluster',
+  'kdbush',
+  'saxen',
+  'yoga-layout',
+  'fontkit|brotli|dfa|unicode-(properties|trie)',
 ];
+
+/** Resolves files as Metro does for that system, so that the libraries take their own Android or iOS paths. */
+const phone = (system, folders) => ({
+  ...shared,
+  displayName: system,
+  preset: `jest-expo/${system}`,
+  testMatch: [`<rootDir>/test/${folders}/**/*.test?(.${system}).{ts,tsx}`],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  transform: { [ENTRY]: '<rootDir>/test/native/bundleEntry.js', '\\.mjs$': babelFor(system) },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
 
 module.exports = {
   testTimeout: 120_000,
@@ -23,21 +45,9 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testMatch: ['<rootDir>/test/{unit,property}/**/*.test.ts'],
-      transform: { '\\.ts$': babel },
+      transform: { '\\.ts$': require('jest-expo/jest-preset').transform[SOURCE] },
     },
-    {
-      ...shared,
-      displayName: 'native',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
-      transform: { '\\.mjs$': babel },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${UNCOMPILED.join('|')})`,
-        '/node_modules/@react-native/babel-preset/',
-      ],
-    },
+    phone('android', 'screens'),
+    phone('ios', '{screens,device}'),
   ],
 };

@@ -1,7 +1,22 @@
 // Native modules only. None of the app's own code is replaced.
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+const mockSystem = () => jest.requireActual<typeof import('./system')>('./system');
+const mockDefault = (value: object) => ({ __esModule: true, default: value });
+
+jest.mock('@react-native-async-storage/async-storage', () => mockSystem().asyncStorage);
+jest.mock('react-native/Libraries/AppState/AppState', () => mockDefault(mockSystem().appState));
+jest.mock('react-native/Libraries/Linking/Linking', () => mockDefault(mockSystem().linking));
+jest.mock('react-native/Libraries/Utilities/Appearance', () => mockSystem().appearance);
+// Sheets and gestures look for the native view behind a component.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: () => 1,
+}));
+jest.unmock('react-native/Libraries/Utilities/useColorScheme');
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), ...mockSystem().linking }));
+jest.mock('expo-localization', () => mockSystem().localization);
+jest.mock('@/node_modules/expo-navigation-bar/src/ExpoNavigationBar', () =>
+  mockDefault(mockSystem().navigationBar),
 );
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -41,8 +56,3 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 // Metro takes this library from its source. Its prebuilt worklets do not run under Jest.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-
-// Metro gathers the route files for a build. Here the router's own helper reads the same folder.
-jest.mock('@/routes', () => ({
-  routes: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
-}));
