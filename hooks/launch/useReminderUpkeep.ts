@@ -8,10 +8,13 @@ import { watchReminders } from '@/lib/reminders/watchReminders';
 import { closeSheet, dismissDialog } from '@/lib/stores/overlay.store';
 import { noteReminderStatus } from '@/lib/stores/phone.store';
 
+import { useExactTimingOffer } from './useExactTimingOffer';
+
 /** Keeps the phone's reminders in step with the records, and opens the one that is tapped. */
 export function useReminderUpkeep(): void {
   const repository = useRepository();
   const { reminders } = useServices();
+  useExactTimingOffer();
 
   useEffect(() => {
     const watch = watchReminders(repository, reminders, noteReminderStatus);

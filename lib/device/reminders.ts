@@ -8,8 +8,18 @@ import { withTimeLimit } from '@/lib/services/timeLimit';
 const CHANNEL_ID = 'return-visits';
 const CALL_LIMIT_MS = 10_000;
 const FIRST_ANDROID_WITH_EXACT_ALARM_SETTING = 31;
+const FIRST_ANDROID_TO_DENY_EXACT_ALARMS = 34;
 
 const promptly = <T>(call: Promise<T>): Promise<T> => withTimeLimit(CALL_LIMIT_MS, call);
+
+const isAndroidFrom = (version: number): boolean => Platform.OS === 'android' && Platform.Version >= version;
+
+/** Android's permission covers the app, and its user can still switch off one kind of notification. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await promptly(Notifications.getNotificationChannelAsync(CHANNEL_ID));
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
 
 export function createDeviceReminders(): ReminderService {
   // Without a handler, nothing shows while the app is open.
@@ -37,9 +47,12 @@ export function createDeviceReminders(): ReminderService {
 
   // Android reports "denied" before it has ever asked, and would let the app ask twice in a row.
   let hasAsked = false;
-  const toPermission = ({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission => {
+  const toPermission = async ({
+    status,
+    canAskAgain,
+  }: Notifications.NotificationPermissionsStatus): Promise<Permission> => {
     // Not `granted`, which Android leaves true when the app's notifications are switched off.
-    if (status === 'granted') return 'granted';
+    if (status === 'granted') return (await isChannelOff()) ? 'denied' : 'granted';
     return canAskAgain && !hasAsked ? 'unasked' : 'denied';
   };
 
@@ -55,10 +68,10 @@ export function createDeviceReminders(): ReminderService {
 
     openSystemSettings: () => Linking.openSettings(),
 
-    openExactAlarmSettings:
-      Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_WITH_EXACT_ALARM_SETTING
-        ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-        : undefined,
+    openExactAlarmSettings: isAndroidFrom(FIRST_ANDROID_WITH_EXACT_ALARM_SETTING)
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : undefined,
+    isLateByDefault: isAndroidFrom(FIRST_ANDROID_TO_DENY_EXACT_ALARMS),
 
     async scheduled() {
       const requests = await promptly(Notifications.getAllScheduledNotificationsAsync());

@@ -18,6 +18,8 @@ export interface ReminderService {
   openSystemSettings(): Promise<void>;
   /** Present where the system may delay reminders unless exact alarms are allowed. */
   openExactAlarmSettings?: () => Promise<void>;
+  /** Exact alarms are off until the user allows them. Nothing tells the app whether they have. */
+  isLateByDefault?: boolean;
   scheduled(): Promise<Reminder[]>;
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;

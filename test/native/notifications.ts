@@ -16,6 +16,8 @@ const fresh = () => ({
   status: 'undetermined',
   timesAsked: 0,
   hasChannel: false,
+  /** The user has switched our channel off in Android's settings. */
+  isChannelOff: false,
   hasHandler: false,
   pending: [] as Request[],
   launchResponse: null as object | null,
@@ -27,7 +29,7 @@ const fresh = () => ({
 export const centre = fresh();
 export const resetCentre = () => Object.assign(centre, fresh());
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const setNotificationHandler = () => (centre.hasHandler = true);
 export const setNotificationChannelAsync = async () => (centre.hasChannel = true);
@@ -35,6 +37,10 @@ export const getAllScheduledNotificationsAsync = async () =>
   centre.pending.map((request) => ({ ...request, trigger: { type: 'timeInterval' } }));
 export const getLastNotificationResponse = () => centre.launchResponse;
 export const clearLastNotificationResponse = () => (centre.launchResponse = null);
+
+export async function getNotificationChannelAsync() {
+  return centre.hasChannel ? { importance: AndroidImportance[centre.isChannelOff ? 'NONE' : 'HIGH'] } : null;
+}
 
 export async function getPermissionsAsync() {
   const canAskAgain =
