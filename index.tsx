@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { NavigationBar } from 'expo-navigation-bar';
 
 import { createDeviceServices } from '@/lib/device/deviceServices';
 
@@ -6,4 +7,10 @@ import { Doorbook } from './Doorbook';
 
 const services = createDeviceServices();
 
-registerRootComponent(() => <Doorbook services={services} />);
+registerRootComponent(() => (
+  <>
+    <Doorbook services={services} />
+    {/* Left alone, Android colours this bar once, by the phone's theme at launch. */}
+    <NavigationBar style="auto" hidden={false} />
+  </>
+));
