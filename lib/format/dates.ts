@@ -16,15 +16,34 @@ const STYLES = {
 
 const NEAR_DAYS: Readonly<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const formatters = new Map<string, Intl.DateTimeFormat>();
+/** How the phone's own clock is set. What it does not say follows the locale. */
+export interface ClockSettings {
+  timeZone?: string;
+  uses24Hours?: boolean;
+}
+
+const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
+
+const formatters = new Map<keyof typeof STYLES, Intl.DateTimeFormat>();
+let hourCycle: Intl.DateTimeFormatOptions['hourCycle'];
+let monthsToUnseenDate = 24;
+
+/** Words every later date by these settings. A formatter keeps the zone that it was made in, so all are dropped. */
+export function followClock({ uses24Hours }: ClockSettings): void {
+  formatters.clear();
+  // Not `hour12`, with which Hermes writes "24:05" and "0:05 pm".
+  hourCycle = uses24Hours === undefined ? undefined : uses24Hours ? 'h23' : 'h12';
+  // Hermes's Date keeps the old zone too, until it is asked about a time far from any that it has seen.
+  new Date(Date.now() + ++monthsToUnseenDate * MONTH_MS).getTimezoneOffset();
+}
 
 function inStyle(style: keyof typeof STYLES, instant: Instant): string {
-  const date = new Date(instant);
-  // A formatter keeps the time zone it was made in, so travelling must make a new one.
-  const key = style + date.getTimezoneOffset();
-  let formatter = formatters.get(key);
-  if (!formatter) formatters.set(key, (formatter = new Intl.DateTimeFormat(undefined, STYLES[style])));
-  return formatter.format(date);
+  let formatter = formatters.get(style);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat(undefined, { ...STYLES[style], hourCycle });
+    formatters.set(style, formatter);
+  }
+  return formatter.format(new Date(instant));
 }
 
 function daysFrom(now: Instant, instant: Instant): number {
