@@ -6,7 +6,7 @@ import { MissingRecordError } from '@/lib/records/records';
 import type { Services } from '@/lib/services/services';
 import type { Receipt, Repository } from '@/lib/storage/repository';
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
-import { reportProblem, settleProblem } from '@/lib/stores/problems.store';
+import { hasProblem, reportProblem, settleProblem } from '@/lib/stores/problems.store';
 import { hideToast, showToast, type ToastAction, type ToastContent } from '@/lib/stores/toast.store';
 
 import { useRepository } from './useRepository';
@@ -49,6 +49,8 @@ function makeSave(repository: Repository, { haptics, announce }: Services): Save
       reportProblem(subject + cause, attempt);
     };
 
+    // A second tap made before the first has failed is a change of its own, and makes up for nothing.
+    const isRetry = hasProblem(attempt);
     let receipt: Receipt;
     try {
       receipt = repository.save(action);
@@ -67,7 +69,7 @@ function makeSave(repository: Repository, { haptics, announce }: Services): Save
     } catch {
       return fail();
     }
-    if (receipt.changes.length > 0) settleProblem(attempt);
+    if (isRetry) settleProblem(attempt);
     return receipt;
   };
   return save;

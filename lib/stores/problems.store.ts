@@ -14,10 +14,14 @@ interface ProblemsState {
 
 export const useProblemsStore = createErasableStore<ProblemsState>({ problems: [], bannerHeight: 0 });
 
+export function hasProblem(attempt: string): boolean {
+  return useProblemsStore.getState().problems.some((problem) => problem.attempt === attempt);
+}
+
 export function settleProblem(attempt: string): void {
-  const { problems } = useProblemsStore.getState();
-  const left = problems.filter((problem) => problem.attempt !== attempt);
-  if (left.length < problems.length) useProblemsStore.setState({ problems: left });
+  useProblemsStore.setState(({ problems }) => ({
+    problems: problems.filter((problem) => problem.attempt !== attempt),
+  }));
 }
 
 export function reportProblem(text: string, attempt = text): void {

@@ -60,10 +60,10 @@ export const forms: Scenes = ({ territory, street, house, flagged, returnVisit }
   },
   'street form': { path: `${street}/edit`, shows: 'Edit street' },
   'failed saves': {
-    path: street,
+    path: '/house/h1',
     switches: { failWrites: true },
-    taps: [1, 2, 3, 4].map((door) => `Not at home, ${door}`),
-    shows: /^Not saved: 4/,
+    taps: ['Not at home', 'House options', 'Do not call', 'Mark do not call'],
+    shows: 'Not saved: 1 Elm Street: do not call',
   },
   'failed form': {
     path: '/visit/new?houseId=h1',
