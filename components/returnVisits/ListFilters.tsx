@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
 import { Chip } from '@/components/ui/Chip';
@@ -8,7 +9,7 @@ import { narrowReturnVisits } from '@/lib/stores/returnVisits.store';
 
 export function ListFilters({ list: { onlyStudies, territory } }: { list: ReturnVisitList }): ReactNode {
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <Row wrap style={styles.chips}>
       <Chip
         isChrome
         role="switch"
@@ -25,3 +26,5 @@ export function ListFilters({ list: { onlyStudies, territory } }: { list: Return
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

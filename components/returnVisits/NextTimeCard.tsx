@@ -88,12 +88,16 @@ export function NextTimeCard({ person, lastCall, onCloseVisit }: NextTimeCardPro
           ))}
         </Row>
       ) : (
-        <DueLine person={person} />
+        reminder !== undefined && <DueLine person={person} />
       )}
       <Row wrap spread style={styles.foot}>
-        <Text size="caption" color="secondary">
-          {reminder}
-        </Text>
+        {reminder === undefined && offers.length === 0 ? (
+          <DueLine person={person} />
+        ) : (
+          <Text size="caption" color="secondary">
+            {reminder}
+          </Text>
+        )}
         {state === 'active' && <TextLink label="Reschedule" onPress={() => askToReschedule(person)} />}
       </Row>
       {dueStateOf(person, now) === 'no_date' && wasRefused(lastCall) && (
