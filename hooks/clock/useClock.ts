@@ -9,12 +9,19 @@ import { moveClockTo, usePhoneStore } from '@/lib/stores/phone.store';
 
 const MINUTE_MS = 60_000;
 
+/** Whatever words a date must do so again after travel, or a flip of the phone's 24-hour switch. */
+function useClockSettings(): void {
+  usePhoneStore(({ clockSettings }) => clockSettings);
+}
+
 export function useNow(): Instant {
+  useClockSettings();
   return usePhoneStore(({ now }) => now);
 }
 
 /** Enough to word a date, and changes only at midnight. */
 export function useToday(): Instant {
+  useClockSettings();
   return usePhoneStore(({ now }) => toInstant(startOfDay(now)));
 }
 
