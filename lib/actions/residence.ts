@@ -1,6 +1,6 @@
 import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
-import { coordinatesOf, placeOf } from '@/lib/places/address';
+import { coordinatesOf, isSamePin, placeOf } from '@/lib/places/address';
 import {
   isOtherCalls,
   isPlaceholder,
@@ -48,10 +48,6 @@ export function atResidence(where: Residence, then: (house: House) => Action): A
     const filing: Action = () => ({ put: { territories: [territory], streets: [street], houses: [house] } });
     return chain(filing, then(house))(records, context);
   };
-}
-
-function isSamePin(a: Partial<Coordinates>, b: Partial<Coordinates> = {}): boolean {
-  return a.lat === b.lat && a.lng === b.lng;
 }
 
 /**

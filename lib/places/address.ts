@@ -44,6 +44,11 @@ export function coordinatesOf({ lat, lng }: Partial<Coordinates> = {}): Coordina
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
 
+/** Two with no pin count as the same. */
+export function isSamePin(a: Partial<Coordinates>, b: Partial<Coordinates> = {}): boolean {
+  return a.lat === b.lat && a.lng === b.lng;
+}
+
 /** "North 4" or "North 4, No. 12". */
 export function territoryTitle({ name, number }: Pick<Territory, 'name' | 'number'>): string {
   return number ? `${name}, No. ${number}` : name;

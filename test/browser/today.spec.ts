@@ -23,7 +23,7 @@ function twoDays() {
   return records;
 }
 
-test('Today shows the calls to come and the doors done, and leads to each month', async ({ app, page }) => {
+test('Today shows the calls to come and the doors done, and leads to each month', async ({ app }) => {
   await app.open('/', twoDays());
   await expect(app.control(/Tom/)).toHaveText('14:30TomLesson 11 · 3 Elm Street');
   await app.tap(/^Continue/, 'Not at home, 4', 'Back', /^2 doors so far, 1 conversation/);
