@@ -25,6 +25,7 @@ export const standInServices: Services = {
   openLink: browserFiles.shareText,
   haptics: { tick: () => report('haptic', 'tick'), alarm: () => report('haptic', 'alarm') },
   announce: (message) => report('announce', message),
+  readClockSettings: () => ({ timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
   useIsOnline: () => !useSwitches(({ offline }) => offline) && navigator.onLine,
   useFontScale: () => (useSwitches(({ largeText }) => largeText) ? 2 : 1),
   MapCanvas: TilelessMap,

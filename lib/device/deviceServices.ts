@@ -7,6 +7,7 @@ import { AccessibilityInfo, Linking, Platform, useWindowDimensions } from 'react
 import type { Services } from '@/lib/services/services';
 
 import { deviceCipher } from './cipher';
+import { readClockSettings } from './clock';
 import { deviceFiles } from './files';
 import { GoogleMapCanvas } from './GoogleMapCanvas';
 import { deviceLocation, deviceLookup } from './location';
@@ -50,6 +51,7 @@ export function createDeviceServices(): Services {
       alarm: () => feel(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
     },
     announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+    readClockSettings,
     useIsOnline,
     useFontScale,
     // Mounting Google's map without a key crashes the app.

@@ -1,5 +1,7 @@
 import { createContext, type ComponentType } from 'react';
 
+import type { ClockSettings } from '@/lib/format/dates';
+
 import type { DateInputProps } from './dateInput';
 import type { FileService, SafetyCopy } from './files';
 import type { KeyValueStore } from './keyValue';
@@ -27,6 +29,8 @@ export interface Services {
   haptics: { tick(): void; alarm(): void };
   /** Says something through the screen reader, if one is on. */
   announce: (message: string) => void;
+  /** Android sends no event when these change, so they are read again each minute and on each return. */
+  readClockSettings: () => ClockSettings;
   useIsOnline: () => boolean;
   /** The system's text size, where 1 is normal. */
   useFontScale: () => number;
