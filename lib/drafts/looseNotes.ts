@@ -64,18 +64,13 @@ export function houseNoteMark(
   houseIds: readonly string[],
   unstored: readonly Draft[],
 ): NoteMark | undefined {
-  if (unstored.length + records.list('drafts').length === 0) return undefined;
-  const marks = looseNotesOf(
-    records,
-    houseIds.flatMap((id) => records.derive(idsAtHouse, id)),
-    unstored,
-  ).map(markOf);
+  // From the few drafts and not the many visits, since each row asks again after every save.
+  const isHere = ({ ownerId }: Draft): boolean => {
+    const owner = records.get('visits', ownerId) ?? records.get('returnVisits', ownerId);
+    return houseIds.includes(owner?.houseId ?? ownerId);
+  };
+  const marks = notesAmong(records.list('drafts').filter(isHere), unstored.filter(isHere)).map(markOf);
   return marks.includes('Unsaved note') ? 'Unsaved note' : marks[0];
-}
-
-function idsAtHouse(records: Records, houseId: string): string[] {
-  const beneath = [...records.childrenOf('visits', houseId), ...records.childrenOf('returnVisits', houseId)];
-  return [houseId, ...beneath.map(({ id }) => id)];
 }
 
 /** "1 unsaved note and 2 earlier versions", or nothing. */
