@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
+import { PlaceNoteField } from '@/components/forms/PlaceNoteField';
 import { LocationField } from '@/components/pins/LocationField';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/hooks/forms/useForm';
@@ -46,13 +47,7 @@ export function HouseForm({ house, startsAtNote }: { house: House; startsAtNote:
           <TextField rule={FIELDS.houses.unit} placeholder="Optional" {...form.field('unit')} />
         </>
       )}
-      <TextField
-        rule={FIELDS.houses.notes}
-        autoFocus={startsAtNote}
-        placeholder="Such as “Use the side door”"
-        hint="Private. It is shared only when you include notes."
-        {...form.field('notes')}
-      />
+      <PlaceNoteField of="houses" autoFocus={startsAtNote} {...form.field('notes')} />
       {hasAddress && (
         <LocationField
           field={pinField}

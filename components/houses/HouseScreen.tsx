@@ -20,23 +20,16 @@ import { goBack, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import { useDoNotCallSwitch } from '@/hooks/places/useDoNotCallSwitch';
 import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
-import { useRecords } from '@/hooks/records/useRecords';
-import { placeOf, streetAddress } from '@/lib/places/address';
-import { orderedVisits } from '@/lib/places/order';
+import { useHouseHistory } from '@/hooks/places/useHouseHistory';
+import { streetAddress } from '@/lib/places/address';
 import type { House } from '@/lib/records/types';
-import { activeReturnVisits } from '@/lib/returnVisits/due';
 
 import { DoNotCallSince } from './DoNotCallSince';
 import { HouseSummary } from './HouseSummary';
 
 export function HouseScreen({ house }: { house: House }): ReactNode {
   const { id } = house;
-  const place = useRecords((records) => placeOf(records, id));
-  const visits = useRecords((records) => orderedVisits(records, id));
-  const people = useRecords((records) => [
-    ...activeReturnVisits(records, id),
-    ...records.childrenOf('returnVisits', id).filter(({ state }) => state === 'closed'),
-  ]);
+  const { place, visits, people } = useHouseHistory(id);
   const { mayProceed } = useFlagQuestions();
   const log = useQuickLog();
   const remove = useDeletePlace();

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { StatusChip } from '@/components/doors/StatusChip';
 import { Card } from '@/components/ui/Card';
@@ -23,7 +24,7 @@ export function HouseSummary({ house }: { house: House }): ReactNode {
     <>
       <Row spread wrap>
         <StatusChip summary={summary} />
-        <Row wrap style={{ maxWidth: '100%' }}>
+        <Row wrap style={styles.chips}>
           {coordinatesOf(house) && <Chip glyph="pin" label="Pinned" isChrome onPress={edit} />}
           <Chip glyph="note" label={notes ? 'Edit note' : 'Add a note'} isChrome onPress={editNote} />
         </Row>
@@ -39,3 +40,5 @@ export function HouseSummary({ house }: { house: House }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { maxWidth: '100%' } });

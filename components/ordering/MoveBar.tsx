@@ -24,7 +24,7 @@ export function MoveBar({ name, canMove, onStep }: MoveBarProps): ReactNode {
     <BottomBar>
       <Column gap="sm" style={[readable, styles.bar]}>
         <Text centered size="caption" color="quiet" isChrome>
-          Drag a row by its handle, or tap it and move it here.
+          Drag a row, or tap it and move it here.
         </Text>
         <Row>
           {STEPS.map(({ label, glyph, places }) => (

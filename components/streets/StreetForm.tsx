@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
+import { PlaceNoteField } from '@/components/forms/PlaceNoteField';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/hooks/forms/useForm';
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
@@ -55,13 +56,7 @@ export function StreetForm({ territoryId, street, startsAtNote }: StreetFormProp
         onSubmitEditing={submit}
         {...form.field('name')}
       />
-      <TextField
-        rule={FIELDS.streets.notes}
-        autoFocus={startsAtNote}
-        placeholder="Optional, such as where to park"
-        hint="Private. It is shared only when you include notes."
-        {...form.field('notes')}
-      />
+      <PlaceNoteField of="streets" autoFocus={startsAtNote} {...form.field('notes')} />
     </FormScreen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
-import { typedTexts } from '@/lib/actions/texts';
+import { privateTexts } from '@/lib/exchange/export/noteLines';
 import { formatDate } from '@/lib/format/dates';
 import { shortened } from '@/lib/format/shortened';
 import { FIELDS } from '@/lib/records/fields/table';
@@ -16,15 +16,11 @@ export function LastNote({ target, isCall }: { target: VisitTarget; isCall: bool
   const speaker = useRecords((records) => (isCall ? undefined : personCalledOn(records, visit)));
   if (!visit) return null;
 
-  const { notes, ...others } = typedTexts('visits', visit);
-  const lines = Object.entries(others).map(
-    ([name, text]) => text && `${FIELDS.visits[name as keyof typeof others].label}: ${text}`,
-  );
   return (
     <Notice
       tone="neutral"
       title={`Last note, ${formatDate(visit.at, today)}${speaker ? ` · ${speaker.personLabel}` : ''}`}
-      message={shortened([notes, ...lines].filter(Boolean).join('\n'))}
+      message={shortened(privateTexts('visits', visit).join('\n'))}
       maxLines={3}
     />
   );

@@ -81,7 +81,9 @@ export function RepeatedValueField({
       <Row style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}>
         <FieldLabel>{rule.label}</FieldLabel>
       </Row>
-      <Column style={[styles.box, { width: BOX_WIDTH * fontScale }]}>{box}</Column>
+      <Column style={[chips ? styles.besideChips : styles.alone, { minWidth: BOX_WIDTH * fontScale }]}>
+        {box}
+      </Column>
       {chips}
     </Row>
   );
@@ -90,7 +92,8 @@ export function RepeatedValueField({
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
   label: { minHeight: TOUCH_TARGET },
-  box: { flexGrow: 1 },
+  besideChips: { width: '30%' },
+  alone: { flex: 1 },
   // It runs to the screen's edge, where a cut chip shows that there are more.
   scroller: { flexGrow: 0, flexShrink: 1, marginRight: -SPACE.lg },
   chips: { gap: SPACE.sm, paddingRight: SPACE.lg },

@@ -15,7 +15,7 @@ import { goTo } from '@/hooks/navigation/go';
 import { useRecords } from '@/hooks/records/useRecords';
 import { markOf } from '@/lib/drafts/looseNotes';
 import { formatDateTime } from '@/lib/format/dates';
-import { OUTCOME_LABELS } from '@/lib/format/words';
+import { whatHappened } from '@/lib/format/doorWords';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Visit } from '@/lib/records/types';
 import { useLook } from '@/lib/theme/useLook';
@@ -67,7 +67,7 @@ export const TimelineEntry = memo(function TimelineEntry({
   const { id, outcome, byLetter, notes } = visit;
   const personLabel = useRecords((records) => personCalledOn(records, visit)?.personLabel);
   const when = formatDateTime(visit.at, useToday());
-  const what = byLetter ? FIELDS.visits.byLetter.label : OUTCOME_LABELS[outcome];
+  const what = whatHappened(visit);
 
   return (
     <Folded
