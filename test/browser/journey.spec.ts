@@ -48,7 +48,8 @@ test('a whole journey: set up, work the doors, hand back, and move to a new phon
     'Doors per floor': '10',
   });
   await app.tap(/^5: /);
-  await knock(...[101, 102, 103, 104, 105, 106, 107, 108, 109].map((unit) => `5 unit ${unit}`));
+  await knock(101, 102, 103, 104, 105, 106, 107, 108, 109);
+  await app.tap('Back');
   await expect(app.part('totals')).toContainText('9 of 200 visited');
   await app.tap('Back');
 

@@ -11,6 +11,7 @@ test('a conversation, with a return visit next week, takes 7 taps in one form', 
   await app.fill({ 'Conversation notes': 'Works nights' });
   await app.tap('Call again');
   await expect(app.field('Person label')).toBeFocused();
+  await expect(app.field('Next visit')).toBeInViewport({ ratio: 1 });
   await page.keyboard.type('Tom\nWhy?');
   await app.tap('Next week', 'Save');
   await expect(app.door('3')).toContainText('Return visit');

@@ -1,10 +1,11 @@
 import { addHouses, addRange, editHouse, moveNamedHouse } from '@/lib/actions/houses';
+import { saveVisit } from '@/lib/actions/saveVisit';
 import { editStreet } from '@/lib/actions/streets';
 import { ALL_BLANK, batchOf, splitBatch, withUnitsApart, type BatchValues } from '@/lib/batches/typedBatches';
 import { houseLabel } from '@/lib/places/address';
 import { namedBuildings, orderedHouses } from '@/lib/places/order';
 import type { HouseNumber } from '@/lib/records/types';
-import { repositoryWith } from '@/test/support/exchange';
+import { exportText, importInto, repositoryWith, treeOf } from '@/test/support/exchange';
 import { aPerson, elmStreet } from '@/test/support/fixtures';
 
 const BLANK: BatchValues = {
@@ -107,6 +108,25 @@ test('a note can be given to one of two namesakes, and an emptied one is stored 
     repository.save(editStreet('elm', { notes: typed }));
     expect(notes()).toEqual([stored, stored]);
   }
+});
+
+test('notes, pins, order and Call again reach another phone by a backup, and no text leaves with notes off', async () => {
+  const { repository } = await streetOf(named('Yew', 'Barn'));
+  const { records } = repository;
+  const other = await repositoryWith({});
+  await importInto(other, exportText(records));
+
+  const houseId = orderedHouses(records, 'elm')[1].id;
+  const input = { outcome: 'conversation', scripture: 'SECRET', left: 'SECRET' } as const;
+  repository.save(moveNamedHouse(houseId, -1));
+  repository.save(editHouse(houseId, { notes: 'SECRET', lat: 1, lng: 2 }));
+  repository.save(editStreet('elm', { notes: 'SECRET' }));
+  repository.save(
+    saveVisit({ houseId }, { input, callAgain: { personLabel: 'SECRET', nextTopic: 'SECRET' } }),
+  );
+  await importInto(other, exportText(records));
+  expect(treeOf(other.records)).toEqual(treeOf(records));
+  expect(exportText(records, { contents: 'no_notes' })).not.toContain('SECRET');
 });
 
 test('release 1.0’s draft of a run of flats is not read as a range of houses', () => {
