@@ -7,6 +7,7 @@ import { WalkControls } from '@/components/streets/WalkControls';
 import { useBuildingProgress } from '@/hooks/doors/useBuilding';
 import type { Selection } from '@/hooks/doors/useSelection';
 import type { DoorsInOrder } from '@/hooks/doors/useWalk';
+import { useTextScale } from '@/hooks/layout/useTextScale';
 import { goBack, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import type { Building } from '@/lib/doors/buildings';
@@ -33,9 +34,10 @@ function CountedTitle({
   ...parts
 }: Place & { action: ReactNode; children: ReactNode }): ReactNode {
   const counts = doorsAndLeft(useBuildingProgress(building));
+  const isLargeText = useTextScale() > 1;
   const heading = /^\d/.test(building.number)
     ? { title: streetAddress({ house: building, street }), subtitle: counts }
-    : { title: building.number, subtitle: `${street.name} · ${counts}` };
+    : { title: building.number, subtitle: isLargeText ? counts : `${street.name} · ${counts}` };
   return <TopBar {...heading} {...parts} />;
 }
 

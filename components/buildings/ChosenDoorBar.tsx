@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { DoorBar } from '@/components/doors/DoorBar';
 import { HouseButtons } from '@/components/doors/HouseButtons';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,12 +32,10 @@ export function ChosenDoorBar({ house, width }: { house: House; width: number })
               </Text>
             )}
           </Row>
-          <Row gap="xs">
-            <Text size="caption" color={house.doNotCall ? 'danger' : 'secondary'} isChrome>
-              {statusLabel(summary)} · History
-            </Text>
-            <Icon glyph="next" size={12} color="secondary" />
-          </Row>
+
+          <Text size="caption" color={house.doNotCall ? 'danger' : 'secondary'} isChrome>
+            {statusLabel(summary)} · History ›
+          </Text>
         </Touchable>
       }
       buttons={(layout) => (

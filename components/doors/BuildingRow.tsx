@@ -32,8 +32,8 @@ export const BuildingRow = memo(function BuildingRow({
   const { notAtHome, doNotCall } = progress;
   const counts = doorsAndLeft(progress);
   const others = [
-    notAtHome > 0 && `${formatCount(notAtHome)} not at home`,
-    doNotCall > 0 && `${formatCount(doNotCall)} do not call`,
+    notAtHome > 0 && `${formatCount(notAtHome)}\u00a0not at home`,
+    doNotCall > 0 && `${formatCount(doNotCall)}\u00a0do not call`,
     mark,
   ];
   const [title, ...details] = [!fitsOnTile(number) && number, counts, ...others].filter(Boolean);

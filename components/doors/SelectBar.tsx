@@ -19,6 +19,9 @@ import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { SharedVisitSheet } from './SharedVisitSheet';
 
+/** Each button's share of the width, so that large text breaks no word. */
+const longestWord = (label: string): number => Math.max(...label.split(' ').map(({ length }) => length));
+
 export function SelectBar({ selection }: { selection: Selection }): ReactNode {
   const { houses, hasAll, span, toggle, toggleAll, end } = selection;
   const styles = useStyles();
@@ -27,7 +30,11 @@ export function SelectBar({ selection }: { selection: Selection }): ReactNode {
     openSheet({ title: `Log ${counted(houses.length, 'door')}`, content: <SharedVisitSheet onLog={log} /> });
 
   const action = (label: string, glyph: Glyph, color: ColorName, onPress: () => unknown): ReactNode => (
-    <Touchable disabled={houses.length === 0} onPress={onPress} style={styles.action}>
+    <Touchable
+      disabled={houses.length === 0}
+      onPress={onPress}
+      style={[styles.action, { flex: longestWord(label) }]}
+    >
       <Icon glyph={glyph} color={color} />
       <Text centered size="caption" weight="semibold" color={color} isChrome>
         {label}
@@ -66,14 +73,10 @@ const useStyles = themedStyles((colors) => ({
   choosing: { rowGap: 0 },
   actions: { alignItems: 'stretch' },
   action: {
-    flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 2,
-    minWidth: 60,
     paddingVertical: SPACE.sm,
-    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     backgroundColor: colors.tones.neutral.fill,
   },

@@ -21,7 +21,7 @@ export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps)
   const { id, name, territoryId } = street;
   const remove = useDeletePlace();
   const canSort = useHasHousesToSort(id);
-  const edit = (): void => goTo('/street/[id]/edit', { id });
+  const edit = (focus?: 'notes'): void => goTo('/street/[id]/edit', { id, focus });
   return (
     <MenuButton
       label="Street options"
@@ -35,7 +35,7 @@ export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps)
           label: 'Sort named houses',
           onPress: () => goTo('/street/[id]/order', { id }),
         },
-        { glyph: 'note', label: street.notes ? 'Edit note' : 'Add a note', onPress: edit },
+        { glyph: 'note', label: street.notes ? 'Edit note' : 'Add a note', onPress: () => edit('notes') },
         { glyph: 'edit', label: 'Rename street', onPress: edit },
         {
           glyph: 'delete',

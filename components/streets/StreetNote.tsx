@@ -21,7 +21,7 @@ export function StreetNote({ street: { id, notes } }: { street: Street }): React
   const title = FIELDS.streets.notes.label;
   const edit = (): void => {
     closeSheet();
-    goTo('/street/[id]/edit', { id });
+    goTo('/street/[id]/edit', { id, focus: 'notes' });
   };
   const content = (
     <>

@@ -42,7 +42,7 @@ test('the bar moves past a do-not-call, back on Undo, on after a form, and leads
 
   await app.tap('102: Do not call');
   await expect(app.part('bar').getByRole('button')).toHaveCount(1);
-  await app.tap(/History$/);
+  await app.tap(/· History/);
   await expect(app.control('Do not call')).toBeChecked();
 });
 

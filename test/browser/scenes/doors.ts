@@ -98,7 +98,7 @@ export const doors: Scenes = ({ person, territory, street }) => {
       shows: 'All between',
     },
     'select outcome': { ...tries, taps: ['Select', 'All shown', 'Log outcome'], shows: 'Log 7 doors' },
-    building: { ...grid, shows: /· History$/ },
+    building: { ...grid, shows: /· History/ },
     'building menu': { ...grid, taps: ['Building options'], shows: 'Delete building' },
     'building select': {
       ...grid,
