@@ -30,6 +30,7 @@ export function underLock(services: Services): Services {
     // Android counts its questions about permission as leaving the app.
     reminders: { ...reminders, requestPermission: asErrand(reminders.requestPermission) },
     location: { ...location, currentPosition: asErrand(location.currentPosition) },
+    lookup: asErrand(services.lookup),
     announce(message) {
       if (!hidesApp(useAppLockStore.getState())) announce(message);
     },
