@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ClockUpkeep } from '@/components/launch/ClockUpkeep';
 import { Upkeep } from '@/components/launch/Upkeep';
 import { useLook } from '@/lib/theme/useLook';
 
@@ -10,6 +11,7 @@ export default function RootLayout(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
       <Upkeep />
+      <ClockUpkeep />
     </>
   );
 }
