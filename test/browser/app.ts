@@ -89,6 +89,22 @@ export class App {
     return this.page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
   }
 
+  /** Waits until any sheet has slid in, and the page has stayed the same for several frames. */
+  async atRest() {
+    await this.readyForTaps();
+    for (const close of await this.dialog.getByRole('button', { name: 'Close', exact: true }).all())
+      await expect
+        .poll(() => close.evaluate((button) => button.getBoundingClientRect().top < innerHeight))
+        .toBe(true);
+    await this.page.evaluate(async () => {
+      let stillFrames = 0;
+      const observer = new MutationObserver(() => (stillFrames = 0));
+      observer.observe(document.body, { subtree: true, attributes: true, childList: true });
+      while (stillFrames++ < 6) await new Promise(requestAnimationFrame);
+      observer.disconnect();
+    });
+  }
+
   async fill(values: Record<string, string>) {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }

@@ -75,9 +75,9 @@ for (const [look, { width, height, dark, largeText, sample }] of Object.entries(
         await app.openOver(store, scene.path, { largeText, ...scene.switches });
         await app.tap(...(scene.taps ?? []));
         await scene.act?.(app);
-        if (scene.shows) await expect(app.text(scene.shows).first()).toBeVisible();
+        await expect(app.text(scene.shows).first()).toBeVisible();
         // Sheets and toasts slide in, and contrast cannot be judged halfway.
-        await page.waitForTimeout(600);
+        await app.atRest();
 
         if (process.env.SCREENSHOTS) {
           await page.screenshot({
