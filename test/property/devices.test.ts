@@ -16,7 +16,7 @@ import {
   type TreeCollection,
   type TreeRecord,
 } from '@/lib/records/tree';
-import type { House } from '@/lib/records/types';
+import type { House, Visit } from '@/lib/records/types';
 import type { Receipt } from '@/lib/storage/repository';
 import { Device } from '@/test/support/devices';
 import { treeOf } from '@/test/support/exchange';
@@ -87,6 +87,11 @@ function expectSound(records: Records) {
 async function send(from: Device, to: Device, file: string, answers: ImportAnswers) {
   const { records } = to;
   const before = everything(records);
+  // After a failed read, a stand-in's values are not the user's, and a call waits to follow its person.
+  const settled = before.filter(({ record }) => {
+    const { returnVisitId } = record as Visit;
+    return !isStandIn(record) && (!returnVisitId || records.get('returnVisits', returnVisitId));
+  });
   const whole = snapshot(records);
   const flagged = (device: Device) => device.records.list('houses').filter(({ doNotCall }) => doNotCall);
   const flaggedBefore = flagged(to);
@@ -113,18 +118,16 @@ async function send(from: Device, to: Device, file: string, answers: ImportAnswe
   expect(unmentioned).toEqual([]);
 
   if (answers.owner === 'others' && !answers.chosen?.length) {
-    const altered = before
-      .filter(({ record }) => !isStandIn(record))
-      .flatMap(({ collection, record }) =>
-        VALUE_FIELDS[collection].filter((field) => {
-          const value = fieldsOf(record)[field];
-          return (
-            !isFlagField(field) &&
-            isFilled(value) &&
-            fieldsOf(records.get(collection, record.id)!)[field] !== value
-          );
-        }),
-      );
+    const altered = settled.flatMap(({ collection, record }) =>
+      VALUE_FIELDS[collection].filter((field) => {
+        const value = fieldsOf(record)[field];
+        return (
+          !isFlagField(field) &&
+          isFilled(value) &&
+          fieldsOf(records.get(collection, record.id)!)[field] !== value
+        );
+      }),
+    );
     expect(altered).toEqual([]);
   }
   return changes.length;
