@@ -12,6 +12,8 @@ import { useImportAnswers } from '@/hooks/importing/useImportAnswers';
 import { goBack } from '@/hooks/navigation/go';
 import { openQuestion, type ImportPlan } from '@/lib/exchange/import/planImport';
 import { formatDateTime } from '@/lib/format/dates';
+import { describeCounts } from '@/lib/format/words';
+import { territoryTitle } from '@/lib/places/address';
 import { dropImport, useImportStore } from '@/lib/stores/import.store';
 
 import { DeletionsQuestion, OwnerQuestion } from './ImportQuestions';
@@ -33,7 +35,13 @@ function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
       <TopBar title="Import" subtitle={file.exportedAt && `Made ${formatDateTime(file.exportedAt)}`} />
       <Page>
         <OwnerQuestion plan={plan} onAnswer={answer} />
-        {question !== 'owner' && (
+        {question === 'owner' ? (
+          <PreviewCard
+            title="In this file"
+            hint={describeCounts((collection) => file.lists[collection].length)}
+            items={file.lists.territories.map(territoryTitle)}
+          />
+        ) : (
           <>
             <DeletionsQuestion plan={plan} onAnswer={answer} />
             <PreviewCard

@@ -82,10 +82,7 @@ test('the last holder’s campaign and archiving are only offered, and one that 
   holder.do(startCampaign(['north']), setArchived('north', true));
   const { changes, choices } = await phone.import(holder.file('no_notes'));
   expect(changes).toEqual([]);
-  expect(labels(choices.take)).toEqual([
-    'North 4. Archived: yes',
-    expect.stringMatching(/^North 4. New campaign: /),
-  ]);
+  expect(labels(choices.take)).toEqual(['North 4: Archived', 'North 4: New campaign']);
 
   await phone.import(holder.file('no_notes'), { chosen: [choices.take[1].key] });
   await tablet.import(phone.file(), { owner: 'mine' });
@@ -120,7 +117,9 @@ describe('do-not-calls', () => {
     await a.import(first);
     const { doNotCalls, choices } = await a.import(b.file('no_notes'));
     expect(doNotCalls).toEqual(['21 Elm Street (North 4): set']);
-    expect(labels(choices.take)).toEqual(['12 Elm Street (North 4). Do not call: cleared']);
+    expect(choices.take).toMatchObject([
+      { label: '12 Elm Street (North 4): Do not call', detail: 'In their file: cleared' },
+    ]);
     expect(a.houses('12')).toMatchObject([{ doNotCall: true }]);
     await a.import(b.file('no_notes'), { chosen: [choices.take[0].key] });
     expect(a.houses('12')).toMatchObject([{ doNotCall: false }]);
@@ -134,7 +133,7 @@ describe('do-not-calls', () => {
     expect(await a.import(b.file('no_notes'))).toMatchObject({
       changes: [],
       doNotCalls: ['12 Elm Street (North 4): is 21 in the file, and that number is not taken'],
-      choices: { take: [{ label: '12 Elm Street (North 4). House number: “21”' }] },
+      choices: { take: [{ label: '12 Elm Street (North 4): House number', detail: 'In their file: “21”' }] },
     });
   });
 

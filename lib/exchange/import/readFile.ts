@@ -100,7 +100,3 @@ export function* readFile(text: string | undefined): Steps<CheckedFile> {
     },
   };
 }
-
-export function decodeFile(bytes: Uint8Array): string {
-  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-}

@@ -76,12 +76,13 @@ function offersOf(outcome: Outcome): Choice[] {
     const { collection, local, merged, parent } = match;
     for (const offer of match.offers ?? []) {
       const { key, field } = offer;
-      const label =
-        field === 'sortIndex'
-          ? `Order of ${collection}`
-          : `${fieldOf(collection, field).label}: ${describeValue(outcome, match, offer)}`;
-      const subject = field === 'sortIndex' ? parent?.merged : local[0];
-      offers.set(key, { key, label: `${nameOf(outcome, subject ?? merged)}. ${label}` });
+      const isOrder = field === 'sortIndex';
+      const name = nameOf(outcome, (isOrder ? parent?.merged : local[0]) ?? merged);
+      offers.set(key, {
+        key,
+        label: `${name}: ${isOrder ? `Order of ${collection}` : fieldOf(collection, field).label}`,
+        detail: `In their file: ${describeValue(outcome, match, offer)}`,
+      });
     }
   }
   return [...offers.values()];
