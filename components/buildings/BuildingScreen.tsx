@@ -32,7 +32,7 @@ function Doors({ building, walk, lastLoggedId, selection, onSelect }: DoorsProps
         all={building.houses}
         shown={walk.shown}
         width={width}
-        chosen={chosen}
+        chosenId={chosen.id}
         selectedIds={selection?.ids}
         onChoose={choose}
         onSelect={onSelect}

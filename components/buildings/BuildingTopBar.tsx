@@ -16,29 +16,17 @@ import { counted } from '@/lib/format/words';
 import { streetAddress } from '@/lib/places/address';
 import type { Street } from '@/lib/records/types';
 
-interface Place {
+interface BuildingTopBarProps {
   street: Street;
   building: Building;
-}
-
-interface BuildingTopBarProps extends Place {
   walk: DoorsInOrder;
   selection: Selection | undefined;
   onSelect: () => void;
 }
 
-/** Apart, so that a tap redraws the counts and not the controls. */
-function CountedTitle({
-  street,
-  building,
-  ...parts
-}: Place & { action: ReactNode; children: ReactNode }): ReactNode {
-  const counts = doorsAndLeft(useBuildingProgress(building));
-  const isLargeText = useTextScale() > 1;
-  const heading = /^\d/.test(building.number)
-    ? { title: streetAddress({ house: building, street }), subtitle: counts }
-    : { title: building.number, subtitle: isLargeText ? counts : `${street.name} · ${counts}` };
-  return <TopBar {...heading} {...parts} />;
+/** Apart, so that a tap redraws nothing else of the bar. */
+function Counts({ building }: { building: Building }): ReactNode {
+  return doorsAndLeft(useBuildingProgress(building));
 }
 
 export function BuildingTopBar({
@@ -50,6 +38,8 @@ export function BuildingTopBar({
 }: BuildingTopBarProps): ReactNode {
   const { number, houses } = building;
   const address = streetAddress({ house: building, street });
+  const isNamed = !/^\d/.test(number);
+  const isLargeText = useTextScale() > 1;
   const deletePlace = useDeletePlace();
   const remove = (): Promise<void> =>
     deletePlace(
@@ -75,12 +65,17 @@ export function BuildingTopBar({
     />
   );
   return (
-    <CountedTitle
-      street={street}
-      building={building}
+    <TopBar
+      title={isNamed ? number : address}
+      subtitle={
+        <>
+          {isNamed && !isLargeText && `${street.name} · `}
+          <Counts building={building} />
+        </>
+      }
       action={selection ? <BarWord label="Cancel" onPress={selection.end} /> : menu}
     >
       <WalkControls order={walk.order} onChoose={walk.choose} />
-    </CountedTitle>
+    </TopBar>
   );
 }

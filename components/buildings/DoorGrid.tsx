@@ -1,13 +1,4 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { bringIntoView } from '@/components/layout/bringIntoView';
@@ -20,7 +11,7 @@ import { unitLabel } from '@/lib/format/doorWords';
 import type { House } from '@/lib/records/types';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
-import { GridCell } from './GridCell';
+import { GridRow, MarkingContext, type Marking } from './GridRow';
 
 // In points at normal text size.
 const CHARACTER_WIDTH = 11;
@@ -31,47 +22,10 @@ const LONGEST_LINE = 12;
 /** The rows that stay in view above the chosen door when the grid opens. */
 const ROWS_ABOVE = 2;
 
-interface Marking extends Pick<ComponentProps<typeof GridCell>, 'onChoose' | 'onSelect'> {
-  chosen: House;
-  selectedIds: ReadonlySet<string> | undefined;
-}
-
 interface DoorGridProps extends Marking {
   all: readonly House[];
   shown: readonly House[];
   width: number;
-}
-
-/** Reaches the cells without passing through the list, which would measure all its rows again on each tap. */
-const MarkingContext = createContext<Marking | undefined>(undefined);
-
-function GridRow({
-  doors,
-  cellWidth,
-  columns,
-}: {
-  doors: readonly House[];
-  cellWidth: number;
-  columns: number;
-}): ReactNode {
-  const styles = useStyles();
-  const marking = useContext(MarkingContext);
-  if (!marking) return null;
-  const { chosen, selectedIds, ...handlers } = marking;
-  return (
-    <View style={[styles.row, { width: cellWidth * columns }]}>
-      {doors.map((house, column) => (
-        <View key={column} style={{ width: cellWidth }}>
-          <GridCell
-            house={house}
-            isMarked={selectedIds ? selectedIds.has(house.id) : house.id === chosen.id}
-            isSelecting={selectedIds !== undefined}
-            {...handlers}
-          />
-        </View>
-      ))}
-    </View>
-  );
 }
 
 export function DoorGrid({ all, shown, width, ...marking }: DoorGridProps): ReactNode {
@@ -91,7 +45,7 @@ export function DoorGrid({ all, shown, width, ...marking }: DoorGridProps): Reac
     return { ...grid, cellWidth: Math.min(room / grid.columns, Math.max(needed, ROOMY_CELL * scale)) };
   }, [all, shown, width, scale]);
 
-  const chosenRow = rows.findIndex((doors) => doors.some(({ id }) => id === marking.chosen.id));
+  const chosenRow = rows.findIndex((doors) => doors.some(({ id }) => id === marking.chosenId));
   const [openingRow] = useState(chosenRow);
   const shownRow = useRef(openingRow);
   useEffect(() => {
@@ -120,5 +74,4 @@ export function DoorGrid({ all, shown, width, ...marking }: DoorGridProps): Reac
 
 const useStyles = themedStyles((colors) => ({
   grid: { flex: 1, backgroundColor: colors.surface },
-  row: { flexDirection: 'row', alignSelf: 'center' },
 }));

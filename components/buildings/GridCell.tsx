@@ -24,6 +24,7 @@ const STATUS_GLYPHS: Partial<Record<HouseStatus, Glyph>> = {
 
 interface GridCellProps {
   house: House;
+  width: number;
   /** It is the chosen door or, while selecting, one of those selected. */
   isMarked: boolean;
   isSelecting: boolean;
@@ -33,6 +34,7 @@ interface GridCellProps {
 
 export const GridCell = memo(function GridCell({
   house,
+  width,
   isMarked,
   isSelecting,
   onChoose,
@@ -60,7 +62,7 @@ export const GridCell = memo(function GridCell({
       aria-label={`${unitLabel(house)}: ${statusLabel(summary)}`}
       aria-checked={isMarked}
       accessibilityHint={note}
-      style={[styles.cell, isMarked && !isSelecting && styles.chosen]}
+      style={[styles.cell, { width }, isMarked && !isSelecting && styles.chosen]}
       {...behaviour}
     >
       <View
@@ -87,7 +89,7 @@ const RING = 2.5;
 
 const useStyles = themedStyles((colors) => ({
   // The ring's room is also the gap between tiles, so the whole width can be tapped.
-  cell: { flexGrow: 1, borderWidth: RING, borderColor: 'transparent', borderRadius: RADIUS.control + RING },
+  cell: { borderWidth: RING, borderColor: 'transparent', borderRadius: RADIUS.control + RING },
   chosen: { borderColor: colors.brand },
   tile: {
     flexGrow: 1,

@@ -42,7 +42,7 @@ export function TabTopBar({ title, action, children }: BarProps): ReactNode {
 }
 
 export interface TopBarProps extends BarProps {
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Null for a pane that has no way back of its own. */
   onBack?: (() => void) | null;
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -55,7 +55,7 @@ function ToastCard(): ReactNode {
   );
 }
 
-export function ToastHost(): ReactNode {
+export const ToastHost = memo(function ToastHost(): ReactNode {
   const { announce } = useServices();
   const insets = useSafeAreaInsets();
   const bottom = useToastStore(
@@ -85,7 +85,7 @@ export function ToastHost(): ReactNode {
       />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   // Clipped, so that a toast sliding in never passes over the bar's buttons.

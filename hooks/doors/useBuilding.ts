@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useRecords } from '@/hooks/records/useRecords';
+import { useRecordsInView } from '@/hooks/records/useRecordsInView';
 import { useRepository } from '@/hooks/records/useRepository';
 import { buildingNumbered, buildingProgress, type Building } from '@/lib/doors/buildings';
 import type { Progress } from '@/lib/doors/progress';
@@ -20,5 +21,5 @@ export function useBuilding(streetId: string, number: string): Building | undefi
 }
 
 export function useBuildingProgress(building: Building): Progress {
-  return useRecords((records) => buildingProgress(records, building));
+  return useRecordsInView((records) => buildingProgress(records, building));
 }

@@ -1,6 +1,6 @@
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
 import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useRecordsInView } from '@/hooks/records/useRecordsInView';
 import { useRepository } from '@/hooks/records/useRepository';
 import { gridOf } from '@/lib/doors/buildings';
 import { streetProgress, type Progress } from '@/lib/doors/progress';
@@ -15,7 +15,7 @@ interface Continuation extends ResumePoint {
 export function useContinue(): Continuation | undefined {
   const { records } = useRepository();
   const isSplit = useIsSplit();
-  const point = useRecords(() => {
+  const point = useRecordsInView(() => {
     const found = resumePoint(records);
     return found && { ...found, progress: streetProgress(records, found.street.id) };
   });

@@ -1,4 +1,5 @@
 import { useRecords } from '@/hooks/records/useRecords';
+import { useRecordsInView } from '@/hooks/records/useRecordsInView';
 import { streetProgress, type Progress } from '@/lib/doors/progress';
 import { namedBuildings, orderedStreets } from '@/lib/places/order';
 import type { Street } from '@/lib/records/types';
@@ -8,7 +9,7 @@ export function useStreetsOf(territoryId: string): readonly Street[] {
 }
 
 export function useStreetProgress(streetId: string): Progress {
-  return useRecords((records) => streetProgress(records, streetId));
+  return useRecordsInView((records) => streetProgress(records, streetId));
 }
 
 export function useHasHousesToSort(streetId: string): boolean {
