@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { readable } from '@/components/layout/readable';
@@ -24,10 +24,13 @@ const TITLES: Record<SectionKind, string> = {
   near: 'Near misses',
 };
 
+const TOP_ROWS = 2;
+
 /** A row of a section. The one after its last hit offers more. */
 interface Line {
   section: Section;
   index: number;
+  showMore: (kind: SectionKind) => void;
 }
 
 function lengthOf({ found, hasMore }: Section): number {
@@ -53,20 +56,11 @@ function NoResults({ query, isWaiting }: { query: string; isWaiting: boolean }):
   );
 }
 
-/** Takes the place of a tab's list while its search box has text. */
-export function SearchResults({ query, first }: { query: string } & Pick<SearchOptions, 'first'>): ReactNode {
-  const { sections, showMore } = useSearch(query, first);
-  const list = useRef<RecycledListRef<Line>>(null);
-  const lines = (sections ?? []).flatMap((section) =>
-    Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index })),
-  );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-
-  const renderLine = ({ section, index }: Line): ReactNode => {
+function ResultLine({ section, index, showMore }: Line): ReactNode {
     const { kind } = section;
     const found = section.found[index];
     return (
-      <>
+      <View style={readable}>
         {index === 0 && (
           <Column gap="xs" style={styles.heading}>
             <SectionTitle>{TITLES[kind]}</SectionTitle>
@@ -88,20 +82,34 @@ export function SearchResults({ query, first }: { query: string } & Pick<SearchO
             />
           )}
         </CardSlice>
-      </>
+      </View>
     );
-  };
+  }
+
+function renderLine({ item }: { item: Line }): ReactElement {
+  return <ResultLine {...item} />;
+}
+
+/** Takes the place of a tab's list while its search box has text. */
+export function SearchResults({ query, first }: { query: string } & Pick<SearchOptions, 'first'>): ReactNode {
+  const { sections, showMore } = useSearch(query, first);
+  const list = useRef<RecycledListRef<Line>>(null);
+  const lines = useMemo(() => (sections ?? []).flatMap((section) => Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index, showMore }))), [sections, showMore]);
+  // A key waits for the top rows alone. The rest follow at once, unless another key comes first.
+  const settled = useDeferredValue(lines, []);
+  const shown = settled === lines ? lines : [...lines.slice(0, TOP_ROWS), ...settled.slice(TOP_ROWS, lines.length)];
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
     <RecycledList
       ref={list}
-      data={lines}
+      data={shown}
       // By place, so that each key redraws the rows in view and makes no new ones.
       keyExtractor={(_line, index) => String(index)}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
-      renderItem={({ item }) => <View style={readable}>{renderLine(item)}</View>}
+      renderItem={renderLine}
       ListEmptyComponent={
         <View style={readable}>
           <NoResults query={query} isWaiting={!sections} />

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
 
 import { useLooseNotes } from '@/hooks/drafts/useLooseNotes';
 import { useRecords } from '@/hooks/records/useRecords';
@@ -69,6 +69,6 @@ export function useSearch(query: string, first: SearchOptions['first']): SearchS
 
   return {
     sections,
-    showMore: (kind) => setRaised({ query, limits: { ...limits, [kind]: limits[kind] + MORE_AT_ONCE } }),
+    showMore: useCallback((kind) => setRaised({ query, limits: { ...limits, [kind]: limits[kind] + MORE_AT_ONCE } }), [query, limits]),
   };
 }

@@ -1,4 +1,4 @@
-import { hasWord, indexOfWord, matches, type Query } from './words';
+import { hasWord, indexOfWord, type Query } from './words';
 
 export interface ShelfEntry<T> {
   item: T;
@@ -10,7 +10,7 @@ export interface ShelfEntry<T> {
 /** The texts of one street as a single string, so that ruling them all out is one native scan. */
 export class Shelf<T> {
   private readonly items: T[];
-  private readonly text: string;
+  readonly text: string;
   /** Where each entry's own text starts and then its surroundings, and lastly the end. */
   private readonly starts = [0];
 
@@ -24,29 +24,24 @@ export class Shelf<T> {
 
   /** Offers each match in the shelf's order, until `take` wants no more. `street` surrounds them all. */
   find(words: Query['words'], street: string, take: (item: T, own: string) => boolean): void {
-    const { text, starts } = this;
     const needed = words.filter((word) => !hasWord(street, word));
-    if (needed.some((word) => !text.includes(word))) return;
+    if (needed.length === 0 && !words.some((word) => this.text.includes(word))) return;
 
-    // One needed word marks every candidate. With none, any word may.
-    const leads = needed.length > 0 ? [needed.reduce((a, b) => (b.length > a.length ? b : a))] : words;
-    const nextAt = leads.map(() => -1);
-    let entry = 0;
-    for (let from = 0; ; from = starts[2 * ++entry] as number) {
-      leads.forEach((lead, index) => {
-        if ((nextAt[index] as number) >= from) return;
-        const found = indexOfWord(text, lead, from);
-        nextAt[index] = found < 0 ? Infinity : found;
-      });
-      const at = Math.min(...nextAt);
-      if (at === Infinity) return;
-      while ((starts[2 * entry + 2] as number) <= at) entry++;
-
-      const own = text.slice(starts[2 * entry], starts[2 * entry + 1]);
-      const around = text.slice(starts[2 * entry + 1], starts[2 * entry + 2]);
-      const hasNeeded = needed.every((word) => own.includes(word) || around.includes(word));
-      if (hasNeeded && matches(words, own, `${around}\n${street}`) && !take(this.items[entry] as T, own))
-        return;
+    for (let entry = this.nextWith(needed, 0); entry < this.items.length; entry = this.nextWith(needed, entry + 1)) {
+      const own = this.text.slice(this.starts[2 * entry], this.starts[2 * entry + 1]);
+      if (words.some((word) => hasWord(own, word)) && !take(this.items[entry] as T, own)) return;
     }
+  }
+
+  /** The first entry from here that has every word. Each word in turn skips those that lack it. */
+  private nextWith(words: Query['words'], from: number): number {
+    const { text, starts } = this;
+    let entry = from;
+    for (let turn = 0, agreed = 0; agreed < words.length; turn++, agreed++) {
+      const at = indexOfWord(text, words[turn % words.length] as string, starts[2 * entry]);
+      if (at < 0) return Infinity;
+      for (; (starts[2 * entry + 2] as number) <= at; entry++) agreed = 0;
+    }
+    return entry;
   }
 }

@@ -1,4 +1,4 @@
-import { sortedBy } from '@/lib/basics/text';
+import { naturalKey, sortedBy } from '@/lib/basics/text';
 import { orderedStreets, orderedTerritories } from '@/lib/places/order';
 import { cachedById, mustGet, type Records } from '@/lib/records/records';
 import type { ReturnVisit, Street, Territory } from '@/lib/records/types';
@@ -20,8 +20,12 @@ interface StreetListing extends Listing<Street> {
 }
 
 export interface TerritoryListing extends Listing<Territory> {
+  /** The parts of its number, in a form where 07 is 7. */
+  number: string[];
   streets: StreetListing[];
   people: (Listing<ReturnVisit> & { address: string })[];
+  /** Each word of its names, addresses and people's details, once. A query with any other finds none of them. */
+  vocabulary: string;
   /** The words of all those names, for mending slips. */
   nameWords: string[];
 }
@@ -48,12 +52,15 @@ const territoryListing = cachedById((records, id): TerritoryListing => {
   );
   const name = nameText('territories', territory);
   const allNames = name + [...streets, ...people].map((listing) => listing.name).join('');
+  const details = [...streets.map(({ index }) => index.houses.text), ...people.map(({ notes }) => notes)];
   return {
     record: territory,
     name,
     notes: noteText('territories', territory),
+    number: wordsIn(searchable(territory.number ?? '')).map(naturalKey),
     streets,
     people: sortedBy(people, (person) => person.name + person.record.id),
+    vocabulary: wordsIn([allNames, ...details].join('\n')).join(' '),
     nameWords: wordsIn(allNames).filter((word) => !/\d/.test(word)),
   };
 });

@@ -1,4 +1,4 @@
-import { indexOfWord, searchable, type Query } from './words';
+import { indexOfWord, isPlain, searchable, type Query } from './words';
 
 const BEFORE = 30;
 const AFTER = 60;
@@ -14,7 +14,7 @@ function isInsideEmoji(text: string, index: number): boolean {
 
 /** Where in `text` a place in its searchable form lies. Dropping accents and spelling out ß both move it. */
 function originalIndex(text: string, searchableIndex: number): number {
-  if (/^[\n -&(-~]*$/.test(text.slice(0, searchableIndex + 1))) return searchableIndex;
+  if (isPlain(text.slice(0, searchableIndex + 1))) return searchableIndex;
   let [low, high] = [0, text.length];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);

@@ -5,7 +5,7 @@ import type { TerritoryListing } from './catalogue';
 import type { BestHits, Hit } from './hits';
 import { dated } from './streetIndex';
 import { draftText } from './texts';
-import { FIT, fitOf, hasWord, matches, searchable, wordsIn, type Query } from './words';
+import { FIT, fitOf, hasWord, matches, type Query } from './words';
 
 type Finder = (catalogue: readonly TerritoryListing[], query: Query, best: BestHits) => void;
 
@@ -14,14 +14,16 @@ const BY_STREET = FIT.elsewhere + 1;
 /** Puts what is archived or closed after its equals. */
 const PUT_AWAY = 0.5;
 
+function mayHave({ vocabulary }: TerritoryListing, words: Query['words']): boolean {
+  return words.every((word) => vocabulary.includes(word));
+}
+
 function fitOfAll(name: string, words: Query['words']): number {
   return Math.max(...words.map((word) => fitOf(name, word)));
 }
 
 /** "No. 7", or 7 alone, means the territory with that number, however many names have a 7 in them. */
-function isAskedByNumber({ record, name }: TerritoryListing, { words, namesNumber }: Query): boolean {
-  if (!record.number) return false;
-  const number = wordsIn(searchable(record.number)).map(naturalKey);
+function isAskedByNumber({ number, name }: TerritoryListing, { words, namesNumber }: Query): boolean {
   const others = words.filter((word) => !number.includes(naturalKey(word)));
   if (number.length === 0 || words.length - others.length < number.length) return false;
   return others.every((word) => namesNumber && hasWord(name, word));
@@ -33,7 +35,7 @@ const territories: Finder = (catalogue, query, best) => {
   const rankOf = (listing: TerritoryListing): number => {
     if (hasDigit && isAskedByNumber(listing, query)) return BY_NUMBER;
     if (matches(words, listing.name)) return fitOfAll(listing.name, words);
-    const isByStreet = best.wouldKeep(BY_STREET) && listing.streets.some(({ name }) => matches(words, name));
+    const isByStreet = best.wouldKeep(BY_STREET) && mayHave(listing, words) && listing.streets.some(({ name }) => matches(words, name));
     return isByStreet ? BY_STREET : Infinity;
   };
   for (const listing of catalogue) {
@@ -45,6 +47,7 @@ const territories: Finder = (catalogue, query, best) => {
 const streets: Finder = (catalogue, { words }, best) => {
   for (const territory of catalogue) {
     const penalty = territory.record.archived ? PUT_AWAY : 0;
+    if (!best.wouldKeep(FIT.whole + penalty) || !mayHave(territory, words)) continue;
     for (const { record, name } of territory.streets) {
       if (matches(words, name, territory.name))
         best.add({ collection: 'streets', record }, fitOfAll(name, words) + penalty);
@@ -55,7 +58,7 @@ const streets: Finder = (catalogue, { words }, best) => {
 const addresses: Finder = (catalogue, { words }, best) => {
   for (const territory of catalogue) {
     const penalty = territory.record.archived ? PUT_AWAY : 0;
-    if (!best.wouldKeep(FIT.whole + penalty)) continue;
+    if (!best.wouldKeep(FIT.whole + penalty) || !mayHave(territory, words)) continue;
     for (const { index, address } of territory.streets) {
       index.houses.find(words, address, (record, label) => {
         // Its number counts for more than its unit, which is on the next line.
@@ -72,6 +75,7 @@ const addresses: Finder = (catalogue, { words }, best) => {
 
 const people: Finder = (catalogue, { words }, best) => {
   for (const territory of catalogue) {
+    if (!best.wouldKeep(FIT.whole) || !mayHave(territory, words)) continue;
     for (const { record, name, notes, address } of territory.people) {
       if (words.every((word) => hasWord(name, word) || hasWord(address, word) || hasWord(notes, word)))
         best.add(

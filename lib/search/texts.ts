@@ -30,9 +30,11 @@ export function withBareDigits(text: string): string {
 }
 
 function joined(record: TreeRecord, names: readonly string[]): string {
+  const values = fieldsOf(record);
   let text = '';
-  for (const name of names) {
-    const value = fieldsOf(record)[name] as string | undefined;
+  // This runs for every visit, and an iterator would cost more than the reading.
+  for (let index = 0; index < names.length; index++) {
+    const value = values[names[index] as string] as string | undefined;
     if (value) text += `${withBareDigits(value)}\n`;
   }
   return text && searchable(text);

@@ -13,13 +13,20 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
 };
 /** Those letters, then apostrophes and the vowel points of Hebrew and Arabic, which are dropped. */
 const UNTYPED = /[ßæœøłđıς'’‘ʼ\u05b0-\u05bc\u064b-\u065f]/g;
+const NOT_PLAIN = /[^\n -&(-~]/;
 const BETWEEN_WORDS = /[\s,.;:!?¿¡"“”«»()#/–—、。-]+/;
 const NUMBER_SIGN = /(?:^|\s)(?:(?:no|nr|number)\.?|#)\s*(?=[a-z]?-?\d)/g;
 /** Longer runs of digits, as in a phone number, are found inside others too. */
 const SHORT_NUMBER = /^\d{1,3}(?!\d)/;
 
+/** ASCII with no apostrophe, where folding changes nothing but case. */
+export function isPlain(text: string): boolean {
+  return !NOT_PLAIN.test(text);
+}
+
 /** Text as it is compared: without case, accents or apostrophes. */
 export function searchable(text: string): string {
+  if (isPlain(text)) return text.toLowerCase();
   return folded(text).replace(UNTYPED, (letter) => PLAIN_LETTERS[letter] ?? '');
 }
 
