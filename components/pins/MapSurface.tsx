@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Column } from '@/components/ui/Stack';
 import { PIN_COLORS, SPACE } from '@/constants/theme';
 import { useFirstFew } from '@/hooks/layout/useFirstFew';
+import { useEdgeSwipeOnly } from '@/hooks/navigation/useEdgeSwipeOnly';
 import { useServices } from '@/hooks/phone/useServices';
 import type { MapView } from '@/hooks/pins/useMapView';
 import type { Coordinates } from '@/lib/records/types';
@@ -20,7 +21,7 @@ import { PlainPins } from './PlainPins';
 const POSITION = {
   id: 'position',
   label: 'You are here',
-  color: PIN_COLORS.no_date,
+  color: PIN_COLORS.position,
   variant: 'position',
 } as const;
 const ROOM_FOR_ZOOM = 230;
@@ -38,6 +39,7 @@ export function MapSurface({ view, position, buttons = [], ...canvas }: MapSurfa
   const dark = useLook().colors.isDark;
   const { MapCanvas, useIsOnline } = useServices();
   const isOnline = useIsOnline();
+  useEdgeSwipeOnly();
   // Android makes a new renderer each time that a hidden map is shown again, and frees none.
   const isFocused = useIsFocused();
   const [trouble, setTrouble] = useState<MapTrouble>();

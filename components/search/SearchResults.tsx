@@ -57,34 +57,34 @@ function NoResults({ query, isWaiting }: { query: string; isWaiting: boolean }):
 }
 
 function ResultLine({ section, index, showMore }: Line): ReactNode {
-    const { kind } = section;
-    const found = section.found[index];
-    return (
-      <View style={readable}>
-        {index === 0 && (
-          <Column gap="xs" style={styles.heading}>
-            <SectionTitle>{TITLES[kind]}</SectionTitle>
-            {kind === 'near' && (
-              <Text size="small" color="secondary">
-                No exact match. These are spelt nearly the same.
-              </Text>
-            )}
-          </Column>
-        )}
-        <CardSlice isFirst={index === 0} isLast={index === lengthOf(section) - 1}>
-          {found ? (
-            <HitRow found={found} isNote={kind === 'notes'} />
-          ) : (
-            <Button
-              variant="bare"
-              label={`More ${TITLES[kind].toLowerCase()}`}
-              onPress={() => showMore(kind)}
-            />
+  const { kind } = section;
+  const found = section.found[index];
+  return (
+    <View style={readable}>
+      {index === 0 && (
+        <Column gap="xs" style={styles.heading}>
+          <SectionTitle>{TITLES[kind]}</SectionTitle>
+          {kind === 'near' && (
+            <Text size="small" color="secondary">
+              No exact match. These are spelt nearly the same.
+            </Text>
           )}
-        </CardSlice>
-      </View>
-    );
-  }
+        </Column>
+      )}
+      <CardSlice isFirst={index === 0} isLast={index === lengthOf(section) - 1}>
+        {found ? (
+          <HitRow found={found} isNote={kind === 'notes'} />
+        ) : (
+          <Button
+            variant="bare"
+            label={`More ${TITLES[kind].toLowerCase()}`}
+            onPress={() => showMore(kind)}
+          />
+        )}
+      </CardSlice>
+    </View>
+  );
+}
 
 function renderLine({ item }: { item: Line }): ReactElement {
   return <ResultLine {...item} />;
@@ -94,10 +94,17 @@ function renderLine({ item }: { item: Line }): ReactElement {
 export function SearchResults({ query, first }: { query: string } & Pick<SearchOptions, 'first'>): ReactNode {
   const { sections, showMore } = useSearch(query, first);
   const list = useRef<RecycledListRef<Line>>(null);
-  const lines = useMemo(() => (sections ?? []).flatMap((section) => Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index, showMore }))), [sections, showMore]);
+  const lines = useMemo(
+    () =>
+      (sections ?? []).flatMap((section) =>
+        Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index, showMore })),
+      ),
+    [sections, showMore],
+  );
   // A key waits for the top rows alone. The rest follow at once, unless another key comes first.
   const settled = useDeferredValue(lines, []);
-  const shown = settled === lines ? lines : [...lines.slice(0, TOP_ROWS), ...settled.slice(TOP_ROWS, lines.length)];
+  const shown =
+    settled === lines ? lines : [...lines.slice(0, TOP_ROWS), ...settled.slice(TOP_ROWS, lines.length)];
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (

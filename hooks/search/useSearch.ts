@@ -69,6 +69,9 @@ export function useSearch(query: string, first: SearchOptions['first']): SearchS
 
   return {
     sections,
-    showMore: useCallback((kind) => setRaised({ query, limits: { ...limits, [kind]: limits[kind] + MORE_AT_ONCE } }), [query, limits]),
+    showMore: useCallback(
+      (kind) => setRaised({ query, limits: { ...limits, [kind]: limits[kind] + MORE_AT_ONCE } }),
+      [query, limits],
+    ),
   };
 }

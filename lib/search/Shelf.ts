@@ -27,7 +27,11 @@ export class Shelf<T> {
     const needed = words.filter((word) => !hasWord(street, word));
     if (needed.length === 0 && !words.some((word) => this.text.includes(word))) return;
 
-    for (let entry = this.nextWith(needed, 0); entry < this.items.length; entry = this.nextWith(needed, entry + 1)) {
+    for (
+      let entry = this.nextWith(needed, 0);
+      entry < this.items.length;
+      entry = this.nextWith(needed, entry + 1)
+    ) {
       const own = this.text.slice(this.starts[2 * entry], this.starts[2 * entry + 1]);
       if (words.some((word) => hasWord(own, word)) && !take(this.items[entry] as T, own)) return;
     }

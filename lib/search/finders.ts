@@ -35,7 +35,10 @@ const territories: Finder = (catalogue, query, best) => {
   const rankOf = (listing: TerritoryListing): number => {
     if (hasDigit && isAskedByNumber(listing, query)) return BY_NUMBER;
     if (matches(words, listing.name)) return fitOfAll(listing.name, words);
-    const isByStreet = best.wouldKeep(BY_STREET) && mayHave(listing, words) && listing.streets.some(({ name }) => matches(words, name));
+    const isByStreet =
+      best.wouldKeep(BY_STREET) &&
+      mayHave(listing, words) &&
+      listing.streets.some(({ name }) => matches(words, name));
     return isByStreet ? BY_STREET : Infinity;
   };
   for (const listing of catalogue) {
