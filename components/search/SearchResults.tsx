@@ -37,14 +37,15 @@ function lengthOf({ found, hasMore }: Section): number {
   return found.length + (hasMore ? 1 : 0);
 }
 
-function NoResults({ query, isWaiting }: { query: string; isWaiting: boolean }): ReactNode {
-  if (isWaiting) {
-    return (
-      <Text centered color="quiet" style={styles.waiting}>
-        Searching…
-      </Text>
-    );
-  }
+function Searching(): ReactNode {
+  return (
+    <Text centered color="quiet" style={styles.waiting}>
+      Searching…
+    </Text>
+  );
+}
+
+function NoResults({ query }: { query: string }): ReactNode {
   return query.length > LONGEST_QUERY ? (
     <EmptyState
       glyph="search"
@@ -92,11 +93,11 @@ function renderLine({ item }: { item: Line }): ReactElement {
 
 /** Takes the place of a tab's list while its search box has text. */
 export function SearchResults({ query, first }: { query: string } & Pick<SearchOptions, 'first'>): ReactNode {
-  const { sections, showMore } = useSearch(query, first);
+  const { sections, isPartial, showMore } = useSearch(query, first);
   const list = useRef<RecycledListRef<Line>>(null);
   const lines = useMemo(
     () =>
-      (sections ?? []).flatMap((section) =>
+      sections.flatMap((section) =>
         Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index, showMore })),
       ),
     [sections, showMore],
@@ -117,9 +118,9 @@ export function SearchResults({ query, first }: { query: string } & Pick<SearchO
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       renderItem={renderLine}
-      ListEmptyComponent={
+      ListFooterComponent={
         <View style={readable}>
-          <NoResults query={query} isWaiting={!sections} />
+          {isPartial ? <Searching /> : lines.length === 0 && <NoResults query={query} />}
         </View>
       }
     />

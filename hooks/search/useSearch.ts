@@ -38,8 +38,9 @@ export function useSearchWarmUp(): void {
 }
 
 interface SearchState {
-  /** Undefined while the notes are still being read. */
-  sections: Section[] | undefined;
+  sections: Section[];
+  /** Some territories are still being read. */
+  isPartial: boolean;
   showMore: (kind: SectionKind) => void;
 }
 
@@ -54,21 +55,18 @@ export function useSearch(query: string, first: SearchOptions['first']): SearchS
   const limits = raised.query === query ? raised.limits : FIRST_LIMITS;
 
   const source = useMemo(() => ({ records, version, preparations }), [records, version, preparations]);
-  const sections = useMemo(
-    () =>
-      prepareCatalogue(source.records, SLICE_MS)
-        ? search(source.records, query, { drafts, limits, first })
-        : undefined,
-    [source, query, drafts, limits, first],
-  );
-  const isWaiting = sections === undefined;
+  const { sections, isPartial } = useMemo(() => {
+    const options = { drafts, limits, first, isPartial: !prepareCatalogue(source.records, SLICE_MS) };
+    return { sections: search(source.records, query, options), isPartial: options.isPartial };
+  }, [source, query, drafts, limits, first]);
   useEffect(
-    () => (isWaiting ? prepareGently(source.records, 0, notePrepared) : undefined),
-    [source, isWaiting],
+    () => (isPartial ? prepareGently(source.records, 0, notePrepared) : undefined),
+    [source, isPartial],
   );
 
   return {
     sections,
+    isPartial,
     showMore: useCallback(
       (kind) => setRaised({ query, limits: { ...limits, [kind]: limits[kind] + MORE_AT_ONCE } }),
       [query, limits],

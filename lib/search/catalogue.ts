@@ -65,16 +65,18 @@ const territoryListing = cachedById((records, id): TerritoryListing => {
   };
 });
 
-/** Everything that can be found, as searchable text. */
-export function catalogueOf(records: Records): TerritoryListing[] {
-  return orderedTerritories(records).map(({ id }) => territoryListing(records, id));
-}
-
 const markOf = cachedById((_records, id) => ({ id, isListed: false }));
+
+/** Everything that can be found, as searchable text, or only as much of it as has been prepared. */
+export function catalogueOf(records: Records, onlyPrepared: boolean): TerritoryListing[] {
+  return territoryMarks(records)
+    .filter(({ isListed }) => isListed || !onlyPrepared)
+    .map(({ id }) => territoryListing(records, id));
+}
 
 /** One for each territory, and a new one after any change in it. */
 export function territoryMarks(records: Records): ReturnType<typeof markOf>[] {
-  return records.list('territories').map(({ id }) => markOf(records, id));
+  return orderedTerritories(records).map(({ id }) => markOf(records, id));
 }
 
 /** Does some of the work of `catalogueOf` ahead of it, and says whether all is now done. */

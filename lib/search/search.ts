@@ -32,6 +32,8 @@ export interface Section {
 export interface SearchOptions {
   /** Unsaved notes and earlier versions, to search beside the records. */
   drafts?: readonly Draft[];
+  /** Looks only in what is ready, for an answer that need not wait for the rest. */
+  isPartial?: boolean;
   limits?: typeof FIRST_LIMITS;
   /** Comes before the others, except for a territory asked for as "No. 7". */
   first?: NameKind;
@@ -79,17 +81,17 @@ function findNearMisses(
 export function search(
   records: Records,
   typed: string,
-  { drafts = [], limits = FIRST_LIMITS, first }: SearchOptions = {},
+  { drafts = [], isPartial = false, limits = FIRST_LIMITS, first }: SearchOptions = {},
 ): Section[] {
   const query = typed.length > LONGEST_QUERY ? undefined : parseQuery(typed);
   if (!query?.words.length) return [];
 
-  const catalogue = catalogueOf(records);
+  const catalogue = catalogueOf(records, isPartial);
   const notes = new BestHits(limits.notes);
   findNotes(catalogue, drafts, query, notes);
   const exact = [
     ...findNames(catalogue, query, (kind) => limits[kind], first),
     ...sectionOf('notes', notes, query),
   ];
-  return exact.length > 0 ? exact : findNearMisses(catalogue, query, limits.near, first);
+  return exact.length > 0 || isPartial ? exact : findNearMisses(catalogue, query, limits.near, first);
 }

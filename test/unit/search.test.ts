@@ -180,6 +180,16 @@ test('text is no longer found once it is changed, and only its street is read ag
   expect(read.mock.calls.filter(([collection]) => collection === 'visits')).toEqual([['visits', 'far']]);
 });
 
+test('until every territory has been read, those that have are searched, and nothing is called a near miss', () => {
+  const records = new RecordIndex(town());
+  prepareCatalogue(records, Infinity);
+  const before = records.get('streets', 'chapel')!;
+  records.apply([{ collection: 'streets', id: before.id, before, after: { ...before, name: 'Elm Stret' } }]);
+  expect(prepareCatalogue(records, -1)).toBe(false);
+  expect(results(records, 'elm street', { isPartial: true })[0]).toBe('streets | [Elm] [Street]');
+  expect(results(records, 'stret', { isPartial: true })).toEqual([]);
+});
+
 test('the notes found are the newest of those that reading each one would find', () => {
   const words = (most: number) =>
     fc.array(fc.constantFrom('dog', 'cat', 'elm', 'row', '3', '13'), { minLength: 1, maxLength: most });
