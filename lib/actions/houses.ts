@@ -2,13 +2,13 @@ import { latestOf, strictlyAfter } from '@/lib/basics/instants';
 import { moved } from '@/lib/basics/moved';
 import { naturalKey, trimmedOrAbsent } from '@/lib/basics/text';
 import type { Action, ActionContext } from '@/lib/changes/changeSet';
-import { coordinatesOf, houseLabel } from '@/lib/places/address';
+import { coordinatesOf, houseLabel, isSamePin } from '@/lib/places/address';
 import { isNamed } from '@/lib/places/houseOrder';
 import { findSame, houseKey } from '@/lib/places/identity';
 import { namedBuildings } from '@/lib/places/order';
 import { refuseIfAny } from '@/lib/records/limits';
 import { mustGet, type Records } from '@/lib/records/records';
-import type { Coordinates, House, HouseNumber, ReturnVisit } from '@/lib/records/types';
+import type { Coordinates, House, HouseNumber } from '@/lib/records/types';
 
 import { storedTexts, textProblems, type TextsOf } from './texts';
 
@@ -87,8 +87,9 @@ export function editHouse(id: string, input: Partial<TextsOf<'houses'> & Coordin
     refuseIfAny(twin ? { ...problems, number: alreadyThere(twin) } : problems);
 
     const pin = coordinatesOf(typed);
-    const sharesPin = ({ lat, lng }: ReturnVisit): boolean => lat === before.lat && lng === before.lng;
-    const followers = pin ? records.childrenOf('returnVisits', id).filter(sharesPin) : [];
+    const followers = pin
+      ? records.childrenOf('returnVisits', id).filter((person) => isSamePin(person, before))
+      : [];
     return {
       put: {
         houses: [{ ...typed, ...storedTexts('houses', typed) }],
