@@ -55,7 +55,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 440,
     gap: SPACE.xl,
-    padding: SPACE.xl,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.md,
   },
   mark: {
     width: 72,

@@ -34,7 +34,9 @@ function HandBackSheet({ territory }: { territory: Territory }): ReactNode {
         <Row gap="md">
           <IconTile glyph="handBack" />
           <Column fill>
-            <Text weight="semibold">{territoryTitle(territory)}</Text>
+            <Text weight="semibold" numberOfLines={2}>
+              {territoryTitle(territory)}
+            </Text>
             <Text size="small" color="secondary">
               {publisher ? `A PDF from ${publisher}` : 'A PDF to hand in'}
             </Text>
@@ -42,7 +44,7 @@ function HandBackSheet({ territory }: { territory: Territory }): ReactNode {
         </Row>
         <Text size="small" color="secondary">
           {percentVisited(progress)}% visited, {counted(progress.doNotCall, 'do-not-call')} and{' '}
-          {counted(progress.notAtHome, 'not-at-home')}. No notes, and no householder’s name.
+          {counted(progress.notAtHome, 'not-at-home')}. No notes or people.
         </Text>
       </PreviewBox>
       <DateField

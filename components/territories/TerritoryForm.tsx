@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import { useForm, type Submission } from '@/hooks/forms/useForm';
 import { goHome, goOnTo, goTo } from '@/hooks/navigation/go';
@@ -56,17 +54,7 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
       form={form}
       buttons={territory ? [saving] : [{ ...saving, variant: 'tinted' }, goingOn]}
     >
-      {!territory && (
-        <Card variant="rows">
-          <ListRow
-            glyph="paste"
-            label="Paste addresses"
-            detail="From a message or a spreadsheet"
-            trailing="next"
-            onPress={paste}
-          />
-        </Card>
-      )}
+      {!territory && <Button variant="tinted" glyph="paste" label="Paste addresses" onPress={paste} />}
       <TextField
         rule={FIELDS.territories.name}
         autoFocus={!territory}

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { openExportSheet } from '@/components/sharing/ExportSheet';
 import { openHandBackSheet } from '@/components/sharing/HandBackSheet';
-import { Button, type ButtonProps } from '@/components/ui/Button';
 import { LongText } from '@/components/ui/LongText';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock/useClock';
 import { goTo } from '@/hooks/navigation/go';
@@ -20,6 +18,7 @@ import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Territory } from '@/lib/records/types';
 import { describeHolding, isOverdue } from '@/lib/territories/holding';
 
+import { ActionGrid } from './ActionGrid';
 import { ProgressCard } from './ProgressCard';
 
 function ArchivedNotice({ territory }: { territory: Territory }): ReactNode {
@@ -66,22 +65,6 @@ function Dates({ territory }: { territory: Territory }): ReactNode {
   );
 }
 
-/** Two to a row, or one where the words need the room. */
-function Actions({ actions }: { actions: readonly (ButtonProps | false)[] }): ReactNode {
-  return (
-    <Row wrap>
-      {actions.map(
-        (action) =>
-          action && (
-            <View key={action.glyph} style={styles.action}>
-              <Button variant="tinted" grow {...action} />
-            </View>
-          ),
-      )}
-    </Row>
-  );
-}
-
 export function TerritoryOverview({ territory }: { territory: Territory }): ReactNode {
   const { id, notes, archived } = territory;
   const progress = useTerritoryProgress(id);
@@ -93,7 +76,7 @@ export function TerritoryOverview({ territory }: { territory: Territory }): Reac
     <>
       {archived && <ArchivedNotice territory={territory} />}
       {isWorkable && progress.houses > 0 ? <ProgressCard progress={progress}>{dates}</ProgressCard> : dates}
-      <Actions
+      <ActionGrid
         actions={[
           isWorkable && {
             glyph: 'notAtHome',
@@ -113,5 +96,3 @@ export function TerritoryOverview({ territory }: { territory: Territory }): Reac
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });

@@ -80,5 +80,5 @@ const useStyles = themedStyles((colors) => ({
   bare: {},
   dangerFill: { backgroundColor: colors.dangerFill },
   dangerOutline: { borderColor: colors.danger },
-  grow: { flexGrow: 1, minWidth: 132 },
+  grow: { flexGrow: 1, minWidth: 126 },
 }));
