@@ -6,9 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import type { ListImport } from '@/hooks/addresses/useListImport';
 import type { Question } from '@/lib/addresses/questions';
-import { columnName, sampleOf } from '@/lib/addresses/table/findTable';
-import { columnsWith, JOB_LABELS, JOBS } from '@/lib/addresses/table/jobs';
+import { columnName, filledColumns, sampleOf } from '@/lib/addresses/table/findTable';
+import { columnsWith, JOB_LABELS, JOBS, type Job } from '@/lib/addresses/table/jobs';
 import { answersGivingJob, layoutId, sheetAnswerId, type Layout } from '@/lib/addresses/table/layouts';
+import { clipped, quoted } from '@/lib/addresses/words/plain';
 import { groupBy } from '@/lib/basics/groupBy';
 import { shortened } from '@/lib/format/shortened';
 import { counted } from '@/lib/format/words';
@@ -21,42 +22,65 @@ import { Section, SectionRow } from './Section';
 const SHEETS_AT_FIRST = 6;
 const LAYOUTS_AT_FIRST = 3;
 const SAMPLE_LENGTH = 24;
+const MAIN_JOBS: readonly Job[] = ['street', 'number', 'address', 'unit', 'floor', 'status', 'doNotCall'];
+const OTHER_JOBS = JOBS.filter((job) => job !== 'none' && !MAIN_JOBS.includes(job));
 
+function ColumnRow({
+  layout,
+  column,
+  list,
+}: {
+  layout: Layout;
+  column: number;
+  list: ListImport;
+}): ReactNode {
+  const job = layout.jobs[column] ?? 'none';
+  const name = shortened(columnName(layout.table, column));
+  const [sample = 'Empty'] = sampleOf(layout.table, column, 1);
+  return (
+    <PickerRow
+      label={JOB_LABELS[job]}
+      shown={name}
+      shownDetail={clipped(sample, SAMPLE_LENGTH)}
+      title={`What is in ${quoted(name)}?`}
+      options={Object.entries(JOB_LABELS)}
+      value={job}
+      onPick={(picked) => list.answer(answersGivingJob(layout, column, picked))}
+    />
+  );
+}
+
+/** The columns that make the doors, with the others named beneath until they are asked for. */
 function ColumnRows({ layout, list }: { layout: Layout; list: ListImport }): ReactNode {
   const { table, jobs } = layout;
-  const leftBehind = columnsWith(jobs, 'none').filter((column) => sampleOf(table, column, 1).length > 0);
-  const [showsAll, setShowsAll] = useState(columnsWith(jobs, 'street', 'address').length === 0);
-  const used = JOBS.filter((job) => job !== 'none').flatMap((job) => columnsWith(jobs, job));
+  const [showsAll, setShowsAll] = useState(
+    !table.isRecognised || columnsWith(jobs, 'street', 'address').length === 0,
+  );
+  const filled = (some: readonly Job[]): number[] =>
+    some.flatMap((job) => columnsWith(jobs, job)).filter((column) => filledColumns(table).has(column));
+  const shown = filled(showsAll ? JOBS : MAIN_JOBS);
+  const folded = Object.entries({ 'Also read': filled(OTHER_JOBS), [JOB_LABELS.none]: filled(['none']) })
+    .filter(([, columns]) => columns.length > 0)
+    .map(([label, columns]) =>
+      shortened(`${label}: ${columns.map((at) => columnName(table, at)).join(', ')}`),
+    );
   return (
     <>
-      {[...used, ...(showsAll ? leftBehind : [])].map((column, index) => {
-        const job = jobs[column] ?? 'none';
-        const name = shortened(columnName(table, column));
-        const [sample = 'Empty'] = sampleOf(table, column, 1);
-        return (
-          <Fragment key={column}>
-            {index > 0 && <Rule />}
-            <PickerRow
-              label={JOB_LABELS[job]}
-              shown={name}
-              shownDetail={
-                sample.length > SAMPLE_LENGTH ? `${[...sample].slice(0, SAMPLE_LENGTH).join('')}…` : sample
-              }
-              title={`What is in “${name}”?`}
-              options={Object.entries(JOB_LABELS)}
-              value={job}
-              onPick={(picked) => list.answer(answersGivingJob(layout, column, picked))}
-            />
-          </Fragment>
-        );
-      })}
-      {!showsAll && leftBehind.length > 0 && (
+      {shown.map((column, index) => (
+        <Fragment key={column}>
+          {index > 0 && <Rule />}
+          <ColumnRow layout={layout} column={column} list={list} />
+        </Fragment>
+      ))}
+      {!showsAll && folded.length > 0 && (
         <>
           <Rule />
           <SectionRow>
-            <Text size="caption" color="quiet">
-              {shortened(`Left behind: ${leftBehind.map((column) => columnName(table, column)).join(', ')}`)}
-            </Text>
+            {folded.map((line) => (
+              <Text key={line} size="caption" color="quiet">
+                {line}
+              </Text>
+            ))}
           </SectionRow>
           <Button variant="bare" label="Show all columns" onPress={() => setShowsAll(true)} />
         </>

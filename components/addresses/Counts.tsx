@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MAX_CHROME_SCALE } from '@/constants/theme';
 import type { ListPreview } from '@/lib/addresses/previewList';
 import { doorsIn } from '@/lib/addresses/previewWords';
 import { countedRecords, formatCount, RECORD_NOUNS } from '@/lib/format/words';
+import { useLook } from '@/lib/theme/useLook';
 
 function Figure({
   count,
@@ -17,9 +20,15 @@ function Figure({
   isDanger?: boolean;
 }): ReactNode {
   const [one, many = `${one}s`] = noun;
+  const isLarge = useLook().fontScale > MAX_CHROME_SCALE;
   const label = count === 1 ? one : many;
   return (
-    <Column accessible role="group" aria-label={`${formatCount(count)} ${label}`}>
+    <Column
+      accessible
+      role="group"
+      aria-label={`${formatCount(count)} ${label}`}
+      style={isLarge && styles.half}
+    >
       <Text size="title" weight="bold" color={isDanger && count > 0 ? 'danger' : 'text'}>
         {formatCount(count)}
       </Text>
@@ -56,3 +65,5 @@ export function Counts({ preview: { territories, taken } }: { preview: ListPrevi
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ half: { width: '47%' } });

@@ -9,7 +9,7 @@ import { useRecords } from '@/hooks/records/useRecords';
 import { ListPreviewBody } from './ListPreviewBody';
 import { Refused } from './Section';
 
-const EXAMPLE = 'Oak Road 1-19 odd\nDo not call: 7\nNot at home: 3, 11';
+const EXAMPLE = 'Oak Rd 1-9 odd\nDo not call: 7\nNot at home: 3';
 
 export function PasteScreen({ territoryId }: { territoryId: string | undefined }): ReactNode {
   const territory = useRecords((records) => records.get('territories', territoryId ?? ''));

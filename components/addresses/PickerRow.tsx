@@ -5,8 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACE } from '@/constants/theme';
+import { MAX_CHROME_SCALE, SPACE } from '@/constants/theme';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
+import { useLook } from '@/lib/theme/useLook';
 
 import { FirstFew } from './FirstFew';
 
@@ -63,13 +64,14 @@ export function PickerRow({
   isDanger,
   ...picker
 }: PickerRowProps): ReactNode {
+  const isLarge = useLook().fontScale > MAX_CHROME_SCALE;
   const open = (): void => {
     Keyboard.dismiss();
     openSheet({ title: picker.title, content: <Options {...picker} /> });
   };
   const caption = (text: string | undefined): ReactNode =>
     text !== undefined && (
-      <Text size="caption" color="quiet" numberOfLines={1}>
+      <Text size="caption" color="quiet" numberOfLines={2}>
         {text}
       </Text>
     );
@@ -82,7 +84,7 @@ export function PickerRow({
           </Text>
           {caption(labelDetail)}
         </Column>
-        <Column style={[styles.side, styles.shown]}>
+        <Column style={isLarge ? styles.below : [styles.side, styles.shown]}>
           <Text size="small" weight="semibold" color={isDanger ? 'danger' : 'text'}>
             {shown}
           </Text>
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
   words: { rowGap: 0 },
   side: { maxWidth: '100%' },
+  below: { width: '100%' },
   shown: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -240,6 +240,12 @@ describe('columns', () => {
     expect(streetsOf(preview)).toEqual(['Oak Road: 1, 3', 'Ash Close: 2']);
   });
 
+  test('a footer is no street', async () => {
+    const preview = await read('Street,Number', 'Oak Rd,1', 'Gorge Road', 'Total,2', 'Printed in March');
+    expect(streetsOf(preview)).toEqual(['Oak Rd: 1', 'Gorge Road: No number']);
+    expect(preview.reading.leftOut.map(({ cause }) => cause)).toEqual(['A total', 'Not an address']);
+  });
+
   test('the user can give any column a job', async () => {
     const preview = await read('Улица,Дом,Квартира', 'Ленина,5,7', 'Ленина,5,9');
     const answers = answersGivingJob(preview.reading.layouts![0], 2, 'unit');

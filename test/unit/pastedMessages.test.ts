@@ -48,6 +48,11 @@ test.each([
   ['Oak Rd / Odds: 1-9 / 7 Oak Rd is a do-not-call', [OAK_FLAGGED]],
   ['[07/01/2027, 10:32] Sam: Oak Rd 1-9 odd / [07/01/2027, 10:33] Sam: 🚫 7', [OAK_FLAGGED]],
   ['Oak Rd 1-11 odd except 11', [OAK]],
+  ['Oak Rd 1-9 odd / Spoke: 0 / Don’t go to 7', [OAK_FLAGGED]],
+  [
+    'Elm St: nobody home at 2, spoke to 6, 8 not interested',
+    ['Elm St: 2 not_at_home, 6 conversation, 8 not_interested'],
+  ],
   ['Oak Rd 1-3, 2-4', ['Oak Rd: 1, 3, 2, 4']],
   ['Elm St / 2 NH / 4 - spoke / 6 NH 8 DNC', ['Elm St: 2 not_at_home, 4 conversation, 6 not_at_home, 8*']],
   ['12 Oak Rd flats 1-3 / DNC flat 3', ['Oak Rd: 12 unit 1, 12 unit 2, 12 unit 3*']],
@@ -97,6 +102,9 @@ test.each([
   ['Mill Lane: 2, 4, Rose Cottage, 6', 'none', ['Mill Lane: 2, 4, 6']],
   ['Oak Rd 1-9 odd / Ash Close 2-5 / DNC 7', 'Oak Rd', [OAK_FLAGGED, ASH]],
   ['Oak Rd 1-9 odd / Niet bellen: 7', 'flag', [OAK_FLAGGED]],
+  ['Oak Rd 1-9 odd / DNC 7 Oka Rd', 'Oak Rd', [OAK_FLAGGED]],
+  ['Calle 45 #12-15', 'one', ['Calle 45: 12-15']],
+  ['Elm St: 30 units 101-102 / Not at home: 101', 'flats', ['Elm St: 30 unit 101 not_at_home, 30 unit 102']],
   ['Oak Rd 1, 3, 5 DNC', 'last', ['Oak Rd: 1, 3, 5*']],
   [
     'Ash Close 2-5 / Oak Rd 1-9 odd / DNC: 7 Oak Rd / 3 Ash Close',
@@ -164,6 +172,14 @@ describe('a reply', () => {
 
   test('cannot be logged in the future', async () => {
     expect((await withReply()).preview('2027-01-08T10:00:00.000Z').problems.time).toBeDefined();
+  });
+
+  test('another stretch of a known street is a new territory, and a report on it is not', async () => {
+    const { records } = await repositoryWith(elmStreet());
+    const targets = ['Elm Street 21-29 odd', 'Elm Street NH 21'].map(
+      (text) => previewOf(records, { text }).taken[0].target?.name,
+    );
+    expect(targets).toEqual([undefined, 'North 4']);
   });
 
   test('a slip needs no street where only one fits', async () => {

@@ -3,12 +3,12 @@ import { groupBy } from '@/lib/basics/groupBy';
 import { nameKey } from '@/lib/basics/text';
 import { distinctName } from '@/lib/exchange/export/names';
 import { findLocal } from '@/lib/merge/matching/byId';
-import { townsDiffer } from '@/lib/places/identity';
+import { houseKey, townsDiffer } from '@/lib/places/identity';
 import { isOtherCalls } from '@/lib/places/otherCalls';
-import type { Records } from '@/lib/records/records';
+import { mustGet, type Records } from '@/lib/records/records';
 import type { Street, Territory } from '@/lib/records/types';
 
-import type { ListedTerritory } from '../reading';
+import type { ListedStreet, ListedTerritory } from '../reading';
 import { looseStreetKey } from '../words/streets';
 import { contentId } from './contentId';
 import type { NamedTerritory } from './territoryNames';
@@ -68,16 +68,21 @@ export function findTarget(records: Records, wanted: NamedTerritory): Territory 
   );
 }
 
+function sharesDoor(records: Records, street: Street, { doors }: ListedStreet): boolean {
+  const own = new Set(records.childrenOf('houses', street.id).map(houseKey));
+  return doors.some((door) => own.has(houseKey(door)));
+}
+
 /** Where a message with no title belongs: the one territory that has all of its streets. */
 export function findByStreets(records: Records, listed: ListedTerritory): Territory | undefined {
   const [first] = listed.streets;
-  const candidates = new Set(
-    byLooseName(records.list('streets'))
-      .get(looseStreetKey(first?.name ?? ''))
-      ?.flatMap(({ territoryId }) => records.get('territories', territoryId) ?? []),
-  );
-  const fitting = [...candidates].filter(
-    (own) => !isOtherCalls(own) && sharedStreets(records, own, listed) === listed.streets.length,
-  );
+  if (!first) return undefined;
+  const namesakes = byLooseName(records.list('streets')).get(looseStreetKey(first.name)) ?? [];
+  const withDoors = namesakes.filter((street) => sharesDoor(records, street, first));
+  // A long street is split between territories, so its name alone is enough only for a report of visits.
+  const isReport = first.doors.some(({ outcomes }) => outcomes);
+  const fitting = (withDoors.length === 0 && isReport ? namesakes : withDoors)
+    .map(({ territoryId }) => mustGet(records, 'territories', territoryId))
+    .filter((own) => !isOtherCalls(own) && sharedStreets(records, own, listed) === listed.streets.length);
   return onlyOne(fitting) ?? onlyOne(fitting.filter(({ archived }) => !archived));
 }

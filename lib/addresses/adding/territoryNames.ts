@@ -6,6 +6,7 @@ import { FIELDS } from '@/lib/records/fields/table';
 import type { Territory } from '@/lib/records/types';
 
 import type { ListedTerritory } from '../reading';
+import { clipped } from '../words/plain';
 import { splitTitle } from '../words/splitTitle';
 
 /** A list's territory, with what it would be called here. */
@@ -18,7 +19,7 @@ export interface NamedTerritory extends Pick<Territory, 'name' | 'number' | 'tow
 }
 
 function fitted({ max }: TextRule, text: string): string {
-  return [...text.slice(0, max * 2)].slice(0, max).join('').trim();
+  return clipped(text.trim(), max);
 }
 
 function named(listed: ListedTerritory, hasTwin: boolean): NamedTerritory {

@@ -21,7 +21,6 @@ export interface Statement extends Clause {
 
 /** A door may be named in its street's list, as a do-not-call and with an outcome. */
 const MAX_MENTIONS = MAX_ROWS * 3;
-const MOST_STREETS_OFFERED = 40;
 
 /** Puts each statement's doors on a street, and asks where a bare number could be on several. */
 export class DoorPlacer {
@@ -37,44 +36,54 @@ export class DoorPlacer {
     private readonly asker: Asker,
   ) {}
 
-  /** `isSummary` says that a bare number stands below all the streets, and so need not be on the last. */
-  place({ street: own, items, label, line }: Statement, isSummary: boolean): void {
+  /** `isLoose` says that its do-not-calls may be meant for another street that has the same numbers. */
+  place(statement: Statement, isLoose: boolean): void {
+    const { street: own, items, label, line } = statement;
     if (own !== undefined && own !== this.street) this.building = undefined;
-    const street =
-      own ??
-      this.street ??
-      this.streetOfSlip(
-        items.map(({ text }) => ({ number: text })),
-        line,
-      );
+    const street = own ?? this.street ?? (items.length > 0 ? this.streetOfSlip(statement) : undefined);
     const fault = street === undefined ? 'No street' : lengthFault({ street, number: '' });
-    if (street === undefined || fault) return this.leaveOut(line, fault, isDoNotCall(label));
+    if (street === undefined || fault) return this.leaveOut(statement, fault);
     // "DNC: 7 Oak Rd" is said in passing, and the street that the lines were about stays.
-    if (!label || items.length === 0 || own === undefined || !this.book.hasStreet(street))
-      this.street = street;
-    this.book.open(street);
+    if (!isDoNotCall(label) || this.street === undefined) this.street = street;
+    if (!isDoNotCall(label)) this.book.open(street);
 
     const isKnown = (door: HouseNumber): boolean => this.has(street, door);
-    for (const listed of expandItems(items, {
-      asker: this.asker,
-      at: line.at,
-      street,
-      isKnown,
-    })) {
-      const door = this.inBuilding(listed);
-      const tooLong = door.number === '' ? 'No house number' : lengthFault({ street, ...door });
-      const home =
-        own === undefined && isDoNotCall(label) ? this.streetOfFlag(street, door, line, isSummary) : street;
-      if (tooLong) this.leaveOut(line, tooLong, isDoNotCall(label));
-      else if (label === 'except') this.book.remove(street, door);
-      else if (home !== undefined) {
-        const outcomes = label && label !== 'flag' ? [label] : undefined;
-        if (this.book.add(home, { ...door, doNotCall: isDoNotCall(label), outcomes })) this.doorCount += 1;
-      }
-      if (this.doorCount > MAX_ROWS || ++this.mentions > MAX_MENTIONS) {
+    for (const listed of expandItems(items, { asker: this.asker, at: line.at, street, isKnown })) {
+      const door = label ? this.asMeant(street, this.inBuilding(listed)) : this.inBuilding(listed);
+      const home = door && isLoose && isDoNotCall(label) ? this.streetOfFlag(street, door, line) : street;
+      if (door && home !== undefined) this.placeDoor(home, door, statement);
+      this.mentions += 1;
+      if (this.doorCount > MAX_ROWS || this.mentions > MAX_MENTIONS) {
         throw new FileError(`That makes more than ${formatCount(MAX_ROWS)} houses. Paste a part at a time.`);
       }
     }
+  }
+
+  private placeDoor(street: string, door: HouseNumber, statement: Statement): void {
+    const { label } = statement;
+    const fault = door.number === '' ? 'No house number' : lengthFault({ street, ...door });
+    if (fault) return this.leaveOut(statement, fault);
+    if (label === 'except') {
+      if (!this.book.find(street, door)?.doNotCall) this.book.remove(street, door);
+      return;
+    }
+    const outcomes = label && label !== 'flag' ? [label] : undefined;
+    if (this.book.add(street, { ...door, doNotCall: isDoNotCall(label), outcomes })) this.doorCount += 1;
+    this.places.learnFlat(street, door);
+  }
+
+  /** Whoever works a building writes "101" for its flat 101, where the street has no such house. */
+  private asMeant(street: string, door: HouseNumber): HouseNumber | undefined {
+    const flat =
+      door.unit || this.has(street, door) ? undefined : this.places.flatCalled(street, door.number);
+    if (!flat) return door;
+    const answer = this.asker.ask({
+      id: `flats ${street} ${flat.number}`,
+      topic: 'placing',
+      title: `What are numbers such as ${door.number} on ${street}?`,
+      options: { flats: `Units of ${flat.number}`, houses: 'Houses' },
+    });
+    return answer && (answer === 'flats' ? flat : door);
   }
 
   private has(street: string, door: HouseNumber): boolean {
@@ -89,27 +98,18 @@ export class DoorPlacer {
   }
 
   private streetsWith(doors: readonly HouseNumber[]): string[] {
-    return this.places.streets
-      .slice(0, MOST_STREETS_OFFERED)
-      .filter((street) => doors.every((door) => this.has(street, door)));
+    return this.places.firstStreets.filter((street) => doors.every((door) => this.has(street, door)));
   }
 
   /** For numbers with no street above them. */
-  private streetOfSlip(doors: readonly HouseNumber[], line: Line): string | undefined {
-    const fitting = this.streetsWith(doors);
-    const streets = fitting.length > 0 ? fitting : this.places.streets.slice(0, MOST_STREETS_OFFERED);
+  private streetOfSlip({ items, line }: Statement): string | undefined {
+    const fitting = this.streetsWith(items.map(({ text }) => ({ number: text })));
+    const streets = fitting.length > 0 ? fitting : this.places.firstStreets;
     return streets.length > 1 ? this.askStreet('slip', 'Which street is this?', streets, line) : streets[0];
   }
 
-  private streetOfFlag(
-    street: string,
-    door: HouseNumber,
-    line: Line,
-    isSummary: boolean,
-  ): string | undefined {
-    const others = isSummary
-      ? this.streetsWith([door]).filter((other) => other !== street && this.book.hasStreet(other))
-      : [];
+  private streetOfFlag(street: string, door: HouseNumber, line: Line): string | undefined {
+    const others = this.streetsWith([door]).filter((other) => other !== street && this.book.hasStreet(other));
     if (others.length === 0) return street;
     const title = `Which street is do-not-call ${houseLabel(door)} on?`;
     return this.askStreet(`flag ${houseLabel(door)}`, title, [...others, street], line);
@@ -126,9 +126,10 @@ export class DoorPlacer {
     });
   }
 
-  private leaveOut({ at, typed }: Line, cause = '', isDoNotCall: boolean): void {
+  private leaveOut({ line: { at, typed }, label, items }: Statement, cause = ''): void {
+    const isMissed = isDoNotCall(label) && items.length > 0;
     const last = this.leftOut.at(-1);
-    if (last?.at === at) last.isDoNotCall ||= isDoNotCall;
-    else this.leftOut.push({ at, text: typed, cause, isDoNotCall });
+    if (last?.at === at) last.isDoNotCall ||= isMissed;
+    else this.leftOut.push({ at, text: typed, cause, isDoNotCall: isMissed });
   }
 }

@@ -1,3 +1,4 @@
+import { nameKey } from '@/lib/basics/text';
 import { houseKey, streetKey } from '@/lib/places/identity';
 import type { HouseNumber } from '@/lib/records/types';
 
@@ -16,25 +17,29 @@ export type Recognised = { kind: 'street'; street: string; rest?: string } | { k
 const LONGEST_NAME = 8;
 const LONGEST_DOUBTFUL_NAME = 5;
 const LONGEST_SENTENCE = 40;
+const MOST_STREETS_OFFERED = 60;
 
 /** The streets and doors of the territory being added to, and those that the message has named so far. */
 export class KnownPlaces {
+  /** As many as a question can offer. */
+  readonly firstStreets: string[] = [];
   private readonly keyOf = remembering(looseStreetKey);
   private readonly names = new Map<string, string>();
   private readonly stored = new Map<string, { name: string; doors: Set<string> }>();
   private readonly shortNames = new Map<string, string | undefined>();
   private readonly houseNames = new Set<string>();
+  /** By street and "101" or "30/101". Undefined where two buildings have that unit. */
+  private readonly flats = new Map<string, HouseNumber | undefined>();
 
   constructor(streets: readonly KnownStreet[]) {
     for (const { name, doors } of streets) {
       this.learnStreet(name);
       this.stored.set(streetKey({ name }), { name, doors: new Set(doors.map(houseKey)) });
-      doors.forEach(({ number }) => this.learnHouse(number));
+      for (const door of doors) {
+        this.learnHouse(door.number);
+        this.learnFlat(name, door);
+      }
     }
-  }
-
-  get streets(): string[] {
-    return [...this.names.values()];
   }
 
   readonly isStreet = (name: string): boolean => this.names.has(this.keyOf(name));
@@ -51,12 +56,25 @@ export class KnownPlaces {
     if (!/^\d+$/.test(number)) this.houseNames.add(houseKey({ number }));
   }
 
+  learnFlat(street: string, { number, unit }: HouseNumber): void {
+    for (const short of unit ? [unit, `${number}/${unit}`, `${unit}/${number}`] : []) {
+      const key = nameKey(street, short);
+      const first = this.flats.get(key);
+      const isShared = this.flats.has(key) && (!first || houseKey(first) !== houseKey({ number, unit }));
+      this.flats.set(key, isShared ? undefined : { number, unit });
+    }
+  }
+
+  flatCalled(street: string, short: string): HouseNumber | undefined {
+    return this.flats.get(nameKey(street, short));
+  }
+
   /** Gives the name that the street goes by, which is its first spelling. */
   learnStreet(name: string): string {
     const key = this.keyOf(name);
     const known = this.stored.get(streetKey({ name }))?.name ?? this.names.get(key);
     if (known !== undefined) return known;
-    this.names.set(key, name);
+    if (this.names.set(key, name).size <= MOST_STREETS_OFFERED) this.firstStreets.push(name);
     for (const short of new Set([key.replace(/ [^ ]+$/, ''), key.replace(/^[^ ]+ /, '')])) {
       this.shortNames.set(short, this.shortNames.has(short) ? undefined : name);
     }

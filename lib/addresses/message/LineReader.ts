@@ -122,6 +122,8 @@ export class LineReader {
       if (joint === 'open' || isWithinList || hasRange(clause.items.slice(0, -1))) scope = 'last';
       else if (isDoNotCall(label)) scope = this.askScope(text, last, clause.items.length);
     }
+    // In "spoke to 6, 8 not interested", the first label does not reach the 8.
+    if (scope === 'last' && clause.label && !isDoNotCall(clause.label)) clause.items.pop();
     if (scope) clauses.push({ street: clause.street, items: scope === 'all' ? clause.items : [last], label });
     this.isTalking = false;
   }

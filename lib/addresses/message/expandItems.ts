@@ -1,5 +1,5 @@
 import { FileError } from '@/lib/exchange/format';
-import { countedRecords } from '@/lib/format/words';
+import { countedRecords, formatCount } from '@/lib/format/words';
 import { MAX_HOUSES_AT_ONCE } from '@/lib/records/limits';
 import type { HouseNumber } from '@/lib/records/types';
 
@@ -18,6 +18,9 @@ export interface ListSetting {
   /** Asks about "2-5" too, which in a message can only be four houses. */
   asksAlways?: boolean;
 }
+
+/** On a Latin American grid, "Calle 45 #12-15" is one house. */
+const GRID_STREET = /^(?:calle|cll?|carrera|cra?|diagonal|transversal|avenida|av)\.? \d+[a-z]?$/i;
 
 function ownSide({ from, to }: Range): Side {
   if (from % 2 !== to % 2) return 'all';
@@ -65,14 +68,18 @@ function hintsIn(items: readonly Item[]): Hints {
 
 function askAbout(text: string, range: Range, { asker, street }: ListSetting): Side | 'one' | undefined {
   const side = ownSide(range);
-  const houses = (of: Side): string => countedRecords(spanOf(range, of).count, 'houses');
+  const [few = 0, many = 0] = [side, 'all' as const].map((of) => spanOf(range, of).count);
   const answer = asker.ask({
     id: `range ${street ?? ''} ${text}`,
     topic: 'range',
     title: street ? `${street} ${text}` : text,
+    detail:
+      side === 'all'
+        ? undefined
+        : `${countedRecords(few, 'houses')} on one side, or all ${formatCount(many)}?`,
     options: {
-      ...(side !== 'all' && { side: `One side (${houses(side)})` }),
-      all: `Every number (${houses('all')})`,
+      ...(side !== 'all' && { side: `One side (${formatCount(few)})` }),
+      all: `Every number (${formatCount(many)})`,
       ...(range.mayBeOneHouse && { one: 'One house' }),
     },
   });
@@ -86,7 +93,9 @@ function numbersOf({ text, range }: Item, hints: Hints, setting: ListSetting): s
   if (range.mayBeOneHouse && (range.from >= range.to || setting.isKnown({ number: text }))) return [text];
 
   const side = ownSide(range);
-  const isInDoubt = range.mayBeOneHouse && (hints.hasHyphenedHouses || setting.asksAlways);
+  const isInDoubt =
+    range.mayBeOneHouse &&
+    (hints.hasHyphenedHouses || setting.asksAlways || GRID_STREET.test(setting.street ?? ''));
   const isPlain = side === 'all' || hints.hasBothSides || spanOf(range, side).count > MAX_HOUSES_AT_ONCE;
   const meant = isPlain && !isInDoubt ? side : askAbout(text, range, setting);
   if (meant === undefined) return [];

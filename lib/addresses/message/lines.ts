@@ -39,7 +39,12 @@ export function filledLines(message: string): Line[] {
   message.split(/\r\n|[\n\r\u2028\u2029]/).forEach((pasted, index) => {
     const typed = tidy(pasted).replace(QUOTING, '').replace(SENDER, '');
     if (typed === '') return;
-    const text = tidy(typed.replace(BULLET, '').replace(EMPHASIS, ''));
+    const text = tidy(
+      typed
+        .replace(BULLET, '')
+        .replace(EMPHASIS, '')
+        .replace(/ ?[-–]$/, ':'),
+    );
     checkRowCount(
       lines.push({ at: index + 1, typed, text, followsGap: (lines.at(-1)?.at ?? index) < index }),
     );

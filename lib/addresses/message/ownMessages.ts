@@ -1,9 +1,10 @@
 import { mentionsDoNotCall } from '../words/doNotCall';
 import { splitTitle } from '../words/splitTitle';
 import { looksLikeStreet } from '../words/streets';
+import { hasRange } from './doubtfulNames';
 import type { KnownPlaces } from './KnownPlaces';
 import type { Line } from './lines';
-import { partsOf, type Part } from './parts';
+import { doorItemsIn, onlyDoorsIn, partsOf } from './parts';
 import type { Title } from './titles';
 import { unquoted } from './tokens';
 import { isSignOff } from './vocabulary';
@@ -26,9 +27,7 @@ const LAST_REPLY_LINE = /^New do not call:/i;
 const REPLY_LINE = /^(?:(?:New )?do not call|Not at home|Spoke):/i;
 const STREET_LINE = /^("(?:[^"]|"")+"|[^:"]+):(?: (.*))?$/;
 const NAME = '(?:\\w+|"(?:[^"]|"")+")';
-const DOOR = `${NAME}(?: unit ${NAME})?`;
-const WRITTEN_DOOR = new RegExp(`^${DOOR}$`);
-const WRITTEN_LIST = new RegExp(`^(?:(?:\\d+-\\d+ (?:odd|even|all)|(?=[\\d"])${DOOR})(?:, |$))*$`);
+const WRITTEN_DOOR = new RegExp(`^${NAME}(?: unit ${NAME})?$`);
 const NOT_AT_HOME_TITLE = /^Not at home: (.+)$/i;
 const TRIED = /^(.+?) \(tried [^)]*\)(.*)$/i;
 const NONE = /^None(?: on .+)?$/i;
@@ -115,30 +114,32 @@ function notAtHomeList(lines: readonly Line[], places: KnownPlaces): OwnMessage 
   };
 }
 
+/** "Oak Rd 1, 3" on top is one more street, and "Yew Hill" or "North 4" a title. */
+function isBareTitle(text: string, places: KnownPlaces): boolean {
+  const parts = partsOf(text, places.isStreet);
+  const doors = doorItemsIn(parts);
+  if (text.includes(':') || parts.some(({ kind }) => kind === 'label') || doors.length > 1 || hasRange(doors))
+    return false;
+  if (/^(?:territory )?\d+$/i.test(text)) return true;
+  const { kind } = places.recognise(text, false);
+  return kind === 'street' ? doors.length === 0 : kind === 'doubtful';
+}
+
 /** A title, and then a paragraph of one line for each street. */
-function chosenDoors([title, ...rest]: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
-  if (!title || rest.length === 0 || !rest.every(({ followsGap }) => followsGap)) return undefined;
-  const named = splitTitle(title.typed);
+function chosenDoors([first, ...rest]: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
+  if (!first || rest.length === 0 || !rest.every(({ followsGap }) => followsGap)) return undefined;
+  const title = splitTitle(first.typed);
   const lines = rest
     .flatMap((line) => asStreetLine(line) ?? [])
-    .filter(({ text }) => WRITTEN_LIST.test(text));
-  const parts = (text = ''): Part[] => partsOf(text, places.isStreet);
-  const isLabel = ({ street }: OwnLine): boolean =>
-    parts(street).at(-1)?.kind === 'label' || mentionsDoNotCall(street ?? '');
-  // "Oak Rd 1, 3" on top is one more street, and "Yew Hill" or "North 4" a title.
-  const doors = parts(named.name).flatMap((part) => (part.kind === 'doors' ? part.items : []));
-  const { kind } = places.recognise(named.name, false);
-  const isTitle =
-    /^\d+$/.test(named.name) ||
-    (doors.length < 2 &&
-      !doors[0]?.range &&
-      (kind === 'doubtful' || (kind === 'street' && doors.length === 0)));
-  const fits =
-    lines.length === rest.length &&
-    !lines.some(isLabel) &&
-    !/:/.test(named.name) &&
-    parts(named.name).every((part) => part.kind !== 'label');
-  return fits && (named.number || isTitle) ? { title: named, lines } : undefined;
+    .filter(
+      ({ street = '', text }) =>
+        onlyDoorsIn(text) &&
+        !mentionsDoNotCall(street) &&
+        partsOf(street, places.isStreet).at(-1)?.kind !== 'label',
+    );
+  return lines.length === rest.length && (title.number || isBareTitle(title.name, places))
+    ? { title, lines }
+    : undefined;
 }
 
 export function asOwnMessage(lines: readonly Line[], places: KnownPlaces): OwnMessage | undefined {

@@ -29,6 +29,10 @@ const TRAILING_FILLER: Partial<Record<Part['kind'], RegExp>> = {
 const NOTHING = /^(?:none|nil|nobody|n\/a|nothing|ninguno|ninguna|nenhum|aucun|keine|nessuno)\.?$/;
 const DENIAL = /(?:^| )(?:no|not|longer|isn't|aren't|remove|clear|cancel|former|sin|sem)(?: an?| the| new)?$/;
 
+export function doorItemsIn(parts: readonly Part[]): DoorItem[] {
+  return parts.flatMap((part) => (part.kind === 'doors' ? part.items : []));
+}
+
 /** Neighbouring words become one name, and doors with only commas between become one list. */
 function joinTokens(line: string, tokens: readonly Token[]): Part[] {
   const parts: Part[] = [];
@@ -53,7 +57,8 @@ function joinTokens(line: string, tokens: readonly Token[]): Part[] {
     switch (token.kind) {
       case 'word':
       case 'aside': {
-        const kind = token.kind === 'word' ? 'name' : 'aside';
+        const isLastSide = token === tokens.at(-1) && sideNamed(text) !== undefined;
+        const kind = token.kind === 'word' && !isLastSide ? 'name' : 'aside';
         if (last?.kind === kind && joint === 'space') extend(last);
         else begin({ kind, text, joint });
         break;
@@ -82,6 +87,7 @@ function joinTokens(line: string, tokens: readonly Token[]): Part[] {
 /** Takes "at", "is a" and "numbers" off the ends of names. */
 function withoutFillers(parts: readonly Part[]): Part[] {
   return parts.flatMap((part, index): Part | [] => {
+    if (part.text === '0' && parts[index - 1]?.kind === 'label') return { ...part, kind: 'doors', items: [] };
     if (part.kind !== 'name') return part;
     const words = plain(part.text);
     const start = index > 0 ? LEADING_FILLER.exec(words)?.[0].length : 0;
@@ -110,9 +116,7 @@ function withDenialAside(parts: Part[]): Part[] {
 
 /** In "1-9 Oak Rd (odd)", the side stands apart from the line's only range. */
 function withSideJoined(parts: Part[]): Part[] {
-  const ranges = parts
-    .flatMap((part) => (part.kind === 'doors' ? part.items : []))
-    .flatMap(({ range }) => range ?? []);
+  const ranges = doorItemsIn(parts).flatMap(({ range }) => range ?? []);
   const [range] = ranges;
   const word = parts.find(({ text }) => sideNamed(text));
   if (!range || !word || range.side || ranges.length > 1) return parts;

@@ -4,11 +4,12 @@ import type { Asker } from '../questions';
 import type { LeftOut, Reading } from '../reading';
 import { mentionsDoNotCall } from '../words/doNotCall';
 import { DoorPlacer, type Statement } from './DoorPlacer';
+import { hasRange } from './doubtfulNames';
 import { KnownPlaces, type KnownStreet } from './KnownPlaces';
 import { LineReader, type LineReading } from './LineReader';
 import { filledLines, type Line } from './lines';
 import { asOwnMessage, type OwnLine } from './ownMessages';
-import { partsOf, type DoorItem } from './parts';
+import { doorItemsIn, partsOf, type DoorItem } from './parts';
 import { Sections } from './Sections';
 import { titleOf } from './titles';
 import { isDoNotCall } from './vocabulary';
@@ -21,7 +22,7 @@ const SAYS_NONE = /\b(?:no|sin|sem) (?:new )?(?:dn|do.not|n[aã]?o )/i;
 
 function bareDoorsIn(line: OwnLine | undefined, places: KnownPlaces): DoorItem[] | undefined {
   const parts = line && !line.street ? partsOf(line.text, places.isStreet) : [];
-  const doors = parts.flatMap((part) => (part.kind === 'doors' ? part.items : []));
+  const doors = doorItemsIn(parts);
   return doors.length > 0 && parts.every(({ kind }) => kind !== 'name') ? doors : undefined;
 }
 
@@ -50,13 +51,24 @@ function unusedIn(
   };
 }
 
-/** The first statement below the last street, unless bare do-not-calls also stand under earlier ones. */
-function summaryStart(statements: readonly Statement[]): number {
+/**
+ * A bare number below all the streets need not be on the last, unless each street has its own such lines.
+ * And a street that is named only for a do-not-call may be another one, mistyped.
+ */
+function looseStatements(statements: readonly Statement[], known: readonly KnownStreet[]): Set<Statement> {
   const last = statements.findLastIndex(
     ({ street, label, items }) => street && (!label || items.length === 0),
   );
-  const isBare = ({ street, label }: Statement): boolean => !street && label !== undefined;
-  return statements.slice(0, Math.max(0, last)).some(isBare) ? Infinity : last + 1;
+  const hasOwnLines = statements.slice(0, Math.max(0, last)).some(({ street, label }) => !street && label);
+  const flagLines = new Set(statements.filter(({ label }) => isDoNotCall(label)).map(({ line }) => line));
+  const listing = statements.filter(
+    ({ line, label, items }) => !flagLines.has(line) || (!label && items.length > 1),
+  );
+  const sure = new Set([...listing.map(({ street }) => street), ...known.map(({ name }) => name)]);
+  statements.forEach(({ street, items }) => hasRange(items) && sure.add(street));
+  return new Set(
+    statements.filter(({ street }, index) => (street ? !sure.has(street) : !hasOwnLines && index > last)),
+  );
 }
 
 /** `known` are the streets of the territory that it is for. Throws a `FileError` past a limit. */
@@ -88,9 +100,9 @@ export function* readMessage(message: string, known: readonly KnownStreet[], ask
   yield* within(0, LINES_SHARE, reading);
 
   const placer = new DoorPlacer(places, asker);
-  const summary = own ? Infinity : summaryStart(statements);
-  const placing = mapInSteps([...statements.entries()], LINES_PER_STEP, ([index, statement]) =>
-    placer.place(statement, index >= summary),
+  const loose = looseStatements(own ? [] : statements, known);
+  const placing = mapInSteps(statements, LINES_PER_STEP, (statement) =>
+    placer.place(statement, loose.has(statement)),
   );
   yield* within(LINES_SHARE, 1, placing);
 

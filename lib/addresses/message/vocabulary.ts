@@ -15,7 +15,7 @@ const FLAG = `(?:${anyOf(DO_NOT_CALL_PHRASES)})`;
 /** Patterns for plain text, in the order in which they are tried. */
 export const LABEL_PATTERNS: Record<Label, string> = {
   do_not_call: `new ${FLAG}`,
-  flag: `${FLAG}(?: list)?|avoid|${DO_NOT_CALL_SIGNS}`,
+  flag: `${FLAG}(?: list)?|avoid|(?:stay|keep) away(?: from)?|${DO_NOT_CALL_SIGNS}`,
   not_at_home: anyOf([
     "not (?:at )?home(?:'?s)?",
     "n[./]?a?h(?:'?s)?",
@@ -71,7 +71,7 @@ export const LABEL_PATTERNS: Record<Label, string> = {
 const TALK =
   wordSet(`i i'm i've i'll you you're we we're we'll he she they me my your their them is are was were
   be been have has had did does can could would should here here's there there's this that these those it it's
-  please thanks thank thx cheers hi hello hey dear sorry see meet call ring text phone tel at for to on from
+  please thanks thank thx cheers hi hello hey dear sorry see meet call text phone tel at for to on from
   with but not no since about before after until by opposite behind near beside if when what who said asked
   as also just hola gracias aqui favor tu te estas ola oi obrigado obrigada segue seu voce bonjour salut merci
   voici ton vous je hallo danke bitte hier dein ist ich ciao grazie ecco tuo`);

@@ -1,7 +1,7 @@
 import { namedRows } from '../sheet';
 
 const SENTENCES = {
-  title: (rows: string) => `What stands above the list is taken as its title: ${rows}.`,
+  title: (rows: string) => `Taken as the list’s title: ${rows}.`,
   streetAbove: (rows: string) => `An empty street cell takes the street above: ${rows}.`,
   territoryAbove: (rows: string) => `An empty territory cell takes the territory above: ${rows}.`,
   repeated: (rows: string) => `A repeated address is one house: ${rows}.`,

@@ -101,9 +101,8 @@ export class TableReader {
       marks.some(({ topic }) => topic === 'mention'),
     );
     const address = own.street ? own : { ...own, street: this.street };
+    const fault = removal ? `Marked ${removal.title}` : this.faultOf(cells, own, address, next);
     this.street = address.street;
-
-    const fault = removal ? `Marked ${removal.title}` : this.faultOf(cells, own, address);
     if (fault) return this.leaveOut(row, fault, doNotCall);
     if (!own.street) {
       this.hasBorrowedStreet = true;
@@ -126,12 +125,26 @@ export class TableReader {
     return isOnlyNumber ? { ...address, street: '', number: address.street } : address;
   }
 
-  private faultOf(cells: Row, own: SplitAddress, address: SplitAddress): string | undefined {
+  private faultOf(
+    cells: Row,
+    own: SplitAddress,
+    address: SplitAddress,
+    next?: NumberedRow,
+  ): string | undefined {
     if (this.values.becameDate(cells, 'number') || this.values.becameDate(cells, 'unit')) return BECAME_DATE;
     if (own.street && this.values.isExact) return lengthFault(address);
+    if (own.street && !own.number && this.isStrayText(cells, own.street, next))
+      return addressFault(address) ?? 'Not an address';
     if (own.street || own.number) return addressFault(address);
     const isDescribed = this.values.note(cells) !== '' || this.values.pin(cells) !== 'none';
     return this.hasBorrowedStreet && isDescribed ? addressFault(address) : 'No street or number';
+  }
+
+  /** Such as "Printed in March" under the list. */
+  private isStrayText(cells: Row, text: string, next: NumberedRow | undefined): boolean {
+    const isShared =
+      text === this.street || (next !== undefined && text === this.addressIn(next.cells).street);
+    return cells.filter(Boolean).length === 1 && !isShared && !looksLikeStreet(text);
   }
 
   private doorOf({ at, cells }: NumberedRow, { number, unit }: SplitAddress, doNotCall: boolean): ListedDoor {
@@ -184,7 +197,12 @@ export class TableReader {
     const isSame = name === above.name && number === above.number;
     const category = this.values.text(cells, 'category') || (isSame ? above.category : undefined);
     if (isSame && category === above.category) return;
-    this.territory = { key: nameKey(name, number, category), name, number, category };
+    this.territory = {
+      key: nameKey(name, number, category).replace(/\.(?=\0|$)/g, ''),
+      name,
+      number,
+      category,
+    };
     if (above.key && above.key !== this.territory.key) this.street = '';
   }
 

@@ -1,3 +1,5 @@
+import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
+
 import { cellText, MAX_TOP_ROWS, type NumberedRow, type Row, type Sheet } from '../sheet';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
@@ -86,6 +88,11 @@ export function sampleOf({ body }: Table, column: number, size = SAMPLE_SIZE): s
   }
   return sample;
 }
+
+export const filledColumns = cachedByIdentity(
+  (table: Table) =>
+    new Set([...table.headings.keys()].filter((column) => sampleOf(table, column, 1).length > 0)),
+);
 
 export function most<T>(sample: readonly T[], test: (value: T) => unknown): boolean {
   return sample.filter(test).length * 2 > sample.length;

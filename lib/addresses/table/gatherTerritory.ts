@@ -1,11 +1,11 @@
 import { groupBy } from '@/lib/basics/groupBy';
-import { nameKey } from '@/lib/basics/text';
 import { streetAddress } from '@/lib/places/address';
 import { houseKey } from '@/lib/places/identity';
 
 import type { ListedTerritory } from '../reading';
 import { StreetBook } from '../StreetBook';
 import { isNumberless } from '../words/doorWords';
+import { squashed } from '../words/plain';
 import { remembering } from '../words/remembering';
 import type { Entry, Findings } from './TableReader';
 
@@ -14,7 +14,7 @@ const NO_NUMBER = 'No number';
 type StreetKey = (name: string) => string;
 
 function byTown(entries: readonly Entry[]): Entry[][] {
-  const townKey = remembering((town) => nameKey(town));
+  const townKey = remembering(squashed);
   return [
     ...groupBy(
       entries.filter(({ town }) => town),

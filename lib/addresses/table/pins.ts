@@ -1,7 +1,7 @@
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Coordinates } from '@/lib/records/types';
 
-const DEGREES = /^[+-]?\d{1,3}(?:[.,]\d+)?$/;
+const DEGREES = /^[+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?$/i;
 const PAIR = /^\(?([+-]?\d{1,3}[.,]\d+)(?: ?[,;] ?| )([+-]?\d{1,3}[.,]\d+)\)?$/;
 
 function degrees(text: string): number {

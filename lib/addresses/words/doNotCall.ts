@@ -2,8 +2,8 @@ import { plain } from './plain';
 
 /** How people write it, for plain text. Each space stands for any joint: "do-not-call", "DoNotCall". */
 export const DO_NOT_CALL_PHRASES = [
-  "(?:do not|don'?t|never|not to) (?:call|knock|visit|ring|disturb|contact|return)(?:'?s)?",
-  'no (?:call|knock|visit)(?:ing|s)?',
+  "(?:do not|don'?t|never|not to) (?:call|knock|visit|ring|disturb|contact|return|(?:go|come)(?: back)?(?: to)?)(?:'?s)?",
+  'no (?:more )?(?:call|knock|visit)(?:ing|s)?',
   "d\\.?n\\.?[ckv](?:'?s)?",
   'no (?:visitar|visite|llamar|tocar|pasar|molestar|predicar|volver)',
   'nao (?:visitar|visite|bater|bata|chamar|tocar|pregar|voltar)',

@@ -1,7 +1,8 @@
 import { folded } from '@/lib/basics/text';
 
 const NEEDS_TIDYING = /[^ -~]| {2}|^ | $/;
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe0f\ufeff\u20e3]/g;
+const INVISIBLE =
+  /[\0-\x08\x0e-\x1f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufe0f\ufeff\u20e3]/g;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const NOT_ASCII = /[^ -~]/g;
 const LONGEST_QUOTE = 60;
@@ -42,8 +43,13 @@ export function wordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+/** At most `length` characters, of which the last is an ellipsis if any are lost. */
+export function clipped(text: string, length: number): string {
+  const characters = [...text.slice(0, length * 2 + 1)];
+  return characters.length > length ? `${characters.slice(0, length - 1).join('')}…` : text;
+}
+
 /** The user's own words, inside a sentence of ours. */
 export function quoted(text: string): string {
-  const start = [...text.slice(0, LONGEST_QUOTE * 2)].slice(0, LONGEST_QUOTE).join('');
-  return `“${start === text ? text : `${start}…`}”`;
+  return `“${clipped(text, LONGEST_QUOTE)}”`;
 }

@@ -42,7 +42,9 @@ const KINDS_AT_START =
   carretera ronda travesia diagonal transversal jiron carrer rua travessa alameda estrada rodovia praca largo
   beco viela rue boulevard chemin impasse allee place quai route cours square via viale corso piazza piazzale
   vicolo strada contrada highway`);
-const GERMAN_KIND = /(street|weg|gasse|allee|platz|ring|damm|ufer|steig|pfad|markt|graben|chaussee)$/;
+/** Kinds that are written as one word with the name: "Kingsway", "Mühlenweg". */
+const JOINED_KIND =
+  /.(sway|roadway|straat|laan|street|weg|gasse|allee|platz|ring|damm|ufer|steig|pfad|markt|graben|chaussee)$/;
 const DIRECTIONS = wordSet('north south east west ne nw se sw');
 /** Words that are no name by themselves, so that the number after them belongs to the street: "Route 9". */
 const BEFORE_OWN_NUMBER = wordSet('road street lane fm sr cr');
@@ -68,7 +70,8 @@ export function endsLikeStreet(name: string): boolean {
   if (words.length > 2 && DIRECTIONS.has(words.at(-1) ?? '')) words.pop();
   const last = words.at(-1) ?? '';
   if (KINDS_AT_END.has(last)) return words.length > 1;
-  return GERMAN_KIND.test(last) && !/^(b|du|sp)?ring$/.test(words.join(' '));
+  const whole = words.join(' ');
+  return JOINED_KIND.test(whole) && !/^(b|du|sp)ring$/.test(whole);
 }
 
 /** "Rua Azul" or "Straße des 17. Juni". */
