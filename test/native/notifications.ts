@@ -29,6 +29,9 @@ const fresh = () => ({
 export const centre = fresh();
 export const resetCentre = () => Object.assign(centre, fresh());
 
+/** What the library reports when a reminder is tapped. */
+export const tapOn = (request: Pick<Request, 'content'>) => ({ notification: { request } });
+
 export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const setNotificationHandler = () => (centre.hasHandler = true);
