@@ -6,7 +6,6 @@ import { useRecords } from '@/hooks/records/useRecords';
 import { privateTexts } from '@/lib/exchange/export/noteLines';
 import { formatDate } from '@/lib/format/dates';
 import { shortened } from '@/lib/format/shortened';
-import { FIELDS } from '@/lib/records/fields/table';
 import { lastNoted, personCalledOn, type VisitTarget } from '@/lib/visits/target';
 
 /** What was said last time, and by whom if that could be someone else. */

@@ -26,11 +26,8 @@ function visitsNearby(records: Records, houseId: string): Visit[] {
   const { street, territory } = placeOf(records, houseId);
   const found: Visit[] = [];
   let lookedAt = 0;
-  for (const { id } of new Set([
-    street,
-    ...records.childrenOf('streets', territory.id),
-    ...records.list('streets'),
-  ])) {
+  const streets = [street, ...records.childrenOf('streets', territory.id), ...records.list('streets')];
+  for (const id of new Set(streets.map((each) => each.id))) {
     for (const house of records.childrenOf('houses', id)) {
       if (lookedAt >= MOST_LOOKED_AT) return found;
       const visits = records.childrenOf('visits', house.id).slice(-MOST_LOOKED_AT);
