@@ -60,7 +60,8 @@ export function partnerPart(records: Records, choice: PartnerChoice): Records {
   const territory = mustGet(records, 'territories', choice.territoryId);
   const doors = partnerDoors(records, choice);
   const houses = doors.flatMap(({ street, houses: theirs }) => [
-    ...new Set([...theirs, ...records.childrenOf('houses', street.id).filter(({ doNotCall }) => doNotCall)]),
+    ...theirs.filter(({ doNotCall }) => !doNotCall),
+    ...records.childrenOf('houses', street.id).filter(({ doNotCall }) => doNotCall),
   ]);
   return new RecordIndex({
     territories: [territory],
