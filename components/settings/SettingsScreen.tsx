@@ -70,7 +70,7 @@ export function SettingsScreen(): ReactNode {
             <ListRow
               glyph="import"
               label="Import"
-              detail="From a backup or a JSON export"
+              detail="A backup, a shared file or an address list"
               onPress={pickFile}
             />
             <UndoImportRow />

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import type { Steps } from '@/lib/basics/steps';
+import { finishGently, type Steps } from '@/lib/basics/steps';
+import { decodeInSteps, encodeInSteps } from '@/lib/basics/utf8';
 import { FileError, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@/lib/exchange/format';
 import type { OutgoingFile } from '@/lib/services/files';
 import type { Cipher } from '@/lib/services/locks';
@@ -10,7 +11,6 @@ import type { Cipher } from '@/lib/services/locks';
 const LOCK_VERSION = 1;
 /** Sealed by itself, so that a wrong code is told at once, and told apart from a damaged file. */
 const PROOF = 'Doorbook';
-const BYTES_PER_STEP = 65_536;
 
 /** Decoders overlook the spare bits and padding at the end of Base64, so a change there is looked for here. */
 const SOUND_ENDING = /^[A-Za-z\d+/]+(?:[AQgw]==|[AEIMQUYcgkosw048]=)?$/;
@@ -28,7 +28,8 @@ function refuseAsDamaged(): never {
 }
 
 export async function lockFile(file: OutgoingFile, code: string, cipher: Cipher): Promise<OutgoingFile> {
-  const seal = (text: string): Promise<string> => cipher.seal(new TextEncoder().encode(text), code);
+  const seal = async (text: string): Promise<string> =>
+    cipher.seal(await finishGently(encodeInSteps(text)), code);
   // Base64 needs no escaping, and searching all of it for some would stall the screen.
   const text = `{"doorbookLocked":${LOCK_VERSION},"proof":"${await seal(PROOF)}","sealed":"${await seal(file.text)}"}`;
   if (text.length > MAX_FILE_BYTES) {
@@ -58,18 +59,8 @@ export function fitsLock({ proof }: LockedFile, code: string, cipher: Cipher): P
   );
 }
 
-/** The phone's quick decoder reads only files, and the unlocked records are not to be written to one. */
-function* decodeInSteps(bytes: Uint8Array): Steps<string> {
-  const decoder = new TextDecoder();
-  const pieces: string[] = [];
-  for (let start = 0; start < bytes.length; start += BYTES_PER_STEP) {
-    pieces.push(decoder.decode(bytes.subarray(start, start + BYTES_PER_STEP), { stream: true }));
-    yield start / bytes.length;
-  }
-  return pieces.join('');
-}
-
 /** Gives the steps to the backup's text. The code must be one that `fitsLock`. */
 export function unlockFile({ sealed }: LockedFile, code: string, cipher: Cipher): Promise<Steps<string>> {
+  // The phone's quick decoder reads only files, and the unlocked records are not to be written to one.
   return cipher.open(sealed, code).then(decodeInSteps, refuseAsDamaged);
 }

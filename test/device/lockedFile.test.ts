@@ -62,7 +62,7 @@ describe('a locked file', () => {
   });
 
   test('gives back long text in any script, however the file has been laid out', async () => {
-    const text = 'é言🚪'.repeat(30_000);
+    const text = 'é言!🚪'.repeat(70_000);
     expect(await open(JSON.stringify(JSON.parse(await lock(text)), null, 2))).toBe(text);
   });
 

@@ -4,6 +4,7 @@ import { inspect } from 'node:util';
 import { deletePlace } from '@/lib/actions/deletePlace';
 import { forgetHousehold } from '@/lib/actions/forget';
 import { addHouses } from '@/lib/actions/houses';
+import { addReturnVisit } from '@/lib/actions/returnVisits';
 import { watchSafetyCopy } from '@/lib/backup/safetyCopy';
 import { watchSharedFiles } from '@/lib/backup/sharedFiles';
 import { toInstant } from '@/lib/basics/instants';
@@ -221,3 +222,14 @@ test('they stay forgotten if their house is deleted, and then restored from an o
     }),
     runs(30),
   ));
+
+test('someone with no address leaves no empty house, and stays forgotten', async () => {
+  const phone = await device(Date.now);
+  await phone.save(addReturnVisit(undefined, marked('returnVisits', THEIRS)));
+  const older = await phone.backUp();
+  expect(older).toMatch(MARK);
+  await phone.save(forgetHousehold(phone.records.list('returnVisits')[0].houseId));
+  expect(phone.records.list('territories')).toMatchObject([{ name: 'North 4' }]);
+  expect(await phone.import(older)).not.toMatch(MARK);
+  expect(await phone.everything()).not.toMatch(MARK);
+});

@@ -1,4 +1,5 @@
-import type { Steps } from '@/lib/basics/steps';
+import { within, type Steps } from '@/lib/basics/steps';
+import { encodeInSteps } from '@/lib/basics/utf8';
 import { houseSummary } from '@/lib/doors/status';
 import { orderedHouses } from '@/lib/places/order';
 import type { Records } from '@/lib/records/records';
@@ -36,7 +37,10 @@ export function* jsonOf({ territories, ...head }: ExportTree): Steps<string> {
     pieces.push(']}');
   }
   pieces.push(']}');
-  return pieces.join('');
+  const text = pieces.join('');
+  // Neither the joining nor the writing that follows can pause, so there is a pause between them.
+  yield 1;
+  return text;
 }
 
 /** For a file that leaves the phone. One that import would refuse is worse than none, since nobody would know. */
@@ -44,7 +48,7 @@ export function* writeJson(tree: ExportTree): Steps<string> {
   const text = yield* jsonOf(tree);
   if (
     text.length * MAX_BYTES_PER_CHARACTER > MAX_FILE_BYTES &&
-    new TextEncoder().encode(text).length > MAX_FILE_BYTES
+    (yield* within(1, 1, encodeInSteps(text))).length > MAX_FILE_BYTES
   ) {
     throw new FileError(
       `The file would pass ${MAX_FILE_MEGABYTES} MB, which is too large to import. Export one territory at a time, with notes.`,
