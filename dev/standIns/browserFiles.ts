@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { finishGently } from '@/lib/basics/steps';
+import { encodeInSteps } from '@/lib/basics/utf8';
 import type { FileService, IncomingFile } from '@/lib/services/files';
 
 export const useSharedText = create<string | null>(() => null);
@@ -30,7 +32,7 @@ function incoming(file: File): IncomingFile {
 /** A shared file becomes a download, and a PDF comes as its HTML. A file dropped on the page counts as opened. */
 export const browserFiles: FileService = {
   async shareFile({ name, format, text }) {
-    const href = URL.createObjectURL(new Blob([text]));
+    const href = URL.createObjectURL(new Blob([await finishGently(encodeInSteps(text))]));
     const download = format === 'pdf' ? name.replace(/pdf$/, 'html') : name;
     Object.assign(document.createElement('a'), { href, download }).click();
     URL.revokeObjectURL(href);
