@@ -35,11 +35,10 @@ export function useExactTimingOffer(): void {
   useEffect(() => {
     if (!mayAsk || hasAsked.current) return;
     hasAsked.current = true;
-    void ask(OFFER).then((agrees) =>
-      Promise.allSettled([
-        repository.save(changeSettings({ exactTimingOffered: true })).stored,
-        agrees && reminders.openExactAlarmSettings?.(),
-      ]),
-    );
+    // If the note cannot be stored, the next launch only asks again.
+    void Promise.allSettled([
+      repository.save(changeSettings({ exactTimingOffered: true })).stored,
+      ask(OFFER).then((agrees) => agrees && reminders.openExactAlarmSettings?.()),
+    ]);
   }, [mayAsk, repository, reminders]);
 }
