@@ -7,6 +7,8 @@ import { wrap } from './text';
 
 /** Rounding to pixels moves an edge by less than this. */
 const SLACK = 1;
+/** At double size, a word longer than this fits no card on a small phone. */
+const LONGEST_WORD = 14;
 
 type Axis = readonly ['x', 'width'] | readonly ['y', 'height'];
 const ACROSS: Axis = ['x', 'width'];
@@ -40,7 +42,9 @@ function fitFault({ host, inner, paragraph }: Box, mayShorten: (text: string) =>
   if (shown * lineHeight > inner.height + SLACK) return 'cut off below';
   // Even a preview must show a few letters.
   if (shown < lines) return mayShorten(text) && room > 2 * lineHeight ? undefined : 'cut short';
-  return pieces.some(({ inkWidth }) => inkWidth > room) ? 'split within a word' : undefined;
+  return pieces.some((word) => word.inkWidth > room && word.text.trim().length <= LONGEST_WORD)
+    ? 'split within a word'
+    : undefined;
 }
 
 /** Each text that is cut or off the screen. `mayShorten` names those that may end in an ellipsis. */

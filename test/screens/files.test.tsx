@@ -23,6 +23,16 @@ test('a cancelled picker changes nothing, and opens again', async () => {
   expect([disk.files.size, (await stored()).list('houses')]).toEqual([0, []]);
 });
 
+test('a backup that is faulty only near its end is refused, and nothing of it is stored or kept', async () => {
+  await launch(elmStreet(), SETTINGS);
+  const before = new Map(system.store.values);
+  willPick('backup.json', CASES_TEXT.replace(/^([^]*"outcome": ")\w+/, '$1chat'));
+  await press(/^Import/);
+  await see(/outcome/);
+  await press('OK');
+  expect([system.store.values, disk.files.size]).toEqual([before, 0]);
+});
+
 // The share sheet answers alike whether the user finishes or cancels.
 test('a cancelled share is not counted as a backup, and can be tried again', async () => {
   await launch(elmStreet(), SETTINGS);
@@ -70,6 +80,7 @@ test('a file that starts the app is previewed once, and only the app’s own cop
   expect(disk.files.has(link)).toBe(isAndroid);
 
   await remount();
+  if (isAndroid) await press('Not now');
   await see('Due return visits');
   expect(isShown('Import records')).toBe(false);
 });

@@ -121,6 +121,13 @@ describe('at 320 points, with normal and double text, nothing is cut on', () => 
     await expectTextToFit();
   });
 
+  test('pasted addresses', async () => {
+    await launchAt('/paste');
+    await type('Addresses', 'Oak Rd 1-9 odd\nMill Lane 2 to 8\nDNC the blue house');
+    await see(/could not be placed/);
+    await expectTextToFit();
+  });
+
   test('a search', async () => {
     await launchAt('/');
     await type('Search territories', '3 Elm');
