@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAndroidBack } from '@/hooks/phone/useAndroidBack';
+import { useOverlayStore } from '@/lib/stores/overlay.store';
 
 interface AndroidBackProps {
   onBack: () => void;
@@ -14,5 +15,7 @@ function Listener({ onBack }: AndroidBackProps): ReactNode {
 
 /** Takes Android's Back for a state within a screen, while that screen is the one in view. */
 export function AndroidBack(props: AndroidBackProps): ReactNode {
-  return useIsFocused() && <Listener {...props} />;
+  // The latest listener goes first, and turning the phone can add this one beneath an open sheet.
+  const isCovered = useOverlayStore(({ sheet, dialog, progress }) => !!(sheet ?? dialog ?? progress));
+  return useIsFocused() && !isCovered && <Listener {...props} />;
 }

@@ -58,7 +58,7 @@ export function TopBar({ title, subtitle, onBack = goBack, action, children }: T
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text centered size="caption" color="quiet" numberOfLines={1} isChrome>
+            <Text centered size="caption" color="quiet" numberOfLines={2} isChrome>
               {subtitle}
             </Text>
           )}
