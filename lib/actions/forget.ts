@@ -7,7 +7,7 @@ import { isPlaceholder } from '@/lib/places/otherCalls';
 import { subtreeOf } from '@/lib/records/descendants';
 import { fieldsWhere } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
-import { mustGet, type Records } from '@/lib/records/records';
+import { mustGet } from '@/lib/records/records';
 import { everyIdOf } from '@/lib/records/tree';
 import type { Deletion, House, Mergeable } from '@/lib/records/types';
 

@@ -225,7 +225,7 @@ test('they stay forgotten if their house is deleted, and then restored from an o
 
 test('someone with no address leaves no empty house, and stays forgotten', async () => {
   const phone = await device(Date.now);
-  await phone.save(addReturnVisit(undefined, marked('returnVisits', THEIRS)));
+  await phone.save(addReturnVisit(undefined, { personLabel: SECRET, lat: THEIRS.number, lng: 0 }));
   const older = await phone.backUp();
   expect(older).toMatch(MARK);
   await phone.save(forgetHousehold(phone.records.list('returnVisits')[0].houseId));
