@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/TextField';
 import type { ListImport } from '@/hooks/addresses/useListImport';
 import { useRecords } from '@/hooks/records/useRecords';
 import type { PlannedTerritory } from '@/lib/addresses/adding/planTerritory';
-import { NEW_TERRITORY } from '@/lib/addresses/previewList';
+import { NEW_TERRITORY } from '@/lib/addresses/choices';
 import { doorsIn } from '@/lib/addresses/previewWords';
 import { counted } from '@/lib/format/words';
 import { territoryTitle } from '@/lib/places/address';

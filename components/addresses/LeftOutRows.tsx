@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
@@ -68,7 +68,6 @@ export function LeftOutNotice({ rows }: Pick<LeftOutProps, 'rows'>): ReactNode {
   const backgroundColor = useLook().colors.tones.warning.fill;
   const title = `${counted(rows.length, 'row')} left out`;
   const open = (): void => {
-    Keyboard.dismiss();
     openSheet({ title, content: <LeftOutRows rows={rows} noun="Row" /> });
   };
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
@@ -66,7 +66,6 @@ export function PickerRow({
 }: PickerRowProps): ReactNode {
   const isLarge = useLook().fontScale > MAX_CHROME_SCALE;
   const open = (): void => {
-    Keyboard.dismiss();
     openSheet({ title: picker.title, content: <Options {...picker} /> });
   };
   const caption = (text: string | undefined): ReactNode =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -29,7 +29,6 @@ function TerritoryTick({ planned, list }: { planned: PlannedTerritory; list: Lis
   const isTicked = ticked.includes(key);
   const effect = effectOf(planned);
   const open = (): void => {
-    Keyboard.dismiss();
     const content = (
       <Column>
         <TargetRow planned={planned} list={list} />

@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/phone/useServices';
 import { useRepository } from '@/hooks/records/useRepository';
-import { previewList, type ListChoices, type ListPreview } from '@/lib/addresses/previewList';
+import type { ListChoices } from '@/lib/addresses/choices';
+import { previewList, type ListPreview } from '@/lib/addresses/previewList';
 import type { ListSource } from '@/lib/addresses/source';
 import { finishGently, type Steps } from '@/lib/basics/steps';
 import { contextOf } from '@/lib/changes/changeSet';

@@ -1,4 +1,5 @@
 import { houseKey } from '@/lib/places/identity';
+import { FIELDS } from '@/lib/records/fields/table';
 import type { HouseNumber } from '@/lib/records/types';
 
 import type { ListedDoor, ListedStreet } from './reading';
@@ -12,16 +13,22 @@ interface Page {
   numberless: Map<string, number>;
 }
 
+function joinNotes(first: string | undefined, again: string | undefined): string | undefined {
+  if (!first || !again) return first ?? again;
+  const fits = first.length + again.length < FIELDS.houses.notes.max;
+  return fits && !first.includes(again) ? `${first}\n${again}` : first;
+}
+
 function joinDoors(first: ListedDoor, again: ListedDoor): ListedDoor {
   const pinned = first.lat === undefined ? again : first;
-  const isNewNote = again.notes !== undefined && !first.notes?.includes(again.notes);
+
   return {
     ...first,
     doNotCall: first.doNotCall || again.doNotCall,
     doNotCallSince: first.doNotCallSince ?? again.doNotCallSince,
     lat: pinned.lat,
     lng: pinned.lng,
-    notes: isNewNote ? [first.notes, again.notes].filter(Boolean).join('\n') : first.notes,
+    notes: joinNotes(first.notes, again.notes),
     outcomes: again.outcomes ? [...new Set([...(first.outcomes ?? []), ...again.outcomes])] : first.outcomes,
   };
 }

@@ -1,51 +1,25 @@
-import type { Instant } from '@/lib/basics/instants';
 import { within, type Steps } from '@/lib/basics/steps';
 import type { ActionContext } from '@/lib/changes/changeSet';
 import { addFromOthers } from '@/lib/merge/addFromOthers';
 import type { Merge } from '@/lib/merge/mergeRecords';
-import { territoryTitle } from '@/lib/places/address';
-import { territoryKey } from '@/lib/places/identity';
-import { FIELDS } from '@/lib/records/fields/table';
-import { textProblem } from '@/lib/records/limits';
 import type { Records } from '@/lib/records/records';
-import type { Territory } from '@/lib/records/types';
 
-import { findByStreets, findTarget, namesakesOf } from './adding/findTarget';
-import { listsOf, planTerritory, type PlannedTerritory } from './adding/planTerritory';
-import { nameTerritories, type NamedTerritory } from './adding/territoryNames';
-import { answerTo, type Answers, type Question } from './questions';
+import { likelyTarget } from './adding/findTarget';
+import { planList, type ListPlan } from './adding/planList';
+import { listsOf, type PlannedTerritory } from './adding/planTerritory';
+import { nameTerritories } from './adding/territoryNames';
+import { pickedTarget, type ListChoices, type ListRequest } from './choices';
+import { answerTo, type Question } from './questions';
 import { readList, type ListReading } from './readList';
-import type { ListSource } from './source';
-
-export const NEW_TERRITORY = '';
-
-/** All that the user has decided in a preview. */
-export interface ListChoices {
-  answers: Answers;
-  /** The keys of the territories to take, where the list has several. */
-  ticked?: readonly string[];
-  /** By a listed territory's key, the id of the one to add it to, or `NEW_TERRITORY`. */
-  targets?: Readonly<Record<string, string>>;
-  /** For a list's only territory, if it is new. */
-  name?: string;
-  loggedAt?: Instant;
-  /** The merge's choices that are on. */
-  chosen?: readonly string[];
-}
 
 /** What must be put right before importing, by the part of the preview that it concerns. */
 export type ListProblems = Partial<Record<'doors' | 'questions' | 'ticks' | 'name' | 'time', string>>;
 
-export interface ListPreview {
-  source: ListSource;
-  choices: ListChoices;
+export interface ListPreview extends ListRequest, ListPlan {
   reading: ListReading;
-  territories: readonly PlannedTerritory[];
   taken: readonly PlannedTerritory[];
   /** Without those that concern only territories which are not taken. */
   questions: readonly Question[];
-  /** Set where a message names one territory and is going into another. */
-  warning?: string;
   problems: ListProblems;
   merge: Merge;
 }
@@ -53,92 +27,68 @@ export interface ListPreview {
 const READ_SHARE = 0.5;
 const PLANNED_SHARE = 0.7;
 
-function ownTarget(records: Records, named: NamedTerritory, source: ListSource): Territory | undefined {
-  const isLoose = 'text' in source && named.listed.isUnnamed;
-  return (isLoose ? findByStreets(records, named.listed) : undefined) ?? findTarget(records, named);
-}
-
-function targetOf(
-  records: Records,
-  named: NamedTerritory,
-  isAlone: boolean,
-  { source, choices }: Request,
-): Territory | undefined {
-  const picked =
-    choices.targets?.[named.listed.key] ?? (isAlone && 'text' in source ? source.territoryId : undefined);
-  return picked === undefined ? ownTarget(records, named, source) : records.get('territories', picked);
-}
-
-type Request = Pick<ListPreview, 'source' | 'choices'>;
-
-function* read(records: Records, request: Request, earlier: ListPreview | undefined): Steps<ListReading> {
+/** A message is read once to find its territory, and again in the light of that territory's doors. */
+function* read(records: Records, request: ListRequest): Steps<ListReading> {
   const { source, choices } = request;
-  const isSame = earlier?.source === source && earlier.choices.answers === choices.answers;
-  if (isSame && earlier.reading.layouts) return earlier.reading;
-
-  const pickedId = choices.targets?.[''] ?? ('text' in source ? source.territoryId : undefined);
+  const pickedId = pickedTarget(request, '', true);
   const reading = yield* readList(source, choices.answers, records, pickedId);
   const [named] = reading.layouts || pickedId !== undefined ? [] : nameTerritories(reading.territories);
-  const found = named && ownTarget(records, named, source);
+  const found = named && likelyTarget(records, named, source);
   return found ? yield* readList(source, choices.answers, records, found.id) : reading;
 }
 
-function nameProblem(records: Records, named: NamedTerritory): string | undefined {
-  const isTaken = namesakesOf(records, named).some((own) => territoryKey(own) === territoryKey(named));
-  return isTaken
-    ? 'You already have a territory with this name'
-    : textProblem(FIELDS.territories.name, named.name);
-}
-
 function bearingOn(taken: readonly PlannedTerritory[], questions: readonly Question[]): Question[] {
+  const keys = new Set(taken.map(({ key }) => key));
   return questions.filter(({ topic, suggested, territories }) => {
-    if (!territories || taken.some(({ key }) => territories.has(key))) return true;
+    if (!territories || [...territories].some((key) => keys.has(key))) return true;
     return topic === 'status' && (suggested !== undefined || taken.length === 0);
   });
 }
 
-/** What importing a list would do. It changes nothing, and throws a `FileError` past a limit. */
+function problemsOf({
+  choices,
+  questions,
+  territories,
+  taken,
+  nameProblem,
+}: Omit<ListPreview, 'problems' | 'merge'>): ListProblems {
+  if (questions.some((question) => answerTo(question, choices.answers) === undefined))
+    return { questions: 'Answer this first' };
+  if (territories.length === 0) return { doors: 'No addresses were found' };
+  return taken.length === 0 ? { ticks: 'Tick the territories to import' } : { name: nameProblem };
+}
+
+/**
+ * What importing a list would do. It changes nothing, and throws a `FileError` past a limit.
+ * A table is long, so whatever of the `earlier` preview still holds is not worked out again.
+ */
 export function* previewList(
   records: Records,
-  request: Request,
+  request: ListRequest,
   context: ActionContext,
   earlier?: ListPreview,
 ): Steps<ListPreview> {
   const { source, choices } = request;
-  const { loggedAt = context.now, chosen } = choices;
-  const reading = yield* within(0, READ_SHARE, read(records, request, earlier));
-  const isAlone = reading.territories.length === 1;
-  const problems: ListProblems = {};
-  let warning: string | undefined;
+  const { now } = context;
+  const { loggedAt = now, chosen } = choices;
+  const ifSame = (...names: (keyof ListChoices)[]): ListPreview | undefined =>
+    earlier?.source === source &&
+    earlier.reading.layouts &&
+    names.every((name) => earlier.choices[name] === choices[name])
+      ? earlier
+      : undefined;
 
-  const territories: PlannedTerritory[] = [];
-  const share = (PLANNED_SHARE - READ_SHARE) / reading.territories.length;
-  for (const listed of nameTerritories(reading.territories)) {
-    const target = targetOf(records, listed, isAlone, request);
-    const named = isAlone ? { ...listed, name: choices.name?.trim() ?? listed.name } : listed;
-    if (isAlone && !target) problems.name = nameProblem(records, named);
-    const meant = isAlone && target && !listed.listed.isUnnamed ? findTarget(records, listed) : undefined;
-    if (meant && meant !== target) warning = `This list is for ${territoryTitle(meant)}.`;
-    const start = READ_SHARE + territories.length * share;
-    territories.push(
-      yield* within(
-        start,
-        start + share,
-        planTerritory(named, target, { records, now: context.now, loggedAt }),
-      ),
-    );
-  }
+  const reading = ifSame('answers')?.reading ?? (yield* within(0, READ_SHARE, read(records, request)));
+  const planning = planList(reading.territories, request, { records, now, loggedAt });
+  const { territories, nameProblem, warning } =
+    ifSame('answers', 'targets', 'name') ?? (yield* within(READ_SHARE, PLANNED_SHARE, planning));
 
   const ticked = new Set(choices.ticked);
-  const taken = isAlone ? territories : territories.filter(({ key }) => ticked.has(key));
+  const taken = territories.length === 1 ? territories : territories.filter(({ key }) => ticked.has(key));
   const questions = bearingOn(taken, reading.questions);
+  const found = { source, choices, reading, territories, nameProblem, warning, taken, questions };
   const lists = listsOf(taken);
-  if (questions.some((question) => answerTo(question, choices.answers) === undefined))
-    problems.questions = 'Answer this first';
-  else if (territories.length === 0) problems.doors = 'No addresses were found';
-  else if (taken.length === 0) problems.ticks = 'Tick the territories to import';
-  if (lists.visits.length > 0 && loggedAt > context.now) problems.time = 'A visit cannot be in the future';
-
+  const time = lists.visits.length > 0 && loggedAt > now ? 'A visit cannot be in the future' : undefined;
   const merge = yield* within(PLANNED_SHARE, 1, addFromOthers(records, lists, context, { chosen }));
-  return { source, choices, reading, territories, taken, questions, warning, problems, merge };
+  return { ...found, problems: { ...problemsOf(found), time }, merge };
 }

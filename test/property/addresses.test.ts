@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse, unparse } from 'papaparse';
 
 import type { ListPreview } from '@/lib/addresses/previewList';

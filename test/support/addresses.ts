@@ -1,5 +1,6 @@
 import { isAddressList, readListFile } from '@/lib/addresses/files/readListFile';
-import { previewList, type ListChoices, type ListPreview } from '@/lib/addresses/previewList';
+import type { ListChoices } from '@/lib/addresses/choices';
+import { previewList, type ListPreview } from '@/lib/addresses/previewList';
 import { answerTo } from '@/lib/addresses/questions';
 import type { ListSource } from '@/lib/addresses/source';
 import { finish } from '@/lib/basics/steps';

@@ -9,6 +9,7 @@ import { mustGet, type Records } from '@/lib/records/records';
 import type { Street, Territory } from '@/lib/records/types';
 
 import type { ListedStreet, ListedTerritory } from '../reading';
+import type { ListSource } from '../source';
 import { looseStreetKey } from '../words/streets';
 import { contentId } from './contentId';
 import type { NamedTerritory } from './territoryNames';
@@ -74,7 +75,7 @@ function sharesDoor(records: Records, street: Street, { doors }: ListedStreet): 
 }
 
 /** Where a message with no title belongs: the one territory that has all of its streets. */
-export function findByStreets(records: Records, listed: ListedTerritory): Territory | undefined {
+function findByStreets(records: Records, listed: ListedTerritory): Territory | undefined {
   const [first] = listed.streets;
   if (!first) return undefined;
   const namesakes = byLooseName(records.list('streets')).get(looseStreetKey(first.name)) ?? [];
@@ -85,4 +86,13 @@ export function findByStreets(records: Records, listed: ListedTerritory): Territ
     .map(({ territoryId }) => mustGet(records, 'territories', territoryId))
     .filter((own) => !isOtherCalls(own) && sharedStreets(records, own, listed) === listed.streets.length);
   return onlyOne(fitting) ?? onlyOne(fitting.filter(({ archived }) => !archived));
+}
+
+export function likelyTarget(
+  records: Records,
+  named: NamedTerritory,
+  source: ListSource,
+): Territory | undefined {
+  const isUntitled = 'text' in source && named.listed.isUnnamed;
+  return (isUntitled ? findByStreets(records, named.listed) : undefined) ?? findTarget(records, named);
 }

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, zipSync, type Unzipped, type Zippable } from 'fflate';
 
 import { groupBy } from '@/lib/basics/groupBy';
 
@@ -9,7 +9,7 @@ import { groupBy } from '@/lib/basics/groupBy';
 /** XML is handled as one character for each byte, which is quick and leaves its encoding alone. */
 const AS_BYTES = true;
 const STRINGS_PATH = /^xl\/sharedStrings\.xml$/i;
-const SHARED_CELL = /( t="s"[^>]{0,80}>\s*<(?:\w+:)?v>)(\d+)/g;
+const SHARED_CELL = ' t="s"';
 
 /** A worksheet's row that holds a value, still as XML. */
 export interface RawRow {
@@ -24,6 +24,27 @@ function withoutPrefix(xml: Uint8Array | undefined): string {
   const text = xml ? strFromU8(xml, AS_BYTES) : '';
   const prefix = /<(\w+:)(?:worksheet|sst)\b/.exec(text.slice(0, 1000))?.[1];
   return prefix ? text.replaceAll(`<${prefix}`, '<').replaceAll(`</${prefix}`, '</') : text;
+}
+
+/** The engine's own encoder is far quicker, and right whenever the text is ASCII. */
+function bytesOf(xml: string): Uint8Array {
+  const encoded = strToU8(xml);
+  return encoded.length === xml.length ? encoded : strToU8(xml, AS_BYTES);
+}
+
+/** Text cells point into the workbook's list of strings. `places` gathers where each is in the lot's own. */
+function withStringsRenumbered(xml: string, places: Map<string, number>): string {
+  const [head, ...cells] = xml.split(SHARED_CELL);
+  const renumbered = cells.map((cell) => {
+    const start = cell.indexOf('<') + '<v>'.length;
+    if (!cell.startsWith('<v>', start - '<v>'.length)) return cell;
+    const end = cell.indexOf('<', start);
+    const index = cell.slice(start, end);
+    if (index === '') return cell;
+    if (!places.has(index)) places.set(index, places.size);
+    return `><v>${places.get(index)}${cell.slice(end)}`;
+  });
+  return [head, ...renumbered].join(SHARED_CELL);
 }
 
 export class SmallWorkbooks {
@@ -58,23 +79,19 @@ export class SmallWorkbooks {
   /** The workbook with only these rows, numbered from 1, and only the strings that they use. */
   holding(rows: readonly RawRow[]): ArrayBuffer {
     const places = new Map<string, number>();
-    const renumbered = (_found: string, tag: string, index: string): string => {
-      if (!places.has(index)) places.set(index, places.size);
-      return `${tag}${places.get(index)}`;
-    };
-    const parts = { ...this.parts };
+    const parts: Zippable = { ...this.parts };
     const bySheet = groupBy([...rows.entries()], ([, { path }]) => path);
     for (const path of this.sheetPaths) {
       const xml = (bySheet.get(path) ?? [])
         .map(([index, { cells }]) => `<row r="${index + 1}">${cells}</row>`)
         .join('');
-      const data = this.stringsPath ? xml.replace(SHARED_CELL, renumbered) : xml;
-      parts[path] = strToU8(`<worksheet><sheetData>${data}</sheetData></worksheet>`, AS_BYTES);
+      const data = this.stringsPath ? withStringsRenumbered(xml, places) : xml;
+      parts[path] = bytesOf(`<worksheet><sheetData>${data}</sheetData></worksheet>`);
     }
     if (this.stringsPath) {
       const strings = (this.strings ??= this.readStrings(this.stringsPath));
       const used = [...places.keys()].map((index) => strings[Number(index)]);
-      parts[this.stringsPath] = strToU8(`<sst>${used.join('')}</sst>`, AS_BYTES);
+      parts[this.stringsPath] = bytesOf(`<sst>${used.join('')}</sst>`);
     }
     return zipSync(parts, { level: 0 }).buffer as ArrayBuffer;
   }

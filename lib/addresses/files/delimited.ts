@@ -11,6 +11,7 @@ const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 20_000;
 /** A spreadsheet can save every one of its empty rows, but has no more than this. */
 const MAX_LINES = 1_048_576;
+const MAX_CELLS = 16_384;
 /** Our own CSV puts an apostrophe before text that a spreadsheet would run. */
 const GUARDED_FORMULA = /^'(?=\s*[=+\-@＝＋－＠])/;
 /** Other programs keep "007" from becoming 7 by writing ="007". */
@@ -69,6 +70,8 @@ export function readDelimited(text: string, { separator } = bestSeparator(text))
       if (errors.length > 0 && (data.some((cell) => cell.includes('\n')) || errors.length > 1)) {
         throw new FileError(`Row ${at} has a quotation mark (") that is never closed. Remove it.`);
       }
+      if (data.length > MAX_CELLS)
+        throw new FileError(`Row ${at} has more columns than a spreadsheet can hold.`);
       const cells = data.map(unguarded);
       if (isFilled(cells)) rows.push({ at, cells });
       checkRowCount(at > MAX_LINES + 1 ? Infinity : rows.length - MAX_TOP_ROWS);

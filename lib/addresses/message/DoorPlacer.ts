@@ -49,7 +49,9 @@ export class DoorPlacer {
 
     const isKnown = (door: HouseNumber): boolean => this.has(street, door);
     for (const listed of expandItems(items, { asker: this.asker, at: line.at, street, isKnown })) {
-      const door = label ? this.asMeant(street, this.inBuilding(listed)) : this.inBuilding(listed);
+      const isWrittenByUs = label === 'flag' && line.isDoorsOnly;
+      const door =
+        label && !isWrittenByUs ? this.asMeant(street, this.inBuilding(listed)) : this.inBuilding(listed);
       const home = door && isLoose && isDoNotCall(label) ? this.streetOfFlag(street, door, line) : street;
       if (door && home !== undefined) this.placeDoor(home, door, statement);
       this.mentions += 1;

@@ -80,7 +80,8 @@ function flaggedLines(lines: readonly Line[], places: KnownPlaces): OwnLine[] {
   return lines.map((line, index) => {
     const next = lines[index + 1];
     if (isSignOff(line.text) && !next) return line;
-    if (!isStreet(line, index)) return { ...line, text: `Do not call: ${asOneDoor(line.typed)}` };
+    if (!isStreet(line, index))
+      return { ...line, text: `Do not call: ${asOneDoor(line.typed)}`, isDoorsOnly: true };
     return next && !isStreet(next, index + 1) ? { ...line, street: streetName(line.typed), text: '' } : line;
   });
 }

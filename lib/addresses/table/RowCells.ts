@@ -5,6 +5,7 @@ import { cellText, type Row } from '../sheet';
 import { UNIT_WORD } from '../words/doorWords';
 import { withoutDoNotCall } from '../words/doNotCall';
 import { quoted, tidy } from '../words/plain';
+import { remembering } from '../words/remembering';
 import { isOwnExport, sampleOf } from './findTable';
 import { columnsWith, JOBS, type Job } from './jobs';
 import { layoutId, type Layout } from './layouts';
@@ -23,6 +24,7 @@ export class RowCells {
   /** Doorbook wrote it, so each cell is a house's number or unit exactly, however odd. */
   readonly isExact: boolean;
   private readonly columns: Record<Job, number[]>;
+  private readonly tidied = remembering(tidy);
   private readonly side: NumberSide;
   private readonly dateOrder: DateOrder | undefined;
 
@@ -64,7 +66,8 @@ export class RowCells {
   }
 
   text(cells: Row, job: Job, joint = ' '): string {
-    return tidy(this.asTyped(cells, job, joint));
+    const text = this.asTyped(cells, job, joint);
+    return text && this.tidied(text);
   }
 
   note(cells: Row): string {
@@ -97,7 +100,9 @@ export class RowCells {
 
   pin(cells: Row): ReturnType<typeof readPin> {
     const both = this.text(cells, 'pin');
-    return both ? readPin(...splitPin(both)) : readPin(this.text(cells, 'lat'), this.text(cells, 'lng'));
+    return both
+      ? readPin(...splitPin(both))
+      : readPin(this.asTyped(cells, 'lat', ''), this.asTyped(cells, 'lng', ''));
   }
 
   since(cells: Row): Instant | undefined {

@@ -46,10 +46,13 @@ export class RowMarker {
   }
 
   marksOf({ at, cells }: NumberedRow): Mark[] {
+    const { jobs } = this.layout;
     const found: Mark[] = this.wholeSheet ? [this.wholeSheet] : [];
     for (let column = 0; column < cells.length; column += 1) {
       const cell = cells[column];
-      if (!cell) continue;
+      // No two coordinates are alike, so remembering them would save nothing.
+      const isCoordinate = (jobs[column] === 'lat' || jobs[column] === 'lng') && !Number.isNaN(Number(cell));
+      if (!cell || isCoordinate) continue;
       const read = (this.readers[column] ??= remembering((text) => this.markIn(column, text)));
       const mark = read(cellText(cell));
       if (mark) found.push(mark);

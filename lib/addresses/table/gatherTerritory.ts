@@ -1,11 +1,12 @@
 import { groupBy } from '@/lib/basics/groupBy';
 import { streetAddress } from '@/lib/places/address';
 import { houseKey } from '@/lib/places/identity';
+import { FIELDS } from '@/lib/records/fields/table';
 
 import type { ListedTerritory } from '../reading';
 import { StreetBook } from '../StreetBook';
 import { isNumberless } from '../words/doorWords';
-import { squashed } from '../words/plain';
+import { clipped, squashed } from '../words/plain';
 import { remembering } from '../words/remembering';
 import type { Entry, Findings } from './TableReader';
 
@@ -47,7 +48,7 @@ export function gatherTerritory(
   const towns = byTown(entries).sort((a, b) => b.length - a.length);
   const inTwoTowns = streetsInTwoTowns(towns, keyOf);
   const streetOf = ({ street, town }: Entry): string =>
-    town && inTwoTowns.has(keyOf(street)) ? `${street} (${town})` : street;
+    town && inTwoTowns.has(keyOf(street)) ? clipped(`${street} (${town})`, FIELDS.streets.name.max) : street;
   const buildingOf = (entry: Entry): string =>
     `${keyOf(streetOf(entry))}\n${entry.door.number.toUpperCase()}`;
   const withUnits = new Set(entries.filter(({ door }) => door.unit).map(buildingOf));

@@ -30,7 +30,7 @@ const POST_BOX =
   /^(?:p\.? ?o\.? ?box|post office box|apartado|caixa postal|boite postale|postfach|casella postale)\b/i;
 
 export function isPostBox(address: string): boolean {
-  return /^[pacb]/i.test(address) && POST_BOX.test(plain(address));
+  return /^(?:p\.? ?o|apa|cai|cas|bo[iî])/i.test(address) && POST_BOX.test(plain(address));
 }
 
 /** What the pattern's group, which ends the match, found in the plain text, as the user wrote it. */
