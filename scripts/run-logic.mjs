@@ -8,7 +8,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const [entry, part = ''] = process.argv.slice(2);
-const { HERMES, SEED = '' } = process.env;
+const HERMES = process.env.HERMES;
+const SEED = process.env.SEED ?? '';
 
 /** The builds of each library that Metro would take for a phone. */
 const AS_METRO = {

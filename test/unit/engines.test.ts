@@ -4,7 +4,7 @@ import { LISTED_DOORS, NOTE } from '@/test/engine/inputs';
 import { testFile } from '@/test/support/fixtures';
 
 // HERMES=path adds the phones' own engine, which lacks things that Node and Chromium have.
-const { HERMES } = process.env;
+const HERMES = process.env.HERMES;
 
 function roundTripOn(hermes: string) {
   const printed = execFileSync(process.execPath, ['scripts/run-logic.mjs', 'test/engine/roundTrip.ts'], {
