@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addLatePin } from '@/lib/actions/pins';
 import { RecordIndex } from '@/lib/changes/RecordIndex';

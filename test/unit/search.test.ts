@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { allLooseNotes } from '@/lib/drafts/looseNotes';
