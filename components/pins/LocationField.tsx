@@ -41,6 +41,7 @@ export function LocationField({ field, place, address }: LocationFieldProps): Re
   const hasFailed = failure !== undefined && failure !== 'denied';
   // Google's map is mounted only when asked for, since it reports to Google.
   const showsMap = MapCanvas !== undefined && (isPlacing || (hasLookedUp && !!pin && !!field.found));
+  const hasAnswer = field.isLooking || hasFailed || showsMap;
 
   const dropLookup = useEffectEvent(field.dropLookup);
   useEffect(() => dropLookup(), [address]);
@@ -80,16 +81,13 @@ export function LocationField({ field, place, address }: LocationFieldProps): Re
           {canLookUp && option('search', 'Look up address', lookUp)}
           {MapCanvas && option('pin', pin ? 'Move pin' : 'Place pin', () => setIsPlacing(true))}
         </Row>
-        {isLocationDenied &&
-          (failure === 'denied' ? (
-            <InView>
-              <LocationOffNotice />
-            </InView>
-          ) : (
+        {isLocationDenied && (
+          <InView isWanted={failure === 'denied'}>
             <LocationOffNotice />
-          ))}
+          </InView>
+        )}
         {hasLookedUp && canLookUp && (
-          <InView>
+          <InView isWanted={!hasAnswer}>
             <TextField
               rule={{ label: 'Address to look up' }}
               placeholder="Number, street and town"
@@ -99,7 +97,7 @@ export function LocationField({ field, place, address }: LocationFieldProps): Re
             />
           </InView>
         )}
-        {(field.isLooking || hasFailed || showsMap) && (
+        {hasAnswer && (
           <InView cue={presses} style={styles.answer}>
             {field.isLooking && <Notice title="Looking… You can save without waiting." />}
             {hasFailed && <Notice tone="warning" title={PIN_FAILURES[failure]} />}

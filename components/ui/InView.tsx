@@ -7,15 +7,17 @@ export const ScrollIntoViewContext = createContext<((part: View) => void) | unde
 interface InViewProps extends Pick<ViewProps, 'style' | 'children'> {
   /** It is scrolled to again whenever this changes. */
   cue?: unknown;
+  /** False while it is not the answer, and the form should stay where it is. */
+  isWanted?: boolean;
 }
 
 /** For an answer to a tap, which may appear below the fold: the form scrolls to it as it appears or grows. */
-export function InView({ cue, ...rest }: InViewProps): ReactNode {
+export function InView({ cue, isWanted = true, ...rest }: InViewProps): ReactNode {
   const scrollIntoView = useContext(ScrollIntoViewContext);
   const view = useRef<View>(null);
   const height = useRef(0);
   const show = (): void => {
-    if (view.current) scrollIntoView?.(view.current);
+    if (isWanted && view.current) scrollIntoView?.(view.current);
   };
   const showOnCue = useEffectEvent(show);
   useEffect(() => showOnCue(), [cue]);

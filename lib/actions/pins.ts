@@ -2,6 +2,7 @@ import type { Action } from '@/lib/changes/changeSet';
 import { isSamePin } from '@/lib/places/address';
 import type { Coordinates, House, ReturnVisit } from '@/lib/records/types';
 
+import { editHouse } from './houses';
 import { editReturnVisit } from './returnVisits';
 
 export type PinnedCollection = 'houses' | 'returnVisits';
@@ -16,6 +17,6 @@ export function addLatePin(saved: House | ReturnVisit, pin: Coordinates): Action
     }
     const house = records.get('houses', saved.id);
     const isWanted = house && house.forgottenAt === saved.forgottenAt && isSamePin(house, saved);
-    return isWanted ? { put: { houses: [{ ...house, ...pin }] } } : {};
+    return isWanted ? editHouse(saved.id, pin)(records, context) : {};
   };
 }

@@ -1,5 +1,6 @@
 import { aPerson } from '@/test/support/fixtures';
 
+import { expect, type App } from '../app';
 import type { Scenes } from './stage';
 
 const CALLS = [
@@ -7,6 +8,9 @@ const CALLS = [
   ['Young couple', 'Family life', 51.511, -0.088],
   ['Ana', 'Show the video', 51.511, -0.088],
 ] as const;
+
+const scrolledTo = (text: string | RegExp) => (app: App) =>
+  expect(app.text(text)).toBeInViewport({ ratio: 0.99 });
 
 export const map: Scenes = ({ returnVisit, records }) => {
   const extra = {
@@ -22,11 +26,17 @@ export const map: Scenes = ({ returnVisit, records }) => {
   };
   const plan = { path: '/plan?day=2027-01-07', extra };
   return {
-    'placing a pin': { path: `${returnVisit}/edit`, taps: ['Move pin'], shows: /^Tap the map/ },
+    'placing a pin': {
+      path: `${returnVisit}/edit`,
+      taps: ['Move pin'],
+      act: scrolledTo(/^Tap the map/),
+      shows: /^Tap the map/,
+    },
     'a failed lookup with location denied': {
       path: `${returnVisit}/edit`,
       switches: { offline: true, denyLocation: true },
       taps: ['Look up address'],
+      act: scrolledTo('Address not found or offline'),
       shows: 'Address not found or offline',
     },
     'map empty': { path: '/map', empty: true, shows: 'No pins yet' },
