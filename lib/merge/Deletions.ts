@@ -27,12 +27,14 @@ function deletionOf(
 /** What each side has deleted, and what that means for a match. */
 export class Deletions {
   private readonly incoming: ReadonlyMap<string, Deletion>;
+  private readonly hasNone: boolean;
 
   constructor(
     private readonly merging: Merging,
     incoming: readonly Deletion[],
   ) {
     this.incoming = new Map(incoming.map((deletion) => [deletion.id, deletion]));
+    this.hasNone = incoming.length + merging.records.list('deleted').length === 0;
   }
 
   private readonly here = (id: string): Deletion | undefined => this.merging.records.get('deleted', id);
@@ -50,14 +52,18 @@ export class Deletions {
   }
 
   forgottenAt(house: Match<House>): Instant | undefined {
-    const copies = copiesOf(house);
-    const deletions = copies.flatMap(everyIdOf).flatMap((id) => [this.here(id), this.there(id)]);
-    return latestOf([...copies, ...deletions].map((witness) => witness?.forgottenAt));
+    const times: (Instant | undefined)[] = [];
+    for (const copy of copiesOf(house)) {
+      times.push(copy.forgottenAt);
+      for (const id of everyIdOf(copy)) times.push(this.here(id)?.forgottenAt, this.there(id)?.forgottenAt);
+    }
+    return latestOf(times);
   }
 
   /** Sets the match's fate, once its parent's is known. */
   decide(match: Match): void {
-    const { local, incoming, merged, parent } = match;
+    if (this.hasNone) return;
+    const { local, merged, parent } = match;
     const { chosen, deletes, now } = this.merging;
     const deletion = this.against(match);
     const here = deletion ?? deletionOf(merged, this.here);

@@ -63,12 +63,17 @@ export function earlierVersions(
 
 /** Those of a backup's or unread part's drafts whose record is still here. */
 export function restoredDrafts(drafts: readonly Draft[], levels: Levels, records: Records): Draft[] {
+  const ownerIds = new Set(drafts.map(({ ownerId }) => ownerId));
+  const visits =
+    ownerIds.size > 0 ? levels.visits.matches().filter(({ merged }) => ownerIds.has(merged.id)) : [];
   return drafts.flatMap((draft) => {
     if (records.get('drafts', draft.id)) return [];
     if (draft.ownerId === NO_PARENT) return isForForgottenAddress(draft, levels) ? [] : draft;
     return TREE_COLLECTIONS.flatMap((collection) => {
       const own = findLocal(records, collection, draft.ownerId);
-      const match = levels[collection].find(own?.id ?? draft.ownerId);
+      const match =
+        levels[collection].find(own?.id ?? draft.ownerId) ??
+        (collection === 'visits' ? visits.find(({ merged }) => merged.id === draft.ownerId) : undefined);
       const owner = match ? match.fate === 'stays' && match.merged : own;
       const isWanted = owner && draft.savedAt > ((owner as Partial<House>).forgottenAt ?? '');
       return isWanted ? { ...draft, ownerId: owner.id } : [];

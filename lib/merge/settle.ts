@@ -27,13 +27,13 @@ export function comparable(level: Level, match: Match, copy: TreeRecord): TreeRe
 }
 
 function mergeValues(level: Level, match: Match, merging: Merging): void {
-  copiesOf(match).forEach((original, index) => {
+  let index = 0;
+  for (const original of copiesOf(match)) {
     const copy = comparable(level, match, original);
     if (index === 0) match.merged = copy;
-    if (merging.source === 'others') {
-      if (index >= match.local.length) addOthersCopy(match, copy, merging);
-    } else if (index > 0) match.merged = mergeOwnCopies(level.collection, match.merged, copy);
-  });
+    else if (merging.source !== 'others') match.merged = mergeOwnCopies(level.collection, match.merged, copy);
+    if (index++ >= match.local.length && merging.source === 'others') addOthersCopy(match, copy, merging);
+  }
   match.parent = parentOf(level, match.merged);
 }
 

@@ -4,32 +4,37 @@ import { EPOCH } from '@/lib/basics/instants';
 import type { ActionContext } from '@/lib/changes/changeSet';
 import { withTimes } from '@/lib/changes/stamp';
 import { RECOVERED } from '@/lib/records/blanks';
-import {
-  CHECKS,
-  CHOICE_CHECKS,
-  DELETION_CHECK,
-  DRAFT_CHECK,
-  instant,
-  type Check,
-} from '@/lib/records/fields/checks';
+import { CHECKS, IDS, INSTANT, type Check } from '@/lib/records/fields/checks';
 import type { Field, FieldTable } from '@/lib/records/fields/field';
 import { FIELD_GROUPS, FIELDS } from '@/lib/records/fields/table';
+import { BackedUpSettingsSchema, DeletionSchema, DraftSchema, instant } from '@/lib/records/schemas';
 import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import { fieldsOf, isTreeCollection, perCollection, type TreeRecord } from '@/lib/records/tree';
 import { NO_PARENT, type AnyRecord, type Collection } from '@/lib/records/types';
 
-const OTHER_CHECKS = {
-  settings: { ...CHOICE_CHECKS, lastBackupAt: v.optional(instant), changedSince: v.optional(instant) },
-  drafts: DRAFT_CHECK.entries,
-  deleted: DELETION_CHECK.entries,
+const SCHEMAS = {
+  settings: {
+    ...BackedUpSettingsSchema.entries,
+    lastBackupAt: v.optional(instant),
+    changedSince: v.optional(instant),
+  },
+  drafts: DraftSchema.entries,
+  deleted: DeletionSchema.entries,
 };
 
-const STORED_CHECKS = perCollection((collection) =>
-  Object.entries<Check>(
-    isTreeCollection(collection)
-      ? { ...CHECKS[collection], createdAt: instant, importedText: v.optional(v.array(v.string())) }
-      : OTHER_CHECKS[collection],
-  ),
+const STORED_CHECKS = perCollection((collection): [string, Check][] =>
+  isTreeCollection(collection)
+    ? [
+        ...new Map([
+          ...CHECKS[collection],
+          ['createdAt', INSTANT],
+          ['importedText', { ...IDS, mayLack: true }],
+        ]),
+      ]
+    : Object.entries<v.GenericSchema>(SCHEMAS[collection]).map(([name, schema]) => [
+        name,
+        { read: (value) => (v.is(schema, value) ? value : undefined), mayLack: v.is(schema, undefined) },
+      ]),
 );
 
 function standInForField(name: string, field: Field, date: unknown, newId: () => string): unknown {
@@ -59,7 +64,7 @@ function standInFor(
   { now, newId }: ActionContext,
 ): unknown {
   const { createdAt, at, values } = fieldsOf(record);
-  const date = [createdAt, at].find((time) => v.is(instant, time)) ?? now;
+  const date = INSTANT.read(createdAt) ?? INSTANT.read(at) ?? now;
   if (field) return standInForField(name, field, date, newId);
   const typed = Object.entries(typeof values === 'object' ? { ...values } : {});
   const others: Record<string, unknown> = {
@@ -87,9 +92,10 @@ function repairsOf(
     const field = table[name];
     // Text is worth keeping even if it is too long.
     if (field?.kind === 'text' && typeof value === 'string' && (value !== '' || !field.required)) continue;
-    const { success, output } = v.safeParse(check, value ?? undefined);
-    if (!success) repairs[name] = standInFor(name, field, record, context);
-    else if (typeof output !== 'object' && output !== value) repairs[name] = output;
+    if (value === undefined && check.mayLack) continue;
+    const read = check.read(value ?? undefined);
+    if (read === undefined) repairs[name] = standInFor(name, field, record, context);
+    else if (typeof read !== 'object' && read !== value) repairs[name] = read;
   }
   const { lat, lng } = { ...fieldsOf(record), ...repairs };
   return (lat === undefined) === (lng === undefined)

@@ -2,14 +2,19 @@ import { toInstant } from '@/lib/basics/instants';
 import { forEachInSteps, within, type Steps } from '@/lib/basics/steps';
 import { houseLabel } from '@/lib/places/address';
 import { emptyTreeLists } from '@/lib/records/descendants';
-import { fieldsWhere } from '@/lib/records/fields/table';
 import type { TreeCollection } from '@/lib/records/tree';
 import type { RecordOf } from '@/lib/records/types';
 
-import { checkRecord, excerpt, refuse } from './checkRecord';
-import { ENTRY_SCHEMAS, HouseChildren, StreetChildren, TerritoryChildren } from './schemas';
+import { excerpt, refuse } from './checkRecord';
+import { childrenIn, entryReader } from './readEntry';
 
-const OPTIONAL_FIELDS = fieldsWhere(({ optional }) => optional === true);
+const READERS: { [C in TreeCollection]: ReturnType<typeof entryReader<C>> } = {
+  territories: entryReader('territories'),
+  streets: entryReader('streets'),
+  houses: entryReader('houses'),
+  returnVisits: entryReader('returnVisits'),
+  visits: entryReader('visits'),
+};
 
 /** A field of an entry that has not been checked yet, to say where a fault lies. */
 function peek(entry: unknown, field: string): string {
@@ -26,7 +31,7 @@ export class TreeReader {
     const territory = this.add('territories', entry, place);
     territory.createdAt ??= territory.updatedAt;
 
-    const { streets } = checkRecord(TerritoryChildren, entry, place);
+    const streets = childrenIn(entry, 'streets', place);
     for (const [streetIndex, streetEntry] of streets.entries()) {
       const streetPlace = `${place}, ${peek(streetEntry, 'name') || `street ${streetIndex + 1}`}`;
       const street = this.add('streets', streetEntry, streetPlace);
@@ -34,7 +39,7 @@ export class TreeReader {
       street.createdAt ??= territory.createdAt;
       // Houses without a time of their own keep the file's order.
       let time = Date.parse(street.createdAt);
-      const { houses } = checkRecord(StreetChildren, streetEntry, streetPlace);
+      const houses = childrenIn(streetEntry, 'houses', streetPlace);
       yield* within(
         streetIndex / streets.length,
         (streetIndex + 1) / streets.length,
@@ -50,14 +55,13 @@ export class TreeReader {
     house.streetId = streetId;
     house.createdAt ??= toInstant(fallbackTime);
 
-    const { visits, returnVisits } = checkRecord(HouseChildren, entry, place);
-    const personIds = returnVisits.map((personEntry) => {
+    const personIds = childrenIn(entry, 'returnVisits', place).map((personEntry) => {
       const person = this.add('returnVisits', personEntry, place);
       person.houseId = house.id;
       person.createdAt ??= house.createdAt;
       return person.id;
     });
-    visits.forEach((visitEntry) => {
+    childrenIn(entry, 'visits', place).forEach((visitEntry) => {
       const visit = this.add('visits', visitEntry, place);
       visit.houseId = house.id;
       visit.createdAt ??= visit.at;
@@ -70,18 +74,9 @@ export class TreeReader {
   }
 
   private add<C extends TreeCollection>(collection: C, entry: unknown, place: string): RecordOf[C] {
-    const record = checkRecord<RecordOf[C]>(ENTRY_SCHEMAS[collection], entry, place);
+    const record = READERS[collection](entry, place);
     if (this.ids.has(record.id)) refuse(place, `repeated id '${excerpt(record.id)}'`);
     this.ids.add(record.id);
-
-    const fields = record as object as Record<string, unknown>;
-    for (const field in fields) {
-      const value = fields[field];
-      if (value === null || (value === '' && OPTIONAL_FIELDS[collection].includes(field)))
-        fields[field] = undefined;
-    }
-    if ((fields.lat === undefined) !== (fields.lng === undefined))
-      refuse(place, 'a pin needs both lat and lng');
     this.lists[collection].push(record);
     return record;
   }

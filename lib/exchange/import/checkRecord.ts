@@ -12,12 +12,17 @@ export function excerpt(value: unknown): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }
 
+export const NOT_A_RECORD = 'an entry is not a record';
+
+export function describeFault(field: string, value?: unknown, problem?: string): string {
+  const quoted = excerpt(value) && ` '${excerpt(value)}'`;
+  if (value === undefined || value === null) return `${field} is missing`;
+  return problem ? `${field}${quoted} ${problem}` : `unknown ${field}${quoted}`;
+}
+
 function describeIssue({ path, type, input, message }: v.BaseIssue<unknown>): string {
-  if (!path) return 'an entry is not a record';
-  const field = path.map(({ key }) => String(key)).join('.');
-  const quoted = excerpt(input) && ` '${excerpt(input)}'`;
-  if (input === undefined || input === null) return `${field} is missing`;
-  return type === 'picklist' ? `unknown ${field}${quoted}` : `${field}${quoted} ${message}`;
+  const field = path?.map(({ key }) => String(key)).join('.');
+  return field ? describeFault(field, input, type === 'picklist' ? undefined : message) : NOT_A_RECORD;
 }
 
 export function refuse(place: string, cause: string): never {

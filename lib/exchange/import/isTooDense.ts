@@ -5,6 +5,7 @@ const MOST_CONTAINERS = 2_000_000;
 const MOST_COMMAS = 6_000_000;
 
 function occurrences(text: string, sign: string, limit: number): number {
+  if (text.length <= limit) return 0;
   let count = 0;
   for (let at = text.indexOf(sign); at !== -1 && count <= limit; at = text.indexOf(sign, at + 1)) count += 1;
   return count;

@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+
 import type { Instant } from '@/lib/basics/instants';
 import { mapInSteps, RECORDS_PER_STEP, within, type Steps } from '@/lib/basics/steps';
 import type { TreeLists } from '@/lib/records/descendants';
-import { DELETION_CHECK, DRAFT_CHECK } from '@/lib/records/fields/checks';
+import { BackedUpSettingsSchema, DeletionSchema, DraftSchema, instant } from '@/lib/records/schemas';
 import type { RecordLists } from '@/lib/records/types';
 
 import {
@@ -13,7 +15,6 @@ import {
 } from '../format';
 import { checkRecord } from './checkRecord';
 import { isTooDense } from './isTooDense';
-import { FileSchema } from './schemas';
 import { TreeReader } from './TreeReader';
 
 /** A file that passed every check, as flat lists of records. */
@@ -26,6 +27,19 @@ export interface CheckedFile {
   settings: BackedUpSettings | undefined;
   lists: TreeLists & Pick<RecordLists, 'drafts' | 'deleted'>;
 }
+
+const flag = v.boolean('must be true or false');
+const list = v.custom<unknown[]>(Array.isArray, 'must be a list');
+
+const FileSchema = v.object({
+  exportedAt: v.nullish(instant),
+  notesIncluded: v.nullish(flag, true),
+  handedOver: v.nullish(flag, false),
+  settings: v.nullish(BackedUpSettingsSchema),
+  drafts: v.nullish(list, []),
+  deleted: v.nullish(list, []),
+  territories: list,
+});
 
 const WHAT_TO_PICK = 'Choose a backup or a JSON export from Doorbook.';
 
@@ -89,12 +103,12 @@ export function* readFile(text: string | undefined): Steps<CheckedFile> {
       : undefined,
     lists: {
       ...reader.lists,
-      drafts: drafts.map((draft) => checkRecord(DRAFT_CHECK, draft, 'The drafts')),
+      drafts: drafts.map((draft) => checkRecord(DraftSchema, draft, 'The drafts')),
       deleted: yield* within(
         1,
         1,
         mapInSteps(deleted, RECORDS_PER_STEP, (entry) =>
-          checkRecord(DELETION_CHECK, entry, 'The deleted ids'),
+          checkRecord(DeletionSchema, entry, 'The deleted ids'),
         ),
       ),
     },

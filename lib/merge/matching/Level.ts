@@ -34,7 +34,8 @@ const NONE: readonly never[] = [];
 
 /** The matches of one collection. It holds only the records that the merge can reach. */
 export class Level {
-  private readonly all = new Set<Match>();
+  private all: Match[] = [];
+  private hasJoined = false;
   private readonly byId = new Map<string, Match>();
 
   constructor(
@@ -48,18 +49,20 @@ export class Level {
     return this.byId.get(id);
   }
 
-  matches(): Match[] {
-    return Array.from(this.all);
+  matches(): readonly Match[] {
+    if (this.hasJoined) this.all = this.all.filter((match) => this.byId.get(match.merged.id) === match);
+    this.hasJoined = false;
+    return this.all;
   }
 
   includeLocal(record: TreeRecord): Match {
     return this.byId.get(record.id) ?? this.start(record, [record], NONE);
   }
 
-  includeChildrenOf(parent: Match): void {
+  includeChildrenOf(parent: Match, isWanted: (child: TreeRecord) => boolean = () => true): void {
     for (const { id } of parent.local) {
       this.records.childrenOf(this.collection, id).forEach((child) => {
-        this.includeLocal(child).parent ??= parent;
+        if (isWanted(child)) this.includeLocal(child).parent ??= parent;
       });
     }
   }
@@ -76,7 +79,7 @@ export class Level {
     kept.local = kept.local.concat(other.local);
     kept.incoming = kept.incoming.concat(other.incoming);
     for (const { id } of copiesOf(other)) this.byId.set(id, kept);
-    this.all.delete(other);
+    this.hasJoined = true;
   }
 
   private start(merged: TreeRecord, local: Match['local'], incoming: Match['incoming']): Match {
@@ -88,8 +91,9 @@ export class Level {
       fate: 'stays',
       parent: undefined,
     };
-    this.all.add(match);
-    this.byId.set(merged.id, match);
+    this.all.push(match);
+    // New visits are most of a large file, and nothing lies beneath one to look it up.
+    if (local.length > 0 || this.collection !== 'visits') this.byId.set(merged.id, match);
     return match;
   }
 }
@@ -97,7 +101,7 @@ export class Level {
 export type Levels = Record<TreeCollection, Level>;
 
 export function copiesOf<T extends TreeRecord>({ local, incoming }: Match<T>): readonly T[] {
-  return local.concat(incoming);
+  return local.length === 0 ? incoming : local.concat(incoming);
 }
 
 export function isOnBothSides({ local, incoming }: Match): boolean {

@@ -56,10 +56,13 @@ export function withGroupFrom<T extends TreeRecord>(
   };
 }
 
+export function isSameCopy(held: TreeRecord, other: TreeRecord): boolean {
+  return isSameData(held, held.importedText ? { ...other, importedText: held.importedText } : other);
+}
+
 /** Two of the user's own copies as one, field by field. Their order never changes the result. */
 export function mergeOwnCopies(collection: TreeCollection, held: TreeRecord, other: TreeRecord): TreeRecord {
-  if (isSameData(held, held.importedText ? { ...other, importedText: held.importedText } : other))
-    return held;
+  if (isSameCopy(held, other)) return held;
   return FIELD_GROUPS[collection].reduce(
     (merged, group) => {
       const winner = rankOf(collection, other, group) > rankOf(collection, held, group) ? other : held;

@@ -1,131 +1,112 @@
-import * as v from 'valibot';
-
 import { instantProblem, readInstant } from '@/lib/basics/readInstant';
 import { asStored, textProblem } from '@/lib/records/limits';
-import { THEME_CHOICES } from '@/lib/records/preferences';
 
 import type { Field, FieldTable, TextRule } from './field';
 import { FIELDS, perTable } from './table';
 
-// How values from a file or a damaged store are checked. Each message ends a sentence that starts with the field's name.
-
 const MAX_ID_LENGTH = 100;
 
-export type Check<T = unknown> = v.GenericSchema<unknown, T>;
-
-const anyText = v.string('must be text');
-export const flag = v.boolean('must be true or false');
-const id = v.custom<string>(
-  (value) => typeof value === 'string' && value.length > 0 && value.length <= MAX_ID_LENGTH,
-  `must be text of 1 to ${MAX_ID_LENGTH} characters`,
-);
-const ids = v.array(id, 'must be a list');
-
-/** Text that `read` turns into a value, or refuses by giving nothing. */
-function converted(
-  read: (text: string) => string | undefined,
-  problem: (text: string) => string,
-): Check<string> {
-  const converting = v.pipe(
-    v.unknown(),
-    // Someone editing a file may well write house 12 without quotes.
-    v.transform((value) => (Number.isSafeInteger(value) ? String(value) : (value as string))),
-    anyText,
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const value = read(dataset.value);
-      if (value === undefined) addIssue({ message: problem(dataset.value) });
-      return value ?? NEVER;
-    }),
-  );
-  // Nearly every value is right as it stands, and skipping the pipe for those speeds up a large import.
-  return v.lazy((input) => (typeof input === 'string' && read(input) === input ? anyText : converting));
+/** How one value from a file or a damaged store is checked. A schema library took three times as long. */
+export interface Check<T = unknown> {
+  /** The value as it is stored, or undefined if it is at fault. */
+  read: (value: unknown) => T | undefined;
+  /** Ends a sentence that starts with the field's name. Without it, the value is called unknown. */
+  problem?: (value: unknown) => string;
+  mayLack?: boolean;
+  /** Taken if the value is lacking. */
+  fallback?: unknown;
 }
 
-export const instant = converted(readInstant, instantProblem);
+function keptIf<T>(isSound: (value: unknown) => boolean, problem?: string): Check<T> {
+  return {
+    read: (value) => (isSound(value) ? (value as T) : undefined),
+    problem: problem ? () => problem : undefined,
+  };
+}
 
-function text(rule: TextRule): Check<string> {
-  return converted(
-    (typed) => (textProblem(rule, typed) ? undefined : asStored(rule, typed)),
-    (typed) =>
-      typed.trim() === '' ? 'is empty' : `is longer than ${rule.max.toLocaleString('en')} characters`,
-  );
+const isId = (value: unknown): boolean =>
+  typeof value === 'string' && value.length > 0 && value.length <= MAX_ID_LENGTH;
+
+export const ID = keptIf<string>(isId, `must be text of 1 to ${MAX_ID_LENGTH} characters`);
+export const IDS = keptIf((value) => Array.isArray(value) && value.every(isId), 'must be a list of ids');
+
+export const INSTANT: Check<string> = {
+  read: (value) => (typeof value === 'string' ? readInstant(value) : undefined),
+  problem: (value) => (typeof value === 'string' ? instantProblem(value) : 'must be text'),
+};
+
+function textCheck(rule: TextRule): Check {
+  return {
+    read(value) {
+      if (value === '' && !rule.required) return value;
+      // Someone editing a file may well write house 12 without quotes.
+      const text = Number.isSafeInteger(value) ? String(value) : value;
+      return typeof text === 'string' && !textProblem(rule, text) ? asStored(rule, text) : undefined;
+    },
+    problem(value) {
+      if (typeof value !== 'string') return 'must be text';
+      return value.trim() === '' ? 'is empty' : `is longer than ${rule.max.toLocaleString('en')} characters`;
+    },
+  };
 }
 
 function checkOf(field: Field): Check {
   switch (field.kind) {
     case 'text':
-      return text(field);
+      return textCheck(field);
     case 'flag':
-      return flag;
+      return keptIf((value) => typeof value === 'boolean', 'must be true or false');
     case 'instant':
-      return instant;
+      return INSTANT;
     case 'choice':
-      return v.picklist(field.of);
+      return keptIf((value) => field.of.includes(value as string));
     case 'number': {
       const { min = -Number.MAX_VALUE, max = Number.MAX_VALUE } = field;
-      return v.pipe(
-        v.number('must be a number'),
-        v.minValue(min, 'is out of range'),
-        v.maxValue(max, 'is out of range'),
-      );
+      return {
+        read: (value) => (typeof value === 'number' && value >= min && value <= max ? value : undefined),
+        problem: (value) => (typeof value === 'number' ? 'is out of range' : 'must be a number'),
+      };
     }
     case 'parent':
     case 'link':
-      return id;
+      return ID;
   }
 }
 
 function timesCheck(table: FieldTable): Check {
-  const times = Object.fromEntries(Object.keys(table).map((name) => [name, v.nullish(instant)]));
-  return v.pipe(
-    v.object(times, 'must hold a time for each field'),
-    v.transform((read) => Object.fromEntries(Object.entries(read).filter(([, time]) => time))),
-  );
+  return {
+    read(value) {
+      if (typeof value !== 'object') return undefined;
+      const times = Object.entries(value ?? {})
+        .filter(([name, time]) => Object.hasOwn(table, name) && time !== null)
+        .map(([name, time]) => [name, INSTANT.read(time)]);
+      return times.every(([, time]) => time) ? Object.fromEntries(times) : undefined;
+    },
+    problem: () => 'must hold a time for each field',
+  };
 }
 
 /** For each kind of record, a check for each field and for the bookkeeping that travels with it. */
-export const CHECKS = perTable((table): Record<string, Check> => {
-  const fields = Object.entries(table).map(([name, field]) => {
-    const mayLack = field.optional || (field.fallback !== undefined && field.kind !== 'text');
-    return [name, mayLack ? v.nullish(checkOf(field), field.fallback) : checkOf(field)] as const;
-  });
-  return {
-    id,
-    ...Object.fromEntries(fields),
-    ...(table === FIELDS.territories && { updatedAt: instant }),
-    createdAt: v.nullish(instant),
-    editedAt: v.nullish(timesCheck(table)),
-    othersEditedAt: v.nullish(timesCheck(table)),
-    formerIds: v.nullish(ids),
-    othersIds: v.nullish(ids),
-    fromOthers: v.nullish(v.literal(true, 'must be true or absent')),
-    keptAt: v.nullish(instant),
-    countsFrom: v.nullish(instant),
+export const CHECKS = perTable((table): [string, Check][] => {
+  const bookkeeping = {
+    createdAt: INSTANT,
+    editedAt: timesCheck(table),
+    othersEditedAt: timesCheck(table),
+    formerIds: IDS,
+    othersIds: IDS,
+    fromOthers: keptIf((value) => value === true, 'must be true or absent'),
+    keptAt: INSTANT,
+    countsFrom: INSTANT,
   };
+  return [
+    ...Object.entries<Check>(table === FIELDS.territories ? { id: ID, updatedAt: INSTANT } : { id: ID }),
+    ...Object.entries(table).map(([name, field]): [string, Check] => {
+      const fallback = field.kind === 'text' ? undefined : field.fallback;
+      return [name, { ...checkOf(field), fallback, mayLack: field.optional ?? fallback !== undefined }];
+    }),
+    ...Object.entries(bookkeeping).map(([name, check]): [string, Check] => [
+      name,
+      { ...check, mayLack: true },
+    ]),
+  ];
 });
-
-const namedTexts = v.record(anyText, anyText, 'must hold named texts');
-
-export const DRAFT_CHECK = v.object({
-  id,
-  ownerId: anyText,
-  form: anyText,
-  values: namedTexts,
-  base: v.optional(namedTexts),
-  savedAt: instant,
-});
-
-export const DELETION_CHECK = v.object({
-  id,
-  at: v.optional(instant),
-  forgotten: v.optional(v.literal(true, 'must be true or absent')),
-  forgottenAt: v.optional(instant),
-});
-
-/** The settings that a backup carries. */
-export const CHOICE_CHECKS = {
-  defaultLeadMin: v.nullish(v.picklist(FIELDS.returnVisits.reminderLeadMin.of)),
-  theme: v.nullish(v.picklist(THEME_CHOICES)),
-  publisherName: v.nullish(anyText),
-  lastExportAt: v.nullish(instant),
-};
