@@ -17,14 +17,22 @@ import {
 /** Half a frame, so that neither a key nor a tap waits for it. */
 const SLICE_MS = 8;
 /** Lets the screen that holds the search box finish opening. */
-const HEAD_START_MS = 400;
+const HEAD_START_MS = 200;
 const MORE_AT_ONCE = 50;
 
-/** Prepares the catalogue between frames. Returns how to stop. */
-function prepareGently(records: Records, delay: number, onDone?: () => void): () => void {
+/**
+ * Prepares the catalogue between frames. It reports at the end, and each time that the part prepared has
+ * grown fourfold, since every report redraws the results. Returns how to stop.
+ */
+function prepareGently(records: Records, delay: number, onProgress?: () => void): () => void {
+  const countPrepared = (): number => territoryMarks(records).filter(({ isListed }) => isListed).length;
+  let reported = countPrepared();
   const work = (): void => {
-    if (prepareCatalogue(records, SLICE_MS)) onDone?.();
-    else timer = setTimeout(work);
+    if (prepareCatalogue(records, SLICE_MS)) return onProgress?.();
+    timer = setTimeout(work);
+    if (countPrepared() <= reported * 4) return;
+    reported = countPrepared();
+    onProgress?.();
   };
   let timer = setTimeout(work, delay);
   return () => clearTimeout(timer);

@@ -35,9 +35,8 @@ export function streetText(street: Street): string {
   return street.name === NO_ADDRESS ? '' : nameText('streets', street);
 }
 
-function notesAt(records: Records, house: House): ShelfEntry<DatedHit>[] {
+function notesAt(records: Records, { item: house, own: number }: ShelfEntry<House>): ShelfEntry<DatedHit>[] {
   const entries: ShelfEntry<DatedHit>[] = [];
-  const number = houseText(house);
   const houseNote = noteText('houses', house);
   if (houseNote)
     entries.push({ item: dated({ collection: 'houses', record: house }), own: houseNote, around: number });
@@ -53,10 +52,10 @@ function notesAt(records: Records, house: House): ShelfEntry<DatedHit>[] {
 
 /** Held in memory only, and made again only for a street in which something has changed. */
 export const streetIndex = cachedById((records, streetId): StreetIndex => {
-  const houses = orderedHouses(records, streetId);
+  const houses = orderedHouses(records, streetId).map((house) => ({ item: house, own: houseText(house) }));
   const notes = houses.flatMap((house) => notesAt(records, house)).sort((a, b) => a.item.rank - b.item.rank);
   return {
-    houses: new Shelf(houses.map((house) => ({ item: house, own: houseText(house) }))),
+    houses: new Shelf(houses),
     notes: new Shelf(notes),
     newestRank: notes[0]?.item.rank ?? Infinity,
   };

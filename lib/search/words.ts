@@ -55,7 +55,8 @@ function isDigitAt(text: string, index: number): boolean {
 /** Like `indexOf`, except that 3 is not found in 13 or 30. */
 export function indexOfWord(text: string, word: string, from = 0): number {
   let at = text.indexOf(word, from);
-  if (at < 0 || !SHORT_NUMBER.test(word)) return at;
+  // Letters sort after digits, which spares most words the pattern.
+  if (at < 0 || word > ':' || !SHORT_NUMBER.test(word)) return at;
   const endsInDigit = isDigitAt(word, word.length - 1);
   while (at >= 0 && (isDigitAt(text, at - 1) || (endsInDigit && isDigitAt(text, at + word.length))))
     at = text.indexOf(word, at + 1);
