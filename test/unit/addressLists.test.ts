@@ -159,6 +159,10 @@ describe('a do-not-call is never missed silently', () => {
     ['in a second column', ['Street,Number,Status,Do Not Call?', 'Oak Rd,1,Active,N', 'Oak Rd,3,Active,Y']],
     ['on a row marked for removal', ['Street,Number,Status,DNC', 'Oak Rd,1,,', 'Oak Rd,3,Delete,x']],
     ['in columns side by side', ['Street,No,DNC,No,DNC', 'Oak Rd,1,,3,x']],
+    [
+      'beside the status’s date',
+      ['Street,Number,Status,StatusDate', 'Oak Rd,1,Home,2026-01-02', 'Oak Rd,3,DoNotCall,2026-01-02'],
+    ],
     ['in French', ['Rue;N°;Ne pas visiter', 'Oak Rd;1;non', 'Oak Rd;3;oui']],
     ['in Italian', ['Via;Civico;Stato', 'Oak Rd;1;Assente', 'Oak Rd;3;Non visitare']],
   ])('%s', async (_where, lines) => {

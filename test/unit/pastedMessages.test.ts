@@ -103,6 +103,7 @@ test.each([
   ['Oak Rd 1-9 odd / Ash Close 2-5 / DNC 7', 'Oak Rd', [OAK_FLAGGED, ASH]],
   ['Oak Rd 1-9 odd / Niet bellen: 7', 'flag', [OAK_FLAGGED]],
   ['Oak Rd 1-9 odd / DNC 7 Oka Rd', 'Oak Rd', [OAK_FLAGGED]],
+  ['Mill Lane: Rose Cottage, 6', 'house', ['Mill Lane: Rose Cottage, 6']],
   ['Calle 45 #12-15', 'one', ['Calle 45: 12-15']],
   ['Elm St: 30 units 101-102 / Not at home: 101', 'flats', ['Elm St: 30 unit 101 not_at_home, 30 unit 102']],
   ['Oak Rd 1, 3, 5 DNC', 'last', ['Oak Rd: 1, 3, 5*']],

@@ -11,7 +11,7 @@ import { lengthFault } from '../table/rowFaults';
 import { quoted } from '../words/plain';
 import { expandItems } from './expandItems';
 import type { KnownPlaces } from './KnownPlaces';
-import type { Clause } from './LineReader';
+import type { Clause } from './clause';
 import type { Line } from './lines';
 import { isDoNotCall } from './vocabulary';
 

@@ -1,36 +1,20 @@
 import type { Asker } from '../questions';
 import { mentionsDoNotCall } from '../words/doNotCall';
 import { quoted } from '../words/plain';
-import { askAboutName, hasRange, isWholeStreet, type NamePlace } from './doubtfulNames';
+import type { Clause, LineReading } from './clause';
+import { askAboutName, hasRange, isWholeStreet, type NameMeaning } from './doubtfulNames';
 import type { KnownPlaces } from './KnownPlaces';
 import type { Line } from './lines';
+import {
+  bareName,
+  clauseOnStreetAfter,
+  isPostcode,
+  leadsToDoors,
+  placeOfName,
+  type NameSpot,
+} from './nameSpot';
 import { partsOf, withLabelsAimed, type DoorItem, type Part } from './parts';
-import { unquoted } from './tokens';
 import { isDoNotCall, type Label } from './vocabulary';
-
-/** Some doors and what is said of them. Without a street, they are on one named in another line. */
-export interface Clause {
-  street?: string;
-  items: DoorItem[];
-  label?: Label;
-}
-
-export interface LineReading {
-  clauses: Clause[];
-  /** A label with no doors, which may head the lines below. */
-  heading?: Label;
-  unused: string[];
-  /** Something unused is, or may be, a do-not-call. */
-  missesDoNotCall?: boolean;
-}
-
-const POSTCODE = /^\d{4,5}(?:-\d{3,4})?$/;
-
-/** Without its quotes, or the full stop of its sentence. "Rd." and "Hauptstr." keep theirs. */
-function bareName(name: string): string {
-  if (/^["“].+["”]$/.test(name)) return unquoted(name) || name;
-  return /[a-z]{4}\.$/i.test(name) && !/str\.$/i.test(name) ? name.slice(0, -1) : name;
-}
 
 /** Reads one line from left to right, pairing doors with streets and labels. */
 export class LineReader {
@@ -65,11 +49,12 @@ export class LineReader {
 
   read(): LineReading {
     this.parts.forEach((part, index) => {
-      const before = this.fresh;
+      const { fresh: before, street, hasAddress } = this;
+      const next = this.parts[index + 1];
       this.fresh = undefined;
       if ((part.joint === 'stop' || part.joint === 'close') && !this.reading.heading) this.label = undefined;
-      if (part.kind === 'doors') this.takeDoors(part.items, part, this.parts[index + 1]);
-      else if (part.kind === 'name') this.takeName(part, this.parts[index + 1], before);
+      if (part.kind === 'doors') this.takeDoors(part.items, part, next);
+      else if (part.kind === 'name') this.takeName({ part, next, before, street, hasAddress });
       else if (part.kind === 'label' && part.isAfter) this.labelBackwards(part.label, part, before);
       else if (part.kind === 'label') this.labelOnwards(part.label);
     });
@@ -138,69 +123,38 @@ export class LineReader {
     });
   }
 
-  private takeName(part: Part, next: Part | undefined, before: Clause | undefined): void {
-    const isJoined = part.joint === 'space';
-    const leads =
-      next?.kind === 'label' ? !next.isAfter : next?.kind === 'doors' && (next.joint !== 'comma' || !before);
-    const follows =
-      before && (leads ? isJoined && !this.street && next?.joint !== 'colon' : isJoined || !this.street)
-        ? before
-        : undefined;
+  private takeName(spot: NameSpot): void {
+    const { part, next } = spot;
+    const follows = clauseOnStreetAfter(spot);
+    const mayBeShort = this.label !== undefined || next?.kind !== 'doors' || next.joint === 'colon';
+    const name = this.places.recognise(part.text, mayBeShort);
 
-    const name = this.places.recognise(
-      part.text,
-      this.label !== undefined || next?.kind !== 'doors' || next.joint === 'colon',
-    );
     if (name.kind === 'street') {
-      const isInPassing = !follows && !leads && (this.isTalking || Boolean(name.rest)) && !this.doorsBelow();
-      if (isInPassing) return this.skipName(part, next, before);
+      const isInTalk = this.isTalking || Boolean(name.rest);
+      if (isInTalk && !follows && !leadsToDoors(spot) && !this.doorsBelow()) return this.skipName(spot);
       if (name.rest) this.skip(name.rest);
       return this.takeStreet(name.street, follows);
     }
-    const place = name.kind === 'doubtful' ? this.placeOfName(part, next, leads, follows) : undefined;
-    const doors = follows?.items ?? (next?.kind === 'doors' ? next.items : this.doorsBelow()) ?? [];
-    const isPlainStreet =
-      place !== 'amongDoors' && !this.label && (follows ? hasRange : isWholeStreet)(doors);
-    const meaning =
-      place && (isPlainStreet ? 'street' : askAboutName(this.asker, part.text, place, this.line.text));
-
+    const meaning = name.kind === 'doubtful' ? this.meaningOf(spot, follows) : undefined;
     if (meaning === 'street') this.takeStreet(part.text, follows);
     else if (meaning === 'house') this.takeDoors([{ text: part.text }], part);
     else if (meaning && meaning !== 'none') this.labelOnwards(meaning);
-    else this.skipName(part, next, before);
+    else this.skipName(spot);
   }
 
-  /** Undefined where it could be neither a street nor a house. */
-  private placeOfName(
-    { joint }: Part,
-    next: Part | undefined,
-    leads: boolean,
-    follows: Clause | undefined,
-  ): NamePlace | undefined {
-    if (this.hasAddress && !follows) return undefined;
-    if (follows && joint === 'space') {
-      return this.street ||
-        this.line.isDoorsOnly ||
-        (this.hasAddress && POSTCODE.test(follows.items[0]?.text ?? ''))
-        ? undefined
-        : 'afterDoors';
-    }
-    if (leads) return 'beforeDoors';
-    if (this.parts.length === 1) return this.doorsBelow() && 'aboveDoors';
-    const listed = this.reading.clauses.at(-1)?.items.length;
-    const isInList =
-      joint === 'comma'
-        ? listed !== undefined && (listed !== 1 || next?.kind === 'doors')
-        : joint === 'colon' && listed === 0;
-    const isBeforeStreet =
-      next?.kind === 'name' &&
-      next.joint === 'comma' &&
-      this.parts.at(-1) === next &&
-      this.places.recognise(next.text, false).kind === 'street';
-    return isInList || isBeforeStreet ? 'amongDoors' : undefined;
+  private meaningOf(spot: NameSpot, follows: Clause | undefined): NameMeaning | undefined {
+    const place =
+      this.parts.length === 1 ? this.doorsBelow() && 'aboveDoors' : placeOfName(spot, this.places);
+    if (!place || (place === 'afterDoors' && this.line.isDoorsOnly)) return undefined;
+    const { part, next } = spot;
+    const hasStreetful = follows
+      ? hasRange(follows.items)
+      : isWholeStreet((next?.kind === 'doors' ? next.items : this.doorsBelow()) ?? []);
+    if (hasStreetful && place !== 'amongDoors' && !this.label) return 'street';
+    return askAboutName(this.asker, part.text, place, this.line.text);
   }
 
-  private skipName({ text, joint }: Part, next: Part | undefined, before: Clause | undefined): void {
+  private skipName({ part: { text, joint }, next, before }: NameSpot): void {
     const number =
       before && joint === 'space' && this.isPartOfTalk(before) ? before.items.pop()?.text : undefined;
     if (number !== undefined && before?.items.length === 0) this.reading.clauses.pop();
@@ -211,7 +165,7 @@ export class LineReader {
 
   /** Whether a clause's last number belongs to the words after it: "3 more to come", "50667 Köln". */
   private isPartOfTalk({ street, items }: Clause): boolean {
-    if (items.length > 1 || this.hasAddress) return POSTCODE.test(items.at(-1)?.text ?? '');
+    if (items.length > 1 || this.hasAddress) return isPostcode(items.at(-1));
     return !street && this.parts.every(({ kind }) => kind !== 'label');
   }
 

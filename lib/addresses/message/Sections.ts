@@ -3,7 +3,7 @@ import { OUTCOME_LABELS } from '@/lib/format/words';
 import type { Asker } from '../questions';
 import { quoted } from '../words/plain';
 import { hasRange } from './doubtfulNames';
-import type { LineReading } from './LineReader';
+import type { LineReading } from './clause';
 import type { Line } from './lines';
 import { isDoNotCall, isSignOff, type Label } from './vocabulary';
 

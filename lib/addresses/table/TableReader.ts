@@ -1,50 +1,21 @@
 import { mapInSteps, type Steps } from '@/lib/basics/steps';
 import { nameKey } from '@/lib/basics/text';
-import { FIELDS } from '@/lib/records/fields/table';
 
-import type { Asker } from '../questions';
-import type { LeftOut, ListedDoor, TerritoryNames } from '../reading';
 import { cellText, rowText, type NumberedRow, type Row } from '../sheet';
 import { mentionsDoNotCall, saysOnlyDoNotCall } from '../words/doNotCall';
 import { isHouseNumber } from '../words/doorWords';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
+import type { Entry, Findings, RowTerritory } from './entry';
 import type { Layout } from './layouts';
-import type { Marks } from './Marks';
-import type { Remarks } from './Remarks';
 import { RowCells } from './RowCells';
+import { rowDoor } from './rowDoor';
 import { addressFault, BECAME_DATE, lengthFault } from './rowFaults';
 import { RowMarker } from './RowMarker';
 import type { SplitAddress } from './wholeAddress';
 
 const ROWS_PER_STEP = 250;
 const TOTAL = /^(?:(?:grand |sub)?total(?:s|es?)?|summe|gesamt)(?::|$)/i;
-
-/** Its key is empty if the row names no territory. */
-export interface RowTerritory extends TerritoryNames {
-  key: string;
-}
-
-/** A row that gave a door. The door's number is empty if it has none. */
-export interface Entry {
-  at: number;
-  sheet: string;
-  territory: RowTerritory;
-  town: string;
-  street: string;
-  door: ListedDoor;
-  /** From Doorbook's own CSV, where a number that also has units is still a door. */
-  isExact: boolean;
-}
-
-/** What the readers of a file's sheets share. */
-export interface Findings {
-  fileName: string;
-  asker: Asker;
-  marks: Marks;
-  remarks: Remarks;
-  leftOut: LeftOut[];
-}
 
 /** Reads a table from the top, since a row may take its street or territory from those above. */
 export class TableReader {
@@ -114,7 +85,12 @@ export class TableReader {
       territory: this.territory,
       town: this.values.text(cells, 'town'),
       street: address.street,
-      door: this.doorOf(row, address, doNotCall),
+      door: rowDoor(
+        row,
+        { number: address.number, unit: address.unit, doNotCall },
+        this.values,
+        this.findings.remarks,
+      ),
       isExact: this.values.isExact,
     };
   }
@@ -145,22 +121,6 @@ export class TableReader {
     const isShared =
       text === this.street || (next !== undefined && text === this.addressIn(next.cells).street);
     return cells.filter(Boolean).length === 1 && !isShared && !looksLikeStreet(text);
-  }
-
-  private doorOf({ at, cells }: NumberedRow, { number, unit }: SplitAddress, doNotCall: boolean): ListedDoor {
-    const { remarks } = this.findings;
-    const door: ListedDoor = { number, unit, doNotCall };
-    const pin = this.values.pin(cells);
-    if (pin === 'unreadable') remarks.note('badPin', at);
-    else if (pin !== 'none') Object.assign(door, pin);
-    const notes = this.values.note(cells);
-    if (notes.length > FIELDS.houses.notes.max) remarks.note('longNote', at);
-    else if (notes) door.notes = notes;
-    if (doNotCall) {
-      door.doNotCallSince = this.values.since(cells);
-      if (!door.doNotCallSince && this.values.text(cells, 'since')) remarks.note('badDate', at);
-    }
-    return door;
   }
 
   private repeatsHeader(cells: Row): boolean {
@@ -198,6 +158,7 @@ export class TableReader {
     const category = this.values.text(cells, 'category') || (isSame ? above.category : undefined);
     if (isSame && category === above.category) return;
     this.territory = {
+      // A stray full stop makes no other territory.
       key: nameKey(name, number, category).replace(/\.(?=\0|$)/g, ''),
       name,
       number,

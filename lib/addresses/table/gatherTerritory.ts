@@ -8,7 +8,7 @@ import { StreetBook } from '../StreetBook';
 import { isNumberless } from '../words/doorWords';
 import { clipped, squashed } from '../words/plain';
 import { remembering } from '../words/remembering';
-import type { Entry, Findings } from './TableReader';
+import type { Entry, Findings } from './entry';
 
 const NO_NUMBER = 'No number';
 

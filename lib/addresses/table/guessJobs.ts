@@ -1,3 +1,4 @@
+import { mentionsDoNotCall } from '../words/doNotCall';
 import { isHouseNumber } from '../words/doorWords';
 import { looksLikeStreet } from '../words/streets';
 import { isOwnExport, most, sampleOf, type Table } from './findTable';
@@ -8,6 +9,7 @@ import { splitPin } from './pins';
 import { isWholeAddress } from './wholeAddress';
 
 interface Column {
+  heading: string;
   sense: Sense | undefined;
   sample: readonly string[];
   job: Job;
@@ -40,6 +42,7 @@ class Guess {
 
   constructor(private readonly table: Table) {
     this.columns = table.headings.map((heading, index) => ({
+      heading,
       sense: senseOf(heading),
       sample: sampleOf(table, index),
       job: 'none',
@@ -49,14 +52,20 @@ class Guess {
   byHeadings(): void {
     ONE_EACH.forEach((job) => this.give(job, this.headed(job)));
     this.give('town', this.headed('district'));
+    if (!this.doing('territory')) this.give('territoryNumber', this.headed('territoryId'));
     this.columns.forEach((column, index) => {
       const { sense, sample } = column;
       if (SHARED_JOBS.includes(sense)) column.job = sense as Job;
-      if (sense === 'state' && sample.some(meaningOfStatus)) column.job = 'status';
+      // A province is on every row.
+      const isSparse = (): boolean =>
+        sample.length > 0 && !most(this.table.body, ({ cells }) => cells[index]);
+      if (sense === 'state' && (sample.some(meaningOfStatus) || isSparse())) column.job = 'status';
       if (sense === 'date' && this.columns[index - 1]?.job === 'doNotCall') this.give('since', column);
     });
     // With nothing else to mark them, having a date is what makes a do-not-call.
-    if (!this.doing('status') && !this.doing('doNotCall')) this.give('doNotCall', this.doing('since'));
+    const since = this.doing('since');
+    if (since && mentionsDoNotCall(since.heading.replace(/date|since/i, ' ')) && !this.doing('status'))
+      this.give('doNotCall', since);
     const territory = isOwnExport(this.table) ? undefined : this.doing('territory');
     if (territory?.sample.every((value) => SHORT_NUMBER.test(value))) this.give('territoryNumber', territory);
   }

@@ -6,8 +6,9 @@ import type { Job } from './jobs';
  * What a heading says of its column. Beyond the jobs, some leave it to the values:
  * `count` is a house number or a row's number, `state` a status or a province, and `date` any date.
  * A `streetKind` ("Calle") or a `suffix` ("a") is one part of a street or number.
+ * A `district` stands in for a missing town, and a `territoryId` for a missing name and number.
  */
-export type Sense = Job | 'count' | 'state' | 'date' | 'streetKind' | 'suffix' | 'district';
+export type Sense = Job | 'count' | 'state' | 'date' | 'streetKind' | 'suffix' | 'district' | 'territoryId';
 
 /** English, Spanish, Portuguese, French, German and Italian, without accents, spaces or "de". */
 const HEADINGS: Record<Sense, string> = {
@@ -40,6 +41,7 @@ const HEADINGS: Record<Sense, string> = {
   territoryNumber: `territorynumber territoryno territorynum territory# terrno terr# mapnumber mapno
     numeroterritorio noterritorio nterritorio numterritorio territorionumero territorion numeroterritoire
     nterritoire noterritoire territoiren gebietsnummer gebietsnr gebietnr`,
+  territoryId: 'territoryid idterritorio',
   category: `category categorycode territorytype territorycategory categoria tipoterritorio zonatipoterritorio
     categorie typeterritoire kategorie gebietsart gebietstyp`,
   town: `town city towncity citytown village locality municipality ciudad localidad municipio poblacion pueblo
@@ -54,7 +56,7 @@ const HEADINGS: Record<Sense, string> = {
   none: `name names firstname lastname surname fullname householder resident owner phone phonenumber telephone
     tel mobile cell email nombre apellido apellidos telefono celular correo nome sobrenome morador telefone nom
     prenom portable vorname nachname telefon handy cognome cellulare zip zipcode postcode postalcode cp cep plz
-    cap codigopostal codepostal country pais pays land province provincia id territoryid type tipo order ordem
+    cap codigopostal codepostal country pais pays land province provincia id type tipo order ordem
     orden quadra manzana lastvisitat visitcount nothome notathome nh visited done`,
 };
 
@@ -78,7 +80,7 @@ export function senseOf(cell: string): Sense | undefined {
   const known = lookUp(heading) ?? lookUp(heading.replace(/ ?\(.*\)$/, ''));
   if (known) return known;
   const words = plain(heading);
-  if (STATUS_WORD.test(words) && !mentionsDoNotCall(words)) return 'status';
+  if (STATUS_WORD.test(words) && !mentionsDoNotCall(words)) return DATE_WORD.test(words) ? 'since' : 'status';
   // "DNC 2019" is a value, and "DNC (yes/no)" a heading.
   if (/\d/.test(words) || !mentionsDoNotCall(words.replace(DATE_WORD, ' ').replace(/^is|_/g, ' '))) {
     return undefined;

@@ -10,12 +10,13 @@ import { mentionsDoNotCall } from '../words/doNotCall';
 import { quoted } from '../words/plain';
 import { remembering } from '../words/remembering';
 import { looksLikeStreet, looseStreetKey } from '../words/streets';
+import type { Entry, Findings } from './entry';
 import type { Table } from './findTable';
 import { gatherTerritory } from './gatherTerritory';
 import type { Layout } from './layouts';
 import { Marks } from './Marks';
 import { Remarks } from './Remarks';
-import { TableReader, type Entry, type Findings } from './TableReader';
+import { TableReader } from './TableReader';
 
 const ROWS_SHARE = 0.8;
 const SHEET_ROLES = { territory: 'A territory', part: 'Part of one territory' };
