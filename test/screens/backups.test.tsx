@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
+import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import { disk } from '@/test/native/fileSystem';
 import { security } from '@/test/native/locks';
 import { centre } from '@/test/native/notifications';
@@ -16,6 +17,7 @@ const WRONG_CODE = '0123 4567 89AB CDEF GHJK MNPQ';
 const NOTE = 'Recently widowed';
 const RECORDS = {
   ...elmStreet(),
+  settings: [{ ...DEFAULT_SETTINGS, exactTimingOffered: true as const }],
   returnVisits: [aPerson('h3', { id: 'ann', interests: NOTE, nextVisitAt: '2027-03-01T10:00:00.000Z' })],
   visits: [aVisit('h3', NOW, { notes: NOTE }), aVisit('h4', NOW)],
 };
