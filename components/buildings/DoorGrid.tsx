@@ -5,13 +5,14 @@ import { bringIntoView } from '@/components/layout/bringIntoView';
 import { RecycledList, type RecycledListRef } from '@/components/layout/RecycledList';
 import { useToastRoom } from '@/components/overlays/ToastHost';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useRelay } from '@/hooks/layout/useRelay';
 import { useTextScale } from '@/hooks/layout/useTextScale';
 import { layOutGrid } from '@/lib/doors/grid';
 import { unitLabel } from '@/lib/format/doorWords';
 import type { House } from '@/lib/records/types';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
-import { GridRow, MarkingContext, type Marking } from './GridRow';
+import { GridRow, type Marking } from './GridRow';
 
 // In points at normal text size.
 const CHARACTER_WIDTH = 11;
@@ -53,21 +54,25 @@ export function DoorGrid({ all, shown, width, ...marking }: DoorGridProps): Reac
     shownRow.current = chosenRow;
   }, [chosenRow, toastRoom]);
 
+  // Drawing the list again would measure all its rows on each tap.
+  const relay = useRelay(marking);
   const grid = useMemo(
     () => (
       <RecycledList
         ref={list}
         data={rows}
         initialScrollIndex={openingRow > ROWS_ABOVE ? openingRow - ROWS_ABOVE : undefined}
-        renderItem={({ item }) => <GridRow doors={item} cellWidth={cellWidth} columns={columns} />}
+        renderItem={({ item }) => (
+          <GridRow doors={item} cellWidth={cellWidth} columns={columns} marking={relay} />
+        )}
         contentContainerStyle={{ paddingTop: SPACE.sm, paddingBottom: toastRoom }}
       />
     ),
-    [rows, columns, cellWidth, openingRow, toastRoom],
+    [rows, columns, cellWidth, openingRow, toastRoom, relay],
   );
   return (
     <View role={marking.selectedIds ? 'group' : 'radiogroup'} aria-label="Doors" style={styles.grid}>
-      <MarkingContext value={marking}>{grid}</MarkingContext>
+      {grid}
     </View>
   );
 }

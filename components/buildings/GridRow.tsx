@@ -1,12 +1,14 @@
-import { createContext, memo, useContext, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { House } from '@/lib/records/types';
 
 import { GridCell } from './GridCell';
 
 export interface Marking extends Pick<ComponentProps<typeof GridCell>, 'onChoose' | 'onSelect'> {
-  chosenId: string | undefined;
+  chosenId: string;
   selectedIds: ReadonlySet<string> | undefined;
 }
 
@@ -14,19 +16,15 @@ interface GridRowProps {
   doors: readonly House[];
   cellWidth: number;
   columns: number;
+  marking: StoreApi<Marking>;
 }
 
-/** Reaches the rows without passing through the list, which would measure them all again on each tap. */
-export const MarkingContext = createContext<Marking | undefined>(undefined);
-
-const Cells = memo(function Cells({
-  doors,
-  cellWidth,
-  columns,
-  chosenId,
-  selectedIds,
-  ...handlers
-}: GridRowProps & Marking): ReactNode {
+/** It is drawn again only when the chosen door enters, leaves or moves within it. */
+export function GridRow({ doors, cellWidth, columns, marking }: GridRowProps): ReactNode {
+  const { chosenId, selectedIds, ...handlers } = useStore(
+    marking,
+    useShallow((all) => ({ ...all, chosenId: doors.find(({ id }) => id === all.chosenId)?.id })),
+  );
   return (
     <View style={[styles.row, { width: cellWidth * columns }]}>
       {doors.map((house, column) => (
@@ -41,13 +39,6 @@ const Cells = memo(function Cells({
       ))}
     </View>
   );
-});
-
-/** Draws its cells again only when the chosen door enters, leaves or moves within it. */
-export function GridRow(row: GridRowProps): ReactNode {
-  const marking = useContext(MarkingContext);
-  const chosen = row.doors.find(({ id }) => id === marking?.chosenId);
-  return marking && <Cells {...row} {...marking} chosenId={chosen?.id} />;
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', alignSelf: 'center' } });
