@@ -4,7 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACE, TYPE, type ColorName } from '@/constants/theme';
+import { RADIUS, SPACE, TYPE } from '@/constants/theme';
 import { useTextScale } from '@/hooks/layout/useTextScale';
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
@@ -38,6 +38,40 @@ export function useButtonsSize({ shape, isChrome }: ButtonsLayout): ViewStyle {
   };
 }
 
+interface DoorButtonProps extends Omit<DoorButtonsProps, 'onNotAtHome' | 'onAnswered'> {
+  label: string;
+  glyph: Glyph;
+  color: 'text' | 'brand';
+  onPress: () => unknown;
+}
+
+function DoorButton({
+  label,
+  glyph,
+  color,
+  onPress,
+  door,
+  isQuiet,
+  shape,
+  isChrome,
+}: DoorButtonProps): ReactNode {
+  const styles = useStyles();
+  const isNarrow = shape === 'narrow';
+  const ink = isQuiet ? 'quiet' : color;
+  return (
+    <Touchable
+      aria-label={door ? `${label}, ${door}` : label}
+      onPress={onPress}
+      style={[styles.button, isNarrow && styles.narrow, !isQuiet && styles[color]]}
+    >
+      {!isNarrow && <Icon glyph={glyph} color={ink} />}
+      <Text centered size="caption" weight="semibold" color={ink} isChrome={isChrome}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** The two ways to log a door. */
 export function DoorButtons({
   door,
@@ -47,7 +81,6 @@ export function DoorButtons({
   ...layout
 }: DoorButtonsProps): ReactNode {
   const styles = useStyles();
-  const isNarrow = layout.shape === 'narrow';
   const wasPressed = useRef(false);
   useLayoutEffect(() => {
     if (wasPressed.current && layout.isChrome) ignoreSecondTap();
@@ -59,30 +92,11 @@ export function DoorButtons({
     onNotAtHome();
   };
 
-  const button = (
-    label: string,
-    glyph: Glyph,
-    color: 'text' | 'brand',
-    onPress: () => unknown,
-  ): ReactNode => {
-    const ink: ColorName = isQuiet ? 'quiet' : color;
-    return (
-      <Touchable
-        aria-label={door ? `${label}, ${door}` : label}
-        onPress={onPress}
-        style={[styles.button, isNarrow && styles.narrow, !isQuiet && styles[color]]}
-      >
-        {!isNarrow && <Icon glyph={glyph} color={ink} />}
-        <Text centered size="caption" weight="semibold" color={ink} isChrome={layout.isChrome}>
-          {label}
-        </Text>
-      </Touchable>
-    );
-  };
+  const shared = { door, isQuiet, ...layout };
   return (
     <View style={[styles.pair, useButtonsSize(layout)]}>
-      {button('Not at home', 'notAtHome', 'text', logNotAtHome)}
-      {button('Answered', 'conversation', 'brand', onAnswered)}
+      <DoorButton label="Not at home" glyph="notAtHome" color="text" onPress={logNotAtHome} {...shared} />
+      <DoorButton label="Answered" glyph="conversation" color="brand" onPress={onAnswered} {...shared} />
     </View>
   );
 }
