@@ -118,7 +118,7 @@ function measureRoughly(this: View, _from: unknown, report: MeasureLayoutOnSucce
 async function takeNewPhone() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
   jest.clearAllMocks();
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isAndroid ? 34 : '26.0');
+  jest.spyOn(Platform, 'Version', 'get').mockImplementation(() => (isAndroid ? system.androidLevel : '26.0'));
   jest.mocked(View.prototype.measureLayout).mockImplementation(measureRoughly);
   for (const reset of [resetSystem, resetCentre, resetSecurity, resetNativeMap]) reset();
   disk.files.clear();

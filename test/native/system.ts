@@ -7,6 +7,8 @@ import { MemoryStore } from '@/test/support/MemoryStore';
 
 const fresh = () => ({
   store: new MemoryStore(),
+  /** Android 13. From level 34, the first reminder brings a question of its own. */
+  androidLevel: 33,
   appState: 'active' as AppStateStatus,
   launchLink: null as string | null,
   /** Links and settings pages that the app has handed to the phone. */

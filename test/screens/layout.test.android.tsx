@@ -3,9 +3,9 @@ import { Text, View, type ViewStyle } from 'react-native';
 
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
-import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import { ROOT_KEY } from '@/lib/storage/layout';
 import { textFaults } from '@/test/layout/textFaults';
+import { security } from '@/test/native/locks';
 import '@/test/native/mapsAndLocation';
 import { launch, NOW, relaunch, setStorageFull, setWindow } from '@/test/native/phone';
 import { willPick } from '@/test/native/picker';
@@ -74,10 +74,7 @@ async function expectTextToFit() {
 function launchAt(path: string) {
   // "10:06 AM" is the longer way.
   system.uses24hourClock = false;
-  return launch(
-    { ...records, settings: [{ ...DEFAULT_SETTINGS, exactTimingOffered: true }] },
-    `doorbook://${path}`,
-  );
+  return launch(records, `doorbook://${path}`);
 }
 
 describe('at 320 points, with normal and double text, nothing is cut on', () => {
@@ -125,6 +122,15 @@ describe('at 320 points, with normal and double text, nothing is cut on', () => 
     await launchAt('/paste');
     await type('Addresses', 'Oak Rd 1-9 odd\nMill Lane 2 to 8\nDNC the blue house');
     await see(/could not be placed/);
+    await expectTextToFit();
+  });
+
+  test('the lock screen', async () => {
+    await launchAt('/settings');
+    await press('Lock Doorbook');
+    security.recognises = async () => false;
+    await relaunch();
+    await see('Doorbook is locked');
     await expectTextToFit();
   });
 

@@ -1,6 +1,3 @@
-import { Platform } from 'react-native';
-
-import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import { centre, tapOn } from '@/test/native/notifications';
 import { isAndroid, kill, launch, relaunch, remount, whileAway } from '@/test/native/phone';
 import { willPick } from '@/test/native/picker';
@@ -18,10 +15,10 @@ const withTom = (nextVisitAt?: string) => ({
   ...elmStreet(),
   returnVisits: [aPerson('h3', { id: 'tom', personLabel: 'Tom', nextVisitAt })],
 });
-const OFFERED = { settings: [{ ...DEFAULT_SETTINGS, exactTimingOffered: true as const }] };
 const pendingTimes = () => centre.pending.map(({ trigger }) => trigger.date.toISOString());
 
 test('permission is asked with the first reminder, which Android 14 follows with one offer of exact timing', async () => {
+  system.androidLevel = 34;
   await launch(withTom(), 'doorbook:///settings');
   await see(/^Not asked yet/);
   await relaunch(TOM);
@@ -43,6 +40,7 @@ test('permission is asked with the first reminder, which Android 14 follows with
 });
 
 test('after a refusal the date is kept, the screen says so, and allowing it later sets the reminder', async () => {
+  system.androidLevel = 34;
   centre.answer = 'denied';
   await launch(withTom(), TOM);
   await press('Reschedule', /^Tomorrow/);
@@ -58,7 +56,7 @@ test('after a refusal the date is kept, the screen says so, and allowing it late
 
 if (isAndroid) {
   test('with only our channel switched off, reminders are not called allowed', async () => {
-    await launch({ ...withTom(SATURDAY), ...OFFERED }, 'doorbook:///settings');
+    await launch(withTom(SATURDAY), 'doorbook:///settings');
     await see('Allowed');
     await whileAway(() => (centre.isChannelOff = true));
     await see(/^Not allowed/);
@@ -69,15 +67,26 @@ if (isAndroid) {
     expect([isShown(OFF), pendingTimes()]).toEqual([false, [SATURDAY]]);
   });
 
+  test('the offer waits for another question to be answered, and a remount does not repeat it', async () => {
+    system.androidLevel = 34;
+    centre.answer = 'denied';
+    await launch(withTom(SATURDAY), 'doorbook:///settings');
+    await press('Erase all data');
+    await whileAway(() => (centre.status = 'granted'));
+    await press('Cancel');
+    await remount();
+    await press('Not now');
+    expect([isShown(OFFER), system.opened]).toEqual([false, []]);
+  });
+
   test('Android 13, whose alarms are exact by default, gets no offer', async () => {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
     await launch(withTom(SATURDAY));
     expect([pendingTimes(), isShown(OFFER)]).toEqual([[SATURDAY], false]);
   });
 }
 
 test('deleting a territory cancels its reminders, and Undo sets them again', async () => {
-  await launch({ ...withTom(SATURDAY), ...OFFERED }, 'doorbook:///territory/north/edit');
+  await launch(withTom(SATURDAY), 'doorbook:///territory/north/edit');
   expect(pendingTimes()).toEqual([SATURDAY]);
   await press('Delete territory', 'Delete');
   expect(pendingTimes()).toEqual([]);
@@ -86,6 +95,7 @@ test('deleting a territory cancels its reminders, and Undo sets them again', asy
 });
 
 test('a backup brings its reminders to a new phone', async () => {
+  system.androidLevel = 34;
   willPick('backup.json', exportText((await repositoryWith(withTom(SATURDAY))).records));
   await launch(undefined, 'doorbook:///settings');
   await press(/^Import/, 'Import records');
@@ -93,7 +103,7 @@ test('a backup brings its reminders to a new phone', async () => {
 });
 
 test('a tap that starts the app opens that person once, with Home behind them', async () => {
-  await launch({ ...withTom(SATURDAY), ...OFFERED });
+  await launch(withTom(SATURDAY));
   kill();
   centre.launchResponse = tapOn(centre.pending[0]);
   await launch();
@@ -105,7 +115,7 @@ test('a tap that starts the app opens that person once, with Home behind them', 
 });
 
 test('a tap closes any open sheet, and says so if the person has gone', async () => {
-  await launch({ ...withTom(SATURDAY), ...OFFERED }, 'doorbook:///street/elm');
+  await launch(withTom(SATURDAY), 'doorbook:///street/elm');
   const tap = tapOn(centre.pending[0]);
   await press('Street options');
   await settle(() => centre.listener?.(tap));
