@@ -1,21 +1,21 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import type { SecretStore } from '@/lib/services/locks';
 
 const SECRET_NAME = 'backup-lock';
 
-const BackupLockSchema = v.object({
-  code: v.string(),
+const BackupLockSchema = s.type({
+  code: s.string(),
   /** A code locks nothing until the user has typed it back. */
-  state: v.picklist(['unconfirmed', 'on', 'off']),
+  state: s.enums(['unconfirmed', 'on', 'off']),
 });
 
-export type BackupLock = v.InferOutput<typeof BackupLockSchema>;
+export type BackupLock = s.Infer<typeof BackupLockSchema>;
 
 /** Undefined if this phone has no code. It rejects if it cannot tell, which must never pass for "no lock". */
 export async function readBackupLock(secrets: SecretStore): Promise<BackupLock | undefined> {
   const text = await secrets.read(SECRET_NAME);
-  return text === undefined ? undefined : v.parse(BackupLockSchema, JSON.parse(text));
+  return text === undefined ? undefined : BackupLockSchema.create(JSON.parse(text));
 }
 
 export function writeBackupLock(secrets: SecretStore, lock: BackupLock | undefined): Promise<void> {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { finishGently, type Steps } from '@/lib/basics/steps';
 import { decodeInSteps, encodeInSteps } from '@/lib/basics/utf8';
@@ -14,14 +14,15 @@ const PROOF = 'Doorbook';
 
 /** Decoders overlook the spare bits and padding at the end of Base64, so a change there is looked for here. */
 const SOUND_ENDING = /^[A-Za-z\d+/]+(?:[AQgw]==|[AEIMQUYcgkosw048]=)?$/;
-const Sealed = v.pipe(
-  v.string(),
-  v.check((text) => text.length % 4 === 0 && SOUND_ENDING.test(text.slice(-4))),
+const Sealed = s.refine(
+  s.string(),
+  'sealed',
+  (text) => text.length % 4 === 0 && SOUND_ENDING.test(text.slice(-4)),
 );
-const VersionSchema = v.object({ doorbookLocked: v.number() });
-const LockedSchema = v.object({ doorbookLocked: v.literal(LOCK_VERSION), proof: Sealed, sealed: Sealed });
+const VersionSchema = s.type({ doorbookLocked: s.number() });
+const LockedSchema = s.type({ doorbookLocked: s.literal(LOCK_VERSION), proof: Sealed, sealed: Sealed });
 
-export type LockedFile = v.InferOutput<typeof LockedSchema>;
+export type LockedFile = s.Infer<typeof LockedSchema>;
 
 function refuseAsDamaged(): never {
   throw new FileError('This locked backup is damaged: it was changed or cut short. Try another copy.');
@@ -45,7 +46,7 @@ export function asLockedFile(text: string): LockedFile | undefined {
   if (!/^\s*\{\s*"doorbookLocked"/.test(text.slice(0, 100))) return undefined;
   try {
     const json: unknown = JSON.parse(text);
-    if (v.parse(VersionSchema, json).doorbookLocked <= LOCK_VERSION) return v.parse(LockedSchema, json);
+    if (VersionSchema.create(json).doorbookLocked <= LOCK_VERSION) return LockedSchema.create(json);
   } catch {
     refuseAsDamaged();
   }

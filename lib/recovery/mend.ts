@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import { EPOCH } from '@/lib/basics/instants';
 import type { ActionContext } from '@/lib/changes/changeSet';
 import { withTimes } from '@/lib/changes/stamp';
@@ -7,20 +5,12 @@ import { RECOVERED } from '@/lib/records/blanks';
 import { CHECKS, IDS, INSTANT, type Check } from '@/lib/records/fields/checks';
 import type { Field, FieldTable } from '@/lib/records/fields/field';
 import { FIELD_GROUPS, FIELDS } from '@/lib/records/fields/table';
-import { BackedUpSettingsSchema, DeletionSchema, DraftSchema, instant } from '@/lib/records/schemas';
+import { DeletionSchema, DraftSchema, SETTINGS } from '@/lib/records/schemas';
 import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import { fieldsOf, isTreeCollection, perCollection, type TreeRecord } from '@/lib/records/tree';
 import { NO_PARENT, type AnyRecord, type Collection } from '@/lib/records/types';
 
-const SCHEMAS = {
-  settings: {
-    ...BackedUpSettingsSchema.entries,
-    lastBackupAt: v.optional(instant),
-    changedSince: v.optional(instant),
-  },
-  drafts: DraftSchema.entries,
-  deleted: DeletionSchema.entries,
-};
+const SCHEMAS = { settings: SETTINGS, drafts: DraftSchema.schema, deleted: DeletionSchema.schema };
 
 const STORED_CHECKS = perCollection((collection): [string, Check][] =>
   isTreeCollection(collection)
@@ -31,9 +21,9 @@ const STORED_CHECKS = perCollection((collection): [string, Check][] =>
           ['importedText', { ...IDS, mayLack: true }],
         ]),
       ]
-    : Object.entries<v.GenericSchema>(SCHEMAS[collection]).map(([name, schema]) => [
+    : Object.entries<{ is: (value: unknown) => boolean }>(SCHEMAS[collection]).map(([name, schema]) => [
         name,
-        { read: (value) => (v.is(schema, value) ? value : undefined), mayLack: v.is(schema, undefined) },
+        { read: (value) => (schema.is(value) ? value : undefined), mayLack: schema.is(undefined) },
       ]),
 );
 

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { COLLECTIONS } from '@/lib/records/tree';
 import type { AnyRecord, Collection } from '@/lib/records/types';
@@ -17,12 +17,12 @@ import type { StoredState } from './PartWriter';
 
 const PARTS_PER_READ = 64;
 
-const NewerRootSchema = v.object({ version: v.pipe(v.number(), v.gtValue(STORAGE_VERSION)) });
-const RootSchema = v.object({
-  version: v.literal(STORAGE_VERSION),
-  next: v.number(),
-  parts: v.record(v.picklist(COLLECTIONS), v.array(v.number())),
-  unread: v.array(v.string()),
+const NewerRootSchema = s.type({ version: s.min(s.number(), STORAGE_VERSION, { exclusive: true }) });
+const RootSchema = s.type({
+  version: s.literal(STORAGE_VERSION),
+  next: s.number(),
+  parts: s.record(s.enums(COLLECTIONS), s.array(s.number())),
+  unread: s.array(s.string()),
 });
 
 export interface Loss {
@@ -55,8 +55,8 @@ export async function readStore(store: KeyValueStore): Promise<StoreReading> {
   if (rootText === null && present.length === 0 && !keys?.includes(ROOT_KEY)) return { condition: 'blank' };
 
   const root = parsed(rootText);
-  if (v.is(NewerRootSchema, root)) return { condition: 'newer' };
-  if (!rootText || !v.is(RootSchema, root)) {
+  if (NewerRootSchema.is(root)) return { condition: 'newer' };
+  if (!rootText || !RootSchema.is(root)) {
     const { parts, losses } = await readParts(store, present);
     return {
       condition: 'damaged',

@@ -4,7 +4,7 @@ import { orderedHouses, orderedStreets } from '@/lib/places/order';
 import type { Reach } from '@/lib/records/fields/field';
 import { copier } from '@/lib/records/privacy';
 import type { Records } from '@/lib/records/records';
-import { BackedUpSettingsSchema } from '@/lib/records/schemas';
+import { BACKED_UP_SETTINGS } from '@/lib/records/schemas';
 import { settingsOf } from '@/lib/records/settings';
 import { valuesOf } from '@/lib/records/tree';
 import type {
@@ -55,7 +55,7 @@ const FURTHEST: Record<ExportOptions['contents'], Reach> = {
 /** What only a backup holds. */
 function phoneState(records: Records): Pick<ExportTree, 'settings' | 'drafts' | 'deleted'> {
   return {
-    settings: valuesOf(settingsOf(records), Object.keys(BackedUpSettingsSchema.entries)),
+    settings: valuesOf(settingsOf(records), Object.keys(BACKED_UP_SETTINGS)),
     drafts: records.list('drafts'),
     deleted: records.list('deleted'),
   };

@@ -1,9 +1,17 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { FileError } from '../format';
 
 const MAX_QUOTED_LENGTH = 40;
-const STOP_AT_FIRST = { abortEarly: true };
+
+/** By the kind of schema. Each ends a sentence that starts with the field's name. */
+const PROBLEMS: Readonly<Record<string, string>> = {
+  string: 'must be text',
+  boolean: 'must be true or false',
+  array: 'must be a list',
+  object: 'must hold named values',
+  record: 'must hold named values',
+};
 
 /** Enough of a value from the file to find it by. */
 export function excerpt(value: unknown): string {
@@ -20,17 +28,17 @@ export function describeFault(field: string, value?: unknown, problem?: string):
   return problem ? `${field}${quoted} ${problem}` : `unknown ${field}${quoted}`;
 }
 
-function describeIssue({ path, type, input, message }: v.BaseIssue<unknown>): string {
-  const field = path?.map(({ key }) => String(key)).join('.');
-  return field ? describeFault(field, input, type === 'picklist' ? undefined : message) : NOT_A_RECORD;
+function describeFailure({ path, type, value, message }: s.Failure): string {
+  const problem = type === 'checked' ? message : PROBLEMS[type];
+  return path.length > 0 ? describeFault(path.join('.'), value, problem) : NOT_A_RECORD;
 }
 
 export function refuse(place: string, cause: string): never {
   throw new FileError(`${place}: ${cause}`);
 }
 
-/** The value as its schema reads it. Otherwise refuses the file, naming the place and the cause. */
-export function checkRecord<T>(schema: v.GenericSchema<unknown, T>, value: unknown, place: string): T {
-  const result = v.safeParse(schema, value, STOP_AT_FIRST);
-  return result.success ? result.output : refuse(place, describeIssue(result.issues[0]));
+/** The value as its schema reads it, without unknown fields. Otherwise refuses the file, naming the cause. */
+export function checkRecord<T, S>(schema: s.Struct<T, S>, value: unknown, place: string): T {
+  const [error, read] = s.validate(value, schema, { coerce: true, mask: true });
+  return error ? refuse(place, describeFailure(error.failures()[0] ?? error)) : read;
 }

@@ -1,9 +1,9 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import type { Instant } from '@/lib/basics/instants';
 import { mapInSteps, RECORDS_PER_STEP, within, type Steps } from '@/lib/basics/steps';
 import type { TreeLists } from '@/lib/records/descendants';
-import { BackedUpSettingsSchema, DeletionSchema, DraftSchema, instant } from '@/lib/records/schemas';
+import { BACKED_UP_SETTINGS, DeletionSchema, DraftSchema, instant, mayLack } from '@/lib/records/schemas';
 import type { RecordLists } from '@/lib/records/types';
 
 import {
@@ -28,17 +28,14 @@ export interface CheckedFile {
   lists: TreeLists & Pick<RecordLists, 'drafts' | 'deleted'>;
 }
 
-const flag = v.boolean('must be true or false');
-const list = v.custom<unknown[]>(Array.isArray, 'must be a list');
-
-const FileSchema = v.object({
-  exportedAt: v.nullish(instant),
-  notesIncluded: v.nullish(flag, true),
-  handedOver: v.nullish(flag, false),
-  settings: v.nullish(BackedUpSettingsSchema),
-  drafts: v.nullish(list, []),
-  deleted: v.nullish(list, []),
-  territories: list,
+const FileSchema = s.object({
+  exportedAt: mayLack(instant),
+  notesIncluded: mayLack(s.boolean()),
+  handedOver: mayLack(s.boolean()),
+  settings: mayLack(s.object(BACKED_UP_SETTINGS)),
+  drafts: mayLack(s.array()),
+  deleted: mayLack(s.array()),
+  territories: s.array(),
 });
 
 const WHAT_TO_PICK = 'Choose a backup or a JSON export from Doorbook.';
@@ -81,11 +78,15 @@ function checkVersion(json: unknown): void {
 export function* readFile(text: string | undefined): Steps<CheckedFile> {
   const json = parseJson(text);
   checkVersion(json);
-  const { exportedAt, settings, territories, drafts, deleted, ...marks } = checkRecord(
-    FileSchema,
-    json,
-    'The file',
-  );
+  const {
+    exportedAt,
+    settings,
+    territories,
+    drafts = [],
+    deleted = [],
+    notesIncluded = true,
+    handedOver = false,
+  } = checkRecord(FileSchema, json, 'The file');
 
   const reader = new TreeReader();
   for (const [index, entry] of territories.entries()) {
@@ -96,10 +97,11 @@ export function* readFile(text: string | undefined): Steps<CheckedFile> {
     );
   }
   return {
-    exportedAt: exportedAt ?? undefined,
-    ...marks,
+    exportedAt,
+    notesIncluded,
+    handedOver,
     settings: settings
-      ? Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== null))
+      ? Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== undefined))
       : undefined,
     lists: {
       ...reader.lists,

@@ -6,7 +6,7 @@ import { FIELDS, perTable } from './table';
 
 const MAX_ID_LENGTH = 100;
 
-/** How one value from a file or a damaged store is checked. A schema library took three times as long. */
+/** How one value from a file or a damaged store is checked. Through a schema library, a large file took twice as long to read. */
 export interface Check<T = unknown> {
   /** The value as it is stored, or undefined if it is at fault. */
   read: (value: unknown) => T | undefined;
