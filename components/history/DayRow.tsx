@@ -9,7 +9,7 @@ import { SPACE } from '@/constants/theme';
 import { useToday } from '@/hooks/clock/useClock';
 import { formatDay } from '@/lib/format/dates';
 import { counted, listed } from '@/lib/format/words';
-import type { HistoryDay } from '@/lib/history/tally';
+import { streetsOf, type HistoryDay } from '@/lib/history/tally';
 
 const MOST_STREETS = 3;
 
@@ -21,8 +21,9 @@ interface DayRowProps {
 
 export function DayRow({ day, isOpen, onPress }: DayRowProps): ReactNode {
   const counts = { door: day.doors, conversation: day.conversations, call: day.calls, letter: day.letters };
-  const unnamed = day.streets.length - MOST_STREETS;
-  const streets = day.streets.slice(0, MOST_STREETS).concat(unnamed > 0 ? `${unnamed} more` : []);
+  const names = streetsOf(day);
+  const unnamed = names.length - MOST_STREETS;
+  const streets = names.slice(0, MOST_STREETS).concat(unnamed > 0 ? `${unnamed} more` : []);
   return (
     <Touchable aria-expanded={isOpen} onPress={onPress} style={styles.row}>
       <Column fill style={styles.lines}>

@@ -14,7 +14,7 @@ import { goTo } from '@/hooks/navigation/go';
 import { openList, openPerson, openPlan } from '@/hooks/returnVisits/open';
 import { currentInstant } from '@/lib/basics/instants';
 import { counted } from '@/lib/format/words';
-import type { Tally } from '@/lib/history/tally';
+import type { Tally } from '@/lib/history/streetDays';
 
 import { DueCount } from './DueCount';
 

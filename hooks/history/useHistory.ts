@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useRepository } from '@/hooks/records/useRepository';
 import { currentInstant, type Instant } from '@/lib/basics/instants';
+import { finishGently } from '@/lib/basics/steps';
+import { countMonth } from '@/lib/history/streetDays';
 import { historyMonth, type HistoryDay, type HistoryMonth } from '@/lib/history/tally';
 import { newestFirst } from '@/lib/places/order';
 import type { Visit } from '@/lib/records/types';
@@ -21,7 +23,7 @@ interface History {
 }
 
 function dayRows(day: HistoryDay, isOpen: boolean): HistoryRow[] {
-  const visits = isOpen ? [...day.visits].sort(newestFirst) : [];
+  const visits = isOpen ? day.streetDays.flatMap((part) => part.visits).sort(newestFirst) : [];
   return [
     { kind: 'day', id: day.day, day, isOpen },
     ...visits.map((visit): HistoryRow => ({ kind: 'visit', id: visit.id, visit })),
@@ -49,13 +51,20 @@ export function useHistory(): History {
     }, [records, subscribe]),
   );
 
+  const addMonth = async (time: Instant): Promise<void> => {
+    await finishGently(countMonth(records, time));
+    const month = historyMonth(records, time);
+    setMonths((shown) => (shown.at(-1)?.previousAt === time ? [...shown, month] : shown));
+  };
+
   return {
     rows: months.flatMap((month): HistoryRow[] => [
       { kind: 'month', id: `month ${month.month}`, month },
       ...month.days.flatMap((day) => dayRows(day, open[day.day] ?? false)),
     ]),
     showEarlier: () => {
-      if (previousAt) setMonths([...months, historyMonth(records, previousAt)]);
+      // A short month asks for the one before as the screen opens, which must not wait for it.
+      if (previousAt) setTimeout(() => addMonth(previousAt));
     },
     toggleDay: (day) => setOpen({ ...open, [day]: !open[day] }),
   };

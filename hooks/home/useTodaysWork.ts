@@ -1,9 +1,7 @@
-import { useDeferredValue } from 'react';
-
 import { useNow, useToday } from '@/hooks/clock/useClock';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useDayTally } from '@/hooks/history/useDayTally';
 import { useDueGroups } from '@/hooks/returnVisits/useDueGroups';
-import { dayTally, type Tally } from '@/lib/history/tally';
+import type { Tally } from '@/lib/history/streetDays';
 import type { ReturnVisit } from '@/lib/records/types';
 import { todaysCalls } from '@/lib/returnVisits/lists';
 import { awaitsNextDate } from '@/lib/returnVisits/nextDate';
@@ -12,7 +10,7 @@ interface TodaysWork {
   calls: ReturnVisit[];
   /** Those whose last call left the next date unanswered. */
   awaiting: ReturnVisit[];
-  /** Counted just after Home first shows, so that launch does not wait for it. */
+  /** Absent until it has been counted. */
   done: Tally | undefined;
 }
 
@@ -20,10 +18,9 @@ export function useTodaysWork(): TodaysWork {
   const groups = useDueGroups();
   const today = useToday();
   const now = useNow();
-  const hasOpened = useDeferredValue(true, false);
   return {
     calls: todaysCalls(groups, today),
     awaiting: groups.no_date.filter((person) => awaitsNextDate(person, now)),
-    done: useRecords((records) => (hasOpened ? dayTally(records, today) : undefined)),
+    done: useDayTally(today),
   };
 }
