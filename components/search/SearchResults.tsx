@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { readable } from '@/components/layout/readable';
@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useSearch } from '@/hooks/search/useSearch';
+import { useTopFirst } from '@/hooks/search/useTopFirst';
 import { LONGEST_QUERY, type SearchOptions, type Section, type SectionKind } from '@/lib/search/search';
 
 import { HitRow } from './HitRow';
@@ -23,8 +24,6 @@ const TITLES: Record<SectionKind, string> = {
   notes: 'Notes',
   near: 'Near misses',
 };
-
-const TOP_ROWS = 2;
 
 /** A row of a section. The one after its last hit offers more. */
 interface Line {
@@ -102,10 +101,7 @@ export function SearchResults({ query, first }: { query: string } & Pick<SearchO
       ),
     [sections, showMore],
   );
-  // A key waits for the top rows alone. The rest follow at once, unless another key comes first.
-  const settled = useDeferredValue(lines, []);
-  const shown =
-    settled === lines ? lines : [...lines.slice(0, TOP_ROWS), ...settled.slice(TOP_ROWS, lines.length)];
+  const shown = useTopFirst(lines);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
