@@ -4,6 +4,7 @@ import { persist } from 'zustand/middleware';
 export const SWITCH_LABELS = {
   offline: 'Offline',
   denyReminders: 'Deny notifications',
+  lateReminders: 'Late reminders, as on Android 14 (after a reload)',
   denyLocation: 'Deny location',
   refuseOwner: 'Refuse face, fingerprint and passcode',
   noPasscode: 'No passcode on the phone',

@@ -18,6 +18,8 @@ const listeners = new Set<(returnVisitId: string) => void>();
 const permission = async (): Promise<Permission> =>
   useSwitches.getState().denyReminders ? 'denied' : 'granted';
 
+const openPanel = async (): Promise<void> => usePanelIsOpen.setState(true);
+
 function record(call: string, id: string, added: Reminder[]): void {
   useReminderLog.setState(({ scheduled, calls }) => ({
     scheduled: [...scheduled.filter((other) => other.id !== id), ...added],
@@ -40,7 +42,8 @@ export function openReminder({ returnVisitId }: Reminder): void {
 export const recordedReminders: ReminderService = {
   permission,
   requestPermission: permission,
-  openSystemSettings: async () => usePanelIsOpen.setState(true),
+  openSystemSettings: openPanel,
+  ...(useSwitches.getState().lateReminders && { isLateByDefault: true, openExactAlarmSettings: openPanel }),
   scheduled: async () => [...useReminderLog.getState().scheduled],
   schedule: async (reminder) => record('schedule', reminder.id, [reminder]),
   cancel: async (id) => record('cancel', id, []),

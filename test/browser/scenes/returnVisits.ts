@@ -47,6 +47,7 @@ export const returnVisits: Scenes = ({ records: { houses }, returnVisit }) => {
     'history empty': { path: '/history', empty: true, shows: /^Nothing yet this month/ },
     'return visits empty': { path: '/return-visits', empty: true, shows: 'Nobody is due' },
     due: { ...list, switches: { denyReminders: true }, shows: 'Due now' },
+    'exact timing': { ...list, switches: { lateReminders: true }, shows: 'Allow exact timing' },
     upcoming: { ...list, taps: [/^Upcoming/], shows: 'Needs a date' },
     'date to keep': { ...list, taps: [/^Upcoming/, /^Ana/], shows: 'Keep' },
     study: { ...tom, shows: 'Lesson 11, point 4' },
