@@ -1,2 +1,2 @@
-/** Every file in app/, gathered by the bundler. It stands alone because Jest has no `require.context`. */
+/** Every file in app/, gathered by the bundler. */
 export const routes = require.context('./app');

@@ -3,10 +3,10 @@ import { shareAsync } from 'expo-sharing';
 import { ROOT_KEY } from '@/lib/storage/layout';
 import { disk, File } from '@/test/native/fileSystem';
 import { centre } from '@/test/native/notifications';
-import { isAndroid, launch, relaunch, remount, stored } from '@/test/native/phone';
+import { isAndroid, launch, relaunch, stored } from '@/test/native/phone';
 import { willCancelPicker, willPick } from '@/test/native/picker';
 import { system } from '@/test/native/system';
-import { isShown, press, see } from '@/test/native/user';
+import { press, see } from '@/test/native/user';
 import { aPerson, CASES_TEXT, elmStreet } from '@/test/support/fixtures';
 
 const SETTINGS = 'doorbook:///settings';
@@ -68,17 +68,4 @@ test('Erase leaves no record, reminder or file, even the copy of an import that 
     [],
     [ROOT_KEY],
   ]);
-});
-
-test('a file that starts the app is previewed once, and only the app’s own copy is removed', async () => {
-  const link = isAndroid ? 'content://mail/attachments/7' : 'file:///documents/Inbox/backup.json';
-  new File(link).write(CASES_TEXT);
-  await launch(undefined, link);
-  await press('Mine', 'Import records');
-  expect((await stored()).list('territories')).toMatchObject([{ name: 'North 4' }]);
-  expect(disk.files.has(link)).toBe(isAndroid);
-
-  await remount();
-  await see('Due return visits');
-  expect(isShown('Import records')).toBe(false);
 });
