@@ -18,6 +18,8 @@ export interface ChangeSet {
   resolved?: readonly Change[];
   /** It brings back an earlier state exactly, so nothing may be added to it. */
   isRewind?: boolean;
+  /** It comes from a form that is still open, whose house must stay even if this empties it. */
+  isMidEdit?: boolean;
 }
 
 export interface ActionContext {

@@ -1,3 +1,4 @@
+import { withoutEmptied } from '@/lib/actions/otherCalls';
 import type { Instant } from '@/lib/basics/instants';
 import {
   asChangeSet,
@@ -54,7 +55,9 @@ export class QueuedRepository implements Repository {
       const newId = (): string => (ids[used++] ??= this.sources.newId());
       const changeSet = action(this.records, { now, newId });
       const changes = resolveChanges(this.records, changeSet, now);
-      return changeSet.isRewind ? changes : this.amend(this.records, changes, now);
+      if (changeSet.isRewind) return changes;
+      const tidied = changeSet.isMidEdit ? changes : withoutEmptied(this.records, changes, now);
+      return this.amend(this.records, tidied, now);
     };
     return this.enqueue(plan, async (changes) =>
       changes.length > 0 ? this.writer.write(changes) : undefined,
@@ -68,7 +71,8 @@ export class QueuedRepository implements Repository {
   importTree(merge: Merge): Receipt {
     let saved = merge.changes;
     const receipt = this.save((records, context) => {
-      saved = currentChanges(merge, records, context);
+      // Tidied already here, so that the undo brings an emptied house back too.
+      saved = withoutEmptied(records, currentChanges(merge, records, context), context.now);
       return { resolved: saved };
     });
     return { ...receipt, undo: () => ({ ...asChangeSet(reversed(saved)), isRewind: true }) };
