@@ -1,5 +1,6 @@
 import { useTickingClock } from '@/hooks/clock/useClock';
 import { useFileUpkeep } from '@/hooks/launch/useFileUpkeep';
+import { useFinishOpening } from '@/hooks/launch/useFinishOpening';
 import { useOpenedFiles } from '@/hooks/launch/useOpenedFiles';
 import { useReminderUpkeep } from '@/hooks/launch/useReminderUpkeep';
 
@@ -8,6 +9,7 @@ export function Upkeep(): null {
   useTickingClock();
   useReminderUpkeep();
   useFileUpkeep();
+  useFinishOpening();
   useOpenedFiles();
   return null;
 }

@@ -1,4 +1,6 @@
 import { groupBy } from '@/lib/basics/groupBy';
+import type { Steps } from '@/lib/basics/steps';
+import { momentOf } from '@/lib/records/futureDates';
 import type { Derivation, Records } from '@/lib/records/records';
 import { COLLECTIONS, PARENT_COLLECTION, PARENT_FIELD, parentIdOf, perCollection } from '@/lib/records/tree';
 import type { AnyRecord, Collection, RecordOf, Territory } from '@/lib/records/types';
@@ -7,16 +9,24 @@ import type { Change } from './changeSet';
 
 interface Table {
   byId: Map<string, AnyRecord>;
+  /** Loaded, and not yet in `byId`. A launch reaches visits only through their houses, and need not wait for that. */
+  unindexed: (readonly AnyRecord[])[];
   byParent: Map<string, AnyRecord[]>;
   /** Made on demand, since copying every visit on each save would cost more than the save. */
   all?: readonly AnyRecord[];
 }
 
+/** Past this, dropping everything derived is quicker than finding what the changes touch. */
+const MANY_CHANGES = 10_000;
 const NONE: readonly never[] = [];
 
 /** The records in memory. Applying a change costs as much as its parent's children, however many records there are. */
 export class RecordIndex implements Records {
-  private readonly tables = perCollection((): Table => ({ byId: new Map(), byParent: new Map() }));
+  private readonly tables = perCollection((): Table => ({
+    byId: new Map(),
+    unindexed: [],
+    byParent: new Map(),
+  }));
   private readonly derived = new Map<Derivation<unknown>, Map<string, unknown>>();
 
   constructor(lists: Partial<Record<Collection, readonly AnyRecord[]>> = {}) {
@@ -29,11 +39,11 @@ export class RecordIndex implements Records {
 
   /** Only for filling a new index. It is one pass with no helper calls, since every launch waits for it. */
   load(collection: Collection, records: readonly AnyRecord[]): void {
-    const { byId, byParent } = this.tables[collection];
+    const { unindexed, byParent } = this.tables[collection];
     const parentField = PARENT_FIELD[collection];
+    unindexed.push(records);
+    if (!parentField) return;
     records.forEach((record) => {
-      byId.set(record.id, record);
-      if (!parentField) return;
       const parentId = (record as object as Record<string, unknown>)[parentField] as string;
       const siblings = byParent.get(parentId);
       if (siblings) siblings.push(record);
@@ -41,13 +51,18 @@ export class RecordIndex implements Records {
     });
   }
 
+  /** Does in pauses what the first lookup by id would otherwise do at once. */
+  *indexIds(): Steps<void> {
+    for (const collection of COLLECTIONS) while (this.indexNext(collection)) yield 0;
+  }
+
   get<C extends Collection>(collection: C, id: string): RecordOf[C] | undefined {
-    return this.tables[collection].byId.get(id) as RecordOf[C] | undefined;
+    return this.indexed(collection).byId.get(id) as RecordOf[C] | undefined;
   }
 
   list<C extends Collection>(collection: C): readonly RecordOf[C][] {
-    const table = this.tables[collection];
-    table.all ??= [...table.byId.values()];
+    const table = this.indexed(collection);
+    table.all ??= Array.from(table.byId.values());
     return table.all as readonly RecordOf[C][];
   }
 
@@ -65,20 +80,34 @@ export class RecordIndex implements Records {
 
   apply(changes: readonly Change[]): void {
     for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
-      const table = this.tables[collection];
+      const table = this.indexed(collection);
       table.all = undefined;
       own.forEach(({ id, after }) => {
         if (after) table.byId.set(id, after);
         else table.byId.delete(id);
       });
-      if (collection in PARENT_FIELD) this.regroup(collection, own);
+      if (PARENT_FIELD[collection]) this.regroup(collection, own);
     }
+    if (changes.length > MANY_CHANGES) return this.derived.clear();
     const forgotten = new Set<string>();
     changes.forEach(({ collection, before, after }) => {
       if (before) this.forgetUpwards(collection, before, forgotten);
       if (after) this.forgetUpwards(collection, after, forgotten);
       if (before && after && changesCampaign(collection, before, after)) this.forgetDownwards(after.id);
     });
+  }
+
+  private indexNext(collection: Collection): boolean {
+    const { byId, unindexed } = this.tables[collection];
+    const records = unindexed.shift();
+    records?.forEach((record) => byId.set(record.id, record));
+    return records !== undefined;
+  }
+
+  private indexed(collection: Collection): Table {
+    const table = this.tables[collection];
+    while (table.unindexed.length > 0) this.indexNext(collection);
+    return table;
   }
 
   /** Gives each parent that the changes touch a new list, so screens can tell by identity. */
@@ -128,6 +157,6 @@ export class RecordIndex implements Records {
 /** Whether the houses beneath this record may now count from another campaign date. */
 function changesCampaign(collection: Collection, before: AnyRecord, after: AnyRecord): boolean {
   return collection === 'territories'
-    ? (before as Territory).campaignStartedAt !== (after as Territory).campaignStartedAt
+    ? momentOf(before as Territory) !== momentOf(after as Territory)
     : collection === 'streets' && parentIdOf(collection, before) !== parentIdOf(collection, after);
 }

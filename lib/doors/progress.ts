@@ -1,6 +1,8 @@
-import type { Instant } from '@/lib/basics/instants';
+import { latestOf, type Instant } from '@/lib/basics/instants';
+import { sortedBy } from '@/lib/basics/text';
 import { isOtherCalls } from '@/lib/places/otherCalls';
 import { subtreeOf } from '@/lib/records/descendants';
+import { momentOf } from '@/lib/records/futureDates';
 import { cachedById, type Records } from '@/lib/records/records';
 import type { House, HouseStatus, Territory, Visit } from '@/lib/records/types';
 
@@ -80,12 +82,28 @@ export function percentVisited({ visited, houses }: Pick<Progress, 'visited' | '
   return Math.min(99, Math.max(1, Math.round((visited / houses) * 100)));
 }
 
+const latestOnStreet = cachedById((records, streetId) => {
+  let latest = '';
+  for (const house of records.childrenOf('houses', streetId))
+    for (const { at } of records.childrenOf('visits', house.id)) if (at > latest) latest = at;
+  return latest;
+});
+
 /** Where work stopped, among the territories that are being worked. */
 export function lastWorkedVisit(records: Records): Visit | undefined {
+  const inUse = records
+    .list('territories')
+    .filter((territory) => !territory.archived && !isOtherCalls(territory))
+    .map(({ id }) => ({
+      id,
+      latest:
+        latestOf(records.childrenOf('streets', id).map((street) => latestOnStreet(records, street.id))) ?? '',
+    }));
   let newest: Visit | undefined;
-  for (const territory of records.list('territories')) {
-    if (territory.archived || isOtherCalls(territory)) continue;
-    newest = newerVisit(territoryProgress(records, territory.id).lastWorked, newest);
+  // Times alone rule out most territories, so a launch need not work out every house's status.
+  for (const { id, latest } of sortedBy(inUse, (territory) => territory.latest).reverse()) {
+    if (newest && latest < momentOf(newest)) break;
+    newest = newerVisit(territoryProgress(records, id).lastWorked, newest);
   }
   return newest;
 }

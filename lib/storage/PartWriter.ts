@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/basics/groupBy';
+import { finishGently } from '@/lib/basics/steps';
 import type { Change } from '@/lib/changes/changeSet';
 import { COLLECTIONS, perCollection } from '@/lib/records/tree';
 import type { Collection } from '@/lib/records/types';
@@ -41,7 +42,9 @@ export class PartWriter {
     const entries: [string, string][] = [];
     const replacedKeys: string[] = [];
     for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
-      const rewrite = rewriteParts(collection, collections[collection], own, () => this.next++);
+      const rewrite = await finishGently(
+        rewriteParts(collection, collections[collection], own, () => this.next++),
+      );
       collections[collection] = rewrite.after;
       entries.push(...rewrite.entries);
       replacedKeys.push(...rewrite.replacedKeys);

@@ -1,5 +1,6 @@
 import { withoutEmptied } from '@/lib/actions/otherCalls';
 import type { Instant } from '@/lib/basics/instants';
+import type { Steps } from '@/lib/basics/steps';
 import {
   asChangeSet,
   contextOf,
@@ -62,6 +63,10 @@ export class QueuedRepository implements Repository {
     return this.enqueue(plan, async (changes) =>
       changes.length > 0 ? this.writer.write(changes) : undefined,
     );
+  }
+
+  finishOpening(): Steps<void> {
+    return this.records.indexIds();
   }
 
   exportTree(options: ExportOptions): ExportTree {

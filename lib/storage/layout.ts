@@ -1,3 +1,4 @@
+import { forEachInSteps, type Steps } from '@/lib/basics/steps';
 import { COLLECTIONS } from '@/lib/records/tree';
 import type { AnyRecord, Collection } from '@/lib/records/types';
 
@@ -62,7 +63,7 @@ export interface PackedPart {
 }
 
 /** Fills parts in turn, starting with the room left in `start`, so only the last has room to spare. */
-export function packIntoParts(records: readonly AnyRecord[], start?: PackedPart): PackedPart[] {
+export function* packIntoParts(records: readonly AnyRecord[], start?: PackedPart): Steps<PackedPart[]> {
   const parts: PackedPart[] = [];
   let members = start ? [...start.records] : [];
   let texts = start ? [start.text.slice(1, -1)] : [];
@@ -73,14 +74,14 @@ export function packIntoParts(records: readonly AnyRecord[], start?: PackedPart)
     texts = [];
     length = 1;
   };
-  for (const record of records) {
+  yield* forEachInSteps(records, (record) => {
     const text = JSON.stringify(record);
     if (text.length > MAX_RECORD_LENGTH) throw new Error('The record is too large to store.');
     if (length + text.length + 1 > MAX_PART_LENGTH) closePart();
     members.push(record);
     texts.push(text);
     length += text.length + 1;
-  }
+  });
   closePart();
   return parts;
 }

@@ -1,3 +1,4 @@
+import type { Steps } from '@/lib/basics/steps';
 import type { Action, Change } from '@/lib/changes/changeSet';
 import type { ExportOptions } from '@/lib/exchange/export/scope';
 import type { ExportTree } from '@/lib/exchange/export/tree';
@@ -18,6 +19,8 @@ export interface Repository {
   readonly records: Records;
   /** Adds, edits and deletes; deleting cascades. Throws, changing nothing, if the action refuses. */
   save(action: Action): Receipt;
+  /** The part of opening that the first screen does not need. If it is not run, the first save does it. */
+  finishOpening(): Steps<void>;
   exportTree(options: ExportOptions): ExportTree;
   /** Merges a file into the records, as one save. Its undo is exact, so it holds only until the next edit. */
   importTree(merge: Merge): Receipt;

@@ -1,3 +1,4 @@
+import type { Steps } from '@/lib/basics/steps';
 import type { Change } from '@/lib/changes/changeSet';
 import type { AnyRecord, Collection } from '@/lib/records/types';
 
@@ -29,12 +30,12 @@ function partsHolding(parts: readonly Part[], edits: ReadonlyMap<AnyRecord, unkn
 }
 
 /** Works out which parts a save replaces, and with what. Each change's `before` must be the stored record. */
-export function rewriteParts(
+export function* rewriteParts(
   collection: Collection,
   { parts, serials, lastText }: CollectionParts,
   changes: readonly Change[],
   nextSerial: () => number,
-): Rewrite {
+): Steps<Rewrite> {
   const added: AnyRecord[] = [];
   const edits = new Map<AnyRecord, AnyRecord[]>();
   changes.forEach(({ before, after }) => {
@@ -47,8 +48,8 @@ export function rewriteParts(
   const held = ([] as AnyRecord[]).concat(...[...replaced].map(({ records }) => records));
   const packed =
     edits.size === 0 && lastText !== undefined
-      ? packIntoParts(added, { records: held, text: lastText })
-      : packIntoParts(held.flatMap((record) => edits.get(record) ?? record).concat(added));
+      ? yield* packIntoParts(added, { records: held, text: lastText })
+      : yield* packIntoParts(held.flatMap((record) => edits.get(record) ?? record).concat(added));
 
   const entries: Rewrite['entries'] = [];
   const kept = edits.size === 0 ? parts.slice(0, -1) : parts.filter((part) => !replaced.has(part));

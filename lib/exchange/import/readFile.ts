@@ -45,11 +45,12 @@ export function checkFileSize(bytes: number): void {
     throw new FileError(`The file is over ${MAX_FILE_MEGABYTES} MB, which is too large to import.`);
 }
 
-function parseJson(text: string | undefined): unknown {
+function* parseJson(text: string | undefined): Steps<unknown> {
   if (text === undefined)
     throw new FileError(`The file is not JSON text in UTF-8, or it was cut short. ${WHAT_TO_PICK}`);
   if (isTooDense(text))
     throw new FileError(`The file has more entries than any Doorbook file can hold. ${WHAT_TO_PICK}`);
+  yield 0;
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -76,7 +77,7 @@ function checkVersion(json: unknown): void {
 
 /** Takes undefined for a file that is not UTF-8. Throws a `FileError` at the first fault. */
 export function* readFile(text: string | undefined): Steps<CheckedFile> {
-  const json = parseJson(text);
+  const json = yield* parseJson(text);
   checkVersion(json);
   const {
     exportedAt,
