@@ -1,7 +1,8 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useRepository } from '@/hooks/records/useRepository';
 import { findDraft, keepDraft, type DraftKey } from '@/lib/actions/drafts';
+import { tidyOtherCalls } from '@/lib/actions/otherCalls';
 import { currentInstant } from '@/lib/basics/instants';
 import type { Draft } from '@/lib/records/types';
 import { forgetUnstoredDrafts, holdUnstoredDraft, useUnstoredDrafts } from '@/lib/stores/drafts.store';
@@ -29,6 +30,15 @@ export function useDraft({ form, ownerId }: DraftKey): DraftHandle {
   const unstored = useUnstoredDrafts(({ drafts }) => drafts.find(isOwn));
   const waiting = useRef<Typed>(undefined);
   const writing = useRef<Promise<void>>(undefined);
+  const isDropped = useRef(false);
+
+  // A house that held only this draft is spared while the form is open.
+  useEffect(
+    () => () => {
+      if (isDropped.current) repository.save(tidyOtherCalls(ownerId)).stored.catch(() => undefined);
+    },
+    [repository, ownerId],
+  );
 
   const writeWaiting = async (): Promise<void> => {
     for (let typed = waiting.current; typed; typed = waiting.current) {
@@ -47,6 +57,7 @@ export function useDraft({ form, ownerId }: DraftKey): DraftHandle {
     read: () => unstored ?? findDraft(repository.records, key),
     keep: (typed) => {
       waiting.current = typed;
+      isDropped.current = Object.keys(typed.values).length === 0;
       writing.current ??= writeWaiting();
     },
     flushed: async () => writing.current,

@@ -17,7 +17,7 @@ export function keepDraft(key: DraftKey, values: Draft['values'], base?: Draft['
   return (records, { now, newId }) => {
     const id = findDraft(records, key)?.id ?? newId();
     if (Object.keys(values).length === 0 || records.get('deleted', key.ownerId))
-      return { remove: { drafts: [id] } };
+      return { remove: { drafts: [id] }, isMidEdit: true };
     return { put: { drafts: [{ id, ownerId: key.ownerId, form: key.form, values, base, savedAt: now }] } };
   };
 }

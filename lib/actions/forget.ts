@@ -3,7 +3,6 @@ import { chain } from '@/lib/changes/chain';
 import type { Action, Change } from '@/lib/changes/changeSet';
 import { withTimes } from '@/lib/changes/stamp';
 import { draftTestFor } from '@/lib/places/householdDrafts';
-import { isPlaceholder } from '@/lib/places/otherCalls';
 import { subtreeOf } from '@/lib/records/descendants';
 import { fieldsWhere } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
@@ -12,7 +11,6 @@ import { everyIdOf } from '@/lib/records/tree';
 import type { Deletion, House, Mergeable } from '@/lib/records/types';
 
 import { setDoNotCall } from './doNotCall';
-import { tidyOtherCalls } from './otherCalls';
 
 const ERASED_FIELDS = fieldsWhere(({ reach }) => reach === 'private' || reach === 'personal').houses;
 
@@ -59,13 +57,7 @@ function removeHousehold(houseId: string): Action {
 
 /** Leaves the house's number and any do-not-call, and nothing about who lives there. */
 export function forgetHousehold(houseId: string, { marksDoNotCall = false } = {}): Action {
-  return (records, context) =>
-    chain(
-      removeHousehold(houseId),
-      marksDoNotCall && setDoNotCall(houseId),
-      // Someone with no address has no number to leave.
-      isPlaceholder(mustGet(records, 'houses', houseId)) && tidyOtherCalls(houseId),
-    )(records, context);
+  return chain(removeHousehold(houseId), marksDoNotCall && setDoNotCall(houseId));
 }
 
 /** Whether a save forgets a household: at the user's word, or because a backup says that it was forgotten. */

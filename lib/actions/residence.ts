@@ -15,8 +15,7 @@ import { refuseIfAny, textProblem, type FieldProblems } from '@/lib/records/limi
 import { MissingRecordError, mustGet } from '@/lib/records/records';
 import type { Coordinates, House, ReturnVisit } from '@/lib/records/types';
 
-import { newHouses } from './houses';
-import { tidyOtherCalls } from './otherCalls';
+import { editHouse, newHouses } from './houses';
 import { newStreet } from './streets';
 
 // What happens to a house as people come, go and are pinned.
@@ -50,35 +49,22 @@ export function atResidence(where: Residence, then: (house: House) => Action): A
   };
 }
 
-/**
- * The first pin chosen at a house becomes the house's too, and follows when it is corrected or removed.
- * A correction also reaches the others there who had the same pin.
- */
+/** The first pin chosen at a house becomes the house's too, and follows when it is corrected or removed. */
 export function sharePinWithHouse(person: ReturnVisit, before?: ReturnVisit): Action {
-  return (records) => {
+  return (records, context) => {
     const house = mustGet(records, 'houses', person.houseId);
     const hasPin = coordinatesOf(house) !== undefined;
     if (isPlaceholder(house) || isSamePin(person, before) || (hasPin && !isSamePin(house, before))) return {};
-    const pin = { lat: person.lat, lng: person.lng };
-    const others = hasPin && coordinatesOf(pin) ? records.childrenOf('returnVisits', house.id) : [];
-    return {
-      put: {
-        houses: [{ ...house, ...pin }],
-        returnVisits: others
-          .filter((other) => isSamePin(other, house))
-          .map((other) => ({ ...other, ...pin })),
-      },
-    };
+    return editHouse(house.id, { lat: person.lat, lng: person.lng })(records, context);
   };
 }
 
 /** For after a person has moved or been deleted. Under "Other calls", the last one there takes their pin along. */
 export function vacateHouse(person: ReturnVisit): Action {
-  const unpin: Action = (records) => {
+  return (records) => {
     const { house, territory } = placeOf(records, person.houseId);
     const isVacant = records.childrenOf('returnVisits', house.id).length === 0;
     if (!isOtherCalls(territory) || !isVacant || !isSamePin(house, person)) return {};
     return { put: { houses: [{ ...house, lat: undefined, lng: undefined }] } };
   };
-  return chain(unpin, tidyOtherCalls(person.houseId));
 }

@@ -7,7 +7,6 @@ import type { Visit } from '@/lib/records/types';
 
 import { clearDoNotCall, dateDoNotCall, setDoNotCall, type FlagChoices } from './doNotCall';
 import { overtakeFutureDates } from './futureDates';
-import { tidyOtherCalls } from './otherCalls';
 import { clearDateForCall } from './returnVisits';
 import { storedTexts, textProblems, type TextsOf } from './texts';
 
@@ -81,10 +80,9 @@ export function editVisit(id: string, input: VisitInput, choices: FlagChoices = 
 export function deleteVisit(id: string, { clearFlag }: FlagChoices = {}): Action {
   return (records, context) => {
     const { houseId } = mustGet(records, 'visits', id);
-    return chain(
-      () => ({ remove: { visits: [id] } }),
-      clearFlag && clearDoNotCall(houseId),
-      tidyOtherCalls(houseId),
-    )(records, context);
+    return chain(() => ({ remove: { visits: [id] } }), clearFlag && clearDoNotCall(houseId))(
+      records,
+      context,
+    );
   };
 }

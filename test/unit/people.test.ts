@@ -126,6 +126,12 @@ describe('a house’s pin', () => {
     expect(annsPin()).toEqual({ lat: 3, lng: 4 });
   });
 
+  test('reaches someone who was there before it', async () => {
+    const { records, save } = await withTom();
+    save(addReturnVisit('h3', { personLabel: 'Ann', ...PIN }));
+    expect(records.list('returnVisits').map(coordinatesOf)).toEqual([PIN, PIN]);
+  });
+
   test('does not return once removed', async () => {
     const { save, addAnn } = await pinnedHouse();
     save(editReturnVisit('tom', NO_PIN));
