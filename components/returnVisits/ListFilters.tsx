@@ -7,22 +7,27 @@ import { Row } from '@/components/ui/Stack';
 import type { ReturnVisitList } from '@/hooks/returnVisits/useReturnVisitList';
 import { narrowReturnVisits } from '@/lib/stores/returnVisits.store';
 
-export function ListFilters({ list: { onlyStudies, territory } }: { list: ReturnVisitList }): ReactNode {
+export function ListFilters({ list }: { list: ReturnVisitList }): ReactNode {
+  const { onlyStudies, territory, offers } = list;
   return (
     <Row wrap style={styles.chips}>
-      <Chip
-        isChrome
-        role="switch"
-        aria-checked={onlyStudies}
-        glyph="study"
-        label="Studies"
-        isOn={onlyStudies}
-        onPress={() => narrowReturnVisits({ onlyStudies: !onlyStudies })}
-      />
-      <TerritoryFilter
-        territory={territory}
-        onChoose={(territoryId) => narrowReturnVisits({ territoryId })}
-      />
+      {offers.studies && (
+        <Chip
+          isChrome
+          role="switch"
+          aria-checked={onlyStudies}
+          glyph="study"
+          label="Studies"
+          isOn={onlyStudies}
+          onPress={() => narrowReturnVisits({ onlyStudies: !onlyStudies })}
+        />
+      )}
+      {offers.territory && (
+        <TerritoryFilter
+          territory={territory}
+          onChoose={(territoryId) => narrowReturnVisits({ territoryId })}
+        />
+      )}
     </Row>
   );
 }

@@ -20,6 +20,7 @@ import { reminderTime } from '@/lib/reminders/wanted';
 import { wasRefused } from '@/lib/returnVisits/contact';
 import { dueStateOf } from '@/lib/returnVisits/due';
 import { ownDates } from '@/lib/returnVisits/nextDate';
+import { usePhoneStore } from '@/lib/stores/phone.store';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 /** A longer one is a note, and is set like one. */
@@ -47,7 +48,8 @@ export function NextTimeCard({ person, lastCall, onCloseVisit }: NextTimeCardPro
   const { id, nextTopic = '', isStudy, state } = person;
   const { turn, keep } = ownDates(person, now, lastCall?.at);
   const offers = ownDateTiles(person, { turn, keep }, now, (date) => setDate(person, date, 'Next visit set'));
-  const reminder = describeReminder(person, now);
+  const areRemindersOff = usePhoneStore(({ reminderStatus }) => reminderStatus === 'denied');
+  const reminder = areRemindersOff ? undefined : describeReminder(person, now);
   const isHeadline = nextTopic !== '' && nextTopic.length <= LONGEST_HEADLINE;
 
   return (

@@ -49,12 +49,10 @@ export function PeopleList({ list, chosenId, onOpen }: PeopleListProps): ReactNo
       isJoined
       items={list.rows}
       header={
-        list.hasAnyone && (
-          <Column gap="sm" style={styles.top}>
-            <ListFilters list={list} />
-            {list.rows.some(({ person }) => reminderFor(person)) && <RemindersOffNotice />}
-          </Column>
-        )
+        <Column gap="sm" style={styles.top}>
+          <ListFilters list={list} />
+          {list.rows.some(({ person }) => reminderFor(person)) && <RemindersOffNotice />}
+        </Column>
       }
       renderItem={({ person, section }) => (
         <>

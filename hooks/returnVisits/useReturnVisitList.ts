@@ -18,8 +18,8 @@ export interface ReturnVisitList {
   segment: Segment;
   onlyStudies: boolean;
   territory: Territory | undefined;
-  /** Whether there is any return visit, however the list is narrowed. */
-  hasAnyone: boolean;
+  /** A filter is offered only where it could narrow the list, or already does. */
+  offers: { studies: boolean; territory: boolean };
   counts: Record<Segment, number>;
   rows: ListedPerson[];
   today: ReturnVisit[];
@@ -28,7 +28,13 @@ export interface ReturnVisitList {
 export function useReturnVisitList(): ReturnVisitList {
   const { segment, onlyStudies = false, territoryId = '' } = useReturnVisitsStore();
   const territory = useRecords((records) => records.get('territories', territoryId));
-  const hasAnyone = useRecords((records) => records.list('returnVisits').length > 0);
+  const offers = useRecords((records) => {
+    const everyone = records.list('returnVisits');
+    return {
+      studies: onlyStudies || everyone.some(({ isStudy }) => isStudy),
+      territory: territory !== undefined || (everyone.length > 0 && records.list('territories').length > 1),
+    };
+  });
   const groups = useDueGroups({ onlyStudies, territoryId: territory?.id });
   const now = useNow();
   const rows = useMemo(
@@ -40,5 +46,5 @@ export function useReturnVisitList(): ReturnVisitList {
   );
   const { due, upcoming, no_date, closed } = groups;
   const counts = { due: due.length, upcoming: upcoming.length + no_date.length, closed: closed.length };
-  return { segment, onlyStudies, territory, hasAnyone, counts, rows, today: todaysCalls(groups, useToday()) };
+  return { segment, onlyStudies, territory, offers, counts, rows, today: todaysCalls(groups, useToday()) };
 }

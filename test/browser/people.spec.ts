@@ -132,3 +132,15 @@ test('a return visit abandoned in 1.0 does not give its conversation to the next
   await expect.poll(() => app.storedCount('returnVisits')).toBe(2);
   expect((await app.stored()).get('visits', 'met')?.returnVisitId).toBeUndefined();
 });
+
+test('nothing is offered that cannot work: a filter with no use, or a reminder while they are off', async ({
+  app,
+}) => {
+  await app.open('/return-visits', tomsStreet({ nextVisitAt: at('02-08 18:00') }), { denyReminders: true });
+  await app.tap('Upcoming 1');
+  await expect(app.control(/^(Studies|All territories)$/)).toHaveCount(0);
+  await app.tap(/Tom/);
+  await expect(app.text('Reminders off – enable in Settings')).toBeInViewport();
+  await expect(app.control('Reschedule')).toBeVisible();
+  await expect(app.text(/^Reminder: /)).toHaveCount(0);
+});
