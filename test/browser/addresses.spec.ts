@@ -56,3 +56,9 @@ test('a spreadsheet waits for its unknown status and its ticks, and can be undon
   await app.tap('Undo');
   await expect(app.text('No territories yet')).toBeVisible();
 });
+
+test('a message saved as a text file is read as if pasted', async ({ app }) => {
+  await app.open();
+  await app.pick('Oak Rd 1-9 odd\nDNC 7', 'note.txt');
+  await expect(app.text('Do not call: 7')).toBeVisible();
+});

@@ -12,7 +12,7 @@ import type { Repository } from '@/lib/storage/repository';
 import { testFile } from './fixtures';
 import { nextId } from './repository';
 
-export const LIST_NOW = '2027-01-07T10:00:00.000Z';
+const LIST_NOW = '2027-01-07T10:00:00.000Z';
 
 function asUtf8(bytes: Uint8Array) {
   try {

@@ -1,11 +1,13 @@
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Coordinates } from '@/lib/records/types';
 
+import { tidy } from '../words/plain';
+
 const DEGREES = /^[+-]?\d{1,3}(?:[.,]\d+)?(?:e[+-]?\d+)?$/i;
 const PAIR = /^\(?([+-]?\d{1,3}[.,]\d+)(?: ?[,;] ?| )([+-]?\d{1,3}[.,]\d+)\)?$/;
 
 function degrees(text: string): number {
-  const signed = text.replace('−', '-');
+  const signed = DEGREES.test(text) ? text : tidy(text).replace('−', '-');
   return DEGREES.test(signed) ? Number(signed.replace(',', '.')) : NaN;
 }
 

@@ -75,7 +75,7 @@ export function endsLikeStreet(name: string): boolean {
 }
 
 /** "Rua Azul" or "Straße des 17. Juni". */
-export function startsLikeStreet(name: string): boolean {
+function startsLikeStreet(name: string): boolean {
   const [first = '', second] = streetWords(name);
   return (
     second !== undefined && (KINDS_AT_START.has(first) || (first === 'street' && /^de[sr]$/.test(second)))
