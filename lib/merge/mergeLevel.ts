@@ -44,6 +44,14 @@ function* includeLocals(level: Level, deletions: Deletions, { records }: Merging
   }
 }
 
+/** After a failed read, calls at any house may be waiting for someone who now arrives. */
+function includeWaitingCalls({ returnVisits, visits }: Levels, { records }: Merging): void {
+  if (returnVisits.matches().every(({ local }) => local.length > 0)) return;
+  records.list('visits').forEach((visit) => {
+    if (visit.returnVisitId && returnVisits.find(visit.returnVisitId)) visits.includeLocal(visit);
+  });
+}
+
 /** Matches and settles one collection, once those above it are done. */
 export function* mergeLevel(
   level: Level,
@@ -59,6 +67,7 @@ export function* mergeLevel(
   });
   yield* within(0, 0.1, sifting);
   yield* within(0.1, 0.2, includeLocals(level, deletions, merging));
+  if (collection === 'visits') includeWaitingCalls(levels, merging);
   yield* within(0.2, 0.5, matchById(level, arriving, merging));
   if (isPlaceCollection(collection)) {
     matchByOthersIds(level);
