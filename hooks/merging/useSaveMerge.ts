@@ -2,7 +2,7 @@ import { useRepository } from '@/hooks/records/useRepository';
 import { isEdit } from '@/lib/backup/isEdit';
 import type { Merge } from '@/lib/merge/mergeRecords';
 import type { Receipt } from '@/lib/storage/repository';
-import { holdUndoableImport } from '@/lib/stores/import.store';
+import { endUndoOf, holdUndoableImport } from '@/lib/stores/import.store';
 import { reportAndDraw, withProgress } from '@/lib/stores/progress';
 import { hideToast, showToast } from '@/lib/stores/toast.store';
 
@@ -36,7 +36,7 @@ export function useSaveMerge(): (merge: Merge, done: string) => Promise<Receipt>
           return;
         stop();
         hideToast(toast);
-        holdUndoableImport(undefined);
+        endUndoOf(receipt);
       });
       return receipt;
     });

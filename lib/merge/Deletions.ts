@@ -1,6 +1,6 @@
 import { EPOCH, latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { everyIdOf, idsOf, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
-import type { Deletion, House } from '@/lib/records/types';
+import type { Deletion, House, Visit } from '@/lib/records/types';
 
 import { copiesOf, type Level, type Levels, type Match } from './matching/Level';
 import { choiceKey, type Merging } from './request';
@@ -58,6 +58,13 @@ export class Deletions {
       for (const id of everyIdOf(copy)) times.push(this.here(id)?.forgottenAt, this.there(id)?.forgottenAt);
     }
     return latestOf(times);
+  }
+
+  /** Whether it is a call made before its person was forgotten. They may have moved house in between. */
+  forgetsCall({ returnVisitId, createdAt }: Visit): boolean {
+    if (returnVisitId === undefined) return false;
+    const person = laterOf(this.here(returnVisitId), this.there(returnVisitId));
+    return person?.forgotten === true && createdAt <= (person.at ?? EPOCH);
   }
 
   /** Sets the match's fate, once its parent's is known. */

@@ -11,16 +11,20 @@ import type { Merging } from './request';
 import { comparable } from './settle';
 import { losingText } from './values/typedText';
 
-export function draftsOf({ local }: Match, records: Records): Draft[] {
-  return local.flatMap(({ id }) => records.childrenOf('drafts', id));
+/** A record that was unread has no local copy, and may still have drafts here. */
+export function draftsOf({ local, merged }: Match, records: Records): Draft[] {
+  return (local.length > 0 ? local : [merged]).flatMap(({ id }) => records.childrenOf('drafts', id));
 }
 
 /** Drafts follow their record to its merged id. */
 export function survivingDrafts(match: Match, records: Records): Draft[] {
   const ownerId = match.merged.id;
-  const forgottenAt = newlyForgottenAt(match) ?? '';
+  const forgottenAt = newlyForgottenAt(match);
+  // An Earlier version bears the time at which it lost, and its text may be far older.
+  const isForgotten = ({ form, savedAt }: Draft): boolean =>
+    forgottenAt !== undefined && (form === EARLIER_VERSION || savedAt <= forgottenAt);
   return draftsOf(match, records)
-    .filter(({ savedAt }) => match.fate === 'stays' && savedAt > forgottenAt)
+    .filter((draft) => match.fate === 'stays' && !isForgotten(draft))
     .map((draft) => (draft.ownerId === ownerId ? draft : { ...draft, ownerId }));
 }
 

@@ -44,9 +44,9 @@ function* includeLocals(level: Level, deletions: Deletions, { records }: Merging
   }
 }
 
-/** After a failed read, calls at any house may be waiting for someone who now arrives. */
-function includeWaitingCalls({ returnVisits, visits }: Levels, { records }: Merging): void {
-  if (returnVisits.matches().every(({ local }) => local.length > 0)) return;
+/** A person's calls may lie at a house that the file does not reach, after a move or a failed read. */
+function includeCalls({ returnVisits, visits }: Levels, { records }: Merging): void {
+  if (returnVisits.matches().every(({ incoming, fate }) => incoming.length === 0 && fate === 'stays')) return;
   records.list('visits').forEach((visit) => {
     if (visit.returnVisitId && returnVisits.find(visit.returnVisitId)) visits.includeLocal(visit);
   });
@@ -67,7 +67,7 @@ export function* mergeLevel(
   });
   yield* within(0, 0.1, sifting);
   yield* within(0.1, 0.2, includeLocals(level, deletions, merging));
-  if (collection === 'visits') includeWaitingCalls(levels, merging);
+  if (collection === 'visits') includeCalls(levels, merging);
   yield* within(0.2, 0.5, matchById(level, arriving, merging));
   if (isPlaceCollection(collection)) {
     matchByOthersIds(level);

@@ -29,7 +29,7 @@ export function* mergedChanges(
   yield* forEachInSteps(changed, (match) => {
     const { collection, local, merged, fate } = match;
     if (fate === 'stays') set(collection, merged.id, merged);
-    if (local.length === 0) return;
+    if (local.length === 0 && fate !== 'forgotten') return;
     for (const { id } of local) if (fate !== 'stays' || id !== merged.id) set(collection, id, undefined);
 
     const surviving = new Map(survivingDrafts(match, records).map((draft) => [draft.id, draft]));

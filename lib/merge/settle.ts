@@ -89,12 +89,14 @@ export function settle(match: Match, levels: Levels, deletions: Deletions, mergi
   const level = levels[collection];
   if (collection === 'houses') match.forgottenAt = deletions.forgottenAt(match as Match<House>);
   mergeValues(level, match, merging);
+  const isForgottenCall = collection === 'visits' && deletions.forgetsCall(match.merged as Visit);
   if (collection === 'visits') followPerson(match as Match<Visit>, levels, merging);
   if (match.parent && match.parent.fate !== 'stays') avoidDeletedParent(level, match, now);
   deletions.decide(match);
 
   const callOn = (match.merged as Partial<Visit>).returnVisitId;
-  if (predatesForgetting(match) && !(callOn && levels.returnVisits.find(callOn))) match.fate = 'forgotten';
+  if (isForgottenCall || (predatesForgetting(match) && !(callOn && levels.returnVisits.find(callOn))))
+    match.fate = 'forgotten';
   if (match.fate !== 'stays' || (match.merged === match.local[0] && source !== 'unreadParts')) return;
 
   const dateField = DATE_FIELD[collection];

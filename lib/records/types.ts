@@ -67,7 +67,7 @@ export interface Deletion {
   forgottenAt?: Instant;
 }
 
-/** Text that belongs to no saved record. It never leaves the phone, and goes with its owner. */
+/** Text that belongs to no saved record. It leaves the phone only in a backup, and goes with its owner. */
 export interface Draft {
   id: string;
   /** The record being edited, the parent of the one being added, or `NO_PARENT`. */

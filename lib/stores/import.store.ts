@@ -20,6 +20,11 @@ export function dropImport(): void {
   useImportStore.setState({ pending: undefined });
 }
 
-export function holdUndoableImport(undoable: Receipt | undefined): void {
+export function holdUndoableImport(undoable: Receipt): void {
   useImportStore.setState({ undoable });
+}
+
+/** Leaves alone a later import, which may be the very change that ends this one's Undo. */
+export function endUndoOf(receipt: Receipt): void {
+  useImportStore.setState((state) => (state.undoable === receipt ? { undoable: undefined } : state));
 }

@@ -136,3 +136,18 @@ test('the recovery screen exports what can be read, and writes nothing until tol
   await app.tap('Keep what was read', 'Keep and carry on');
   await expect(app.control(/^Recovered/)).toContainText('1 street');
 });
+
+test('the second of two imports in a row can be undone', async ({ app }) => {
+  await app.open('/settings', elmStreet());
+  for (const houseId of ['h1', 'h2']) {
+    const partner = new RecordIndex({
+      ...elmStreet(),
+      visits: [aVisit(houseId, NOW, { id: `at-${houseId}` })],
+    });
+    await app.pick(exportText(partner, { contents: 'no_notes' }));
+    await app.tap('Import records');
+    await expect(app.control('Import records')).toBeHidden();
+  }
+  await app.tap('Undo');
+  await expect.poll(async () => snapshot(await app.stored())).toMatchObject({ visits: [{ id: 'at-h1' }] });
+});

@@ -21,9 +21,10 @@ export function standingOf(collection: TreeCollection, record: TreeRecord, group
   if (ownEditTime(record, group)) return STANDING.own;
   if (record.othersEditedAt?.[lead]) return STANDING.others;
   if (isStandIn(record)) return STANDING.madeUp;
-  if (isFilled(collection, record, lead)) return record.fromOthers ? STANDING.others : STANDING.own;
   const { emptyOnPurpose, kind } = fieldOf(collection, lead);
-  return !record.fromOthers && (emptyOnPurpose || kind === 'link') ? STANDING.own : STANDING.neverFilled;
+  if (emptyOnPurpose || isFilled(collection, record, lead))
+    return record.fromOthers ? STANDING.others : STANDING.own;
+  return !record.fromOthers && kind === 'link' ? STANDING.own : STANDING.neverFilled;
 }
 
 /** The greater rank wins: by standing, then the later edit, then filled over empty, and last by value. */
