@@ -1,8 +1,8 @@
-import { houseKey } from '@/lib/places/identity';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { HouseNumber } from '@/lib/records/types';
 
 import type { ListedDoor, ListedStreet } from './reading';
+import { looseHouseKey } from './words/doorWords';
 import { remembering } from './words/remembering';
 import { looseStreetKey } from './words/streets';
 
@@ -48,7 +48,7 @@ export class StreetBook {
   }
 
   find(street: string, door: HouseNumber): ListedDoor | undefined {
-    return this.pages.get(this.keyOf(street))?.doors.get(houseKey(door));
+    return this.pages.get(this.keyOf(street))?.doors.get(looseHouseKey(door));
   }
 
   open(street: string): Page {
@@ -61,7 +61,7 @@ export class StreetBook {
   /** Says whether the door is new. */
   add(street: string, door: ListedDoor): boolean {
     const { doors } = this.open(street);
-    const key = houseKey(door);
+    const key = looseHouseKey(door);
     const first = doors.get(key);
     doors.set(key, first ? joinDoors(first, door) : door);
     return !first;
@@ -70,7 +70,7 @@ export class StreetBook {
   /** Each is a door of its own: "S/N", "S/N 2". */
   addNumberless(street: string, door: ListedDoor): void {
     const { numberless } = this.open(street);
-    const wording = houseKey(door);
+    const wording = looseHouseKey(door);
     let count = numberless.get(wording) ?? 0;
     let counted: ListedDoor;
     do {
@@ -82,6 +82,6 @@ export class StreetBook {
   }
 
   remove(street: string, door: HouseNumber): void {
-    this.open(street).doors.delete(houseKey(door));
+    this.open(street).doors.delete(looseHouseKey(door));
   }
 }

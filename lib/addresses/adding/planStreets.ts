@@ -1,11 +1,13 @@
+import { groupBy } from '@/lib/basics/groupBy';
 import { toInstant, type Instant } from '@/lib/basics/instants';
 import { localTime } from '@/lib/format/localTime';
 import { findLocal } from '@/lib/merge/matching/byId';
 import { findSame, houseKey, streetKey } from '@/lib/places/identity';
 import type { Records } from '@/lib/records/records';
-import type { House, Outcome, Street, Visit } from '@/lib/records/types';
+import type { House, HouseNumber, Outcome, Street, Visit } from '@/lib/records/types';
 
 import type { ListedDoor, ListedStreet } from '../reading';
+import { looseHouseKey } from '../words/doorWords';
 import { looseStreetKey } from '../words/streets';
 import { contentId } from './contentId';
 import { byLooseName } from './findTarget';
@@ -83,11 +85,13 @@ function idOfUnlisted(id: string, door: ListedDoor, records: Records): string {
 
 function planDoors(streetId: string, doors: readonly ListedDoor[], planning: Planning): PlannedDoor[] {
   const { records, now } = planning;
-  const own = new Map(records.childrenOf('houses', streetId).map((house) => [houseKey(house), house.id]));
+  const own = groupBy(records.childrenOf('houses', streetId), looseHouseKey);
   return doors.map((door, index) => {
-    const { number, unit, doNotCall, doNotCallSince, notes, lat, lng, outcomes } = door;
-    const key = houseKey(door);
-    const id = own.get(key) ?? idOfUnlisted(contentId(streetId, key), door, records);
+    const { doNotCall, doNotCallSince, notes, lat, lng, outcomes } = door;
+    const alike = own.size > 0 ? own.get(looseHouseKey(door)) : undefined;
+    const stored = alike && (findSame<HouseNumber, House>(alike, houseKey, door) ?? alike[0]);
+    const { number, unit } = stored ?? door;
+    const id = stored?.id ?? idOfUnlisted(contentId(streetId, houseKey(door)), door, records);
     const house: House = {
       id,
       streetId,

@@ -22,6 +22,10 @@ export interface Statement extends Clause {
 /** A door may be named in its street's list, as a do-not-call and with an outcome. */
 const MAX_MENTIONS = MAX_ROWS * 3;
 
+function isWrittenByUs({ label, line }: Statement): boolean {
+  return label === 'flag' && line.isDoorsOnly === true;
+}
+
 /** Puts each statement's doors on a street, and asks where a bare number could be on several. */
 export class DoorPlacer {
   readonly book = new StreetBook();
@@ -30,11 +34,22 @@ export class DoorPlacer {
   private building: string | undefined;
   private doorCount = 0;
   private mentions = 0;
+  private flagLine: Line | undefined;
+  private readonly repeats: { street: string; door: HouseNumber; line: Line }[] = [];
 
   constructor(
     private readonly places: KnownPlaces,
     private readonly asker: Asker,
   ) {}
+
+  /** Lines that go on from a do-not-call to a door already listed, and then say nothing of it. */
+  get unmarkedLines(): Set<Line> {
+    const unmarked = this.repeats.filter(({ street, door }) => {
+      const listed = this.book.find(street, door);
+      return listed && !listed.doNotCall && !listed.outcomes;
+    });
+    return new Set(unmarked.map(({ line }) => line));
+  }
 
   /** `isLoose` says that its do-not-calls may be meant for another street that has the same numbers. */
   place(statement: Statement, isLoose: boolean): void {
@@ -49,9 +64,10 @@ export class DoorPlacer {
 
     const isKnown = (door: HouseNumber): boolean => this.has(street, door);
     for (const listed of expandItems(items, { asker: this.asker, at: line.at, street, isKnown })) {
-      const isWrittenByUs = label === 'flag' && line.isDoorsOnly;
       const door =
-        label && !isWrittenByUs ? this.asMeant(street, this.inBuilding(listed)) : this.inBuilding(listed);
+        label && !isWrittenByUs(statement)
+          ? this.asMeant(street, this.inBuilding(listed))
+          : this.inBuilding(listed);
       const home = door && isLoose && isDoNotCall(label) ? this.streetOfFlag(street, door, line) : street;
       if (door && home !== undefined) this.placeDoor(home, door, statement);
       this.mentions += 1;
@@ -62,13 +78,19 @@ export class DoorPlacer {
   }
 
   private placeDoor(street: string, door: HouseNumber, statement: Statement): void {
-    const { label } = statement;
+    const { label, line } = statement;
     const fault = door.number === '' ? 'No house number' : lengthFault({ street, ...door });
     if (fault) return this.leaveOut(statement, fault);
     if (label === 'except') {
       if (!this.book.find(street, door)?.doNotCall) this.book.remove(street, door);
       return;
     }
+    if (isDoNotCall(label)) {
+      const isUnitMissing =
+        !isWrittenByUs(statement) && this.places.isBuilding(street, door) && !this.has(street, door);
+      if (isUnitMissing) this.leaveOut(statement, `It does not say which unit of ${door.number}`);
+      this.flagLine = line;
+    } else if (line === this.flagLine && this.has(street, door)) this.repeats.push({ street, door, line });
     const outcomes = label && label !== 'flag' ? [label] : undefined;
     if (this.book.add(street, { ...door, doNotCall: isDoNotCall(label), outcomes })) this.doorCount += 1;
     this.places.learnFlat(street, door);

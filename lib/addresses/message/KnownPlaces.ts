@@ -2,6 +2,8 @@ import { nameKey } from '@/lib/basics/text';
 import { houseKey, streetKey } from '@/lib/places/identity';
 import type { HouseNumber } from '@/lib/records/types';
 
+import { looseHouseKey } from '../words/doorWords';
+import { hintsAtRefusal } from '../words/refusals';
 import { remembering } from '../words/remembering';
 import { looksLikeStreet, looseStreetKey } from '../words/streets';
 import { isLeadIn, isLikelyTalk, isTalk } from './vocabulary';
@@ -28,13 +30,14 @@ export class KnownPlaces {
   private readonly stored = new Map<string, { name: string; doors: Set<string> }>();
   private readonly shortNames = new Map<string, string | undefined>();
   private readonly houseNames = new Set<string>();
+  private readonly buildings = new Set<string>();
   /** By street and "101" or "30/101". Undefined where two buildings have that unit. */
   private readonly flats = new Map<string, HouseNumber | undefined>();
 
   constructor(streets: readonly KnownStreet[]) {
     for (const { name, doors } of streets) {
       this.learnStreet(name);
-      this.stored.set(streetKey({ name }), { name, doors: new Set(doors.map(houseKey)) });
+      this.stored.set(streetKey({ name }), { name, doors: new Set(doors.map(looseHouseKey)) });
       for (const door of doors) {
         this.learnHouse(door.number);
         this.learnFlat(name, door);
@@ -49,14 +52,19 @@ export class KnownPlaces {
   }
 
   isStored(street: string, door: HouseNumber): boolean {
-    return this.stored.get(streetKey({ name: street }))?.doors.has(houseKey(door)) ?? false;
+    return this.stored.get(streetKey({ name: street }))?.doors.has(looseHouseKey(door)) ?? false;
   }
 
   learnHouse(number: string): void {
     if (!/^\d+$/.test(number)) this.houseNames.add(houseKey({ number }));
   }
 
+  isBuilding(street: string, { number, unit }: HouseNumber): boolean {
+    return !unit && this.buildings.has(nameKey(street, number));
+  }
+
   learnFlat(street: string, { number, unit }: HouseNumber): void {
+    if (unit) this.buildings.add(nameKey(street, number));
     for (const short of unit ? [unit, `${number}/${unit}`, `${unit}/${number}`] : []) {
       const key = nameKey(street, short);
       const first = this.flats.get(key);
@@ -88,7 +96,7 @@ export class KnownPlaces {
     if (short) return { kind: 'street', street: short };
 
     const words = text.split(' ');
-    if (words.length > LONGEST_SENTENCE) return { kind: 'talk' };
+    if (words.length > LONGEST_SENTENCE || hintsAtRefusal(text)) return { kind: 'talk' };
     for (let start = 0; start < words.length; start += 1) {
       if (isLeadIn(words[start])) continue;
       const talk = words.slice(start).findIndex(isTalk);

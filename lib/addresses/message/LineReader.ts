@@ -16,6 +16,8 @@ import {
 import { partsOf, withLabelsAimed, type DoorItem, type Part } from './parts';
 import { isDoNotCall, type Label } from './vocabulary';
 
+const PLURAL = /(?:call|dnc)'?s$/i;
+
 /** Reads one line from left to right, pairing doors with streets and labels. */
 export class LineReader {
   private readonly reading: LineReading = { clauses: [], unused: [] };
@@ -105,7 +107,8 @@ export class LineReader {
     if (before && clause.items.length > 1) {
       const isWithinList = this.parts.at(-1)?.kind === 'doors' || clause.label !== undefined;
       if (joint === 'open' || isWithinList || hasRange(clause.items.slice(0, -1))) scope = 'last';
-      else if (isDoNotCall(label)) scope = this.askScope(text, last, clause.items.length);
+      else if (isDoNotCall(label) && !PLURAL.test(text))
+        scope = this.askScope(text, last, clause.items.length);
     }
     // In "spoke to 6, 8 not interested", the first label does not reach the 8.
     if (scope === 'last' && clause.label && !isDoNotCall(clause.label)) clause.items.pop();

@@ -2,8 +2,8 @@ import { OUTCOME_LABELS } from '@/lib/format/words';
 
 import type { Asker } from '../questions';
 import { quoted } from '../words/plain';
-import { hasRange } from './doubtfulNames';
-import type { LineReading } from './clause';
+import { hasRange, isWholeStreet } from './doubtfulNames';
+import type { Clause, LineReading } from './clause';
 import type { Line } from './lines';
 import { isDoNotCall, isSignOff, type Label } from './vocabulary';
 
@@ -12,6 +12,10 @@ interface Section {
   /** `line` is a label with doors of its own, which the next line may or may not carry on. */
   holds: 'nothing' | 'numbers' | 'addresses' | 'line';
   start: Line;
+}
+
+function isListing({ label, items }: Clause): boolean {
+  return !label && items.length > 0;
 }
 
 /** Carries a heading such as "Do not call:" on to the lines below it, and asks where its end is unclear. */
@@ -29,7 +33,9 @@ export class Sections {
 
   apply(line: Line, reading: LineReading): LineReading {
     const result = this.labelled(line, reading);
-    reading.clauses.forEach(({ street }) => street && this.streetsMet.add(street));
+    // A street that only a do-not-call has named may still have its own list to come.
+    if (!result.clauses.some(({ label }) => isDoNotCall(label)) || result.clauses.some(isListing))
+      result.clauses.forEach(({ street }) => street && this.streetsMet.add(street));
     return result;
   }
 
@@ -69,10 +75,13 @@ export class Sections {
         !followsGap && !hasRange(items) && (isNewStreet ? items.length === 1 : items.length > 0);
       return mayGoOn ? undefined : false;
     }
-    if (!isNewStreet) return followsGap && holds === 'numbers' ? undefined : true;
+    const isStreetful = streets.length > 0 && isWholeStreet(items);
+    if (!isNewStreet) {
+      return (followsGap && holds === 'numbers') || (isStreetful && holds !== 'nothing') ? undefined : true;
+    }
     if (holds === 'nothing') return this.streetsMet.size > 0 || hasRange(items) ? undefined : true;
     if (hasRange(items)) return followsGap || holds === 'numbers' ? false : undefined;
-    return holds === 'addresses' && !followsGap ? true : undefined;
+    return holds === 'addresses' && !followsGap && !isStreetful ? true : undefined;
   }
 
   private ask({ label }: Section, { text }: Line): boolean {

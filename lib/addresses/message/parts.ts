@@ -1,4 +1,5 @@
 import { plain } from '../words/plain';
+import { startsLikeStreet } from '../words/streets';
 import { settleTokens } from './settleTokens';
 import { sideNamed, tokensOf, type Item, type Token } from './tokens';
 import type { Label } from './vocabulary';
@@ -18,12 +19,17 @@ export type Part = { text: string; joint: Joint } & (
   | { kind: 'label'; label: Label; isAfter?: boolean }
 );
 
-const NUMBER_WORDS = 'numbers?|numeros?|nos?|nr|n°|#|houses|doors?|casas?|odds?|evens?|from|del|du|von';
+const NUMBER_WORDS =
+  'numbers?|numeros?|nos?|nr|n°|(?<=^(?:via|corso|piazza|rua).*)n|hausnummern?|civic[oi]|#|houses|doors?|casas?|odds?|evens?|from';
+/** They lead up to a number, as in "dal 1 al 9" and "au 3", but a street may start with one: "Del Monte Ave". */
+const SMALL_WORDS = 'del?|dal|d[ou]|von|bei|en|[aei]l|les?|aux?|(?<! )(?:l?a|o)s?(?= (?:casa|n))';
+/** In "14 da Rua Azul" and "5 de la rue Foch". */
+const OF_THE = /^(?:(?:de|en) la|d[aeiou]|del) /;
 const LEADING_FILLER = new RegExp(
-  `^(?:(?:please|at|on|in(?! de)|en|na|is|are|was|were|also|both|house|el(?= |$)(?! [a-z])|${NUMBER_WORDS})\\.?(?: |$))+`,
+  `^(?:(?:please|at|on|in(?! de)|en|na|is|are|was|were|also|both|odds?|evens?|from)\\.?(?: |$)|(?:house )?(?:house|${NUMBER_WORDS})\\.?$)+`,
 );
 const TRAILING_FILLER: Partial<Record<Part['kind'], RegExp>> = {
-  doors: new RegExp(`(?:(?:^| )(?:${NUMBER_WORDS})\\.?){1,3}$`),
+  doors: new RegExp(`(?:(?:^| )(?:${NUMBER_WORDS}|${SMALL_WORDS})\\.?){1,3}$`),
   label: /(?:(?:^| )(?:please|is|are|were|an?|now|both|all|the)){1,4}$/,
 };
 const NOTHING = /^(?:none|nil|nobody|n\/a|nothing|ninguno|ninguna|nenhum|aucun|keine|nessuno)\.?$/;
@@ -38,6 +44,7 @@ function joinTokens(line: string, tokens: readonly Token[]): Part[] {
   const parts: Part[] = [];
   let joint: Joint = 'space';
   let start = 0;
+  let isUnitFirst = false;
   let lastDoor: DoorItem | undefined;
   for (const token of tokens) {
     const last = parts.at(-1);
@@ -46,10 +53,12 @@ function joinTokens(line: string, tokens: readonly Token[]): Part[] {
     const begin = (part: Part): void => {
       parts.push(part);
       start = token.start;
+      isUnitFirst = token.kind === 'units';
     };
     const addDoor = (item: DoorItem): void => {
       lastDoor = item;
-      if (last?.kind !== 'doors') return begin({ kind: 'doors', items: [item], text, joint });
+      if (last?.kind !== 'doors' || joint === 'open')
+        return begin({ kind: 'doors', items: [item], text, joint });
       last.items.push(item);
       extend(last);
     };
@@ -68,7 +77,8 @@ function joinTokens(line: string, tokens: readonly Token[]): Part[] {
         begin({ kind: 'label', label: token.label, text, joint });
         break;
       case 'door':
-        if (lastDoor?.text === '' && last?.kind === 'doors') Object.assign(lastDoor, token.item);
+        if (lastDoor?.text === '' && last?.kind === 'doors' && isUnitFirst)
+          Object.assign(lastDoor, token.item);
         else addDoor({ ...token.item });
         break;
       case 'units':
@@ -94,7 +104,8 @@ function withoutFillers(parts: readonly Part[]): Part[] {
     const end = TRAILING_FILLER[parts[index + 1]?.kind ?? 'name']?.exec(words)?.index;
     const text = part.text.slice(start, end).trim();
     if (NOTHING.test(words)) return { ...part, kind: 'doors', items: [] };
-    return text === '' ? [] : { ...part, text };
+    const street = text.slice(OF_THE.exec(plain(text))?.[0].length);
+    return text === '' ? [] : { ...part, text: street !== text && startsLikeStreet(street) ? street : text };
   });
 }
 

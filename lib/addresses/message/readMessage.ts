@@ -3,6 +3,7 @@ import { mapInSteps, within, type Steps } from '@/lib/basics/steps';
 import type { Asker } from '../questions';
 import type { LeftOut, Reading } from '../reading';
 import { mentionsDoNotCall } from '../words/doNotCall';
+import { hintsAtRefusal } from '../words/refusals';
 import type { LineReading } from './clause';
 import { DoorPlacer, type Statement } from './DoorPlacer';
 import { hasRange } from './doubtfulNames';
@@ -36,12 +37,11 @@ function unusedIn(
   { clauses, heading, unused, missesDoNotCall }: LineReading,
 ): LeftOut | undefined {
   const { at, typed, text } = line;
-
   const rest = unused.join(' … ');
-  const speaksOfOne = mentionsDoNotCall(rest) && (/\d/.test(rest) || !SAYS_NONE.test(rest));
-  if (missesDoNotCall || speaksOfOne) {
-    return unplaced(line);
-  }
+  const speaksOfOne = mentionsDoNotCall(rest)
+    ? /\d/.test(rest) || !SAYS_NONE.test(rest)
+    : hintsAtRefusal(rest);
+  if (missesDoNotCall || speaksOfOne) return unplaced(line);
   if (unused.length === 0) return undefined;
   const isWhole = clauses.length === 0 && !heading && text !== '';
   return {
@@ -113,9 +113,11 @@ export function* readMessage(message: string, known: readonly KnownStreet[], ask
       streets.length > 0
         ? [{ key: '', name: title?.name, number: title?.number, town: title?.town, streets }]
         : [],
-    leftOut: [...leftOut, ...[...sections.bareHeadings].map(unplaced), ...placer.leftOut].sort(
-      (a, b) => a.at - b.at,
-    ),
+    leftOut: [
+      ...leftOut,
+      ...[...sections.bareHeadings, ...placer.unmarkedLines].map(unplaced),
+      ...placer.leftOut,
+    ].sort((a, b) => a.at - b.at),
     remarks: [],
   };
 }

@@ -36,7 +36,7 @@ function isPartOfName(
   return kindAt(first - 1) === 'door' && next === index + 1 && /\b(highway|hwy|route|rte)$/i.test(text);
 }
 
-/** Brackets that hold words and no label are a remark, whose numbers are no doors: "(2 dogs)". */
+/** Brackets that hold words or a date, and no label, are a remark, whose numbers are no doors: "(2 dogs)". */
 function withRemarksAside(tokens: readonly Token[]): Token[] {
   const kept: Token[] = [];
   let open = -1;
@@ -45,7 +45,7 @@ function withRemarksAside(tokens: readonly Token[]): Token[] {
     kept.push(token);
     if (token.kind !== 'close' || open < 0) continue;
     const kinds = new Set(kept.slice(open).map(({ kind }) => kind));
-    if (kinds.has('word') && !kinds.has('label')) {
+    if ((kinds.has('word') || kinds.has('aside')) && !kinds.has('label')) {
       kept.splice(open, Infinity, { kind: 'aside', start: kept[open]?.start ?? 0, end: token.end });
     }
     open = -1;
@@ -77,7 +77,9 @@ export function settleTokens(
       ).length;
       const joins = JOINS.test(word)
         ? doors > 0
-        : (word === 'e' && doors === 2) || (word === 'y' && before?.kind === 'door');
+        : (word === 'e' && doors === 2) ||
+          (word === 'y' && before?.kind === 'door') ||
+          (/^(?:at|in|of)$/.test(word) && before?.kind === 'units' && doors === 2);
       if (joins) tokens[index] = { kind: 'comma', start, end };
       // "14 Maple St #2" has its house number already, so this one is a unit.
       const { first } = wordsBefore(line, tokens, index);

@@ -1,4 +1,4 @@
-import { HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
+import { FLOOR_AND_DOOR, HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
 import { plain } from '../words/plain';
 import { LABEL_PATTERNS, TERRITORY_NUMBER, type Label } from './vocabulary';
 
@@ -54,12 +54,15 @@ const ASIDES = [
   '\\d{1,2}[:h]\\d\\d',
   '\\d{1,2}([/.])\\d{1,2}\\2(?:\\d{4}|\\d\\d)',
   '\\d{4}-\\d\\d-\\d\\d',
+  '(?<=\\(|[a-z], )(?:19|20)\\d\\d(?=\\))',
+  '(?:since|desde|depuis|seit) \\d{4}',
+  '\\d\\d?/20[0-3]\\d(?! [a-z])',
   `(?:\\d{1,2} )?${MONTH} \\d{4}`,
   `\\d{1,2} ${MONTH}(?! [a-z])`,
   '(?:\\+\\d|0\\d{3})[\\d -]{6,14}\\d',
   '\\(?\\d{3}\\)?[ -]\\d{3}-\\d{4}',
   '[a-z]{1,2}\\d[a-z\\d]? \\d[a-z]{2}(?! [a-z])',
-  '\\d+ (?:doors|houses|homes|streets|people|times|hours?|minutes|weeks?|months?|casas|calles)',
+  '\\d+ (?:doors|houses|homes|streets|people|times|hours?|minutes|weeks?|months?|years?|magazines?|tracts?|casas|calles)',
   '[x×] ?\\d',
 ];
 
@@ -125,6 +128,10 @@ const RULES: Rule[] = [
         range: range && several ? { ...range, side: 'all' } : undefined,
       })),
     }),
+  ],
+  [
+    `(?:${FLOOR_AND_DOOR}|fundos)${ENDS}`,
+    (_groups, text) => ({ kind: 'units', items: [{ text: text.replace(/([º°ª]) ?(?=.)/, '$1 ') }] }),
   ],
   [`(?:n[o°r]\\.? ?|# ?)(?=\\d)`, { kind: 'word' }],
   [

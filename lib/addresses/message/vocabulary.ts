@@ -80,7 +80,8 @@ const LIKELY_TALK =
   wordSet(`today yesterday tomorrow tonight morning afternoon evening monday tuesday wednesday
   thursday friday saturday sunday mon tue wed thu fri sat sun january february march april may june july august
   september october november december ok okay yes good great done finished enjoy love regards best back due sent
-  territory streets addresses doors houses total page note notes map all rest others only odd odds even evens`);
+  territory streets addresses doors houses total page note notes map all rest others only odd odds even evens
+  nb ps ojo nota obs atencion atencao attention achtung attenzione`);
 /** They can follow talk, as in "Can you do Oak Road", but also stand inside a name, as in "Rua do Sol". */
 const LEAD_INS = wordSet('do did work cover take try finish got and also then');
 const GREETING =

@@ -3,7 +3,7 @@ import type { Instant } from '@/lib/basics/instants';
 import type { Asker } from '../questions';
 import { cellText, type Row } from '../sheet';
 import { UNIT_WORD } from '../words/doorWords';
-import { withoutDoNotCall } from '../words/doNotCall';
+import { STARRED, withoutDoNotCall } from '../words/doNotCall';
 import { quoted, tidy } from '../words/plain';
 import { remembering } from '../words/remembering';
 import { isOwnExport, sampleOf } from './findTable';
@@ -16,6 +16,8 @@ import { splitAddress, usualSide, type NumberSide, type SplitAddress } from './w
 const SIDES = { before: 'Before the street', after: 'After the street' };
 const DATE_ORDERS = { dayFirst: 'Day first', monthFirst: 'Month first' };
 const UNIT_PREFIX = new RegExp(`^(?:${UNIT_WORD}(?:\\. ?| )|# ?)(?=[^ ]+$)`, 'i');
+const BEFORE_HOUSE_NAME = /(?<=\d)(?=[a-z]{3}[a-z ])/i;
+const DITTO = /^(?:["”〃]|''|ditt?o|[ií]dem)$/i;
 /** A program that takes a column for amounts writes house 12 as "12.0", and 1830 as "1,830". */
 const AS_AMOUNT = /^(\d{1,3}),(\d{3})(?:\.0+)?$|^(\d+)[.,]00?$/;
 
@@ -82,10 +84,13 @@ export class RowCells {
   /** `isMarked` says that a cell may end in a do-not-call mark, which is no part of the address. */
   address(cells: Row, isMarked: boolean): SplitAddress {
     const part = (job: Job, joint?: string): string =>
-      isMarked ? withoutDoNotCall(this.text(cells, job, joint)) : this.text(cells, job, joint);
-    const street = part('street');
-    if (this.isExact) return { street, number: part('number'), unit: part('unit') || undefined };
-    const number = part('number', '').replace(AS_AMOUNT, '$1$2$3');
+      isMarked
+        ? withoutDoNotCall(this.text(cells, job, joint)).replace(STARRED, '')
+        : this.text(cells, job, joint);
+    if (this.isExact)
+      return { street: part('street'), number: part('number'), unit: part('unit') || undefined };
+    const street = part('street').replace(DITTO, '');
+    const number = part('number', '').replace(BEFORE_HOUSE_NAME, ' ').replace(AS_AMOUNT, '$1$2$3');
     const wholeText = street && number ? '' : part('address', ', ');
     const whole = wholeText ? splitAddress(wholeText, this.side) : undefined;
     const unit = part('unit').replace(UNIT_PREFIX, '').replace(AS_AMOUNT, '$1$2$3') || whole?.unit;

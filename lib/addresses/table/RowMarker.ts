@@ -1,13 +1,15 @@
 import { cellText, rowText, type NumberedRow, type Row } from '../sheet';
-import { mentionsDoNotCall, saysOnlyDoNotCall, withoutDoNotCall } from '../words/doNotCall';
+import { mentionsDoNotCall, saysOnlyDoNotCall, STARRED, withoutDoNotCall } from '../words/doNotCall';
 import { quoted, squashed, tidy } from '../words/plain';
+import { hintsAtRefusal } from '../words/refusals';
 import { remembering } from '../words/remembering';
-import { columnName } from './findTable';
+import { columnName, isOwnExport } from './findTable';
+import { senseOf } from './headings';
 import { columnsWith } from './jobs';
 import type { Layout } from './layouts';
 import { isListedDate } from './listedDates';
 import type { Mark, Marks } from './Marks';
-import { meaningOfFlag, meaningOfStatus } from './meanings';
+import { isTick, meaningOfFlag, meaningOfStatus } from './meanings';
 
 /** Finds all that could make a table's row a do-not-call, in whichever column or heading it stands. */
 export class RowMarker {
@@ -16,6 +18,7 @@ export class RowMarker {
   private section: { heading: string; mark: Mark; lastRow?: number } | undefined;
   private readonly readers: ((text: string) => Mark | undefined)[] = [];
   private readonly dateColumns: number[];
+  private readonly holdsRemarks: boolean[];
 
   constructor(
     private readonly layout: Layout,
@@ -24,6 +27,11 @@ export class RowMarker {
   ) {
     const { table, jobs } = layout;
     this.dateColumns = columnsWith(jobs, 'since').filter((at) => mentionsDoNotCall(columnName(table, at)));
+    this.holdsRemarks = jobs.map(
+      (job, at) =>
+        !isOwnExport(table) &&
+        (job === 'none' ? (senseOf(table.headings[at] ?? '') ?? 'note') : job) === 'note',
+    );
     const hasOwnMarks = columnsWith(jobs, 'status', 'doNotCall').length > 0;
     const name = [table.name, ...table.titles.map(({ cells }) => rowText(cells)), fileName]
       .map(tidy)
@@ -91,7 +99,10 @@ export class RowMarker {
   private markIn(column: number, cell: string): Mark | undefined {
     const job = this.layout.jobs[column];
     const isStatus = job === 'status' || job === 'doNotCall';
-    if (!isStatus && !mentionsDoNotCall(cell)) return undefined;
+    const isHint = this.holdsRemarks[column]
+      ? (job === 'note' && isTick(cell)) || (hintsAtRefusal(cell) && meaningOfStatus(cell) !== 'ordinary')
+      : (job === 'number' || job === 'address') && STARRED.test(cell);
+    if (!isStatus && !isHint && !mentionsDoNotCall(cell)) return undefined;
 
     const text = tidy(cell);
     const where = columnName(this.layout.table, column);

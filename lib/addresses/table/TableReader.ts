@@ -15,6 +15,7 @@ import { RowMarker } from './RowMarker';
 import type { SplitAddress } from './wholeAddress';
 
 const ROWS_PER_STEP = 250;
+const CAPTION = /^[^:]+: ?/;
 const TOTAL = /^(?:(?:grand |sub)?total(?:s|es?)?|summe|gesamt)(?::|$)/i;
 
 /** Reads a table from the top, since a row may take its street or territory from those above. */
@@ -32,7 +33,10 @@ export class TableReader {
     this.values = new RowCells(layout, findings.asker);
     this.marker = new RowMarker(layout, findings.fileName, findings.marks);
     const { titles, name } = layout.table;
-    const names = [...titles.map(({ cells }) => tidy(rowText(cells))).reverse(), name, findings.fileName];
+    const above = titles.flatMap(({ cells }) =>
+      cells.map((cell) => tidy(cellText(cell)).replace(CAPTION, '')),
+    );
+    const names = [...above.reverse(), name, findings.fileName];
     this.street = (this.values.has('street') ? undefined : names.find(looksLikeStreet)) ?? '';
   }
 

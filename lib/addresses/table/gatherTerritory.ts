@@ -11,6 +11,8 @@ import { remembering } from '../words/remembering';
 import type { Entry, Findings } from './entry';
 
 const NO_NUMBER = 'No number';
+/** Unlike "rear" or "casa 2", which leave a household at the bare number. */
+const COUNTED_UNIT = /^(?!casa ).*\d|^.$/i;
 
 type StreetKey = (name: string) => string;
 
@@ -51,7 +53,7 @@ export function gatherTerritory(
     town && inTwoTowns.has(keyOf(street)) ? clipped(`${street} (${town})`, FIELDS.streets.name.max) : street;
   const buildingOf = (entry: Entry): string =>
     `${keyOf(streetOf(entry))}\n${entry.door.number.toUpperCase()}`;
-  const withUnits = new Set(entries.filter(({ door }) => door.unit).map(buildingOf));
+  const withUnits = new Set(entries.filter(({ door }) => COUNTED_UNIT.test(door.unit ?? '')).map(buildingOf));
 
   const book = new StreetBook(keyOf);
   for (const entry of entries) {

@@ -1,6 +1,6 @@
 import { mentionsDoNotCall } from '../words/doNotCall';
 import { isHouseNumber } from '../words/doorWords';
-import { looksLikeStreet } from '../words/streets';
+import { isStreetKind, looksLikeStreet } from '../words/streets';
 import { isOwnExport, most, sampleOf, type Table } from './findTable';
 import { senseOf, type Sense } from './headings';
 import { SHARED_JOBS, type Job } from './jobs';
@@ -19,7 +19,6 @@ const ONE_EACH = [
   'street',
   'number',
   'address',
-  'unit',
   'floor',
   'since',
   'territory',
@@ -53,14 +52,15 @@ class Guess {
     ONE_EACH.forEach((job) => this.give(job, this.headed(job)));
     this.give('town', this.headed('district'));
     if (!this.doing('territory')) this.give('territoryNumber', this.headed('territoryId'));
-    this.columns.forEach((column, index) => {
+    this.columns.forEach((column) => {
       const { sense, sample } = column;
       if (SHARED_JOBS.includes(sense)) column.job = sense as Job;
+      // A staircase and a door tell households apart only together.
+      if (sense === 'unit' || (sense === 'division' && (!most(sample, isName) || this.isSparse(column))))
+        column.job = 'unit';
       // A province is on every row.
-      const isSparse = (): boolean =>
-        sample.length > 0 && !most(this.table.body, ({ cells }) => cells[index]);
-      if (sense === 'state' && (sample.some(meaningOfStatus) || isSparse())) column.job = 'status';
-      if (sense === 'date' && this.columns[index - 1]?.job === 'doNotCall') this.give('since', column);
+      if (sense === 'state' && (sample.some(meaningOfStatus) || this.isSparse(column))) column.job = 'status';
+      if (sense === 'date' && this.before(column)?.job === 'doNotCall') this.give('since', column);
     });
     // With nothing else to mark them, having a date is what makes a do-not-call.
     const since = this.doing('since');
@@ -76,6 +76,10 @@ class Guess {
     const isWhole = named !== undefined && most(named.sample, isWholeAddress);
     const counts = this.columns.filter(({ sense, sample }) => sense === 'count' && sample.length > 0);
     const numbers = counts.find(({ sample }) => !countsRows(sample, isWhole));
+    // In "Calle, Número, Portal" and "Rua, Nº, Casa", the last is within the house.
+    const inner = this.doing('number');
+    if (inner && numbers && this.before(numbers) === named && this.before(inner) === numbers && !isWhole)
+      inner.job = 'unit';
     this.give('number', numbers ?? (isWhole ? undefined : counts.at(-1)));
 
     const number = this.doing('number');
@@ -87,10 +91,13 @@ class Guess {
     else if (isWhole) named.job = 'address';
 
     this.columns.forEach((column) => {
-      if (column.sense === 'streetKind' && named.job === 'street') column.job = 'street';
-      if (column.sense === 'suffix' && this.columns[this.columns.indexOf(column) - 1] === number) {
-        column.job = number?.job ?? 'none';
-      }
+      const { sense, sample, job } = column;
+      const isKind = job === 'none' && this.before(column) === named && most(sample, isStreetKind);
+      if ((sense === 'streetKind' || isKind) && named.job === 'street') column.job = 'street';
+      else if (sense === 'suffix')
+        column.job = number && this.before(column) === number ? number.job : 'unit';
+      else if (sense === 'division' && named.job === 'address' && sample.some(looksLikeStreet))
+        column.job = 'address';
     });
   }
 
@@ -125,11 +132,20 @@ class Guess {
       this.unknown(({ sample }) => most(sample, (value) => splitPin(value)[1])),
     );
     // Marks under a heading that we cannot read may be do-not-calls, so they are asked about.
-    const isMarks = ({ sample }: Column): boolean =>
-      most(sample, meaningOfStatus) ||
-      (sample.some(isTick) && most(sample, isTickOrNo)) ||
-      (!this.table.isRecognised && areShortMarks(sample));
+    const isMarks = (column: Column): boolean =>
+      most(column.sample, meaningOfStatus) ||
+      (column.sample.some(isTick) && most(column.sample, isTickOrNo)) ||
+      (areShortMarks(column.sample) && (!this.table.isRecognised || this.isSparse(column)));
     for (let marks = this.unknown(isMarks); marks; marks = this.unknown(isMarks)) marks.job = 'status';
+  }
+
+  private before(column: Column): Column | undefined {
+    return this.columns[this.columns.indexOf(column) - 1];
+  }
+
+  private isSparse(column: Column): boolean {
+    const at = this.columns.indexOf(column);
+    return column.sample.length > 0 && !most(this.table.body, ({ cells }) => cells[at]);
   }
 
   private doing(job: Job): Column | undefined {
@@ -164,9 +180,12 @@ function countsRows(sample: readonly string[], isAnyOrder: boolean): boolean {
   return most(sample, (value) => Number.isInteger(Number(value))) && new Set(sample).size === sample.length;
 }
 
+function isName(value: string): boolean {
+  return value.length > LONGEST_MARK && !/\d| .$/.test(value);
+}
+
 /** A street's name comes again and again, as a householder's does not. */
 function repeatsNames({ sample }: Column): boolean {
-  const isName = (value: string): boolean => value.length > LONGEST_MARK && !/\d/.test(value);
   return most(sample, isName) && new Set(sample).size * 3 <= sample.length * 2;
 }
 

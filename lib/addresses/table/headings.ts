@@ -4,11 +4,13 @@ import type { Job } from './jobs';
 
 /**
  * What a heading says of its column. Beyond the jobs, some leave it to the values:
- * `count` is a house number or a row's number, `state` a status or a province, and `date` any date.
+ * `count` is a house number or a row's number, `state` a status or a province, `date` any date,
+ * and `division` a unit or some larger place.
  * A `streetKind` ("Calle") or a `suffix` ("a") is one part of a street or number.
  * A `district` stands in for a missing town, and a `territoryId` for a missing name and number.
  */
-export type Sense = Job | 'count' | 'state' | 'date' | 'streetKind' | 'suffix' | 'district' | 'territoryId';
+export type Sense =
+  Job | 'count' | 'state' | 'date' | 'division' | 'streetKind' | 'suffix' | 'district' | 'territoryId';
 
 /** English, Spanish, Portuguese, French, German and Italian, without accents, spaces or "de". */
 const HEADINGS: Record<Sense, string> = {
@@ -17,23 +19,26 @@ const HEADINGS: Record<Sense, string> = {
   number: `house houses housenumber houseno housenum housenr house# hno streetnumber streetno street# door
     doornumber doorno buildingnumber addressnumber housenamenumber housenumbername casa numerocasa nocasa ncasa
     numeroexterior noext numext numerocalle portal altura numeroporta nporta numerorue nrue numerovoie
-    hausnummer hausnr hnr haus civico numerocivico ncivico`,
+    hausnummer hausnr hnr haus civico numerocivico ncivico numbers housenumbers numeros hausnummern civici`,
   count: '# n no nr num nro number numero nummer',
   address: `address addresses fulladdress streetaddress propertyaddress siteaddress homeaddress address1
     addressline1 direccion direcciones direccioncompleta domicilio callenumero endereco enderecos
     enderecocompleto morada adresse adresses adressen adressecomplete anschrift strassehausnummer strassenr
     strassehausnr indirizzo indirizzi`,
   unit: `unit unitnumber unitno unit# apartment apartmentnumber apartmentno apt aptno aptnumber apt# aptunit
-    unitapt aptsuite flat flatnumber flatno suite address2 addressline2 apartamento apto ap departamento depto
+    unitapt aptsuite flat flatnumber flatno suite apartamento apto ap depto
     dpto puerta interior numerointerior noint unidad complemento unidade appartement appt porte wohnung whg
-    wohnungsnummer tur top appartamento interno`,
+    wohnungsnummer tur top appartamento interno bldg staircase escalera esc bloque torre bloco batiment bat
+    escalier stiege aufgang scala`,
+  division: 'address2 addressline2 departamento',
   floor: 'floor level storey piso planta andar etage stock stockwerk geschoss piano',
-  streetKind: 'streettype streetsuffix tipovia tipologradouro typevoie',
-  suffix: 'suffix numbersuffix letter letra bis rep zusatz hausnummerzusatz hausnrzusatz esponente',
+  streetKind:
+    'streettype streetsuffix tipovia tipologradouro typevoie dir direction predir predirection postdir postdirection',
+  suffix: 'suffix numbersuffix letter letra bis rep zusatz hausnummerzusatz hausnrzusatz esponente housename',
   status: `status addressstatus result outcome estatus situacion resultado situacao statut resultat ergebnis
     esito`,
   state: 'state estado etat zustand stato',
-  doNotCall: 'nv npv',
+  doNotCall: 'nv',
   since: 'since desde depuis seit dal',
   date: 'date fecha data datum',
   territory: `territory territories territoryname terr territorio nombreterritorio nometerritorio territoire

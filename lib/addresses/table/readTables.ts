@@ -1,12 +1,12 @@
 import { groupBy } from '@/lib/basics/groupBy';
 import { mapInSteps, within, type Steps } from '@/lib/basics/steps';
 import { nameKey } from '@/lib/basics/text';
-import { houseKey } from '@/lib/places/identity';
 
 import type { Asker } from '../questions';
 import type { LeftOut, Reading } from '../reading';
 import { rowText } from '../sheet';
 import { mentionsDoNotCall } from '../words/doNotCall';
+import { looseHouseKey } from '../words/doorWords';
 import { quoted } from '../words/plain';
 import { remembering } from '../words/remembering';
 import { looksLikeStreet, looseStreetKey } from '../words/streets';
@@ -54,7 +54,7 @@ function namedBySheet(entries: Entry[], asker: Asker): Entry[] {
 /** A row from a sheet of do-not-calls goes to each territory with that door, or else with that street. */
 function placedAmong(others: readonly Entry[], flags: Entry[], keyOf: (name: string) => string): Entry[] {
   if (flags.length === 0) return flags;
-  const doorKey = ({ street, door }: Entry): string => `${keyOf(street)}\n${houseKey(door)}`;
+  const doorKey = ({ street, door }: Entry): string => `${keyOf(street)}\n${looseHouseKey(door)}`;
   const byDoor = groupBy(others, doorKey);
   const byStreet = groupBy(others, ({ street }) => keyOf(street));
   const homesOf = (entries: readonly Entry[]): Entry['territory'][] => [

@@ -1,4 +1,4 @@
-import { HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
+import { DOOR_ON_FLOOR, HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
 import { plain } from '../words/plain';
 import { endsLikeStreet, looksLikeStreet, needsNumber } from '../words/streets';
 
@@ -25,7 +25,15 @@ const TRAILING = new RegExp(
   `(?:, ?| |\\.(?=\\d))${NUMBER_SIGN}?(${NUMBER}(?: [a-z](?=,|$))?)(?=$|,| - | \\(| \\d{1,2}\\.?°)`,
   'g',
 );
-const FLOOR_AND_DOOR = /^,? ?(\d{1,2}\.?°[^,]{0,12}|\d{1,2} ?[a-z]|bajo[^,]{0,8})(?=,|$)/;
+const FLOOR = new RegExp(
+  `^(?:,| -)? ?(\\d{1,2}\\.?°(?:, ?${DOOR_ON_FLOOR}\\.?|[^,]{0,12})|\\d{1,2} ?[a-z])(?=,|$)`,
+);
+const PART_WORD =
+  'rear|front|upper|lower|upstairs|downstairs|basement|bldg|building|block|bajo|atico|local|puerta|esc|escalera|bloque|torre|casa|fundos|frente|loja|bloco|bl|r/c|bat|batiment|top|stiege|hinterhaus|scala';
+/** Taken for a town, it would be dropped, and two households would become one. */
+const PART_OF_BUILDING = new RegExp(
+  `(?:, ?| - | \\(|(?<=\\d[a-z]?) )((?:${PART_WORD}|${UNIT_WORD})\\b\\.?(?: (?:\\d{1,4}|${DOOR_ON_FLOOR})\\.?)?\\)?)(?=,| - |$)`,
+);
 const POST_BOX =
   /^(?:p\.? ?o\.? ?box|post office box|apartado|caixa postal|boite postale|postfach|casella postale)\b/i;
 
@@ -43,7 +51,7 @@ function takeUnit(address: string, pattern: RegExp): { rest: string; unit: strin
   const match = pattern.exec(plain(address));
   if (!match) return undefined;
   const rest = address.slice(0, match.index) + address.slice(match.index + match[0].length);
-  return { rest: rest.replace(/^[, ]+/, ''), unit: groupIn(address, match) };
+  return { rest: rest.replace(/^[, /]+/, ''), unit: groupIn(address, match) };
 }
 
 /** Without the town and postcode. */
@@ -71,7 +79,7 @@ function numberAfter(address: string): SplitAddress | undefined {
     if (street.includes(',')) return undefined;
     if (street === '' || (!match[0].startsWith(',') && needsNumber(street))) continue;
     const rest = address.slice(match.index + match[0].length);
-    const floor = FLOOR_AND_DOOR.exec(plain(rest));
+    const floor = FLOOR.exec(plain(rest));
     return { street, number: groupIn(address, match), unit: floor ? groupIn(rest, floor) : undefined };
   }
   return undefined;
@@ -82,7 +90,9 @@ function namedHouse(address: string): SplitAddress {
   const [first = '', second = ''] = address.split(',').map((part) => part.trim());
   if (looksLikeStreet(first) && !/^\d/.test(second)) return { street: first, number: '' };
   if (!looksLikeStreet(second)) return { street: first, number: '' };
-  return numberBefore(second) ?? { street: second, number: first };
+  const split = numberBefore(second);
+  const unit = /\b(?:flat|floor)\b/i.test(first) ? first : undefined;
+  return split ? { ...split, unit: split.unit ?? unit } : { street: second, number: first };
 }
 
 /** A row written the other way round from its column is taken only where that cannot be mistaken. */
@@ -94,11 +104,13 @@ function otherWayRound(address: string, side: NumberSide): SplitAddress | undefi
 export function splitAddress(address: string, side: NumberSide): SplitAddress {
   if (address.length > LONGEST_ADDRESS) return { street: address, number: '' };
   const { rest = address, unit } = takeUnit(address, UNIT) ?? {};
-  const split =
-    (side === 'before' ? numberBefore(rest) : numberAfter(rest)) ??
-    otherWayRound(rest, side) ??
-    namedHouse(rest);
-  return unit ? { ...split, unit } : split;
+  const numbered = (text: string): SplitAddress | undefined =>
+    (side === 'before' ? numberBefore(text) : numberAfter(text)) ?? otherWayRound(text, side);
+  const part = takeUnit(rest, PART_OF_BUILDING);
+  const withoutPart = part && numbered(part.rest);
+  const split = withoutPart ?? numbered(rest) ?? namedHouse(rest);
+  const units = [withoutPart && part.unit.replace(')', ''), split.unit, unit];
+  return { ...split, unit: units.filter(Boolean).join(' ') || undefined };
 }
 
 function sidesOf(address: string): NumberSide[] {

@@ -1,3 +1,6 @@
+import { houseKey } from '@/lib/places/identity';
+import type { HouseNumber } from '@/lib/records/types';
+
 import { plain, squashed, wordSet } from './plain';
 
 // Patterns for plain text, shared by a whole address in a cell and a door in a message.
@@ -9,6 +12,11 @@ export const UNIT_WORD =
 export const HOUSE_NUMBER =
   '(?!\\d+(?:st|nd|rd|th|er|eme)\\b)[a-z]?\\d{1,6}(?:bis|ter|[a-z])?(?:[-/](?:\\d{1,6}[a-z]?|[a-z]\\b)){0,3}(?: 1/2| ?[¼½¾]| (?:bis|ter)\\b)?';
 
+export const DOOR_ON_FLOOR = '(?:[a-h]|\\d°|izq[a-z]*|dcha|der[a-z]*|esq[a-z]*|dto)';
+
+/** "2º B", "3º Esq", "1º 2ª". */
+export const FLOOR_AND_DOOR = `\\d{1,2}\\.?° ?${DOOR_ON_FLOOR}`;
+
 export const WITHOUT_NUMBER = 's/n[o°]?';
 
 const NUMBERLESS = wordSet('sn sno snc sinnumero semnumero sansnumero ohnenummer senzanumero nonumber');
@@ -16,6 +24,11 @@ const NUMBERLESS = wordSet('sn sno snc sinnumero semnumero sansnumero ohnenummer
 /** "S/N" and its kin, which name a door without telling it from the next. */
 export function isNumberless(number: string): boolean {
   return !/\d/.test(number) && NUMBERLESS.has(squashed(number));
+}
+
+/** Equal for "4a", "4 A", "4-A" and "4/A", so that a mark on one is not lost on a twin. */
+export function looseHouseKey(door: HouseNumber): string {
+  return houseKey(door).replace(/^(\d+)[ /-](?=(?:[A-Z]|BIS|TER)\0)/, '$1');
 }
 
 const ONLY_NUMBER = new RegExp(`^${HOUSE_NUMBER}$`);

@@ -64,6 +64,10 @@ export function looseStreetKey(name: string): string {
   return streetWords(name).join(' ') || name;
 }
 
+export function isStreetKind(word: string): boolean {
+  return KINDS_AT_END.has(looseStreetKey(word));
+}
+
 /** "Elm Street" or "Main St NW", but not "Street". */
 export function endsLikeStreet(name: string): boolean {
   const words = streetWords(name);
@@ -92,7 +96,8 @@ export function looksLikeStreet(name: string): boolean {
 /** Whether a number after these words is still part of the name: "Calle", "County Road", "Straße des". */
 export function needsNumber(start: string): boolean {
   const words = streetWords(start);
-  if (words.length > 1 && LINKS.has(words.at(-1) ?? '')) return true;
+  if (words.length > 1 && LINKS.has(words.at(-1) ?? ''))
+    return startsLikeStreet(start) || words[0] === 'platz';
   if (words.length === 1)
     return words.every((word) => KINDS_AT_START.has(word) || BEFORE_OWN_NUMBER.has(word));
   return /^(county|state|us|rural) (road|route|highway)$/.test(words.join(' '));
