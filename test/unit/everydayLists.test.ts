@@ -1,4 +1,4 @@
-import type { Records } from '@/lib/records/records';
+import { RecordIndex } from '@/lib/changes/RecordIndex';
 import {
   answering,
   doorText,
@@ -10,15 +10,10 @@ import {
 } from '@/test/support/addresses';
 import { repositoryWith } from '@/test/support/exchange';
 import { elmStreet } from '@/test/support/fixtures';
-import { openReady } from '@/test/support/repository';
 
 // Made-up lists and messages in people's own words. The results are model-labelled.
 
-let empty: Records;
-beforeAll(async () => {
-  empty = (await openReady()).records;
-});
-
+const empty = new RecordIndex({});
 const lines = (text: string) => text.replaceAll(' / ', '\n');
 const read = async (text: string) => previewOf(empty, await listFile(lines(text)));
 const paste = (text: string) => previewOf(empty, { text: lines(text) });
@@ -80,6 +75,8 @@ test.each([
   ],
   ['Address 1;Address 2 / 1 Oak Rd;Headingley / Flat 2;5 Oak Rd', ['Oak Rd: 1, 5 unit 2']],
   ['Dirección;Departamento / Calle 45 # 12-30;Cundinamarca', ['Calle 45: 12-30']],
+  ['Nombre;Dir / Ana;Calle Sol 5', ['Calle Sol: 5']],
+  ['Name;Suffix;Address / Sam;Jr;5 Oak Rd', ['Oak Rd: 5']],
   ['Street;Number / Oak Rd;1 / ditto;3', ['Oak Rd: 1, 3']],
   ['Street: Oak Road;Terr: 12 / House no;Remarks / 1; / 3;DNC', ['Oak Road: 1, 3*']],
 ])('each household of “%s” keeps its own door', async (list, streets) => {
@@ -114,6 +111,7 @@ test.each([
   'Oak Rd 12 flats 1-3 / DNC 12',
   'Rua Azul 4, 5 / Casa 5 da rua Azul pediu para não ser visitada',
   'Oak Rd / 1 / 3 ❌',
+  'Calle Luna 6, 8 / NV 8',
   'Oak Rd 1, 3, 5 / Don’t do 5',
 ])('the last line of “%s” is shown as unplaced', (message) => {
   expect(unplacedIn(message)).toMatchObject([{ text: message.split(' / ').at(-1) }]);

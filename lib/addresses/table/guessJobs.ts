@@ -6,6 +6,7 @@ import { senseOf, type Sense } from './headings';
 import { SHARED_JOBS, type Job } from './jobs';
 import { isTick, isTickOrNo, meaningOfStatus } from './meanings';
 import { splitPin } from './pins';
+import { areShortMarks, countsRows, isName, repeatsNames } from './samples';
 import { isWholeAddress } from './wholeAddress';
 
 interface Column {
@@ -30,11 +31,10 @@ const ONE_EACH = [
   'pin',
 ] as const;
 
+/** A letter belongs to the house number before it, or else is a door on a floor. */
+const SUFFIX_AFTER: Partial<Record<Job, Job>> = { number: 'number', floor: 'unit', unit: 'unit' };
 const COORDINATE = /^[-−]?\d{1,3}[.,]\d{2,}$/;
 const SHORT_NUMBER = /^[a-z]{0,2}-?\d{1,5}[a-z]?$/i;
-/** A column of marks has few different values. */
-const MOST_MARKS = 3;
-const LONGEST_MARK = 3;
 
 class Guess {
   readonly columns: Column[];
@@ -58,6 +58,8 @@ class Guess {
       // A staircase and a door tell households apart only together.
       if (sense === 'unit' || (sense === 'division' && (!most(sample, isName) || this.isSparse(column))))
         column.job = 'unit';
+      // "Dir" is short for a dirección too.
+      if (sense === 'streetKind' && most(sample, isWholeAddress)) column.sense = undefined;
       // A province is on every row.
       if (sense === 'state' && (sample.some(meaningOfStatus) || this.isSparse(column))) column.job = 'status';
       if (sense === 'date' && this.before(column)?.job === 'doNotCall') this.give('since', column);
@@ -94,8 +96,7 @@ class Guess {
       const { sense, sample, job } = column;
       const isKind = job === 'none' && this.before(column) === named && most(sample, isStreetKind);
       if ((sense === 'streetKind' || isKind) && named.job === 'street') column.job = 'street';
-      else if (sense === 'suffix')
-        column.job = number && this.before(column) === number ? number.job : 'unit';
+      else if (sense === 'suffix') column.job = SUFFIX_AFTER[this.before(column)?.job ?? 'none'] ?? 'none';
       else if (sense === 'division' && named.job === 'address' && sample.some(looksLikeStreet))
         column.job = 'address';
     });
@@ -110,7 +111,8 @@ class Guess {
       if (this.doing('address')) return;
       this.give(
         'street',
-        this.unknown(({ sample }) => most(sample, looksLikeStreet)) ?? this.unknown(repeatsNames),
+        this.unknown(({ sample }) => most(sample, looksLikeStreet)) ??
+          this.unknown(({ sample }) => repeatsNames(sample)),
       );
     }
     if (this.doing('address') || this.headed('count')) return;
@@ -172,26 +174,6 @@ class Guess {
       return number === '' || String(cells[wholeAt]).split(/[ ,]/).includes(number);
     });
   }
-}
-
-/** 1, 2, 3 and so on. Beside whole addresses, any whole numbers that never repeat are taken for a count. */
-function countsRows(sample: readonly string[], isAnyOrder: boolean): boolean {
-  if (!isAnyOrder) return sample.every((value, index) => Number(value) === index + 1);
-  return most(sample, (value) => Number.isInteger(Number(value))) && new Set(sample).size === sample.length;
-}
-
-function isName(value: string): boolean {
-  return value.length > LONGEST_MARK && !/\d| .$/.test(value);
-}
-
-/** A street's name comes again and again, as a householder's does not. */
-function repeatsNames({ sample }: Column): boolean {
-  return most(sample, isName) && new Set(sample).size * 3 <= sample.length * 2;
-}
-
-function areShortMarks(sample: readonly string[]): boolean {
-  const isMark = (value: string): boolean => value.length <= LONGEST_MARK && !/\d/.test(value);
-  return most(sample, isMark) && new Set(sample).size <= MOST_MARKS;
 }
 
 /** Each column's job, from its heading and, where that says too little, its values. */

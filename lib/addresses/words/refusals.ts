@@ -19,10 +19,10 @@ const REFUSING =
   unerw[uü]nscht gesperrt avoid evit[ae]r skip_(?:th|it|ho) (?:keep|stay)_(?:away|out|off) opt(?:ed)?.out
   off.(?:limits|the_list) elders?_only`);
 /** A bare prohibition, whatever its verb: "do not stop", "no timbrar", "nicht betreten". */
-const FORBIDDING = `(?:^|[,.;:(] ?|please )(?:(?:do not|don['’]?t) (?!${HARMLESS}\\b)|(?:no|n[aã]o|ñ|non|ne pas|ne plus|nicht) (?!${HARMLESS}\\b)[^ ]*(?:[aei]re?|en)\\b)`;
+const FORBIDDING = `(?:^|[,.;:(…] ?|\\d |please )(?:(?:do not|don['’]?t) (?!${HARMLESS}\\b)|(?:no|n[aã]o|ñ|non|ne pas|ne plus|nicht) (?!${HARMLESS}\\b)[^ ]*(?:[aei]re?|en)\\b)`;
 
 const REFUSAL = new RegExp(
-  `\\b(?:${NOT} (?!${HARMLESS}\\b)(?:[^ ,.;:!…]+ ){0,3}${CALLING}|${REFUSING})|${FORBIDDING}|^nv$|❌`,
+  `\\b(?:${NOT} (?!${HARMLESS}\\b)(?:[^ ,.;:!…]+ ){0,3}${CALLING}|${REFUSING})|${FORBIDDING}|^nv\\b|❌`,
   'i',
 );
 

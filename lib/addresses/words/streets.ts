@@ -79,7 +79,7 @@ export function endsLikeStreet(name: string): boolean {
 }
 
 /** "Rua Azul" or "Straße des 17. Juni". */
-function startsLikeStreet(name: string): boolean {
+export function startsLikeStreet(name: string): boolean {
   const [first = '', second] = streetWords(name);
   return (
     second !== undefined && (KINDS_AT_START.has(first) || (first === 'street' && /^de[sr]$/.test(second)))
