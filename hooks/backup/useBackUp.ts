@@ -7,26 +7,12 @@ import { currentInstant } from '@/lib/basics/instants';
 import { finishGently } from '@/lib/basics/steps';
 import { exportFile } from '@/lib/exchange/export/exportFile';
 import { BACKUP } from '@/lib/exchange/export/scope';
-import { readBackupLock } from '@/lib/locks/backupLock';
 import { lockFile } from '@/lib/locks/lockedFile';
-import type { SecretStore } from '@/lib/services/locks';
 import { ask } from '@/lib/stores/overlay.store';
 import { withProgress } from '@/lib/stores/progress';
 import { showToast } from '@/lib/stores/toast.store';
 
-/** Undefined if the lock cannot be read and the user would rather not do without it. */
-function lockingChoice(secrets: SecretStore): Promise<{ code?: string } | undefined> {
-  return readBackupLock(secrets).then(
-    (lock) => (lock?.state === 'on' ? lock : {}),
-    () =>
-      ask({
-        title: 'This backup cannot be locked',
-        message:
-          'Doorbook could not read the phone’s secure store, where any backup code is kept. Restarting the phone may help.',
-        answers: [{ label: 'Back up without a lock', value: {} }],
-      }),
-  );
-}
+import { useLockingChoice } from './useLockingChoice';
 
 /** The phone does not tell a finished share from a cancelled one. */
 function askIfSaved({ isLocked }: { isLocked: boolean }): Promise<true | undefined> {
@@ -42,13 +28,14 @@ function askIfSaved({ isLocked }: { isLocked: boolean }): Promise<true | undefin
 /** Shares a backup, locked if backups are, and counts it if the user says that it arrived. */
 export function useBackUp(): () => Promise<unknown> {
   const repository = useRepository();
-  const { files, secrets, cipher } = useServices();
+  const { files, cipher } = useServices();
+  const chooseLocking = useLockingChoice();
   const attempt = useFileJob('No backup was made');
   const save = useSave();
 
   return () =>
     attempt(async () => {
-      const choice = await lockingChoice(secrets);
+      const choice = await chooseLocking();
       if (!choice) return;
       const { code } = choice;
       await repository.settled();

@@ -5,6 +5,7 @@ import { goTo } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
 import { newCode } from '@/lib/locks/backupCode';
 import { confirmedCode, readBackupLock, writeBackupLock, type BackupLock } from '@/lib/locks/backupLock';
+import { noneIfLost } from '@/lib/locks/lostSecrets';
 import { noteBackupLock, useBackupStore } from '@/lib/stores/backup.store';
 
 interface BackupLockSetting {
@@ -26,7 +27,7 @@ export function useBackupLock(): BackupLockSetting {
   /** Starts from what is stored, so that a failed read can never put a new code in place of one in use. */
   const change = async (next: (stored?: BackupLock) => BackupLock): Promise<BackupLock | undefined> => {
     try {
-      const lock = next(await readBackupLock(secrets));
+      const lock = next(await readBackupLock(secrets).catch(noneIfLost));
       await writeBackupLock(secrets, lock);
       noteBackupLock(lock);
       return lock;

@@ -1,3 +1,5 @@
+import { noticingLoss } from '@/lib/locks/lostSecrets';
+import type { LocationService } from '@/lib/services/location';
 import type { Services } from '@/lib/services/services';
 import { hidesApp, startErrand, useAppLockStore, whenUnlocked } from '@/lib/stores/appLock.store';
 
@@ -16,11 +18,21 @@ function asErrand<C extends Call>(call: C, lingerMs?: number): C {
   return errand as C;
 }
 
+/** Only the question about permission is an errand. Pocketing the phone while it looks for a pin is not. */
+function asErrandIfAsking<C extends Call>(call: C, location: LocationService): C {
+  const either: Call = async (...args) => {
+    const permission = await location.permission().catch(() => undefined);
+    return (permission === 'unasked' ? asErrand(call) : call)(...args);
+  };
+  return either as C;
+}
+
 /** The services as the app uses them, so that no screen has to think about the lock. */
 export function underLock(services: Services): Services {
-  const { files, reminders, location, announce } = services;
+  const { files, reminders, location, lookup, announce } = services;
   return {
     ...services,
+    secrets: noticingLoss(services.secrets, services.store),
     files: {
       ...files,
       shareFile: asErrand(files.shareFile),
@@ -29,8 +41,8 @@ export function underLock(services: Services): Services {
     },
     // Android counts its questions about permission as leaving the app.
     reminders: { ...reminders, requestPermission: asErrand(reminders.requestPermission) },
-    location: { ...location, currentPosition: asErrand(location.currentPosition) },
-    lookup: asErrand(services.lookup),
+    location: { ...location, currentPosition: asErrandIfAsking(location.currentPosition, location) },
+    lookup: location.isNeededForLookup ? asErrandIfAsking(lookup, location) : lookup,
     announce(message) {
       if (!hidesApp(useAppLockStore.getState())) announce(message);
     },

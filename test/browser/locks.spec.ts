@@ -2,7 +2,7 @@ import { caseRecords } from '@/test/support/fixtures';
 import { openWithNode } from '@/test/support/openLocked';
 
 import { expect, test } from './app';
-import { lockBackups } from './locks';
+import { lockBackups, loseSecrets } from './locks';
 
 test('a backup locked by the dev entry opens with Node’s crypto, and on an erased phone with its code', async ({
   app,
@@ -34,4 +34,23 @@ test('the dev panel acts out a refusal and a removed passcode', async ({ app, pa
   await app.flip('No passcode on the phone');
   await app.tap('Unlock', 'Settings');
   await expect(app.text('This phone no longer has a passcode')).toBeVisible();
+});
+
+test('a phone that loses its secure store stays locked, and sends no open backup unasked', async ({
+  app,
+}) => {
+  await app.open('/settings', caseRecords());
+  const lost = await lockBackups(app);
+  await app.tap('Lock Doorbook', 'Recognise me', 'At once');
+  await loseSecrets(app);
+  await app.tap('Recognise me', 'Back up everything', 'Cancel', 'Back up everything');
+  const code = await lockBackups(app, 'Make a new code');
+  expect(code).not.toBe(lost);
+  expect(openWithNode((await app.shared('Back up everything')).text, code)).toContain('Older man');
+
+  await loseSecrets(app);
+  await app.tap('Recognise me', 'Back up everything');
+  expect((await app.shared('Back up without a lock')).text).toContain('Older man');
+  await app.tap('No');
+  expect((await app.shared('Back up everything')).text).toContain('Older man');
 });

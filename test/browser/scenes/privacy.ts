@@ -1,4 +1,4 @@
-import { lockBackups } from '../locks';
+import { lockBackups, loseSecrets } from '../locks';
 import type { Scenes } from './stage';
 
 const LOCKED_ELSEWHERE = JSON.stringify({ doorbookLocked: 1, proof: 'A'.repeat(48), sealed: 'A'.repeat(48) });
@@ -42,6 +42,15 @@ export const privacy: Scenes = ({ house }) => ({
     path,
     act: (app) => app.pick(LOCKED_ELSEWHERE),
     shows: 'This backup is locked',
+  },
+  'lost backup code': {
+    path,
+    act: async (app) => {
+      await lockBackups(app);
+      await loseSecrets(app);
+      await app.tap('Back up everything');
+    },
+    shows: /^The phone has lost its copy/,
   },
   'backup reminder': {
     path: '/',
