@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import ReorderableList, { type ReorderableListDragEndEvent } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { readable } from '@/components/layout/readable';
 import { SPACE, TOUCH_TARGET, TYPE } from '@/constants/theme';
@@ -9,9 +9,10 @@ import { useServices } from '@/hooks/phone/useServices';
 import { useLook } from '@/lib/theme/useLook';
 
 import { MoveBar } from './MoveBar';
-import { OrderRow } from './OrderRow';
+import { OrderRow, ROW_GAP } from './OrderRow';
 
-const GAP = SPACE.sm;
+/** How long a dropped row takes to slide into its place. */
+const SETTLE_MS = 150;
 
 interface Named {
   id: string;
@@ -27,67 +28,79 @@ interface OrderListProps {
 
 /** Rows to drag into order. The buttons that do the same stay still, so two taps move one row twice. */
 export function OrderList({ items, onMove, header }: OrderListProps): ReactNode {
-  const { announce, haptics } = useServices();
+  const { announce } = useServices();
   const rowHeight = Math.max(TOUCH_TARGET, TYPE.body.lineHeight * useLook().fontScale * 2) + SPACE.sm;
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const list = useRef<FlatList<Named>>(null);
   const frame = useRef({ height: 0, rowsTop: 0 });
+  const falling = useRef<ReorderableListDragEndEvent>(undefined);
   const [chosenId, setChosenId] = useState<string>();
+  const [drops, setDrops] = useState(0);
   const chosen = items.find(({ id }) => id === chosenId);
 
-  const move = (item: Named | undefined, places: number): void => {
-    const to = items.findIndex(({ id }) => id === item?.id) + places;
-    if (!item || !items[to] || places === 0) return;
-    onMove(item.id, places);
+  const move = ({ from, to }: ReorderableListDragEndEvent): void => {
+    const item = items[from];
+    if (!item || !items[to]) return;
+    onMove(item.id, to - from);
     announce(`${item.name} is now ${to + 1} of ${items.length}`);
   };
 
   const step = (item: Named, places: number): void => {
-    move(item, places);
-    const middle = frame.current.rowsTop + (items.indexOf(item) + places + 0.5) * (rowHeight + GAP);
-    scroller.current?.scrollTo({ y: Math.max(0, middle - frame.current.height / 2) });
+    const from = items.indexOf(item);
+    move({ from, to: from + places });
+    const middle = frame.current.rowsTop + (from + places + 0.5) * (rowHeight + ROW_GAP);
+    list.current?.scrollToOffset({ offset: Math.max(0, middle - frame.current.height / 2) });
+  };
+
+  const land = (): void => {
+    if (falling.current) move(falling.current);
+    falling.current = undefined;
+    setDrops((count) => count + 1);
+  };
+
+  // The list never calls `onReorder` for a row that is let go exactly on its new place.
+  const letGo = (places: ReorderableListDragEndEvent): void => {
+    falling.current = places;
+    setTimeout(() => falling.current === places && land(), SETTLE_MS * 2);
   };
 
   return (
     <>
-      <Animated.ScrollView
-        ref={scroller}
+      <ReorderableList
+        ref={list}
+        data={[...items]}
+        // Rows keep the offsets of a drag until they are made anew.
+        keyExtractor={({ id }) => `${drops} ${id}`}
+        animationDuration={SETTLE_MS}
         contentContainerStyle={[readable, styles.content]}
         onLayout={({ nativeEvent }) => {
           frame.current.height = nativeEvent.layout.height;
         }}
-      >
-        {header}
-        <View
-          role="radiogroup"
-          aria-label="Row to move"
-          onLayout={({ nativeEvent }) => {
-            frame.current.rowsTop = nativeEvent.layout.y;
-          }}
-        >
-          <Sortable.Grid
-            customHandle
-            data={[...items]}
-            rowGap={GAP}
-            overDrag="vertical"
-            activeItemScale={1.02}
-            inactiveItemOpacity={1}
-            dragActivationDelay={0}
-            scrollableRef={scroller}
-            onDragStart={() => haptics.tick()}
-            onDragEnd={({ fromIndex, toIndex }) => move(items[fromIndex], toIndex - fromIndex)}
-            renderItem={({ item, index }) => (
-              <OrderRow
-                name={item.name}
-                place={index + 1}
-                height={rowHeight}
-                isChosen={item.id === chosenId}
-                onChoose={() => setChosenId(item.id)}
-                onStep={(places) => step(item, places)}
-              />
-            )}
+        onReorder={land}
+        onDragEnd={(places) => {
+          'worklet';
+          if (places.from !== places.to) scheduleOnRN(letGo, places);
+        }}
+        ListHeaderComponent={
+          <View
+            style={styles.header}
+            onLayout={({ nativeEvent }) => {
+              frame.current.rowsTop = nativeEvent.layout.height;
+            }}
+          >
+            {header}
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <OrderRow
+            name={item.name}
+            place={index + 1}
+            height={rowHeight}
+            isChosen={item.id === chosenId}
+            onChoose={() => setChosenId(item.id)}
+            onStep={(places) => step(item, places)}
           />
-        </View>
-      </Animated.ScrollView>
+        )}
+      />
       <MoveBar
         name={chosen?.name}
         canMove={(places) => !!chosen && items[items.indexOf(chosen) + places] !== undefined}
@@ -97,4 +110,7 @@ export function OrderList({ items, onMove, header }: OrderListProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACE.md, paddingVertical: SPACE.lg } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACE.sm },
+  header: { paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+});

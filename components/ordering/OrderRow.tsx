@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useServices } from '@/hooks/phone/useServices';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { STEPS } from './steps';
+
+export const ROW_GAP = SPACE.sm;
 
 const SCREEN_READER_ACTIONS = STEPS.map(({ label }) => ({ name: label, label }));
 
@@ -24,8 +28,18 @@ interface OrderRowProps {
 
 export function OrderRow({ name, place, height, isChosen, onChoose, onStep }: OrderRowProps): ReactNode {
   const styles = useStyles();
+  const { haptics } = useServices();
+  const drag = useReorderableDrag();
+  // It only picks the row up. The list follows the finger from there.
+  const grip = Gesture.Manual()
+    .runOnJS(true)
+    .onTouchesDown(() => {
+      haptics.tick();
+      drag();
+    });
+
   return (
-    <View style={[styles.row, isChosen && styles.chosen]}>
+    <View style={[styles.row, { height }, isChosen && styles.chosen]}>
       <Touchable
         role="radio"
         aria-checked={isChosen}
@@ -37,17 +51,17 @@ export function OrderRow({ name, place, height, isChosen, onChoose, onStep }: Or
           if (step) onStep(step.places);
         }}
         onPress={onChoose}
-        style={[styles.name, { height }]}
+        style={styles.name}
       >
         <Text weight="semibold" color={isChosen ? 'brand' : 'text'} numberOfLines={2}>
           {name}
         </Text>
       </Touchable>
-      <Sortable.Handle>
-        <View testID={`drag-${name}`} style={[styles.handle, { height }]}>
+      <GestureDetector gesture={grip}>
+        <View testID={`drag-${name}`} style={styles.handle}>
           <Icon glyph="drag" color="quiet" />
         </View>
-      </Sortable.Handle>
+      </GestureDetector>
     </View>
   );
 }
@@ -55,6 +69,7 @@ export function OrderRow({ name, place, height, isChosen, onChoose, onStep }: Or
 const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
+    marginBottom: ROW_GAP,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,
