@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   name: 'Doorbook',
   slug: 'doorbook',
   scheme: 'doorbook',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['android', 'ios'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     infoPlist: {
       CFBundleDocumentTypes: [
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     // Otherwise Android uploads the records to Google Drive.
     allowBackup: false,
     intentFilters: [

@@ -1,4 +1,7 @@
+import { browserCipher } from '@/dev/standIns/browserCipher';
 import { editVisit } from '@/lib/actions/visits';
+import { finish } from '@/lib/basics/steps';
+import { asLockedFile, unlockFile } from '@/lib/locks/lockedFile';
 import { importInto, treeOf } from '@/test/support/exchange';
 import { testFile } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';
@@ -6,26 +9,40 @@ import { openReady, snapshot } from '@/test/support/repository';
 
 // What users stored or exported with a release must open whole in every later one. Never edit these files.
 
-const released = (name: string) => JSON.parse(testFile('released', name).toString());
-const { settings, drafts, deleted, ...tree } = released('records-1.json');
+const PHONES_OWN = ['notificationId', 'importedText'];
+const textOf = (name: string) => testFile('released', `${name}.json`).toString();
 
-test('a store of version 1 opens whole, and takes a save', async () => {
-  const store = new MemoryStore(new Map(Object.entries(released('storage-1.json'))));
-  const repository = await openReady(store);
-  expect(snapshot(repository.records)).toMatchObject({ ...tree, settings, drafts, deleted });
+describe.each(['1', '1.1'])('release %s', (release) => {
+  test('its store opens whole, and takes a save', async () => {
+    const records = JSON.parse(textOf(`records-${release}`));
+    const store = new MemoryStore(new Map(Object.entries(JSON.parse(textOf(`storage-${release}`)))));
+    const repository = await openReady(store, { checksFields: true });
+    expect(snapshot(repository.records)).toMatchObject(records);
 
-  await repository.save(editVisit(tree.visits[0].id, { notes: 'Later' })).stored;
-  expect(treeOf((await openReady(store)).records).visits).toMatchObject([
-    { notes: 'Later' },
-    ...tree.visits.slice(1),
-  ]);
+    await repository.save(editVisit(records.visits[0].id, { notes: 'Later' })).stored;
+    expect(treeOf((await openReady(store)).records).visits).toMatchObject([
+      { notes: 'Later' },
+      ...records.visits.slice(1),
+    ]);
+  });
+
+  test('its backup imports whole', async () => {
+    const { settings, drafts, deleted, ...tree } = JSON.parse(textOf(`records-${release}`), (key, value) =>
+      PHONES_OWN.includes(key) ? undefined : value,
+    );
+    const repository = await openReady();
+    await importInto(repository, textOf(`export-${release}`), {}, '2027-02-01T00:00:00.000Z');
+    expect(snapshot(repository.records)).toMatchObject({
+      ...tree,
+      ...(release !== '1' && { drafts, deleted }),
+      settings: [{ theme: 'dark', defaultLeadMin: 1440 }],
+    });
+  });
 });
 
-test('an export of version 1 imports whole', async () => {
-  const repository = await openReady();
-  await importInto(repository, testFile('released', 'export-1.json'));
-  expect(snapshot(repository.records)).toMatchObject({
-    ...tree,
-    settings: [{ theme: 'dark', defaultLeadMin: 1440 }],
-  });
+test('a backup that release 1.1 locked opens with its code', async () => {
+  const file = asLockedFile(textOf('locked-1.1'))!;
+  expect(finish(await unlockFile(file, '0123456789ABCDEFGHJKMNPQ', browserCipher))).toBe(
+    textOf('export-1.1'),
+  );
 });
