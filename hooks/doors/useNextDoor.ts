@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { goTo } from '@/hooks/navigation/go';
+import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
@@ -17,7 +18,6 @@ import { textProblem } from '@/lib/records/limits';
 import type { Outcome, Street } from '@/lib/records/types';
 import { confirm } from '@/lib/stores/overlay.store';
 
-import { confirmDoNotCall } from './confirmDoNotCall';
 import { useQuickLog, useSaveVisit } from './useQuickLog';
 import type { StreetWalk } from './useStreetWalk';
 
@@ -39,6 +39,7 @@ export function useNextDoor(street: Street, { reveal, setAddsAsIWalk }: StreetWa
   const save = useSave();
   const saveVisit = useSaveVisit();
   const quickLog = useQuickLog();
+  const { beforeSettingAt } = useFlagQuestions();
   const [typed, setTyped] = useState<string>();
   const [refusedText, setRefusedText] = useState<string>();
   const guess = useRecords(() => guessNextDoor(records, street.id));
@@ -70,7 +71,7 @@ export function useNextDoor(street: Street, { reveal, setAddsAsIWalk }: StreetWa
   };
 
   const log: NextDoor['log'] = async (outcome) => {
-    if (!house && outcome === 'do_not_call' && !(await confirmDoNotCall(address))) return;
+    if (!house && outcome === 'do_not_call' && !(await beforeSettingAt(address, []))) return;
     moveOn();
     if (house) reveal(house);
     const receipt = await (house

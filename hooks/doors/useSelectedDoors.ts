@@ -1,11 +1,11 @@
 import { useServices } from '@/hooks/phone/useServices';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
+import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
 import { useSave } from '@/hooks/records/useSave';
 import { logAtEach, type SharedVisit } from '@/lib/actions/doors';
 import { whatHappened } from '@/lib/format/doorWords';
 import { counted, countedRecords } from '@/lib/format/words';
 
-import { confirmDoNotCall } from './confirmDoNotCall';
 import type { Selection } from './useSelection';
 
 interface SelectedDoors {
@@ -18,17 +18,19 @@ export function useSelectedDoors({ houses, toggle, end }: Selection): SelectedDo
   const { haptics } = useServices();
   const save = useSave();
   const deletePlace = useDeletePlace();
+  const { beforeSettingAt } = useFlagQuestions();
   const ids = houses.map(({ id }) => id);
   const doors = counted(ids.length, 'door');
 
   return {
     async log(visit) {
-      if (visit.outcome === 'do_not_call' && !(await confirmDoNotCall(doors))) return;
+      const choices = visit.outcome === 'do_not_call' ? await beforeSettingAt(doors, ids) : {};
+      if (!choices) return;
       const message = `${doors}: ${whatHappened(visit).toLowerCase()}`;
       haptics.tick();
       end();
       // If the save fails they are selected again, ready for another try.
-      if (!(await save(logAtEach(ids, visit), { subject: message, done: message }))) toggle(houses);
+      if (!(await save(logAtEach(ids, visit, choices), { subject: message, done: message }))) toggle(houses);
     },
     remove: () => deletePlace('houses', ids, countedRecords(ids.length, 'houses'), end),
   };

@@ -2,16 +2,20 @@ import { useMemo } from 'react';
 
 import { useRepository } from '@/hooks/records/useRepository';
 import type { FlagChoices } from '@/lib/actions/doNotCall';
-import { FLAG_WARNING, listed } from '@/lib/format/words';
+import { counted, FLAG_WARNING, listed } from '@/lib/format/words';
 import { addressOf } from '@/lib/places/address';
 import type { Records } from '@/lib/records/records';
 import type { Outcome } from '@/lib/records/types';
 import { activeReturnVisits } from '@/lib/returnVisits/due';
 import { ask, confirm } from '@/lib/stores/overlay.store';
 
+const MOST_NAMED = 4;
+
 /** The questions that keep a do-not-call from being set, lost or ignored by accident. Undefined means cancelled. */
 interface FlagQuestions {
   beforeSetting: (houseId: string) => Promise<FlagChoices | undefined>;
+  /** For several doors, or for one that is not listed yet. */
+  beforeSettingAt: (doors: string, houseIds: readonly string[]) => Promise<FlagChoices | undefined>;
   /** For a visit that is logged, re-labelled or deleted. It asks only if the flag is at stake. */
   beforeOutcomeChange: (
     houseId: string,
@@ -25,11 +29,14 @@ interface FlagQuestions {
 function flagQuestions(records: Records): FlagQuestions {
   const isFlagged = (houseId: string): boolean => records.get('houses', houseId)?.doNotCall ?? false;
 
-  const beforeSetting: FlagQuestions['beforeSetting'] = (houseId) => {
-    const people = listed(activeReturnVisits(records, houseId).map(({ personLabel }) => `“${personLabel}”`));
+  const beforeSettingAt: FlagQuestions['beforeSettingAt'] = (doors, houseIds) => {
+    const names = houseIds
+      .flatMap((id) => activeReturnVisits(records, id))
+      .map(({ personLabel }) => `“${personLabel}”`);
+    const people = names.length > MOST_NAMED ? counted(names.length, 'person', 'people') : listed(names);
     return ask<FlagChoices>({
-      title: `Mark ${addressOf(records, houseId)} as do not call?`,
-      message: `It stays marked in every campaign until you clear it.${people && ` You also call on ${people} here.`}`,
+      title: `Mark ${doors} as do not call?`,
+      message: `${houseIds.length > 1 ? 'Each' : 'It'} stays marked in every campaign until you clear it.${people && ` You also call on ${people} here.`}`,
       answers: people
         ? [
             { label: 'Mark and close return visit', value: { closeReturnVisits: true }, destructive: true },
@@ -39,8 +46,12 @@ function flagQuestions(records: Records): FlagQuestions {
     });
   };
 
+  const beforeSetting: FlagQuestions['beforeSetting'] = (houseId) =>
+    beforeSettingAt(addressOf(records, houseId), [houseId]);
+
   return {
     beforeSetting,
+    beforeSettingAt,
     async beforeOutcomeChange(houseId, from, to) {
       if (from === to) return {};
       if (to === 'do_not_call') return beforeSetting(houseId);

@@ -9,6 +9,7 @@ import { refuseIfAny, textProblem } from '@/lib/records/limits';
 import { MissingRecordError, mustGet } from '@/lib/records/records';
 import type { Outcome, Visit } from '@/lib/records/types';
 
+import type { FlagChoices } from './doNotCall';
 import { addHouses } from './houses';
 import { logVisit } from './visits';
 
@@ -27,10 +28,10 @@ export function addAndLog(streetId: string, number: string, outcome: Outcome): A
 }
 
 /** Passes over do-not-calls. */
-export function logAtEach(houseIds: readonly string[], visit: SharedVisit): Action {
+export function logAtEach(houseIds: readonly string[], visit: SharedVisit, choices?: FlagChoices): Action {
   return (records, context) => {
     const open = houseIds.filter((id) => !mustGet(records, 'houses', id).doNotCall);
-    return chain(...open.map((id) => logVisit(id, visit)))(records, context);
+    return chain(...open.map((id) => logVisit(id, visit, choices)))(records, context);
   };
 }
 
