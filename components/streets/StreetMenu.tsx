@@ -20,7 +20,7 @@ interface StreetMenuProps {
 export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps): ReactNode {
   const { id, name, territoryId } = street;
   const remove = useDeletePlace();
-  const canSort = useHasHousesToSort(id);
+  const canSort = useHasHousesToSort(id) && walk.hasAddresses;
   const edit = (focus?: 'notes'): void => goTo('/street/[id]/edit', { id, focus });
   return (
     <MenuButton
@@ -29,14 +29,18 @@ export function StreetMenu({ street, walk, onSelect, onLeave }: StreetMenuProps)
       items={[
         walk.hasHouses && { glyph: 'select', label: 'Select', onPress: onSelect },
         ...waysToAdd(id, walk),
-        { glyph: 'share', label: 'Share not-at-homes', onPress: () => openNotAtHomeMessage(territoryId, id) },
+        walk.hasAddresses && {
+          glyph: 'share',
+          label: 'Share not-at-homes',
+          onPress: () => openNotAtHomeMessage(territoryId, id),
+        },
         canSort && {
           glyph: 'order',
           label: 'Sort named houses',
           onPress: () => goTo('/street/[id]/order', { id }),
         },
         { glyph: 'note', label: street.notes ? 'Edit note' : 'Add a note', onPress: () => edit('notes') },
-        { glyph: 'edit', label: 'Rename street', onPress: edit },
+        walk.hasAddresses && { glyph: 'edit', label: 'Rename street', onPress: edit },
         {
           glyph: 'delete',
           tone: 'danger',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BarWord } from '@/components/doors/BarWord';
 import { DoorList } from '@/components/doors/DoorList';
@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
 import { useSelection } from '@/hooks/doors/useSelection';
 import { useStreetWalk } from '@/hooks/doors/useStreetWalk';
+import { useHasBeenInView } from '@/hooks/layout/useHasBeenInView';
 import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Street } from '@/lib/records/types';
 
@@ -42,8 +43,10 @@ export function StreetPane({
   onLeave,
 }: StreetPaneProps): ReactNode {
   const walk = useStreetWalk(street, resumeAtId);
-  const { territory, rows, hasHouses, addsAsIWalk } = walk;
+  const { territory, rows, hasHouses, hasAddresses, addsAsIWalk } = walk;
   const [selection, select] = useSelection(walk.shown);
+  // Continue opens a building over its street, whose rows can wait.
+  const hasBeenInView = useHasBeenInView();
   const adding = waysToAdd(street.id, walk);
 
   const action = selection ? (
@@ -61,7 +64,8 @@ export function StreetPane({
 
   let bar: ReactNode;
   if (selection) bar = <SelectBar selection={selection} />;
-  else if (addsAsIWalk || !hasHouses) bar = <NextDoorBar street={street} walk={walk} width={width} />;
+  else if (hasAddresses && (addsAsIWalk || !hasHouses))
+    bar = <NextDoorBar street={street} walk={walk} width={width} />;
   else bar = <StreetTotals streetId={street.id} showsProgress={!territory || !isOtherCalls(territory)} />;
 
   return (
@@ -72,9 +76,10 @@ export function StreetPane({
         onBack={showsBack ? onLeave : null}
         action={action}
       >
-        {hasHouses && <WalkControls hasSides order={walk.order} onChoose={walk.choose} />}
+        {hasHouses && hasAddresses && <WalkControls hasSides order={walk.order} onChoose={walk.choose} />}
       </TopBar>
-      {rows.length > 0 && (
+      {rows.length > 0 && !hasBeenInView && <View style={styles.blank} />}
+      {rows.length > 0 && hasBeenInView && (
         <DoorList
           key={walk.layoutKey}
           items={rows}
@@ -93,7 +98,11 @@ export function StreetPane({
           <EmptyState
             glyph="house"
             title="No houses yet"
-            message="Add the numbers now, or just start walking: the bar below adds each door as you log it."
+            message={
+              hasAddresses
+                ? 'Add the numbers now, or just start walking: the bar below adds each door as you log it.'
+                : 'Return visits that have no address are kept here.'
+            }
             actions={adding}
           />
         </Page>
@@ -103,4 +112,4 @@ export function StreetPane({
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingVertical: SPACE.lg } });
+const styles = StyleSheet.create({ blank: { flex: 1 }, footer: { paddingVertical: SPACE.lg } });

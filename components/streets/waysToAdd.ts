@@ -5,7 +5,8 @@ import { goTo } from '@/hooks/navigation/go';
 
 /** The ways to add houses, as buttons or as the rows of a menu. An empty street has Next door already. */
 export function waysToAdd(streetId: string, walk: StreetWalk): (ButtonProps & ListRowProps)[] {
-  const { hasHouses, addsAsIWalk, setAddsAsIWalk } = walk;
+  const { hasHouses, hasAddresses, addsAsIWalk, setAddsAsIWalk } = walk;
+  if (!hasAddresses) return [];
   const openForm = (method: string) => (): void => goTo('/street/[id]/add-houses', { id: streetId, method });
   const walking = {
     glyph: 'steps',

@@ -5,6 +5,7 @@ import { useRepository } from '@/hooks/records/useRepository';
 import { rowsOf, type Building } from '@/lib/doors/buildings';
 import { recalledWalk } from '@/lib/doors/walkMemory';
 import { orderedHouses } from '@/lib/places/order';
+import { isPlaceholderStreet } from '@/lib/places/otherCalls';
 import type { House, Street, Territory } from '@/lib/records/types';
 
 import { useWalk, type DoorsInOrder } from './useWalk';
@@ -14,11 +15,13 @@ export interface StreetWalk extends DoorsInOrder {
   territory: Territory | undefined;
   rows: readonly (House | Building)[];
   hasHouses: boolean;
+  hasAddresses: boolean;
   addsAsIWalk: boolean;
   setAddsAsIWalk: (isOn: boolean) => void;
 }
 
-export function useStreetWalk({ id, territoryId }: Street, resumeAtId?: string): StreetWalk {
+export function useStreetWalk(street: Street, resumeAtId?: string): StreetWalk {
+  const { id, territoryId } = street;
   const scope = { id, streetId: id };
   const { records } = useRepository();
   const territory = useRecords(() => records.get('territories', territoryId));
@@ -33,5 +36,13 @@ export function useStreetWalk({ id, territoryId }: Street, resumeAtId?: string):
     setAdds(isOn);
     memory.keep({ addsAsIWalk: isOn });
   };
-  return { ...walk, territory, rows, hasHouses: houses.length > 0, addsAsIWalk, setAddsAsIWalk };
+  return {
+    ...walk,
+    territory,
+    rows,
+    hasHouses: houses.length > 0,
+    hasAddresses: !isPlaceholderStreet(street, territory),
+    addsAsIWalk,
+    setAddsAsIWalk,
+  };
 }

@@ -1,4 +1,4 @@
-import type { House, Territory } from '@/lib/records/types';
+import type { House, Street, Territory } from '@/lib/records/types';
 
 /** Holds the people who live in none of the user's territories. */
 export const OTHER_CALLS = 'Other calls';
@@ -11,6 +11,11 @@ const CODE_LENGTH = 12;
 /** It is not a territory to work, so it has no progress. Someone else's may be "Other calls (2)". */
 export function isOtherCalls({ name }: Pick<Territory, 'name'>): boolean {
   return OTHER_CALLS_NAME.test(name);
+}
+
+/** It only holds the people who have no address, so there are no doors to add to it. */
+export function isPlaceholderStreet({ name }: Street, territory: Territory | undefined): boolean {
+  return name === NO_ADDRESS && territory !== undefined && isOtherCalls(territory);
 }
 
 /**
