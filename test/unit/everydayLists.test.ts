@@ -75,6 +75,8 @@ test.each([
   ],
   ['Address 1;Address 2 / 1 Oak Rd;Headingley / Flat 2;5 Oak Rd', ['Oak Rd: 1, 5 unit 2']],
   ['Dirección;Departamento / Calle 45 # 12-30;Cundinamarca', ['Calle 45: 12-30']],
+  ['Adresse / Hauptstr. 5 50667 Köln', ['Hauptstr.: 5']],
+  ['Adresse / 5 rue Foch 75016 Paris', ['rue Foch: 5']],
   ['Nombre;Dir / Ana;Calle Sol 5', ['Calle Sol: 5']],
   ['Name;Suffix;Address / Sam;Jr;5 Oak Rd', ['Oak Rd: 5']],
   ['Street;Number / Oak Rd;1 / ditto;3', ['Oak Rd: 1, 3']],
@@ -115,6 +117,12 @@ test.each([
   'Oak Rd 1, 3, 5 / Don’t do 5',
 ])('the last line of “%s” is shown as unplaced', (message) => {
   expect(unplacedIn(message)).toMatchObject([{ text: message.split(' / ').at(-1) }]);
+});
+
+test.each(['DNC 3/5', 'DNC 3-5-7'])('“%s” may be several listed doors, and is asked about', (line) => {
+  const preview = paste(`Oak Rd 1, 3, 5, 7 / ${line}`);
+  expect(streetsOf(answering(empty, preview, 'each'))[0]).toMatch(/^Oak Rd: 1, 3\*, 5\*, 7\*?$/);
+  expect(streetsOf(answering(empty, preview, 'one'))).toEqual([`Oak Rd: 1, 3, 5, 7, ${line.slice(4)}*`]);
 });
 
 test('a do-not-call finds a stored house however its letter is joined', async () => {

@@ -63,11 +63,10 @@ export class DoorPlacer {
     if (!isDoNotCall(label)) this.book.open(street);
 
     const isKnown = (door: HouseNumber): boolean => this.has(street, door);
-    for (const listed of expandItems(items, { asker: this.asker, at: line.at, street, isKnown })) {
-      const door =
-        label && !isWrittenByUs(statement)
-          ? this.asMeant(street, this.inBuilding(listed))
-          : this.inBuilding(listed);
+    const isLabelled = label !== undefined && !isWrittenByUs(statement);
+    const setting = { asker: this.asker, at: line.at, street, isKnown, isLabelled };
+    for (const listed of expandItems(items, setting)) {
+      const door = isLabelled ? this.asMeant(street, this.inBuilding(listed)) : this.inBuilding(listed);
       const home = door && isLoose && isDoNotCall(label) ? this.streetOfFlag(street, door, line) : street;
       if (door && home !== undefined) this.placeDoor(home, door, statement);
       this.mentions += 1;

@@ -1,5 +1,5 @@
 import { FileError } from '@/lib/exchange/format';
-import { countedRecords, formatCount } from '@/lib/format/words';
+import { countedRecords, formatCount, listed } from '@/lib/format/words';
 import { MAX_HOUSES_AT_ONCE } from '@/lib/records/limits';
 import type { HouseNumber } from '@/lib/records/types';
 
@@ -17,6 +17,8 @@ export interface ListSetting {
   isKnown: (door: HouseNumber) => boolean;
   /** Asks about "2-5" too, which in a message can only be four houses. */
   asksAlways?: boolean;
+  /** Something is said of these doors, so they are likely to be listed already. */
+  isLabelled?: boolean;
 }
 
 /** On a Latin American grid, "Calle 45 #12-15" is one house. */
@@ -86,8 +88,18 @@ function askAbout(text: string, range: Range, { asker, street }: ListSetting): S
   return answer === 'side' ? side : answer;
 }
 
-function numbersOf({ text, range }: Item, hints: Hints, setting: ListSetting): string[] {
-  if (!range) return [text];
+/** "8/10" and "2-4-6", where each part is a listed door and the whole is not. */
+function joinedDoors(text: string, { asker, street, isKnown }: ListSetting): string[] {
+  const parts = text.split(/[-/]/);
+  if (isKnown({ number: text }) || !parts.every((number) => isKnown({ number }))) return [text];
+  const title = `${street ?? ''} ${text}`;
+  const options = { each: listed(parts), one: 'One house' };
+  const answer = asker.ask({ id: `joined ${title}`, topic: 'range', title, options });
+  return answer ? { each: parts, one: [text] }[answer] : [];
+}
+
+function numbersOf({ text, range, isQuoted }: Item, hints: Hints, setting: ListSetting): string[] {
+  if (!range) return setting.isLabelled && !isQuoted ? joinedDoors(text, setting) : [text];
   const named = setting.street ? `${setting.street} ${text}` : text;
   if (range.side) return countOut(named, range, range.side, setting);
   if (range.mayBeOneHouse && (range.from >= range.to || setting.isKnown({ number: text }))) return [text];

@@ -20,7 +20,7 @@ export type Part = { text: string; joint: Joint } & (
 );
 
 const NUMBER_WORDS =
-  'numbers?|numeros?|nos?|nr|n°|(?<=^(?:via|corso|piazza|rua).*)n|hausnummern?|civic[oi]|#|houses|doors?|casas?|odds?|evens?|from';
+  'numbers?|numeros?|nos?|nr|n°|n(?<=^(?:via|corso|piazza|rua).{0,60})|hausnummern?|civic[oi]|#|houses|doors?|casas?|odds?|evens?|from';
 /** They lead up to a number, as in "dal 1 al 9" and "au 3", but a street may start with one: "Del Monte Ave". */
 const SMALL_WORDS = 'del?|dal|d[ou]|von|bei|en|[aei]l|les?|aux?|(?<! )(?:l?a|o)s?(?= (?:casa|n))';
 /** In "14 da Rua Azul" and "5 de la rue Foch". */

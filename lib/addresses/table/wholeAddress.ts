@@ -34,6 +34,8 @@ const PART_WORD =
 const PART_OF_BUILDING = new RegExp(
   `(?:, ?| - | \\(|(?<=\\d[a-z]?) )((?:${PART_WORD}|${UNIT_WORD})\\b\\.?(?: (?:\\d{1,4}|${DOOR_ON_FLOOR})\\.?)?\\)?)(?=,| - |$)`,
 );
+/** Where "Hauptstr. 5 50667 Köln" lacks its comma. */
+const BEFORE_POSTCODE = /\b (?=\d{5} [^\d,-]+$)/;
 const POST_BOX =
   /^(?:p\.? ?o\.? ?box|post office box|apartado|caixa postal|boite postale|postfach|casella postale)\b/i;
 
@@ -52,6 +54,11 @@ function takeUnit(address: string, pattern: RegExp): { rest: string; unit: strin
   if (!match) return undefined;
   const rest = address.slice(0, match.index) + address.slice(match.index + match[0].length);
   return { rest: rest.replace(/^[, /]+/, ''), unit: groupIn(address, match) };
+}
+
+function withoutUnit(address: string): { rest: string; unit?: string } {
+  const rest = address.replace(BEFORE_POSTCODE, ', ');
+  return takeUnit(rest, UNIT) ?? { rest };
 }
 
 /** Without the town and postcode. */
@@ -103,7 +110,7 @@ function otherWayRound(address: string, side: NumberSide): SplitAddress | undefi
 
 export function splitAddress(address: string, side: NumberSide): SplitAddress {
   if (address.length > LONGEST_ADDRESS) return { street: address, number: '' };
-  const { rest = address, unit } = takeUnit(address, UNIT) ?? {};
+  const { rest, unit } = withoutUnit(address);
   const numbered = (text: string): SplitAddress | undefined =>
     (side === 'before' ? numberBefore(text) : numberAfter(text)) ?? otherWayRound(text, side);
   const part = takeUnit(rest, PART_OF_BUILDING);
@@ -115,7 +122,7 @@ export function splitAddress(address: string, side: NumberSide): SplitAddress {
 
 function sidesOf(address: string): NumberSide[] {
   if (address.length > LONGEST_ADDRESS || isPostBox(address)) return [];
-  const rest = takeUnit(address, UNIT)?.rest ?? address;
+  const { rest } = withoutUnit(address);
   const hasName = (split: SplitAddress | undefined): boolean => /[^\d\s.,:+()/-]/.test(split?.street ?? '');
   return [
     ...(hasName(numberBefore(rest)) ? (['before'] as const) : []),
