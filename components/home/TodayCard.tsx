@@ -8,13 +8,14 @@ import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACE, type ToneName } from '@/constants/theme';
+import { MAX_CHROME_SCALE, SPACE, type ToneName } from '@/constants/theme';
 import { useTodaysWork } from '@/hooks/home/useTodaysWork';
 import { goTo } from '@/hooks/navigation/go';
 import { openList, openPerson, openPlan } from '@/hooks/returnVisits/open';
 import { currentInstant } from '@/lib/basics/instants';
 import { counted } from '@/lib/format/words';
 import type { Tally } from '@/lib/history/streetDays';
+import { useLook } from '@/lib/theme/useLook';
 
 import { DueCount } from './DueCount';
 
@@ -41,10 +42,11 @@ interface LineProps {
 }
 
 function Line({ glyph, label, tone, link, onPress }: LineProps): ReactNode {
+  const isStacked = useLook().fontScale > MAX_CHROME_SCALE;
   return (
     <>
       <Rule />
-      <Touchable onPress={onPress} style={[styles.line, styles.wraps]}>
+      <Touchable onPress={onPress} style={[styles.line, isStacked && styles.wraps]}>
         <Row gap="md" style={styles.words}>
           <Icon glyph={glyph} size={18} color="secondary" tone={tone} />
           <Text size="small" color="secondary" tone={tone}>
@@ -111,10 +113,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACE.sm,
     maxWidth: '100%',
     paddingVertical: SPACE.xs,
   },
-  wraps: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between', rowGap: 0 },
-  words: { maxWidth: '100%' },
+  wraps: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  words: { flexShrink: 1, maxWidth: '100%' },
 });

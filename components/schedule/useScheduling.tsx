@@ -53,7 +53,7 @@ export function useScheduling(): Scheduling {
     if (person?.state !== 'active') return;
     const [lastCall] = callsOn(records, person);
     const subject = subjectFor(person);
-    const done = `${addressOf(records, person.houseId)}: call logged`;
+    const done = 'Call logged';
     const close = (): void =>
       void save(closeReturnVisit(id), { subject, done: 'Return visit closed', follows });
     openSheet({
