@@ -2,12 +2,11 @@ import type { Instant } from '@/lib/basics/instants';
 import type { Action, Change, ChangeSet } from '@/lib/changes/changeSet';
 import { resolveChanges } from '@/lib/changes/resolveChanges';
 import { StagedRecords } from '@/lib/changes/StagedRecords';
-import { coordinatesOf } from '@/lib/places/address';
+import { coordinatesOf, type Place } from '@/lib/places/address';
 import { isOtherCalls, isPlaceholder } from '@/lib/places/otherCalls';
 import { hasPrivateText } from '@/lib/records/privacy';
 import type { Records } from '@/lib/records/records';
 import { COLLECTIONS, PARENT_FIELD, parentIdOf } from '@/lib/records/tree';
-import type { House } from '@/lib/records/types';
 
 // A house under "Other calls" goes once it holds nothing at all, and so does whatever held only it.
 
@@ -20,43 +19,35 @@ function holdsNothing(records: Records, level: 'territories' | 'streets' | 'hous
   );
 }
 
-/** A forgotten household's address keeps older files from bringing them back. */
-function isMarked(house: House): boolean {
-  const isForgotten = house.forgottenAt !== undefined && !isPlaceholder(house);
-  return house.doNotCall || isForgotten || coordinatesOf(house) !== undefined;
+function isEmpty(records: Records, houseId: string): boolean {
+  const house = records.get('houses', houseId);
+  if (!house || house.doNotCall || coordinatesOf(house)) return false;
+  // A forgotten household's address keeps older files from bringing them back.
+  return (!house.forgottenAt || isPlaceholder(house)) && holdsNothing(records, 'houses', houseId);
 }
 
-/** The house with this id, and its territory's id, if it is under "Other calls". */
-function otherCall(records: Records, id: string): { house: House; territoryId: string }[] {
+/** Where the house with this id is, if there is one under "Other calls". */
+function otherCall(records: Records, id: string): Place[] {
   const house = records.get('houses', id);
   const street = house && records.get('streets', house.streetId);
   const territory = street && records.get('territories', street.territoryId);
-  return territory && isOtherCalls(territory) ? [{ house, territoryId: territory.id }] : [];
+  return territory && isOtherCalls(territory) ? [{ house, street, territory }] : [];
 }
 
-function tidied(
-  records: Records,
-  changes: readonly Change[],
-  houseIds: readonly string[],
-  now: Instant,
-): readonly Change[] {
-  const calls = houseIds.flatMap((id) => otherCall(records, id));
-  if (calls.length === 0) return changes;
+/** Those that held something, and may have lost it in these changes. */
+function touchedBy(records: Records, changes: readonly Change[]): Place[] {
+  const ids = new Set<string>();
+  changes.forEach(({ collection, id, before }) => {
+    if (before && collection in PARENT_FIELD)
+      ids.add(collection === 'houses' ? id : parentIdOf(collection, before));
+  });
+  return [...ids].flatMap((id) => otherCall(records, id)).filter(({ house }) => !isEmpty(records, house.id));
+}
 
-  const staged = new StagedRecords(records);
-  const stage = ({ collection, id, after }: Change): void => staged.set(collection, id, after);
-  const add = (changeSet: ChangeSet): void => resolveChanges(staged, changeSet, now).forEach(stage);
-  changes.forEach(stage);
-  for (const { house, territoryId } of calls) {
-    const { id, streetId } = house;
-    if (!isMarked(staged.get('houses', id) ?? house) && holdsNothing(staged, 'houses', id))
-      add({ remove: { houses: [id] } });
-    // These are not remembered as deleted, since another device may meanwhile have filed someone there.
-    if (holdsNothing(staged, 'streets', streetId)) add({ kind: 'verbatim', remove: { streets: [streetId] } });
-    if (holdsNothing(staged, 'territories', territoryId))
-      add({ kind: 'verbatim', remove: { territories: [territoryId] } });
-  }
-  return staged.changes();
+interface Tidying {
+  places?: readonly Place[];
+  /** For an import, since the same file would only bring an emptied street back. */
+  keepsStreets?: boolean;
 }
 
 /** A save's changes, and the removal of whatever they leave empty. */
@@ -64,16 +55,31 @@ export function withoutEmptied(
   records: Records,
   changes: readonly Change[],
   now: Instant,
+  { places = touchedBy(records, changes), keepsStreets }: Tidying = {},
 ): readonly Change[] {
-  const touched = new Set<string>();
-  changes.forEach(({ collection, id, before }) => {
-    if (before && collection in PARENT_FIELD)
-      touched.add(collection === 'houses' ? id : parentIdOf(collection, before));
-  });
-  return tidied(records, changes, [...touched], now);
+  if (places.length === 0) return changes;
+
+  const staged = new StagedRecords(records);
+  const stage = ({ collection, id, after }: Change): void => staged.set(collection, id, after);
+  const add = (changeSet: ChangeSet): void => resolveChanges(staged, changeSet, now).forEach(stage);
+  // These are not remembered as deleted, since another device may meanwhile have filed someone there.
+  const dropIfEmpty = (level: 'territories' | 'streets', id: string): void => {
+    if (!keepsStreets && holdsNothing(staged, level, id))
+      add({ kind: 'verbatim', remove: { [level]: [id] } });
+  };
+  changes.forEach(stage);
+  for (const { house, street, territory } of places) {
+    if (!isEmpty(staged, house.id)) continue;
+    add({ remove: { houses: [house.id] } });
+    dropIfEmpty('streets', street.id);
+    dropIfEmpty('territories', territory.id);
+  }
+  return staged.changes();
 }
 
 /** For a house that was spared while a form was open on it. */
 export function tidyOtherCalls(houseId: string): Action {
-  return (records, { now }) => ({ resolved: tidied(records, [], [houseId], now) });
+  return (records, { now }) => ({
+    resolved: withoutEmptied(records, [], now, { places: otherCall(records, houseId) }),
+  });
 }
