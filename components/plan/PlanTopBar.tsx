@@ -6,17 +6,17 @@ import { Chip } from '@/components/ui/Chip';
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
-import { MAX_CHROME_SCALE, SPACE } from '@/constants/theme';
-import { useSafeWidth } from '@/hooks/layout/useSafeWidth';
+import { SPACE } from '@/constants/theme';
+import { useChromeWidth } from '@/hooks/layout/useChromeWidth';
 import { counted } from '@/lib/format/words';
 import { formatDistance } from '@/lib/plan/distance';
 import type { PlanOrder, Stop } from '@/lib/plan/stops';
-import { useLook } from '@/lib/theme/useLook';
 
 const ORDERS: Record<PlanOrder, string> = { time: 'By time', shortest: 'Shortest way' };
 const MOVE = { glyph: 'returnVisits', label: 'Move' } as const;
 const CANCEL = { glyph: 'close', label: 'Cancel' } as const;
-const WIDTH_FOR_THREE_CHIPS = 330;
+const WIDTH_FOR_THREE_CHIPS = 310;
+const WIDTH_WITH_GLYPH = 330;
 
 function summaryOf(stops: readonly Stop[]): string {
   const metres = stops.reduce((sum, stop) => sum + (stop.metres ?? 0), 0);
@@ -40,14 +40,14 @@ export function PlanTopBar({
   onOrder,
   onToggleChoosing,
 }: PlanTopBarProps): ReactNode {
-  const scale = Math.min(useLook().fontScale, MAX_CHROME_SCALE);
-  const isNarrow = useSafeWidth() < WIDTH_FOR_THREE_CHIPS * scale;
+  const width = useChromeWidth();
+  const isNarrow = width < WIDTH_FOR_THREE_CHIPS;
   const move = { ...(isChoosing ? CANCEL : MOVE), onPress: onToggleChoosing };
   return (
     <TopBar title={title} subtitle={summaryOf(stops)} action={isNarrow && <IconButton {...move} />}>
       <Row spread style={styles.controls}>
         <Choices isChrome label="Order" options={ORDERS} value={order} onChange={onOrder} />
-        {!isNarrow && <Chip isChrome {...move} />}
+        {!isNarrow && <Chip isChrome {...move} glyph={width < WIDTH_WITH_GLYPH ? undefined : move.glyph} />}
       </Row>
     </TopBar>
   );

@@ -14,12 +14,13 @@ import type { Marked } from '@/lib/search/excerpt';
 import type { Section } from '@/lib/search/search';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
-interface HitRowProps {
+export interface HitRowProps {
   found: Section['found'][number];
   isNote: boolean;
+  onOpenPerson?: (id: string) => void;
 }
 
-export function HitRow({ found, isNote }: HitRowProps): ReactNode {
+export function HitRow({ found, isNote, onOpenPerson }: HitRowProps): ReactNode {
   const styles = useStyles();
   const { records } = useRepository();
   const now = useToday();
@@ -40,7 +41,7 @@ export function HitRow({ found, isNote }: HitRowProps): ReactNode {
     );
 
   return (
-    <Touchable testID="result" onPress={() => openHit(records, hit)} style={styles.row}>
+    <Touchable testID="result" onPress={() => openHit(records, hit, onOpenPerson)} style={styles.row}>
       <Row spread wrap gap="xs">
         <Text weight="semibold">{show(title)}</Text>
         {state && <Badge label={state} tone={state === 'Do not call' ? 'danger' : 'neutral'} />}

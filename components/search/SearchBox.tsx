@@ -5,7 +5,10 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextBox } from '@/components/ui/TextBox';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
+import { useChromeWidth } from '@/hooks/layout/useChromeWidth';
 import { useSearchWarmUp } from '@/hooks/search/useSearch';
+
+const WIDTH_FOR_FULL_HINT = 340;
 
 interface SearchBoxProps {
   label?: string;
@@ -22,6 +25,7 @@ export function SearchBox({
   onClose,
 }: SearchBoxProps): ReactNode {
   useSearchWarmUp();
+  const isNarrow = useChromeWidth() < WIDTH_FOR_FULL_HINT;
   const hasCross = query !== '' || onClose !== undefined;
   const clear = (): void => {
     onChange('');
@@ -31,7 +35,7 @@ export function SearchBox({
     <View style={styles.frame}>
       <TextBox
         aria-label={label}
-        placeholder="Territory, address, person or note"
+        placeholder={isNarrow ? 'Place, person or note' : 'Territory, address, person or note'}
         enterKeyHint="search"
         autoCorrect={false}
         autoFocus={onClose !== undefined}

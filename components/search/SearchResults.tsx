@@ -14,7 +14,7 @@ import { useSearch } from '@/hooks/search/useSearch';
 import { useTopFirst } from '@/hooks/search/useTopFirst';
 import { LONGEST_QUERY, type SearchOptions, type Section, type SectionKind } from '@/lib/search/search';
 
-import { HitRow } from './HitRow';
+import { HitRow, type HitRowProps } from './HitRow';
 
 const TITLES: Record<SectionKind, string> = {
   territories: 'Territories',
@@ -26,7 +26,7 @@ const TITLES: Record<SectionKind, string> = {
 };
 
 /** A row of a section. The one after its last hit offers more. */
-interface Line {
+interface Line extends Pick<HitRowProps, 'onOpenPerson'> {
   section: Section;
   index: number;
   showMore: (kind: SectionKind) => void;
@@ -56,7 +56,7 @@ function NoResults({ query }: { query: string }): ReactNode {
   );
 }
 
-function ResultLine({ section, index, showMore }: Line): ReactNode {
+function ResultLine({ section, index, showMore, onOpenPerson }: Line): ReactNode {
   const { kind } = section;
   const found = section.found[index];
   return (
@@ -73,7 +73,7 @@ function ResultLine({ section, index, showMore }: Line): ReactNode {
       )}
       <CardSlice isFirst={index === 0} isLast={index === lengthOf(section) - 1}>
         {found ? (
-          <HitRow found={found} isNote={kind === 'notes'} />
+          <HitRow found={found} isNote={kind === 'notes'} onOpenPerson={onOpenPerson} />
         ) : (
           <Button
             variant="bare"
@@ -90,16 +90,20 @@ function renderLine({ item }: { item: Line }): ReactElement {
   return <ResultLine {...item} />;
 }
 
+interface SearchResultsProps extends Pick<SearchOptions, 'first'>, Pick<HitRowProps, 'onOpenPerson'> {
+  query: string;
+}
+
 /** Takes the place of a tab's list while its search box has text. */
-export function SearchResults({ query, first }: { query: string } & Pick<SearchOptions, 'first'>): ReactNode {
+export function SearchResults({ query, first, onOpenPerson }: SearchResultsProps): ReactNode {
   const { sections, isPartial, showMore } = useSearch(query, first);
   const list = useRef<RecycledListRef<Line>>(null);
   const lines = useMemo(
     () =>
       sections.flatMap((section) =>
-        Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index, showMore })),
+        Array.from({ length: lengthOf(section) }, (_, index) => ({ section, index, showMore, onOpenPerson })),
       ),
-    [sections, showMore],
+    [sections, showMore, onOpenPerson],
   );
   const shown = useTopFirst(lines);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);

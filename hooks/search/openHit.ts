@@ -26,7 +26,10 @@ function destinationOf(records: Records, { collection, record }: Hit): Destinati
   }
 }
 
-export function openHit(records: Records, hit: Hit): void {
+/** `showPerson` opens someone beside the results, where there is room. */
+export function openHit(records: Records, hit: Hit, showPerson?: (id: string) => void): void {
   Keyboard.dismiss();
-  goTo(...destinationOf(records, hit));
+  const destination = destinationOf(records, hit);
+  if (showPerson && destination[0] === '/return-visit/[id]') showPerson(destination[1].id);
+  else goTo(...destination);
 }
