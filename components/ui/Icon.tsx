@@ -19,7 +19,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Clock from 'lucide-react-native/icons/clock';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -88,7 +87,6 @@ const GLYPHS = {
   calendar: Calendar,
   campaign: RotateCcw,
   check: Check,
-  clock: Clock,
   close: X,
   conversation: MessageCircle,
   delete: Trash,

@@ -38,7 +38,6 @@ export interface RouteParams {
   '/visit/[id]': OfRecord;
   '/return-visit/new': None;
   '/return-visit/[id]': OfRecord;
-  '/return-visit/[id]/address': OfRecord;
   '/return-visit/[id]/call': OfRecord;
   '/return-visit/[id]/edit': OfRecord;
 }
