@@ -99,7 +99,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Doorbook uses your location only when you ask it to pin a return visit where you are standing.',
+          'Doorbook uses your location only when you ask: to pin a door, to show you on the map or to start a plan from where you are.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

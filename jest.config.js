@@ -15,8 +15,6 @@ const UNCOMPILED = [
   'lucide-react-native',
   '@shopify/flash-list',
   '@gorhom',
-  'supercluster',
-  'kdbush',
   'saxen',
   'yoga-layout',
   'fontkit|brotli|dfa|unicode-(properties|trie)',

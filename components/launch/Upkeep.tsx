@@ -1,4 +1,5 @@
 import { useTickingClock } from '@/hooks/clock/useClock';
+import { useDraftUpkeep } from '@/hooks/launch/useDraftUpkeep';
 import { useFileUpkeep } from '@/hooks/launch/useFileUpkeep';
 import { useFinishOpening } from '@/hooks/launch/useFinishOpening';
 import { useOpenedFiles } from '@/hooks/launch/useOpenedFiles';
@@ -9,6 +10,7 @@ export function Upkeep(): null {
   useTickingClock();
   useReminderUpkeep();
   useFileUpkeep();
+  useDraftUpkeep();
   useFinishOpening();
   useOpenedFiles();
   return null;

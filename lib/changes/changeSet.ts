@@ -1,6 +1,5 @@
 import { toInstant, type Instant } from '@/lib/basics/instants';
 import type { Records } from '@/lib/records/records';
-import { perCollection } from '@/lib/records/tree';
 import type { AnyRecord, Collection, RecordLists } from '@/lib/records/types';
 
 /** Everything that one user action changes. It is saved whole or not at all. */
@@ -45,17 +44,6 @@ export interface Change {
   id: string;
   before: AnyRecord | undefined;
   after: AnyRecord | undefined;
-}
-
-/** The set that makes exactly these changes. */
-export function asChangeSet(changes: readonly Change[]): ChangeSet {
-  const put = perCollection((): AnyRecord[] => []);
-  const remove = perCollection((): string[] => []);
-  changes.forEach(({ collection, id, after }) => {
-    if (after) put[collection].push(after);
-    else remove[collection].push(id);
-  });
-  return { kind: 'verbatim', put: put as RecordLists, remove };
 }
 
 export function reversed(changes: readonly Change[]): Change[] {

@@ -25,6 +25,17 @@ export function inverseOf(changes: readonly Change[], records: Records): ChangeS
   return { kind: 'undo', put: put as RecordLists, remove };
 }
 
+/** Takes `changes` back exactly. No record may have been edited since, though the settings may. */
+export function rewindOf(changes: readonly Change[], records: Records): ChangeSet {
+  const resolved = changes.flatMap(({ collection, id, before, after }) => {
+    const current = records.get(collection, id);
+    return collection === 'settings' && current !== after
+      ? []
+      : { collection, id, before: current, after: before };
+  });
+  return { resolved, isRewind: resolved.length === changes.length };
+}
+
 function revert(current: TreeRecord, before: TreeRecord, after: TreeRecord): TreeRecord {
   const isSame = (a: TreeRecord, b: TreeRecord, field: string): boolean =>
     fieldsOf(a)[field] === fieldsOf(b)[field] && a.editedAt?.[field] === b.editedAt?.[field];

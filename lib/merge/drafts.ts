@@ -1,4 +1,5 @@
 import { isSameData } from '@/lib/basics/isSameData';
+import { placeOf } from '@/lib/places/address';
 import { isTypedFor } from '@/lib/places/householdDrafts';
 import type { Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
@@ -40,6 +41,15 @@ export function isForForgottenAddress(draft: Draft, levels: Levels): boolean {
     );
 }
 
+/** The same, for the phone's houses that the merge does not reach. */
+function wasForgottenHere(draft: Draft, records: Records): boolean {
+  return records
+    .list('houses')
+    .some(
+      ({ id, forgottenAt = '' }) => draft.savedAt <= forgottenAt && isTypedFor(draft, placeOf(records, id)),
+    );
+}
+
 /** Text typed on this phone that loses the merge. */
 export function earlierVersions(
   match: Match,
@@ -72,7 +82,8 @@ export function restoredDrafts(drafts: readonly Draft[], levels: Levels, records
     ownerIds.size > 0 ? levels.visits.matches().filter(({ merged }) => ownerIds.has(merged.id)) : [];
   return drafts.flatMap((draft) => {
     if (records.get('drafts', draft.id)) return [];
-    if (draft.ownerId === NO_PARENT) return isForForgottenAddress(draft, levels) ? [] : draft;
+    if (draft.ownerId === NO_PARENT)
+      return isForForgottenAddress(draft, levels) || wasForgottenHere(draft, records) ? [] : draft;
     return TREE_COLLECTIONS.flatMap((collection) => {
       const own = findLocal(records, collection, draft.ownerId);
       const match =

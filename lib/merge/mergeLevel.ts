@@ -8,7 +8,7 @@ import { findLocal, matchById, matchByOthersIds } from './matching/byId';
 import { matchByName } from './matching/byName';
 import type { Level, Levels, Match } from './matching/Level';
 import type { Merging } from './request';
-import { settle } from './settle';
+import { settle, type Work } from './settle';
 import { asOthers, isNamelessMarker } from './values/asOthers';
 import { isSameCopy } from './values/ownCopies';
 import { hasSameValues } from './values/rank';
@@ -53,11 +53,8 @@ function includeCalls({ returnVisits, visits }: Levels, { records }: Merging): v
 }
 
 /** Matches and settles one collection, once those above it are done. */
-export function* mergeLevel(
-  level: Level,
-  incoming: readonly TreeRecord[],
-  { levels, deletions, merging }: { levels: Levels; deletions: Deletions; merging: Merging },
-): Steps<void> {
+export function* mergeLevel(level: Level, incoming: readonly TreeRecord[], work: Work): Steps<void> {
+  const { levels, deletions, merging } = work;
   const { collection } = level;
   const arriving: TreeRecord[] = [];
   const sifting = forEachInSteps(incoming, (record) => {
@@ -73,6 +70,6 @@ export function* mergeLevel(
     matchByOthersIds(level);
     matchByName(level, (match) => deletions.against(match) !== undefined, merging);
   }
-  const settling = forEachInSteps(level.matches(), (match) => settle(match, levels, deletions, merging));
+  const settling = forEachInSteps(level.matches(), (match) => settle(match, work));
   yield* within(0.5, 1, settling);
 }

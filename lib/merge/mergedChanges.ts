@@ -3,10 +3,9 @@ import { forEachInSteps, type Steps } from '@/lib/basics/steps';
 import type { Change } from '@/lib/changes/changeSet';
 import { NO_PARENT, type AnyRecord, type Collection, type RecordLists } from '@/lib/records/types';
 
-import type { Deletions } from './Deletions';
 import { draftsOf, earlierVersions, isForForgottenAddress, restoredDrafts, survivingDrafts } from './drafts';
-import type { Levels, Match } from './matching/Level';
-import type { Merging } from './request';
+import type { Match } from './matching/Level';
+import type { Work } from './settle';
 
 export function isUnchanged({ fate, local, merged }: Match): boolean {
   return fate === 'stays' && local.length === 1 && isSameData(local[0], merged);
@@ -16,7 +15,7 @@ export function isUnchanged({ fate, local, merged }: Match): boolean {
 export function* mergedChanges(
   changed: readonly Match[],
   { drafts = [], settings = [] }: Partial<RecordLists>,
-  { levels, deletions, merging }: { levels: Levels; deletions: Deletions; merging: Merging },
+  { levels, deletions, merging }: Work,
   newId: () => string,
 ): Steps<Change[]> {
   const { records } = merging;

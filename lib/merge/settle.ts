@@ -13,6 +13,13 @@ import { mergeOwnCopies } from './values/ownCopies';
 import { hasSameValues } from './values/rank';
 import { withImportedTextNoted } from './values/typedText';
 
+/** One merge, under way. */
+export interface Work {
+  levels: Levels;
+  deletions: Deletions;
+  merging: Merging;
+}
+
 function parentOf(level: Level, record: TreeRecord): Match | undefined {
   return level.above?.find(parentIdOf(level.collection, record));
 }
@@ -83,7 +90,7 @@ function countFutureDate(match: Match, field: string, now: Instant): void {
 }
 
 /** Works out one match's values and fate. The levels above it are already settled. */
-export function settle(match: Match, levels: Levels, deletions: Deletions, merging: Merging): void {
+export function settle(match: Match, { levels, deletions, merging }: Work): void {
   const { collection } = match;
   const { source, now } = merging;
   const level = levels[collection];

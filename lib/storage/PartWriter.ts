@@ -1,12 +1,15 @@
 import { groupBy } from '@/lib/basics/groupBy';
-import { finishGently } from '@/lib/basics/steps';
+import { finish, finishGently } from '@/lib/basics/steps';
 import type { Change } from '@/lib/changes/changeSet';
 import { COLLECTIONS, perCollection } from '@/lib/records/tree';
 import type { Collection } from '@/lib/records/types';
 import type { KeyValueStore } from '@/lib/services/keyValue';
 
+import { garbledPartsToForget } from './garbledParts';
 import { partKey, ROOT_KEY, STORAGE_VERSION, type Part, type Root } from './layout';
 import { rewriteParts, type CollectionParts } from './rewriteParts';
+
+const MANY_CHANGES = 10_000;
 
 export interface StoredState {
   /** The root as stored, to put back when a save fails. Absent if there is none worth keeping. */
@@ -37,25 +40,30 @@ export class PartWriter {
     this.leftovers = state.leftovers;
   }
 
+  get hasUnreadParts(): boolean {
+    return this.unread.length > 0;
+  }
+
   async write(changes: readonly Change[]): Promise<void> {
     const collections = { ...this.collections };
+    // Android stops timers in the background, so only a save as large as an import may pause.
+    const run = changes.length > MANY_CHANGES ? finishGently : finish;
     const entries: [string, string][] = [];
     const replacedKeys: string[] = [];
     for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
-      const rewrite = await finishGently(
-        rewriteParts(collection, collections[collection], own, () => this.next++),
-      );
+      const rewrite = await run(rewriteParts(collection, collections[collection], own, () => this.next++));
       collections[collection] = rewrite.after;
       entries.push(...rewrite.entries);
       replacedKeys.push(...rewrite.replacedKeys);
     }
 
-    await this.commit(entries, {
-      parts: perCollection((name) => collections[name].serials),
-      unread: this.unread,
-    });
+    const forgotten =
+      this.unread.length > 0 ? await garbledPartsToForget(this.store, this.unread, changes) : [];
+    const unread = this.unread.filter((key) => !forgotten.includes(key));
+    await this.commit(entries, { parts: perCollection((name) => collections[name].serials), unread });
     this.collections = collections;
-    await this.sweep(replacedKeys);
+    this.unread = unread;
+    await this.sweep(replacedKeys.concat(forgotten));
   }
 
   async erase(): Promise<void> {

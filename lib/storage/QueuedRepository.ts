@@ -2,14 +2,14 @@ import { withoutEmptied } from '@/lib/actions/otherCalls';
 import type { Instant } from '@/lib/basics/instants';
 import type { Steps } from '@/lib/basics/steps';
 import {
-  asChangeSet,
   contextOf,
   reversed,
   type Action,
+  type ActionContext,
   type Change,
   type Sources,
 } from '@/lib/changes/changeSet';
-import { inverseOf } from '@/lib/changes/inverse';
+import { inverseOf, rewindOf } from '@/lib/changes/inverse';
 import type { RecordIndex } from '@/lib/changes/RecordIndex';
 import { resolveChanges } from '@/lib/changes/resolveChanges';
 import type { ExportOptions } from '@/lib/exchange/export/scope';
@@ -48,21 +48,16 @@ export class QueuedRepository implements Repository {
   ) {}
 
   save(action: Action): Receipt {
-    const { now } = contextOf(this.sources);
-    // A second run must make the same ids, which screens and later actions may already hold.
-    const ids: string[] = [];
-    const plan = (): readonly Change[] => {
-      let used = 0;
-      const newId = (): string => (ids[used++] ??= this.sources.newId());
-      const changeSet = action(this.records, { now, newId });
-      const changes = resolveChanges(this.records, changeSet, now);
+    return this.savePlanned((context) => {
+      const changeSet = action(this.records, context);
+      const changes = resolveChanges(this.records, changeSet, context.now);
       if (changeSet.isRewind) return changes;
-      const tidied = changeSet.isMidEdit ? changes : withoutEmptied(this.records, changes, now);
-      return this.amend(this.records, tidied, now);
-    };
-    return this.enqueue(plan, async (changes) =>
-      changes.length > 0 ? this.writer.write(changes) : undefined,
-    );
+      return this.amend(
+        this.records,
+        changeSet.isMidEdit ? changes : this.tidied(changes, context),
+        context.now,
+      );
+    }, inverseOf);
   }
 
   finishOpening(): Steps<void> {
@@ -74,13 +69,10 @@ export class QueuedRepository implements Repository {
   }
 
   importTree(merge: Merge): Receipt {
-    let saved = merge.changes;
-    const receipt = this.save((records, context) => {
-      // Tidied already here, so that the undo brings an emptied house back too.
-      saved = withoutEmptied(records, currentChanges(merge, records, context), context.now);
-      return { resolved: saved };
-    });
-    return { ...receipt, undo: () => ({ ...asChangeSet(reversed(saved)), isRewind: true }) };
+    return this.savePlanned((context) => {
+      const changes = currentChanges(merge, this.records, context);
+      return this.amend(this.records, this.tidied(changes, context, { keepsStreets: true }), context.now);
+    }, rewindOf);
   }
 
   eraseAll(): Promise<void> {
@@ -112,7 +104,34 @@ export class QueuedRepository implements Repository {
     this.isClosed = true;
   }
 
-  private enqueue(plan: PendingSave['plan'], write: PendingSave['write']): Receipt {
+  /** While a part is unread, a house that looks empty may not be. */
+  private tidied(
+    changes: readonly Change[],
+    { now }: ActionContext,
+    options?: { keepsStreets: boolean },
+  ): readonly Change[] {
+    return this.writer.hasUnreadParts ? changes : withoutEmptied(this.records, changes, now, options);
+  }
+
+  private savePlanned(
+    planWith: (context: ActionContext) => readonly Change[],
+    undoOf: typeof inverseOf,
+  ): Receipt {
+    const { now } = contextOf(this.sources);
+    // A second run must make the same ids, which screens and later actions may already hold.
+    const ids: string[] = [];
+    const plan = (): readonly Change[] => {
+      let used = 0;
+      return planWith({ now, newId: () => (ids[used++] ??= this.sources.newId()) });
+    };
+    return this.enqueue(
+      plan,
+      async (changes) => (changes.length > 0 ? this.writer.write(changes) : undefined),
+      undoOf,
+    );
+  }
+
+  private enqueue(plan: PendingSave['plan'], write: PendingSave['write'], undoOf = inverseOf): Receipt {
     const changes = plan();
     let pending: PendingSave;
     const stored = new Promise<void>((resolve, reject) => {
@@ -122,7 +141,7 @@ export class QueuedRepository implements Repository {
     this.records.apply(changes);
     this.draining ??= this.drain();
     this.announceChange();
-    return { changes, stored, undo: (records) => inverseOf(pending.changes, records) };
+    return { changes, stored, undo: (records) => undoOf(pending.changes, records) };
   }
 
   private async drain(): Promise<void> {

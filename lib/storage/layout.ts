@@ -26,7 +26,7 @@ export interface Root {
   /** The serial number of the next part, so that no key is used twice. */
   next: number;
   parts: Partial<Record<Collection, readonly number[]>>;
-  /** Keys of parts that a recovery could not read. Only Erase removes them. */
+  /** Keys of parts that a recovery could not read. Only Erase, or forgetting a household in one, removes them. */
   unread: readonly string[];
 }
 

@@ -79,7 +79,7 @@ export async function readStore(store: KeyValueStore): Promise<StoreReading> {
   return { condition: 'whole', ...found, revived, unread: root.unread, leftovers };
 }
 
-async function readTexts(
+export async function readTexts(
   store: KeyValueStore,
   keys: readonly string[],
 ): ReturnType<KeyValueStore['multiGet']> {
@@ -93,7 +93,7 @@ async function readTexts(
   }
 }
 
-function parsed(text: string | null | undefined): unknown {
+export function parsed(text: string | null | undefined): unknown {
   try {
     return JSON.parse(text ?? '');
   } catch {
