@@ -43,3 +43,10 @@ test('it is not stored behind a slow save that forgets its household', async () 
   await jest.advanceTimersByTimeAsync(90_000);
   expect(await afterRestart()).toEqual([]);
 });
+
+test('it is dropped however its household came to be forgotten', async () => {
+  const { repository, ownerId, afterRestart } = await withRefusedDraft();
+  await repository.save(forgetHousehold(ownerId)).stored;
+  await jest.advanceTimersByTimeAsync(5000);
+  expect([useUnstoredDrafts.getState().drafts, await afterRestart()]).toEqual([[], []]);
+});
