@@ -22,6 +22,8 @@ const ROOMY_CELL = 96;
 const LONGEST_LINE = 12;
 /** The rows that stay in view above the chosen door when the grid opens. */
 const ROWS_ABOVE = 2;
+/** Less than a list's usual, since each row here is several doors and every tap has them all look at the records. */
+const DRAW_DISTANCE = 120;
 
 interface DoorGridProps extends Marking {
   all: readonly House[];
@@ -61,6 +63,7 @@ export function DoorGrid({ all, shown, width, ...marking }: DoorGridProps): Reac
       <RecycledList
         ref={list}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={openingRow > ROWS_ABOVE ? openingRow - ROWS_ABOVE : undefined}
         renderItem={({ item }) => (
           <GridRow doors={item} cellWidth={cellWidth} columns={columns} marking={relay} />

@@ -69,7 +69,9 @@ export function houseNoteMark(
     const owner = records.get('visits', ownerId) ?? records.get('returnVisits', ownerId);
     return houseIds.includes(owner?.houseId ?? ownerId);
   };
-  const marks = notesAmong(records.list('drafts').filter(isHere), unstored.filter(isHere)).map(markOf);
+  const stored = records.list('drafts');
+  if (!stored.some(isHere) && !unstored.some(isHere)) return undefined;
+  const marks = notesAmong(stored.filter(isHere), unstored.filter(isHere)).map(markOf);
   return marks.includes('Unsaved note') ? 'Unsaved note' : marks[0];
 }
 
