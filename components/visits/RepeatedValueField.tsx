@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FieldLabel } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
@@ -37,8 +38,9 @@ export function RepeatedValueField({
 }: RepeatedValueFieldProps): ReactNode {
   const { fontScale } = useLook();
   const fitsOneLine = useSafeWidth() / fontScale >= ONE_LINE_FROM;
-  const typed = recent.includes(value) ? '' : folded(value.trim());
-  const offered = recent.filter((each) => folded(each).includes(typed)).slice(0, MOST_CHIPS);
+  const typed = folded(value.trim());
+  const isPicked = recent.includes(value);
+  const offered = isPicked ? [] : recent.filter((each) => folded(each).includes(typed)).slice(0, MOST_CHIPS);
 
   const box = (
     <TextField
@@ -61,18 +63,23 @@ export function RepeatedValueField({
         <Chip
           key={each}
           label={each}
-          isOn={each === value}
-          accessibilityHint={`${each === value ? 'Clears' : 'Fills in'} ${rule.label}`}
-          onPress={() => onChange(each === value ? '' : each)}
+          accessibilityHint={`Fills in ${rule.label}`}
+          onPress={() => onChange(each)}
         />
       ))}
     </ScrollView>
+  );
+  const clear = isPicked && (
+    <IconButton glyph="close" label={`Clear ${rule.label}`} color="quiet" onPress={() => onChange('')} />
   );
 
   if (!fitsOneLine)
     return (
       <Column>
-        {box}
+        <Row style={styles.underLabel}>
+          <Column fill>{box}</Column>
+          {clear}
+        </Row>
         {chips}
       </Column>
     );
@@ -85,12 +92,14 @@ export function RepeatedValueField({
         {box}
       </Column>
       {chips}
+      {clear}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
+  underLabel: { alignItems: 'flex-end' },
   label: { minHeight: TOUCH_TARGET },
   besideChips: { width: '30%' },
   alone: { flex: 1 },

@@ -77,6 +77,9 @@ test('a call shows its own person’s last note, offers recent values and renews
     ],
   });
   await app.tap('Log call', 'Conversation', 'Rev 21:4');
+  await app.tap('Clear Scripture');
+  await expect(app.field('Scripture')).toHaveValue('');
+  await app.tap('Rev 21:4');
   await expect(app.text(/^H.. words/)).toHaveText('His words');
 
   const notes = app.field('Conversation notes');
