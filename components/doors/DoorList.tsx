@@ -91,6 +91,7 @@ export function DoorList({
         keyExtractor={({ id }) => id}
         getItemType={(item) => (isStreet(item) ? 'street' : isBuilding(item) ? 'building' : 'house')}
         initialScrollIndex={startIndex > 0 ? startIndex : undefined}
+        contentContainerStyle={{ paddingBottom: toastRoom }}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => {
           const top = nativeEvent.contentOffset.y > 0 ? list.current?.getFirstVisibleIndex() : undefined;

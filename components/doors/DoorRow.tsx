@@ -72,6 +72,7 @@ export const DoorRow = memo(function DoorRow({
   const { summary, timesTried } = door;
   const label = houseLabel(house);
   const title = fitsOnTile(number) ? unit && `Unit ${unit}` : label;
+  const tile = fitsOnTile(number) ? number : (unit ?? number);
   const isSelecting = isSelected !== undefined;
   const select = (): void => onSelect([house]);
   const behaviour = isSelecting
@@ -86,7 +87,7 @@ export const DoorRow = memo(function DoorRow({
         style={styles.door}
         {...behaviour}
       >
-        <NumberTile number={number} glyph={unit ? 'flats' : 'house'} tone={STATUS_TONES[summary.status]} />
+        <NumberTile number={tile} glyph={unit ? 'flats' : 'house'} tone={STATUS_TONES[summary.status]} />
         <Column fill>
           {title && (
             <Text size="small" weight="semibold" style={styles.title}>

@@ -25,9 +25,12 @@ const longestWord = (label: string): number => Math.max(...label.split(' ').map(
 export function SelectBar({ selection }: { selection: Selection }): ReactNode {
   const { houses, hasAll, span, toggle, toggleAll, end } = selection;
   const styles = useStyles();
-  const { log, remove } = useSelectedDoors(selection);
+  const { campaignStartedAt, log, remove } = useSelectedDoors(selection);
   const chooseOutcome = (): void =>
-    openSheet({ title: `Log ${counted(houses.length, 'door')}`, content: <SharedVisitSheet onLog={log} /> });
+    openSheet({
+      title: `Log ${counted(houses.length, 'door')}`,
+      content: <SharedVisitSheet campaignStartedAt={campaignStartedAt} onLog={log} />,
+    });
 
   const action = (label: string, glyph: Glyph, color: ColorName, onPress: () => unknown): ReactNode => (
     <Touchable

@@ -18,11 +18,20 @@ const VISITS: readonly SharedVisit[] = [
   { outcome: 'do_not_call' },
 ];
 
+interface SharedVisitSheetProps {
+  campaignStartedAt: Instant;
+  onLog: (visit: SharedVisit) => unknown;
+}
+
 /** One outcome at one time, for all the selected doors. */
-export function SharedVisitSheet({ onLog }: { onLog: (visit: SharedVisit) => unknown }): ReactNode {
+export function SharedVisitSheet({ campaignStartedAt, onLog }: SharedVisitSheetProps): ReactNode {
   const now = useNow();
   const [at, setAt] = useState<Instant>();
   const problem = visitProblems({ at }, now).at;
+  const hint =
+    at && at < campaignStartedAt
+      ? 'This is before the campaign began, so it will not count in it.'
+      : undefined;
   const outcomes = VISITS.map((visit) => ({
     ...OUTCOME_LOOKS[visit.outcome],
     ...(visit.byLetter && ({ glyph: 'letter' } as const)),
@@ -32,7 +41,7 @@ export function SharedVisitSheet({ onLog }: { onLog: (visit: SharedVisit) => unk
 
   return (
     <>
-      <DateField label="Date and time" value={at ?? now} onChange={setAt} error={problem} />
+      <DateField label="Date and time" value={at ?? now} onChange={setAt} error={problem} hint={hint} />
       {!problem && <Menu items={outcomes} />}
     </>
   );

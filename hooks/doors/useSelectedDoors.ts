@@ -1,14 +1,19 @@
 import { useServices } from '@/hooks/phone/useServices';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
 import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
+import { useRecords } from '@/hooks/records/useRecords';
 import { useSave } from '@/hooks/records/useSave';
 import { logAtEach, type SharedVisit } from '@/lib/actions/doors';
+import type { Instant } from '@/lib/basics/instants';
+import { campaignOf } from '@/lib/doors/walkMemory';
 import { whatHappened } from '@/lib/format/doorWords';
 import { counted, countedRecords } from '@/lib/format/words';
 
 import type { Selection } from './useSelection';
 
 interface SelectedDoors {
+  /** Empty while nothing is selected. */
+  campaignStartedAt: Instant;
   log: (visit: SharedVisit) => Promise<void>;
   remove: () => Promise<void>;
 }
@@ -21,8 +26,13 @@ export function useSelectedDoors({ houses, toggle, end }: Selection): SelectedDo
   const { beforeSettingAt } = useFlagQuestions();
   const ids = houses.map(({ id }) => id);
   const doors = counted(ids.length, 'door');
+  const [first] = houses;
+  const campaignStartedAt = useRecords((records) =>
+    first && records.get('streets', first.streetId) ? campaignOf(records, first.streetId) : '',
+  );
 
   return {
+    campaignStartedAt,
     async log(visit) {
       const choices = visit.outcome === 'do_not_call' ? await beforeSettingAt(doors, ids) : {};
       if (!choices) return;

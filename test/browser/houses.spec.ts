@@ -1,4 +1,6 @@
-import { aVisit, elmStreet } from '@/test/support/fixtures';
+import { orderedStreets } from '@/lib/places/order';
+import { NO_ADDRESS, OTHER_CALLS, placeholderNumber } from '@/lib/places/otherCalls';
+import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 
 import { expect, test } from './app';
 
@@ -71,4 +73,16 @@ test('Show all unfolds one visit, and still only that one after scrolling', asyn
   await expect(app.text(/End [1-9]\d*\.$/)).toHaveCount(0);
   await scrollTo(0, -900);
   await expect(app.text(/End \d+\.$/)).toHaveText(/End 0\.$/);
+});
+
+test('the street of people with no address offers no way to add houses', async ({ app }) => {
+  const records = { ...elmStreet(1), returnVisits: [aPerson('h1')] };
+  records.territories[0].name = OTHER_CALLS;
+  records.streets[0].name = NO_ADDRESS;
+  records.houses[0].number = placeholderNumber('h1');
+  await app.open('/street/elm', records);
+  await expect(app.door(NO_ADDRESS)).toBeVisible();
+  await expect(app.control(/^Add /)).toHaveCount(0);
+  await app.tap('Street options');
+  await expect(app.control(/^Add /)).toHaveText(['Add a note']);
 });

@@ -1,10 +1,11 @@
-import { elmStreet } from '@/test/support/fixtures';
+import { aPerson, elmStreet } from '@/test/support/fixtures';
 
 import { expect, test } from './app';
 
 function withDoNotCall(houseCount: number) {
   const records = elmStreet(houseCount);
   records.houses[2].doNotCall = true;
+  records.territories[0].campaignStartedAt = '2026-12-01T00:00:00.000Z';
   return records;
 }
 
@@ -33,6 +34,8 @@ test('all shown can be logged at an earlier time, shared and deleted, but never 
   await app.tap(/^Walking order/, 'Odd', 'Done', 'Street options', 'Select', 'All shown', 'Log outcome');
   await app.fill({ 'Date and time': '2027-01-08T09:00' });
   await expect(app.dialog).toContainText('A visit cannot be in the future');
+  await app.fill({ 'Date and time': '2025-06-01T09:00' });
+  await expect(app.dialog).toContainText('before the campaign began');
   await app.fill({ 'Date and time': '2027-01-02T15:40' });
   await app.tap('Not at home');
   await expect
@@ -44,4 +47,14 @@ test('all shown can be logged at an earlier time, shared and deleted, but never 
   await app.tap('Close', 'Delete', 'Delete');
   await expect.poll(() => app.doorLabels()).toEqual(['3']);
   await expect.poll(() => app.storedCount('houses')).toBe(4);
+});
+
+test('marking several doors do not call asks about the people called on there', async ({ app }) => {
+  await app.open('/street/elm', { ...elmStreet(3), returnVisits: [aPerson('h2', { personLabel: 'Tom' })] });
+  await app.tap('Street options', 'Select', 'All shown', 'Log outcome', 'Do not call');
+  await expect(app.text(/You also call on “Tom”/)).toBeVisible();
+  await app.tap('Mark and close return visit');
+  await expect
+    .poll(async () => (await app.stored()).list('returnVisits'))
+    .toMatchObject([{ state: 'closed' }]);
 });
