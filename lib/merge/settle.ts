@@ -25,9 +25,14 @@ function parentOf(level: Level, record: TreeRecord): Match | undefined {
 }
 
 /** A copy under its parent's merged id, and without what has been forgotten. */
-export function comparable(level: Level, match: Match, copy: TreeRecord): TreeRecord {
+export function comparable(
+  level: Level,
+  match: Match,
+  copy: TreeRecord,
+  parent = parentOf(level, copy),
+): TreeRecord {
   const field = PARENT_FIELD[level.collection];
-  const parentId = parentOf(level, copy)?.merged.id;
+  const parentId = parent?.merged.id;
   const placed =
     field && parentId && fieldsOf(copy)[field] !== parentId ? { ...copy, [field]: parentId } : copy;
   return level.collection === 'houses' ? withoutForgotten(match as Match<House>, placed as House) : placed;
@@ -36,12 +41,13 @@ export function comparable(level: Level, match: Match, copy: TreeRecord): TreeRe
 function mergeValues(level: Level, match: Match, merging: Merging): void {
   let index = 0;
   for (const original of copiesOf(match)) {
-    const copy = comparable(level, match, original);
+    match.parent = parentOf(level, original);
+    const copy = comparable(level, match, original, match.parent);
     if (index === 0) match.merged = copy;
     else if (merging.source !== 'others') match.merged = mergeOwnCopies(level.collection, match.merged, copy);
     if (index++ >= match.local.length && merging.source === 'others') addOthersCopy(match, copy, merging);
   }
-  match.parent = parentOf(level, match.merged);
+  if (index > 1) match.parent = parentOf(level, match.merged);
 }
 
 /** A move into a place that the other side deleted is taken back, so that the record is not lost with it. */

@@ -53,10 +53,12 @@ export function copier<C extends TreeCollection>(
 ): (record: RecordOf[C]) => RecordOf[C] {
   const travels = (reach: Reach): boolean => REACHES.indexOf(reach) <= REACHES.indexOf(furthest);
   const fields = Object.entries<Field>(FIELDS[collection]);
-  const taken = [
-    ...Object.entries(BOOKKEEPING_REACH).flatMap(([name, reach]) => (travels(reach) ? name : [])),
-    ...fields.flatMap(([name, { reach }]) => (travels(reach) ? name : [])),
+  const reaches = [
+    ...Object.entries(BOOKKEEPING_REACH),
+    ...fields.map(([name, { reach }]) => [name, reach] as const),
   ];
+  const taken = reaches.flatMap(([name, reach]) => (travels(reach) ? name : []));
+  const withheld = reaches.flatMap(([name, reach]) => (travels(reach) ? [] : name));
   const blanks = fields.filter(([, { reach, optional }]) => !travels(reach) && !optional);
   const timesTaken = (times: Times): Times | undefined => {
     const kept = Object.entries(times).filter(([name]) => taken.includes(name));
@@ -65,6 +67,12 @@ export function copier<C extends TreeCollection>(
 
   return (record) => {
     const values = fieldsOf(record);
+    // Most records go whole when notes are on.
+    if (
+      furthest !== 'shared' &&
+      withheld.every((name) => values[name] === undefined && !record.editedAt?.[name])
+    )
+      return record;
     const copy: Record<string, unknown> = {};
     for (const name of taken) if (values[name] !== undefined) copy[name] = values[name];
     for (const [name, field] of blanks) copy[name] = blankOf(field);

@@ -43,13 +43,20 @@ function describeTally(tally: Tally): string {
 /** A line for each new territory, and for each street that changes in another. */
 export function* summaryOf(outcome: Outcome): Steps<string[]> {
   const tallies = new Map<Street | Territory, Tally>();
+  let last: { parent: Match | undefined; tally: Tally } | undefined;
+  const tallyFor = ({ parent, merged }: Match): Tally => {
+    // Siblings come one after another.
+    if (parent && last?.parent === parent) return last.tally;
+    const heading = headingOf(outcome, merged);
+    const tally = tallies.get(heading) ?? { new: perCollection(() => 0), updated: perCollection(() => 0) };
+    tallies.set(heading, tally);
+    last = { parent, tally };
+    return tally;
+  };
   yield* forEachInSteps(outcome.notable, (match) => {
     const isNew = match.local.length === 0;
     if (match.fate !== 'stays' || (!isNew && !isUpdated(outcome, match))) return;
-    const heading = headingOf(outcome, match.merged);
-    if (!tallies.has(heading))
-      tallies.set(heading, { new: perCollection(() => 0), updated: perCollection(() => 0) });
-    (tallies.get(heading) as Tally)[isNew ? 'new' : 'updated'][match.collection] += 1;
+    tallyFor(match)[isNew ? 'new' : 'updated'][match.collection] += 1;
   });
 
   return [...groupBy([...tallies], ([heading]) => headingOf(outcome, heading))].flatMap(
