@@ -47,7 +47,7 @@ test('failed saves show newest first beneath every button, and go with a good re
   expect((await banner.boundingBox())!.y).toBeGreaterThanOrEqual(save.y + save.height);
 
   await app.flip('Fail writes');
-  await app.fill({ 'Conversation notes': 'Short' });
+  await expect.poll(() => app.storedCount('drafts')).toBe(1);
   await expect(app.text(/kept only while/)).toHaveCount(0);
   await app.tap('Back', 'Not at home, 6');
   await expect(failures.first()).toHaveText('Not saved: 5 Elm Street: not at home');
