@@ -59,7 +59,7 @@ export function ListPane(props: Omit<PeopleListProps, 'list'>): ReactNode {
         )}
       </TabTopBar>
       {query?.trim() ? (
-        <SearchResults query={query} first="people" />
+        <SearchResults query={query} first="people" onOpenPerson={props.onOpen} />
       ) : (
         <PeopleList key={[segment, onlyStudies, territory?.id].join()} list={list} {...props} />
       )}

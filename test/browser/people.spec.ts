@@ -144,3 +144,13 @@ test('nothing is offered that cannot work: a filter with no use, or a reminder w
   await expect(app.control('Reschedule')).toBeVisible();
   await expect(app.text(/^Reminder: /)).toHaveCount(0);
 });
+
+test('on a tablet, someone found by search opens beside the results', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.open('/return-visits', tomsStreet());
+  await app.tap('Search');
+  await app.fill({ 'Search return visits': 'tom' });
+  await app.tap(/^Tom/);
+  await expect(app.control('Log call')).toBeVisible();
+  await expect(app.part('result')).toBeVisible();
+});
