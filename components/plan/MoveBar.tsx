@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ButtonBar } from '@/components/layout/ButtonBar';
-import { missedReminder } from '@/components/schedule/missedReminder';
 import { Text } from '@/components/ui/Text';
 import { useRepository } from '@/hooks/records/useRepository';
 import { useSave } from '@/hooks/records/useSave';
@@ -11,6 +10,7 @@ import { formatWeekdayDate } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
 import { startOf } from '@/lib/plan/days';
 import { mustGet } from '@/lib/records/records';
+import { missedReminder } from '@/lib/reminders/words';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 
 import { MoveSheet } from './MoveSheet';

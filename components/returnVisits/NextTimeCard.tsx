@@ -13,10 +13,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useNow } from '@/hooks/clock/useClock';
 import { goTo } from '@/hooks/navigation/go';
-import type { Instant } from '@/lib/basics/instants';
-import { LEAD_LABELS } from '@/lib/format/words';
 import type { ReturnVisit, Visit } from '@/lib/records/types';
-import { reminderTime } from '@/lib/reminders/wanted';
+import { describeReminder } from '@/lib/reminders/words';
 import { wasRefused } from '@/lib/returnVisits/contact';
 import { dueStateOf } from '@/lib/returnVisits/due';
 import { ownDates } from '@/lib/returnVisits/nextDate';
@@ -25,15 +23,6 @@ import { themedStyles } from '@/lib/theme/themedStyles';
 
 /** A longer one is a note, and is set like one. */
 const LONGEST_HEADLINE = 60;
-
-function describeReminder(person: ReturnVisit, now: Instant): string | undefined {
-  const at = dueStateOf(person, now) === 'upcoming' ? reminderTime(person) : undefined;
-  if (!at) return undefined;
-  const lead = LEAD_LABELS[person.reminderLeadMin].toLowerCase();
-  if (at > now) return `Reminder: ${lead}`;
-  const bookedAt = person.editedAt?.nextVisitAt ?? person.createdAt;
-  return at > bookedAt ? `The reminder was ${lead}` : 'No reminder: it was too soon';
-}
 
 interface NextTimeCardProps {
   person: ReturnVisit;

@@ -9,13 +9,13 @@ import type { Instant } from '@/lib/basics/instants';
 import { formatDateTime, formatTime } from '@/lib/format/dates';
 import { describeTurn } from '@/lib/format/people';
 import type { ReturnVisit } from '@/lib/records/types';
+import { missedReminder } from '@/lib/reminders/words';
 import { ownDates } from '@/lib/returnVisits/nextDate';
 import { QUICK_DATES, quickDate } from '@/lib/returnVisits/quickDates';
 import { appointmentOf, repeatOf } from '@/lib/returnVisits/repeat';
 import { closeSheet } from '@/lib/stores/overlay.store';
 
 import { DateTile, type DateTileProps } from './DateTile';
-import { missedReminder } from './missedReminder';
 import { ownDateTiles } from './ownDateTiles';
 
 interface NextDateSheetProps {

@@ -14,10 +14,10 @@ import { describeTurn, REPEAT_LABELS } from '@/lib/format/people';
 import { LEAD_LABELS } from '@/lib/format/words';
 import type { ReturnVisit } from '@/lib/records/types';
 import { reminderTime, type ReminderChoice } from '@/lib/reminders/wanted';
+import { missedReminder } from '@/lib/reminders/words';
 import { quickDate } from '@/lib/returnVisits/quickDates';
 import { turnOnceEdited } from '@/lib/returnVisits/repeat';
 
-import { missedReminder } from './missedReminder';
 import { QuickDateChips } from './QuickDateChips';
 import { RemindersOffNotice } from './RemindersOffNotice';
 

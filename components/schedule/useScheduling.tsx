@@ -5,12 +5,12 @@ import { currentInstant, type Instant } from '@/lib/basics/instants';
 import { addressOf } from '@/lib/places/address';
 import { callsOn } from '@/lib/places/order';
 import type { ReturnVisit } from '@/lib/records/types';
+import { missedReminder } from '@/lib/reminders/words';
 import { wasRefused } from '@/lib/returnVisits/contact';
 import { awaitsNextDate } from '@/lib/returnVisits/nextDate';
 import type { Receipt } from '@/lib/storage/repository';
 import { openSheet } from '@/lib/stores/overlay.store';
 
-import { missedReminder } from './missedReminder';
 import { NextDateSheet } from './NextDateSheet';
 
 interface Scheduling {

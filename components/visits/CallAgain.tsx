@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { missedReminder } from '@/components/schedule/missedReminder';
 import { QuickDateChips } from '@/components/schedule/QuickDateChips';
 import { RemindersOffNotice } from '@/components/schedule/RemindersOffNotice';
 import { Chip } from '@/components/ui/Chip';
@@ -16,6 +15,7 @@ import { useRecords } from '@/hooks/records/useRecords';
 import type { VisitValues } from '@/hooks/visits/useVisitForm';
 import { FIELDS } from '@/lib/records/fields/table';
 import { settingsOf } from '@/lib/records/settings';
+import { missedReminder } from '@/lib/reminders/words';
 import { quickDate } from '@/lib/returnVisits/quickDates';
 import { themedStyles } from '@/lib/theme/themedStyles';
 

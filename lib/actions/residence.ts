@@ -13,7 +13,7 @@ import { blankTerritory } from '@/lib/records/blanks';
 import { FIELDS } from '@/lib/records/fields/table';
 import { refuseIfAny, textProblem, type FieldProblems } from '@/lib/records/limits';
 import { MissingRecordError, mustGet } from '@/lib/records/records';
-import type { Coordinates, House, ReturnVisit } from '@/lib/records/types';
+import type { House, ReturnVisit } from '@/lib/records/types';
 
 import { editHouse, newHouses } from './houses';
 import { newStreet } from './streets';
