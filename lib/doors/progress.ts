@@ -1,5 +1,4 @@
-import { latestOf, type Instant } from '@/lib/basics/instants';
-import { sortedBy } from '@/lib/basics/text';
+import type { Instant } from '@/lib/basics/instants';
 import { isOtherCalls } from '@/lib/places/otherCalls';
 import { subtreeOf } from '@/lib/records/descendants';
 import { momentOf } from '@/lib/records/futureDates';
@@ -82,28 +81,28 @@ export function percentVisited({ visited, houses }: Pick<Progress, 'visited' | '
   return Math.min(99, Math.max(1, Math.round((visited / houses) * 100)));
 }
 
-const latestOnStreet = cachedById((records, streetId) => {
-  let latest = '';
-  for (const house of records.childrenOf('houses', streetId))
-    for (const { at } of records.childrenOf('visits', house.id)) if (at > latest) latest = at;
-  return latest;
+const lastOwnOnStreet = cachedById((records, streetId): Visit | null => {
+  let last: Visit | undefined;
+  let since = '';
+  for (const { id } of records.childrenOf('houses', streetId)) {
+    for (const visit of records.childrenOf('visits', id)) {
+      // Its time alone rules out nearly every visit, and a launch waits for this.
+      if (visit.at < since || visit.fromOthers || isFollowUp(visit, records.childrenOf('returnVisits', id)))
+        continue;
+      last = newerVisit(visit, last);
+      since = momentOf(last ?? visit);
+    }
+  }
+  return last ?? null;
 });
 
-/** Where work stopped, among the territories that are being worked. */
+/** Where the user's own work stopped, among the territories that are being worked. */
 export function lastWorkedVisit(records: Records): Visit | undefined {
-  const inUse = records
-    .list('territories')
-    .filter((territory) => !territory.archived && !isOtherCalls(territory))
-    .map(({ id }) => ({
-      id,
-      latest:
-        latestOf(records.childrenOf('streets', id).map((street) => latestOnStreet(records, street.id))) ?? '',
-    }));
   let newest: Visit | undefined;
-  // Times alone rule out most territories, so a launch need not work out every house's status.
-  for (const { id, latest } of sortedBy(inUse, (territory) => territory.latest).reverse()) {
-    if (newest && latest < momentOf(newest)) break;
-    newest = newerVisit(territoryProgress(records, id).lastWorked, newest);
+  for (const territory of records.list('territories')) {
+    if (territory.archived || isOtherCalls(territory)) continue;
+    for (const { id } of records.childrenOf('streets', territory.id))
+      newest = newerVisit(lastOwnOnStreet(records, id) ?? undefined, newest);
   }
   return newest;
 }

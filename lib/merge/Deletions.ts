@@ -1,7 +1,9 @@
+import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
 import { EPOCH, latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { everyIdOf, idsOf, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
 import type { Deletion, House, Visit } from '@/lib/records/types';
 
+import { findLocal } from './matching/byId';
 import { copiesOf, type Level, type Levels, type Match } from './matching/Level';
 import { choiceKey, type Merging } from './request';
 
@@ -23,6 +25,11 @@ function deletionOf(
   const last = aliases ? aliases.map(find).reduce(laterOf, find(record.id)) : find(record.id);
   return last && (last.forgotten || (last.at ?? EPOCH) >= (record.keptAt ?? EPOCH)) ? last : undefined;
 }
+
+const stayingIds = cachedByIdentity(
+  (level: Level) =>
+    new Set(level.matches().flatMap(({ fate, merged }) => (fate === 'stays' ? idsOf(merged) : []))),
+);
 
 /** What each side has deleted, and what that means for a match. */
 export class Deletions {
@@ -110,10 +117,13 @@ export class Deletions {
     const at = deletionOf(merged, this.there)?.at ?? strictlyAfter(merged.keptAt, now);
     const { forgottenAt } = merged as Partial<House>;
     // Someone else's id for this place may also be that of another, which stays.
-    const stays = (id: string): unknown =>
-      level.find(id) ? level.find(id)?.fate === 'stays' : records.get(collection, id);
-    return everyIdOf(merged)
-      .filter((id) => !stays(id))
+    const stays = (id: string): boolean => {
+      const own = findLocal(records, collection, id);
+      if (own && !level.find(own.id)) return true;
+      return stayingIds(level).has(id);
+    };
+    return idsOf(merged)
+      .concat(merged.othersIds?.filter((id) => !stays(id)) ?? [])
       .map((id) => (fate === 'deleted' ? { id, at, forgottenAt } : { id, at, forgotten: true }));
   }
 }

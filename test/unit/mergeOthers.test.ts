@@ -4,6 +4,7 @@ import { addHouses, editHouse } from '@/lib/actions/houses';
 import { addReturnVisit, closeReturnVisit, editReturnVisit } from '@/lib/actions/returnVisits';
 import { saveTerritory, setArchived, startCampaign } from '@/lib/actions/territories';
 import { logVisit } from '@/lib/actions/visits';
+import { lastWorkedVisit } from '@/lib/doors/progress';
 import { houseSummary } from '@/lib/doors/status';
 import { Device, twoDevices } from '@/test/support/devices';
 import { treeOf } from '@/test/support/exchange';
@@ -158,6 +159,14 @@ describe('do-not-calls', () => {
     await a.import(b.file('no_notes'));
     expect(a.houses('6')).toMatchObject([{ doNotCall: true }]);
   });
+});
+
+test('a partner’s later doors do not move Continue', async () => {
+  const [a, b] = await twoDevices();
+  a.do(logVisit('h3', { outcome: 'not_at_home' }));
+  b.do(logVisit('h8', { outcome: 'not_at_home' }));
+  await a.import(b.file('no_notes'));
+  expect(lastWorkedVisit(a.records)?.houseId).toBe('h3');
 });
 
 test('their deletions delete nothing of mine', async () => {
