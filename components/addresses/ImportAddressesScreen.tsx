@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { NothingHere } from '@/components/navigation/NothingHere';
+import { Text } from '@/components/ui/Text';
 import { useListImport } from '@/hooks/addresses/useListImport';
 import type { ListFile } from '@/lib/addresses/source';
 import { dropListFile, useAddressesStore } from '@/lib/stores/addresses.store';
@@ -20,6 +21,11 @@ function FilePreview({ file }: { file: ListFile }): ReactNode {
       buttons={[{ label: 'Import records', onPress: list.accept }]}
     >
       <Refused reason={list.refusal ?? list.problems.doors} refusals={list.refusals} />
+      {file.isWorkbook && (
+        <Text size="small" color="secondary">
+          Colours, strike-through and comments are not read. If any marks a do-not-call, mark it yourself.
+        </Text>
+      )}
       <ListPreviewBody list={list} />
     </FormScreen>
   );

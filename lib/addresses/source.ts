@@ -2,6 +2,7 @@ import type { Table } from './table/findTable';
 
 export interface ListFile {
   fileName: string;
+  isWorkbook?: boolean;
   tables: readonly Table[];
 }
 

@@ -30,10 +30,7 @@ function whyUnreadable(name: string, start: string): string {
 
 type Incoming = Pick<IncomingFile, 'name' | 'size' | 'bytes'>;
 
-async function sheetsOf(file: Incoming, text: string | undefined, pause?: Pause): Promise<Sheet[]> {
-  if (text !== undefined && !text.includes('\0') && !text.startsWith('%PDF')) {
-    return [{ name: '', rows: readDelimited(text) }];
-  }
+async function sheetsOf(file: Incoming, pause?: Pause): Promise<Sheet[]> {
   const bytes = await file.bytes();
   const start = String.fromCharCode(...bytes.subarray(0, 4));
   if (start.startsWith(ZIP_START)) return readWorkbook(bytes, pause);
@@ -47,7 +44,8 @@ export async function readListFile(
   pause?: Pause,
 ): Promise<ListFile> {
   checkUnpackedSize(file.size);
-  const tables = tablesOf(await sheetsOf(file, text, pause));
+  const isText = text !== undefined && !text.includes('\0') && !text.startsWith('%PDF');
+  const tables = tablesOf(isText ? [{ name: '', rows: readDelimited(text) }] : await sheetsOf(file, pause));
   if (tables.length === 0) throw new FileError(`The file has no rows of addresses. ${WHAT_TO_PICK}`);
-  return { fileName: file.name, tables };
+  return { fileName: file.name, isWorkbook: !isText, tables };
 }
