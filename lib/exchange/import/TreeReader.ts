@@ -24,7 +24,8 @@ function peek(entry: unknown, field: string): string {
 /** Checks a file's nested entries and flattens them into records. Nesting says whose child each is. */
 export class TreeReader {
   readonly lists = emptyTreeLists();
-  private readonly ids = new Set<string>();
+  private readonly ids: string[] = [];
+  private readonly places: string[] = [];
 
   *readTerritory(entry: unknown, index: number): Steps<void> {
     const place = peek(entry, 'name') || `Territory ${index + 1}`;
@@ -46,6 +47,16 @@ export class TreeReader {
         forEachInSteps(houses, (house) => this.readHouse(house, street.id, time++, streetPlace)),
       );
     }
+  }
+
+  /** By sorting, since a set's entries would leave holes all over Hermes's heap: see docs/performance.md. */
+  refuseRepeatedIds(): void {
+    const repeated = this.ids
+      .slice()
+      .sort()
+      .find((id, index, sorted) => id === sorted[index + 1]);
+    if (repeated)
+      refuse(this.places[this.ids.lastIndexOf(repeated)] ?? '', `repeated id '${excerpt(repeated)}'`);
   }
 
   private readHouse(entry: unknown, streetId: string, fallbackTime: number, streetPlace: string): void {
@@ -75,8 +86,8 @@ export class TreeReader {
 
   private add<C extends TreeCollection>(collection: C, entry: unknown, place: string): RecordOf[C] {
     const record = READERS[collection](entry, place);
-    if (this.ids.has(record.id)) refuse(place, `repeated id '${excerpt(record.id)}'`);
-    this.ids.add(record.id);
+    this.ids.push(record.id);
+    this.places.push(place);
     this.lists[collection].push(record);
     return record;
   }

@@ -97,6 +97,8 @@ export function* readFile(text: string | undefined): Steps<CheckedFile> {
       reader.readTerritory(entry, index),
     );
   }
+  yield 1;
+  reader.refuseRepeatedIds();
   return {
     exportedAt,
     notesIncluded,
