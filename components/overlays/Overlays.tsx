@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,7 @@ import { ToastHost } from './ToastHost';
 /** Draws sheets and dialogs as plain views, since iOS will not open one native modal while another closes. */
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useLook();
-  const { sheet, dialog, progress, shieldAt } = useOverlayStore();
+  const { sheet, dialog, progress } = useOverlayStore(useShallow(({ shieldAt, ...shown }) => shown));
   const problems = useProblemsStore((state) => state.problems);
   const hasBanner = problems.length > 0;
   const insets = useSafeAreaInsets();
@@ -44,7 +45,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
         </Column>
       </SafeAreaInsetsContext>
       {hasBanner && <ProblemBanner problems={problems} />}
-      {shieldAt && <TapShield at={shieldAt} />}
+      <TapShield />
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
-import { noteTap, type Point } from '@/lib/stores/overlay.store';
+import { noteTap, useOverlayStore } from '@/lib/stores/overlay.store';
 
 /** Notes where each touch begins, without taking it. */
 export function watchTap({ nativeEvent }: GestureResponderEvent): false {
@@ -11,7 +11,9 @@ export function watchTap({ nativeEvent }: GestureResponderEvent): false {
 }
 
 /** Covers only the spot just tapped, so a quick, deliberate tap elsewhere still counts. */
-export function TapShield({ at }: { at: Point }): ReactNode {
+export function TapShield(): ReactNode {
+  const at = useOverlayStore(({ shieldAt }) => shieldAt);
+  if (!at) return null;
   return (
     <View
       testID="tap-shield"
