@@ -52,8 +52,10 @@ export class Deletions {
   }
 
   /** A side that holds a record has not deleted it, whatever it did to a place since joined to it. */
-  against({ local, incoming, merged }: Match): Deletion | undefined {
-    const aliases = this.merging.source === 'others' ? merged.othersIds : merged.formerIds;
+  against({ local, incoming, merged }: Match, level: Level): Deletion | undefined {
+    // An id that the file also holds as a place of its own speaks only for that place.
+    const aliases =
+      this.merging.source === 'others' ? merged.othersIds?.filter((id) => !level.find(id)) : merged.formerIds;
     if (local.length === 0) return deletionOf(merged, this.here, aliases);
     return incoming.length === 0 ? deletionOf(merged, this.there) : undefined;
   }
@@ -75,11 +77,11 @@ export class Deletions {
   }
 
   /** Sets the match's fate, once its parent's is known. */
-  decide(match: Match): void {
+  decide(match: Match, level: Level): void {
     if (this.hasNone) return;
     const { local, merged, parent } = match;
     const { chosen, deletes, now } = this.merging;
-    const deletion = this.against(match);
+    const deletion = this.against(match, level);
     const here = deletion ?? deletionOf(merged, this.here);
     const there = deletionOf(merged, this.there);
     if (!here && !there && !parent?.deletedWith) return;

@@ -68,7 +68,7 @@ export function* mergeLevel(level: Level, incoming: readonly TreeRecord[], work:
   yield* within(0.2, 0.5, matchById(level, arriving, merging));
   if (isPlaceCollection(collection)) {
     matchByOthersIds(level);
-    matchByName(level, (match) => deletions.against(match) !== undefined, merging);
+    matchByName(level, (match) => deletions.against(match, level) !== undefined, merging);
   }
   const settling = forEachInSteps(level.matches(), (match) => settle(match, work));
   yield* within(0.5, 1, settling);

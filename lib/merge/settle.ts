@@ -105,7 +105,7 @@ export function settle(match: Match, { levels, deletions, merging }: Work): void
   const isForgottenCall = collection === 'visits' && deletions.forgetsCall(match.merged as Visit);
   if (collection === 'visits') followPerson(match as Match<Visit>, levels, merging);
   if (match.parent && match.parent.fate !== 'stays') avoidDeletedParent(level, match, now);
-  deletions.decide(match);
+  deletions.decide(match, level);
 
   const callOn = (match.merged as Partial<Visit>).returnVisitId;
   if (isForgottenCall || (predatesForgetting(match) && !(callOn && levels.returnVisits.find(callOn))))
