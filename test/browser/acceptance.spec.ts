@@ -19,6 +19,8 @@ test('2. Create a territory', async ({ app, page }) => {
   await app.fill({ Name: 'North 4' });
   await app.tap('Save');
   await expect(app.control(/^North 4/)).toContainText('0 streets');
+  // After going back, the browser's address follows a moment behind the screen.
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(app.control(/^North 4/)).toContainText('0 streets');
 });

@@ -17,5 +17,6 @@ export async function loseSecrets({ page }: App) {
     for (const key of Object.keys(localStorage))
       if (key.startsWith('doorbook-secret-')) localStorage.removeItem(key);
   });
+  await page.waitForURL('/settings');
   await page.reload();
 }
