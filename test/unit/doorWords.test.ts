@@ -26,7 +26,10 @@ test.each<[Partial<Visit> | undefined, string]>([
   [{ outcome: 'not_interested' }, `Not interested · ${formatTime(EARLIER)}`],
   [{ outcome: 'literature_left', at: LAST_MONDAY }, `Literature left · ${formatDate(LAST_MONDAY, NOW)}`],
   [{ outcome: 'literature_left', byLetter: true }, `Letter sent · ${formatTime(EARLIER)}`],
-  [{ outcome: 'conversation', at: LAST_CAMPAIGN }, `Last campaign: ${formatDate(LAST_CAMPAIGN, LAST_CAMPAIGN)}`],
+  [
+    { outcome: 'conversation', at: LAST_CAMPAIGN },
+    `Last campaign: ${formatDate(LAST_CAMPAIGN, LAST_CAMPAIGN)}`,
+  ],
 ])('after %j a row says "%s"', (visit, line) => {
   expect(lineFor(visit)).toBe(line);
 });
