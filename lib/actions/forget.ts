@@ -4,15 +4,13 @@ import type { Action, Change } from '@/lib/changes/changeSet';
 import { withTimes } from '@/lib/changes/stamp';
 import { draftTestFor } from '@/lib/places/householdDrafts';
 import { subtreeOf } from '@/lib/records/descendants';
-import { fieldsWhere } from '@/lib/records/fields/table';
+import { ERASED_FIELDS } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
 import { mustGet } from '@/lib/records/records';
 import { everyIdOf } from '@/lib/records/tree';
 import type { Deletion, House, Mergeable } from '@/lib/records/types';
 
 import { setDoNotCall } from './doNotCall';
-
-const ERASED_FIELDS = fieldsWhere(({ reach }) => reach === 'private' || reach === 'personal').houses;
 
 const idOf = ({ id }: { id: string }): string => id;
 
@@ -29,7 +27,7 @@ function removeHousehold(houseId: string): Action {
     // A clock may have been ahead, and whatever is removed must still count as from before.
     const times = [
       ...removed.flatMap((record) => [record.createdAt, ...timesOf(record, 'houseId')]),
-      ...ERASED_FIELDS.flatMap((field) => timesOf(house, field)),
+      ...ERASED_FIELDS.houses.flatMap((field) => timesOf(house, field)),
       ...drafts.map(({ savedAt }) => savedAt),
     ];
     const at = strictlyAfter(latestOf(times), now);
@@ -37,8 +35,8 @@ function removeHousehold(houseId: string): Action {
       ...erased('houses', house),
       forgottenAt: at,
       // Empty fields are stamped too, to outrank a note or pin that only another device has.
-      editedAt: withTimes(house.editedAt, ERASED_FIELDS, () => at),
-      othersEditedAt: withTimes(house.othersEditedAt, ERASED_FIELDS, () => undefined),
+      editedAt: withTimes(house.editedAt, ERASED_FIELDS.houses, () => at),
+      othersEditedAt: withTimes(house.othersEditedAt, ERASED_FIELDS.houses, () => undefined),
     };
     return {
       kind: 'verbatim',

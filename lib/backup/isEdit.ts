@@ -1,8 +1,6 @@
 import type { Change } from '@/lib/changes/changeSet';
-import { fieldsWhere } from '@/lib/records/fields/table';
+import { PHONE_FIELDS } from '@/lib/records/fields/table';
 import { fieldsOf, isTreeCollection } from '@/lib/records/tree';
-
-const PHONE_FIELDS = fieldsWhere(({ reach }) => reach === 'phone');
 
 /** Whether a change alters the records that a backup holds. A reminder being set, or firing, does not. */
 export function isEdit({ collection, before, after }: Change): boolean {

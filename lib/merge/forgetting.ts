@@ -1,6 +1,6 @@
 import { EPOCH, type Instant } from '@/lib/basics/instants';
 import { withTimes } from '@/lib/changes/stamp';
-import { fieldsWhere } from '@/lib/records/fields/table';
+import { ERASED_FIELDS } from '@/lib/records/fields/table';
 import { erased } from '@/lib/records/privacy';
 import { valuesOf, type TreeRecord } from '@/lib/records/tree';
 import type { House } from '@/lib/records/types';
@@ -9,8 +9,6 @@ import type { Match } from './matching/Level';
 
 // A house keeps the time at which its household was forgotten. A side that has not heard yet loses all from before.
 
-const PRIVATE_FIELDS = fieldsWhere(({ reach }) => reach !== 'shared').houses;
-
 function writtenAt(record: TreeRecord, field: string): Instant | undefined {
   return record.editedAt?.[field] ?? record.othersEditedAt?.[field];
 }
@@ -18,7 +16,7 @@ function writtenAt(record: TreeRecord, field: string): Instant | undefined {
 /** Takes the older private values out of a house's copies, before any can win or become an Earlier version. */
 export function withoutForgotten({ forgottenAt }: Match<House>, copy: House): House {
   if (forgottenAt === undefined || copy.forgottenAt === forgottenAt) return copy;
-  const older = PRIVATE_FIELDS.filter((field) => (writtenAt(copy, field) ?? EPOCH) <= forgottenAt);
+  const older = ERASED_FIELDS.houses.filter((field) => (writtenAt(copy, field) ?? EPOCH) <= forgottenAt);
   return {
     ...copy,
     ...valuesOf(erased('houses', copy), older),

@@ -1,5 +1,5 @@
 import { REACHES, type Field, type Reach } from './fields/field';
-import { FIELDS, perTable, PRIVATE_TEXT_FIELDS } from './fields/table';
+import { ERASED_FIELDS, fieldOf, FIELDS, PRIVATE_TEXT_FIELDS } from './fields/table';
 import { fieldsOf, type TreeCollection, type TreeRecord } from './tree';
 import type { Mergeable, RecordOf, Times } from './types';
 
@@ -22,17 +22,10 @@ function blankOf({ optional, fallback }: Field): unknown {
   return optional ? undefined : (fallback ?? '');
 }
 
-const PRIVATE_BLANKS = perTable((table) =>
-  Object.fromEntries(
-    Object.entries(table)
-      .filter(([, { reach }]) => reach === 'private' || reach === 'personal')
-      .map(([name, field]) => [name, blankOf(field)]),
-  ),
-);
-
 /** The record with nothing private left in it. */
 export function erased<C extends TreeCollection>(collection: C, record: RecordOf[C]): RecordOf[C] {
-  return { ...record, ...PRIVATE_BLANKS[collection] };
+  const blanks = ERASED_FIELDS[collection].map((name) => [name, blankOf(fieldOf(collection, name))]);
+  return { ...record, ...Object.fromEntries(blanks) };
 }
 
 export function hasPrivateText(collection: TreeCollection, record: TreeRecord): boolean {

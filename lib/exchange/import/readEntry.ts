@@ -1,11 +1,10 @@
 import { CHECKS, type Check } from '@/lib/records/fields/checks';
-import { fieldsWhere } from '@/lib/records/fields/table';
+import { PHONE_FIELDS } from '@/lib/records/fields/table';
 import { PARENT_FIELD, type TreeCollection } from '@/lib/records/tree';
 import type { RecordOf } from '@/lib/records/types';
 
 import { describeFault, NOT_A_RECORD, refuse } from './checkRecord';
 
-const PHONE_FIELDS = fieldsWhere(({ reach }) => reach === 'phone');
 /** Nesting says whose child a record is, and overwrites this. */
 const ANY_PARENT: Check = { read: (value) => value, mayLack: true };
 

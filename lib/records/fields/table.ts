@@ -26,6 +26,8 @@ export function fieldsWhere(test: (field: Field) => boolean): Record<keyof typeo
   return perTable((table) => Object.entries(table).flatMap(([name, field]) => (test(field) ? name : [])));
 }
 
+export const PHONE_FIELDS = fieldsWhere(({ reach }) => reach === 'phone');
+export const ERASED_FIELDS = fieldsWhere(({ reach }) => reach === 'private' || reach === 'personal');
 export const TEXT_FIELDS = fieldsWhere(({ kind }) => kind === 'text');
 export const PRIVATE_TEXT_FIELDS = fieldsWhere(({ kind, reach }) => kind === 'text' && reach !== 'shared');
 
