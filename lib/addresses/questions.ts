@@ -2,7 +2,8 @@
 export type Answers = Readonly<Record<string, string>>;
 
 /** Questions of one topic share their answers, so all that are open can be answered at once. */
-export type Topic = 'status' | 'mention' | 'range' | 'name' | 'house' | 'layout' | 'placing';
+export type Topic =
+  'status' | 'mention' | 'range' | 'name' | 'house' | 'town' | 'converted' | 'layout' | 'placing';
 
 export interface Question<Answer extends string = string> {
   id: string;

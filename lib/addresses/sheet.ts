@@ -9,6 +9,8 @@ export interface NumberedRow {
   /** Its number in the spreadsheet. */
   at: number;
   cells: Row;
+  /** A workbook's comments, at the places of their cells. */
+  comments?: readonly string[];
 }
 
 export interface Sheet {

@@ -100,6 +100,9 @@ test.each([
   ['Rua Azul 12, 14 / Av. Brasil 14 / Não bater no 14 da Rua Azul', ['Rua Azul: 12, 14*', 'Av. Brasil: 14']],
   ['Rue Foch : 1, 3, 5 / Ne pas sonner au 3 / NPV : 5', ['Rue Foch: 1, 3*, 5*']],
   ['Via Po n. 1, 3 / Non suonare al civico 3', ['Via Po: 1, 3*']],
+  ['Oak Rd between 1 and 5 odd', ['Oak Rd: 1, 3, 5']],
+  ['100 block of Main St: 101, 103', ['Main St: 101, 103']],
+  ['Oak Rd 1, 3 / Spoke: 3 new here, 2019', ['Oak Rd: 1, 3 conversation']],
   ['Oak Rd 2, 4a / DNC 4 A', ['Oak Rd: 2, 4a*']],
   ['Rua A nº 1, 3 / Main St N 2, 4', ['Rua A: 1, 3', 'Main St N: 2, 4']],
   ['Via Roma dal 1 al 5 dispari / al 3 non citofonare', ['Via Roma: 1, 3*, 5']],
@@ -123,6 +126,15 @@ test.each(['DNC 3/5', 'DNC 3-5-7'])('“%s” may be several listed doors, and i
   const preview = paste(`Oak Rd 1, 3, 5, 7 / ${line}`);
   expect(streetsOf(answering(empty, preview, 'each'))[0]).toMatch(/^Oak Rd: 1, 3\*, 5\*, 7\*?$/);
   expect(streetsOf(answering(empty, preview, 'one'))).toEqual([`Oak Rd: 1, 3, 5, 7, ${line.slice(4)}*`]);
+});
+
+test.each([
+  ['1/3/5', '1, 3, 5'],
+  ['2a-2c', '2a, 2b, 2c'],
+])('“%s” may be several new doors, and is asked about', (typed, doors) => {
+  const preview = paste(`Oak Rd ${typed}`);
+  expect(streetsOf(answering(empty, preview, 'each'))).toEqual([`Oak Rd: ${doors}`]);
+  expect(streetsOf(answering(empty, preview, 'one'))).toEqual([`Oak Rd: ${typed}`]);
 });
 
 test('a do-not-call finds a stored house however its letter is joined', async () => {

@@ -4,6 +4,8 @@ import readXlsxFile from 'read-excel-file/universal';
 import { FileError } from '@/lib/exchange/format';
 
 import { checkRowCount, isFilled, MAX_TOP_ROWS, type Cell, type NumberedRow, type Sheet } from '../sheet';
+import { remembering } from '../words/remembering';
+import { COMMENT_PART, commentsOn } from './comments';
 import { SmallWorkbooks, type RawRow } from './SmallWorkbooks';
 
 /** Lets the screen draw, and is told how far the reading has come from 0 to 1. */
@@ -13,7 +15,7 @@ const MAX_UNPACKED_MEGABYTES = 50;
 const ROWS_AT_A_TIME = 500;
 /** A value past column ZZ, up to which the library would fill in every row. */
 const FAR_CELL = /^r="[A-Z]{3}/;
-const NEEDED_PART =
+const CELL_PART =
   /^xl\/(_rels\/workbook\.xml\.rels|(worksheets\/|workbook|styles|sharedStrings)[^/]*\.xml)$/i;
 /** What a spreadsheet shows of a number. The digits beyond are the noise of binary fractions. */
 const SHOWN_DIGITS = 15;
@@ -25,7 +27,7 @@ export function checkUnpackedSize(bytes: number): void {
   );
 }
 
-function unpack(bytes: Uint8Array): Unzipped {
+function unpack(bytes: Uint8Array, wanted: RegExp): Unzipped {
   let size = 0;
   // The first pass reads only the archive's index. No part can unpack to more than the index says.
   unzipSync(bytes, {
@@ -35,7 +37,7 @@ function unpack(bytes: Uint8Array): Unzipped {
     },
   });
   checkUnpackedSize(size);
-  return unzipSync(bytes, { filter: ({ name }) => NEEDED_PART.test(name) });
+  return unzipSync(bytes, { filter: ({ name }) => wanted.test(name) });
 }
 
 function lastValueOf({ cells }: RawRow): string {
@@ -66,8 +68,13 @@ function asCell(value: unknown): Cell {
   return value instanceof Date && !Number.isNaN(value.getTime()) ? value : '';
 }
 
-async function readSheets(workbooks: SmallWorkbooks, pause: Pause | undefined): Promise<Sheet[]> {
+async function readSheets(
+  workbooks: SmallWorkbooks,
+  commentParts: Unzipped,
+  pause: Pause | undefined,
+): Promise<Sheet[]> {
   const rows = checkedRows(workbooks);
+  const commentsOf = remembering((path) => commentsOn(path, commentParts));
   const sheets = new Map<string, NumberedRow[]>();
   for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
     if (start > 0) await pause?.(start / rows.length);
@@ -77,7 +84,8 @@ async function readSheets(workbooks: SmallWorkbooks, pause: Pause | undefined): 
       sheets.set(sheet, read);
       data.forEach((values, index) => {
         const cells = values.map(asCell);
-        if (isFilled(cells)) read.push({ at: lot[index]?.at ?? 0, cells });
+        const { at = 0, path = '' } = lot[index] ?? {};
+        if (isFilled(cells)) read.push({ at, cells, comments: commentsOf(path).get(at) });
       });
     }
   }
@@ -87,8 +95,9 @@ async function readSheets(workbooks: SmallWorkbooks, pause: Pause | undefined): 
 /** Throws a `FileError`. */
 export async function readWorkbook(bytes: Uint8Array, pause?: Pause): Promise<Sheet[]> {
   try {
-    const parts = unpack(bytes);
-    if (parts['xl/workbook.xml']) return await readSheets(new SmallWorkbooks(parts), pause);
+    const parts = unpack(bytes, CELL_PART);
+    if (parts['xl/workbook.xml'])
+      return await readSheets(new SmallWorkbooks(parts), unpack(bytes, COMMENT_PART), pause);
   } catch (error) {
     if (error instanceof FileError) throw error;
     throw new FileError(

@@ -16,6 +16,7 @@ import {
 import { partsOf, withLabelsAimed, type DoorItem, type Part } from './parts';
 import { isDoNotCall, type Label } from './vocabulary';
 
+const YEAR = /^(?:19|20)\d\d$/;
 const PLURAL = /(?:call|dnc)'?s$/i;
 
 /** Reads one line from left to right, pairing doors with streets and labels. */
@@ -162,8 +163,9 @@ export class LineReader {
       before && joint === 'space' && this.isPartOfTalk(before) ? before.items.pop()?.text : undefined;
     if (number !== undefined && before?.items.length === 0) this.reading.clauses.pop();
     this.skip(number ? `${number} ${text}` : text, isDoNotCall(this.label) && joint === 'comma');
-    // A remark on one door does not end a list: "Spoke: 4 nice lady, 6".
-    this.isTalking = !before || number !== undefined || next?.joint !== 'comma';
+    // A remark on one door does not end a list, as in "Spoke: 4 nice lady, 6", but it may end in its year.
+    const isYear = YEAR.test(next?.text ?? '') && before?.items.every((item) => !/\d{4}/.test(item.text));
+    this.isTalking = !before || number !== undefined || next?.joint !== 'comma' || isYear === true;
   }
 
   /** Whether a clause's last number belongs to the words after it: "3 more to come", "50667 Köln". */

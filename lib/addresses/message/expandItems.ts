@@ -21,6 +21,7 @@ export interface ListSetting {
   isLabelled?: boolean;
 }
 
+const LETTERS = 26;
 /** On a Latin American grid, "Calle 45 #12-15" is one house. */
 const GRID_STREET = /^(?:calle|cll?|carrera|cra?|diagonal|transversal|avenida|av)\.? \d+[a-z]?$/i;
 
@@ -88,10 +89,26 @@ function askAbout(text: string, range: Range, { asker, street }: ListSetting): S
   return answer === 'side' ? side : answer;
 }
 
-/** "8/10" and "2-4-6", where each part is a listed door and the whole is not. */
-function joinedDoors(text: string, { asker, street, isKnown }: ListSetting): string[] {
+/** "A-D" after "flats", or "2a-2d". */
+function lettersOf(text: string): string[] {
+  const [, number = '', from = '', to = ''] = /^(\d*)([a-z])[-–]\1([a-z])$/i.exec(text) ?? [];
+  const first = from.charCodeAt(0);
+  const length = to.charCodeAt(0) - first + 1;
+  if (!(length > 0 && length <= LETTERS)) return [text];
+  return Array.from({ length }, (_, index) => number + String.fromCharCode(first + index));
+}
+
+/** The doors that one entry may stand for: "2a-2d", "1/3/5", or "8/10" where both are listed. */
+function doorsJoinedIn(text: string, { isKnown, isLabelled }: ListSetting): string[] {
   const parts = text.split(/[-/]/);
-  if (isKnown({ number: text }) || !parts.every((number) => isKnown({ number }))) return [text];
+  const countsUp = parts.length > 2 && parts.every((part, at) => Number(part) > Number(parts[at - 1] ?? 0));
+  return countsUp || (isLabelled && parts.every((number) => isKnown({ number }))) ? parts : lettersOf(text);
+}
+
+function askAboutJoined(text: string, setting: ListSetting): string[] {
+  const { asker, street, isKnown } = setting;
+  const parts = doorsJoinedIn(text, setting);
+  if (parts.length === 1 || isKnown({ number: text })) return [text];
   const title = `${street ?? ''} ${text}`;
   const options = { each: listed(parts), one: 'One house' };
   const answer = asker.ask({ id: `joined ${title}`, topic: 'range', title, options });
@@ -99,7 +116,7 @@ function joinedDoors(text: string, { asker, street, isKnown }: ListSetting): str
 }
 
 function numbersOf({ text, range, isQuoted }: Item, hints: Hints, setting: ListSetting): string[] {
-  if (!range) return setting.isLabelled && !isQuoted ? joinedDoors(text, setting) : [text];
+  if (!range) return isQuoted ? [text] : askAboutJoined(text, setting);
   const named = setting.street ? `${setting.street} ${text}` : text;
   if (range.side) return countOut(named, range, range.side, setting);
   if (range.mayBeOneHouse && (range.from >= range.to || setting.isKnown({ number: text }))) return [text];
@@ -112,13 +129,6 @@ function numbersOf({ text, range, isQuoted }: Item, hints: Hints, setting: ListS
   const meant = isPlain && !isInDoubt ? side : askAbout(text, range, setting);
   if (meant === undefined) return [];
   return meant === 'one' ? [text] : countOut(named, range, meant, setting);
-}
-
-/** "A-D" after "flats". */
-function lettersOf(text: string): string[] {
-  const [first, last] = [text.charCodeAt(0), text.charCodeAt(2)];
-  if (!/^(?:[a-z][-–][a-z]|[A-Z][-–][A-Z])$/.test(text) || last < first) return [text];
-  return Array.from({ length: last - first + 1 }, (_, index) => String.fromCharCode(first + index));
 }
 
 /** Each door of a list. A range that is still to be asked about gives none yet. Throws a `FileError`. */

@@ -2,6 +2,7 @@ import { mapInSteps, within, type Steps } from '@/lib/basics/steps';
 
 import type { Asker } from '../questions';
 import type { LeftOut, Reading } from '../reading';
+import { takeTownFromLine } from '../towns';
 import { mentionsDoNotCall } from '../words/doNotCall';
 import { hintsAtRefusal } from '../words/refusals';
 import type { LineReading } from './clause';
@@ -26,6 +27,13 @@ function bareDoorsIn(line: OwnLine | undefined, places: KnownPlaces): DoorItem[]
   const parts = line && !line.street ? partsOf(line.text, places.isStreet) : [];
   const doors = doorItemsIn(parts);
   return doors.length > 0 && parts.every(({ kind }) => kind !== 'name') ? doors : undefined;
+}
+
+function readLine(line: Line, below: OwnLine | undefined, places: KnownPlaces, asker: Asker): LineReading {
+  const postal = line.isDoorsOnly ? undefined : takeTownFromLine(line.text, asker);
+  const text = postal?.rest ?? line.text;
+  const reading = new LineReader({ ...line, text }, places, asker, () => bareDoorsIn(below, places)).read();
+  return postal?.town ? { ...reading, unused: [...reading.unused, postal.town] } : reading;
 }
 
 function unplaced({ at, typed }: Line): LeftOut {
@@ -92,8 +100,7 @@ export function* readMessage(message: string, known: readonly KnownStreet[], ask
       sections.close();
       statements.push({ street: places.learnStreet(line.street), items: [], line });
     }
-    const reader = new LineReader(line, places, asker, () => bareDoorsIn(lines[index + 1], places));
-    const said = sections.apply(line, reader.read());
+    const said = sections.apply(line, readLine(line, lines[index + 1], places, asker));
     said.clauses.forEach((clause) => statements.push({ ...clause, line }));
     const unused = unusedIn(line, said);
     if (unused) leftOut.push(unused);

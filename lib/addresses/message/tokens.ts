@@ -1,4 +1,11 @@
-import { FLOOR_AND_DOOR, HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
+import {
+  BARE_UNIT,
+  BRITISH_POSTCODE,
+  FLOOR_AND_DOOR,
+  HOUSE_NUMBER,
+  UNIT_WORD,
+  WITHOUT_NUMBER,
+} from '../words/doorWords';
 import { plain } from '../words/plain';
 import { LABEL_PATTERNS, TERRITORY_NUMBER, type Label } from './vocabulary';
 
@@ -39,7 +46,7 @@ const SIDE_TESTS = Object.entries(SIDE_WORDS).map(
 );
 const SIDE = `(?:(?:only|all|the|lado|cote|lato) )?(${Object.values(SIDE_WORDS).join('|')})(?: (?:numbers?|nos\\.?|sides?|houses))?(?: only)?`;
 const SPAN =
-  '(?:from )?(0|[1-9]\\d{0,8})( ?(?:-{1,2}|\\.{2,3}|…|~) ?| (?:to|thru|through|till|al?|au|ate|ao|hasta|bis) )([1-9]\\d{0,8})';
+  '(?:from |between )?(0|[1-9]\\d{0,8})( ?(?:-{1,2}|\\.{2,3}|…|~) ?| (?:to|thru|through|till|al?|au|ate|ao|hasta|bis|and(?<=between \\d+ and)) )([1-9]\\d{0,8})';
 const LETTER = 'a-z\\u00c0-\\u1fff\\u3040-\\ud7a3';
 const ENDS = `(?![\\d${LETTER}]|[-/']\\w|°)`;
 const QUOTED = '"(?:[^"]|"")+"';
@@ -61,8 +68,9 @@ const ASIDES = [
   `\\d{1,2} ${MONTH}(?! [a-z])`,
   '(?:\\+\\d|0\\d{3})[\\d -]{6,14}\\d',
   '\\(?\\d{3}\\)?[ -]\\d{3}-\\d{4}',
-  '[a-z]{1,2}\\d[a-z\\d]? \\d[a-z]{2}(?! [a-z])',
+  `${BRITISH_POSTCODE}(?! [a-z])`,
   '\\d+ (?:doors|houses|homes|streets|people|times|hours?|minutes|weeks?|months?|years?|magazines?|tracts?|casas|calles)',
+  '\\d+00 block(?: of)?',
   '[x×] ?\\d',
 ];
 
@@ -120,7 +128,7 @@ const RULES: Rule[] = [
     }),
   ],
   [
-    `(?:(?:apartment|apt|unit|flat|apto)s\\.?:? (${UNIT}(?:(?:, ?| & | and )${UNIT}){0,200})|${UNIT_WORD}(?:\\.? ?# ?|\\. ?| )(${UNIT}))`,
+    `(?:(?:apartment|apt|unit|flat|apto)s\\.?:? (${UNIT}(?:(?:, ?| & | and )${UNIT}){0,200})|${UNIT_WORD}(?:\\.? ?# ?|\\. ?| |(?=\\d))(${UNIT}))`,
     ([several, one = ''], text) => ({
       kind: 'units',
       items: unitItems(text.slice(-(several ?? one).length)).map(({ range, ...item }) => ({
@@ -130,7 +138,7 @@ const RULES: Rule[] = [
     }),
   ],
   [
-    `(?:${FLOOR_AND_DOOR}|fundos)${ENDS}`,
+    `(?:${FLOOR_AND_DOOR}|${BARE_UNIT}|fundos)${ENDS}`,
     (_groups, text) => ({ kind: 'units', items: [{ text: text.replace(/([º°ª]) ?(?=.)/, '$1 ') }] }),
   ],
   [`(?:n[o°r]\\.? ?|# ?)(?=\\d)`, { kind: 'word' }],

@@ -2,6 +2,7 @@ import type { Instant } from '@/lib/basics/instants';
 
 import type { Asker } from '../questions';
 import { cellText, type Row } from '../sheet';
+import { takeTown } from '../towns';
 import { UNIT_WORD } from '../words/doorWords';
 import { STARRED, withoutDoNotCall } from '../words/doNotCall';
 import { quoted, tidy } from '../words/plain';
@@ -20,23 +21,34 @@ const BEFORE_HOUSE_NAME = /(?<=\d)(?=[a-z]{3}[a-z ])/i;
 const DITTO = /^(?:["”〃]|''|ditt?o|[ií]dem)$/i;
 /** A program that takes a column for amounts writes house 12 as "12.0", and 1830 as "1,830". */
 const AS_AMOUNT = /^(\d{1,3}),(\d{3})(?:\.0+)?$|^(\d+)[.,]00?$/;
+/** What people and programs put in a cell that has no value. */
+const NO_VALUE = /^(?:[-–—?.]+|#?n\/a|null|none|nan|#(?:ref|value)!)$/i;
+/** "No. 4", "#4" and "4." are all house 4, so that a mark on one is not lost on a twin. */
+const AROUND_NUMBER = /^(?:n[or°º]\.? ?|# ?|')(?=\d)|(?<=\d)[.,]$/gi;
+const RANGE_HEADING = /^(?:from|to|start|end|von|hasta)(?: (?:no\.?|number|house))?$/i;
 
 /** Reads one value at a time from a table's rows. Columns that share a job are read as one. */
 export class RowCells {
   /** Doorbook wrote it, so each cell is a house's number or unit exactly, however odd. */
   readonly isExact: boolean;
+  /** Its numbers are the ends of ranges, under "From" and "To". */
+  readonly holdsRanges: boolean;
   private readonly columns: Record<Job, number[]>;
   private readonly tidied = remembering(tidy);
   private readonly side: NumberSide;
   private readonly dateOrder: DateOrder | undefined;
 
-  constructor({ table, jobs }: Layout, asker: Asker) {
+  constructor(
+    { table, jobs }: Layout,
+    private readonly asker: Asker,
+  ) {
     this.columns = Object.fromEntries(JOBS.map((job) => [job, columnsWith(jobs, job)])) as Record<
       Job,
       number[]
     >;
 
     this.isExact = isOwnExport(table);
+    this.holdsRanges = this.columns.number.some((at) => RANGE_HEADING.test(table.headings[at] ?? ''));
 
     const addresses = this.columns.address.flatMap((column) => sampleOf(table, column));
     this.side = usualSide(addresses);
@@ -69,7 +81,8 @@ export class RowCells {
 
   text(cells: Row, job: Job, joint = ' '): string {
     const text = this.asTyped(cells, job, joint);
-    return text && this.tidied(text);
+    // A new line in an address does the work of a comma.
+    return text && this.tidied(job === 'address' ? text.trim().replace(/,?\r?\n/g, ', ') : text);
   }
 
   note(cells: Row): string {
@@ -83,16 +96,20 @@ export class RowCells {
 
   /** `isMarked` says that a cell may end in a do-not-call mark, which is no part of the address. */
   address(cells: Row, isMarked: boolean): SplitAddress {
-    const part = (job: Job, joint?: string): string =>
-      isMarked
-        ? withoutDoNotCall(this.text(cells, job, joint)).replace(STARRED, '')
-        : this.text(cells, job, joint);
+    const part = (job: Job, joint?: string): string => {
+      const text = this.text(cells, job, joint);
+      if (text === '' || (!this.isExact && NO_VALUE.test(text))) return '';
+      return isMarked ? withoutDoNotCall(text).replace(STARRED, '') : text;
+    };
     if (this.isExact)
       return { street: part('street'), number: part('number'), unit: part('unit') || undefined };
     const street = part('street').replace(DITTO, '');
-    const number = part('number', '').replace(BEFORE_HOUSE_NAME, ' ').replace(AS_AMOUNT, '$1$2$3');
+    const number = part('number', '')
+      .replace(AROUND_NUMBER, '')
+      .replace(BEFORE_HOUSE_NAME, ' ')
+      .replace(AS_AMOUNT, '$1$2$3');
     const wholeText = street && number ? '' : part('address', ', ');
-    const whole = wholeText ? splitAddress(wholeText, this.side) : undefined;
+    const whole = wholeText ? splitAddress(takeTown(wholeText, this.asker).rest, this.side) : undefined;
     const unit = part('unit').replace(UNIT_PREFIX, '').replace(AS_AMOUNT, '$1$2$3') || whole?.unit;
     const floor = part('floor');
     const bareFloor = /^\d+$/.test(floor) ? `Floor ${floor}` : floor;

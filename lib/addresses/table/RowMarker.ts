@@ -53,7 +53,7 @@ export class RowMarker {
     this.section = { heading, mark: this.sectionMark(heading, `Below row ${at}`, 'doNotCall') };
   }
 
-  marksOf({ at, cells }: NumberedRow): Mark[] {
+  marksOf({ at, cells, comments }: NumberedRow): Mark[] {
     const { jobs } = this.layout;
     const found: Mark[] = this.wholeSheet ? [this.wholeSheet] : [];
     for (let column = 0; column < cells.length; column += 1) {
@@ -65,6 +65,7 @@ export class RowMarker {
       const mark = read(cellText(cell));
       if (mark) found.push(mark);
     }
+    comments?.forEach((comment) => found.push(...this.marksInComment(tidy(comment))));
     const { section } = this;
     if (section) {
       // An empty row may or may not be the end of what a heading covers.
@@ -84,6 +85,13 @@ export class RowMarker {
   private sectionMark(heading: string, where: string, suggested?: 'doNotCall'): Mark {
     const id = `${where} of ${this.layout.table.name}`;
     return this.marks.get({ id, topic: 'status', title: `Rows under ${quoted(heading)}`, where, suggested });
+  }
+
+  private marksInComment(text: string): Mark[] {
+    if (!mentionsDoNotCall(text) && !hintsAtRefusal(text)) return [];
+    const source = { id: `comment: ${squashed(text)}`, title: quoted(text), where: 'A cell’s comment' };
+    const suggested = saysOnlyDoNotCall(text) ? 'doNotCall' : undefined;
+    return [this.marks.get({ ...source, topic: 'mention', suggested })];
   }
 
   private datesIn(cells: Row): Mark[] {

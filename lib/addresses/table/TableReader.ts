@@ -6,11 +6,12 @@ import { mentionsDoNotCall, saysOnlyDoNotCall } from '../words/doNotCall';
 import { isHouseNumber } from '../words/doorWords';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
+import { BECAME_DATE, withoutLikelyDates } from './convertedNumbers';
 import type { Entry, Findings, RowTerritory } from './entry';
 import type { Layout } from './layouts';
 import { RowCells } from './RowCells';
 import { rowDoor } from './rowDoor';
-import { addressFault, BECAME_DATE, lengthFault } from './rowFaults';
+import { addressFault, lengthFault } from './rowFaults';
 import { RowMarker } from './RowMarker';
 import type { SplitAddress } from './wholeAddress';
 
@@ -52,8 +53,13 @@ export class TableReader {
       else this.findings.remarks.note('title', row.at);
     });
     let index = 0;
-    const entries = yield* mapInSteps(body, ROWS_PER_STEP, (row) => this.readRow(row, body[++index]));
-    return entries.filter((entry) => entry !== undefined);
+    const rows = yield* mapInSteps(body, ROWS_PER_STEP, (row) => this.readRow(row, body[++index]));
+    const entries = rows.filter((entry) => entry !== undefined);
+    // Only what stands alone in a cell is converted, and our own CSV guards against it.
+    const exposed = (['number', 'unit'] as const).filter(
+      (job) => this.values.has(job) && !this.values.isExact,
+    );
+    return withoutLikelyDates(entries, exposed, this.findings);
   }
 
   private readRow(row: NumberedRow, next: NumberedRow | undefined): Entry | undefined {
@@ -112,6 +118,7 @@ export class TableReader {
     next?: NumberedRow,
   ): string | undefined {
     if (this.values.becameDate(cells, 'number') || this.values.becameDate(cells, 'unit')) return BECAME_DATE;
+    if (own.number && this.values.holdsRanges) return 'A range, which only Paste addresses can read';
     if (own.street && this.values.isExact) return lengthFault(address);
     if (own.street && !own.number && this.isStrayText(cells, own.street, next))
       return addressFault(address) ?? 'Not an address';

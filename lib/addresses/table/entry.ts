@@ -1,3 +1,5 @@
+import { streetAddress } from '@/lib/places/address';
+
 import type { Asker } from '../questions';
 import type { LeftOut, ListedDoor, TerritoryNames } from '../reading';
 import type { Marks } from './Marks';
@@ -18,6 +20,15 @@ export interface Entry {
   door: ListedDoor;
   /** From Doorbook's own CSV, where a number that also has units is still a door. */
   isExact: boolean;
+}
+
+export function addressIn({ door, street }: Entry): string {
+  return streetAddress({ house: door, street: { name: street } });
+}
+
+export function asLeftOut(entry: Entry, cause: string): LeftOut {
+  const { at, sheet, door } = entry;
+  return { at, sheet, text: addressIn(entry), cause, isDoNotCall: door.doNotCall };
 }
 
 /** What the readers of a file's sheets share. */

@@ -1,5 +1,4 @@
 import { groupBy } from '@/lib/basics/groupBy';
-import { streetAddress } from '@/lib/places/address';
 import { houseKey } from '@/lib/places/identity';
 import { FIELDS } from '@/lib/records/fields/table';
 
@@ -8,7 +7,7 @@ import { StreetBook } from '../StreetBook';
 import { isNumberless } from '../words/doorWords';
 import { clipped, squashed } from '../words/plain';
 import { remembering } from '../words/remembering';
-import type { Entry, Findings } from './entry';
+import { asLeftOut, type Entry, type Findings } from './entry';
 
 const NO_NUMBER = 'No number';
 /** Unlike "rear" or "casa 2", which leave a household at the bare number. */
@@ -57,7 +56,7 @@ export function gatherTerritory(
 
   const book = new StreetBook(keyOf);
   for (const entry of entries) {
-    const { at, sheet, door } = entry;
+    const { at, door } = entry;
     const street = streetOf(entry);
     if (door.number === '' || isNumberless(door.number)) {
       book.addNumberless(street, { ...door, number: door.number || NO_NUMBER });
@@ -65,8 +64,7 @@ export function gatherTerritory(
     }
     const isBuilding = !door.unit && !entry.isExact && withUnits.size > 0 && withUnits.has(buildingOf(entry));
     if (isBuilding && !door.doNotCall) {
-      const text = streetAddress({ house: door, street: { name: street } });
-      leftOut.push({ at, sheet, text, cause: 'A building, whose units are listed', isDoNotCall: false });
+      leftOut.push(asLeftOut({ ...entry, street }, 'A building, whose units are listed'));
       continue;
     }
     if (isBuilding) remarks.note('flaggedBuilding', at);

@@ -9,6 +9,7 @@ const YEAR_LAST = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d{2})(?:$|,? )/;
 const DAY_THEN_NAME =
   /^(\d{1,2})(?:st|nd|rd|th|er|\.)?[ -](?:de )?([a-z]{3,10})\.?,?[ -](?:de )?(\d{4}|\d{2})$/;
 const NAME_THEN_DAY = /^([a-z]{3,10})\.? (?:(\d{1,2})(?:st|nd|rd|th)?,? )?(\d{4})$/;
+const SERIAL = /^([1-4]\d{4}|5[0-4]\d{3})(?:[.,]\d+)?$/;
 const MONTH_STARTS = [
   /^(jan|ene|gen)/,
   /^fe[bv]/,
@@ -39,7 +40,15 @@ function monthNamed(name = ''): number {
   return MONTH_STARTS.findIndex((start) => start.test(name)) + 1;
 }
 
+/** A spreadsheet holds a date as a count of days from the end of 1899, which shows once its format is lost. */
+export function dayOfSerial(cell: string): Date | undefined {
+  const serial = SERIAL.exec(cell)?.[1];
+  return serial ? new Date(1899, 11, 30 + Number(serial), NOON) : undefined;
+}
+
 export function readListedDate(cell: string, order: DateOrder): Instant | undefined {
+  const counted = dayOfSerial(cell);
+  if (counted) return counted.getFullYear() >= FIRST_YEAR ? toInstant(counted) : undefined;
   const text = plain(cell);
   let match = YEAR_FIRST.exec(text);
   if (match) return dayAt(match[1] ?? '', Number(match[2]), Number(match[3]));

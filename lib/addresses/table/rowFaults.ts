@@ -1,19 +1,10 @@
 import { FIELDS } from '@/lib/records/fields/table';
 import { textProblem } from '@/lib/records/limits';
 
-import { isListedDate } from './listedDates';
+import { conversionFault } from './convertedNumbers';
 import { isPostBox, type SplitAddress } from './wholeAddress';
 
 const SEVERAL = /\d ?[,;] ?\d+[a-z]? ?[,;&] ?\d|\d ?[-–] ?\d+ \(?(?:odd|even)/i;
-
-export const BECAME_DATE = 'The spreadsheet turned the number into a date';
-
-/** What "3/12" has become by the time that a spreadsheet saves it as text: "12-Mar", "Mar-12", "03/12/2026". */
-function isSavedAsDate(number: string): boolean {
-  if (/\b(19|20)\d\d\b/.test(number)) return isListedDate(number);
-  const [, before, after] = /^(?:([^\d\s]{3})-\d\d|\d\d?(?:-|\. )([^\d\s]{3,5}))$/.exec(number) ?? [];
-  return isListedDate(`${before ?? after ?? ''} 2000`);
-}
 
 export function lengthFault({ street, number, unit = '' }: SplitAddress): string | undefined {
   const parts = [
@@ -27,12 +18,10 @@ export function lengthFault({ street, number, unit = '' }: SplitAddress): string
 
 /** Why a row's address cannot be a door, if it cannot. */
 export function addressFault(address: SplitAddress): string | undefined {
-  const { street, number } = address;
+  const { street, number, unit = '' } = address;
   if (street === '') return 'No street';
   if (isPostBox(street)) return 'A PO box has no door';
-  if (/\W/.test(number)) {
-    if (isSavedAsDate(number)) return BECAME_DATE;
-    if (SEVERAL.test(number)) return 'Several numbers in one cell';
-  }
-  return lengthFault(address);
+  if (!/\W/.test(number + unit)) return lengthFault(address);
+  if (SEVERAL.test(number)) return 'Several numbers in one cell';
+  return conversionFault(number) ?? conversionFault(unit) ?? lengthFault(address);
 }

@@ -30,9 +30,13 @@ export function stackRepeats(table: Table): Table {
   return {
     ...table,
     headings: oneCopy(table.headings, first),
-    body: table.body.flatMap(({ at, cells }) => {
+    body: table.body.flatMap(({ at, cells, comments }) => {
       const filled = starts.filter((start) => isFilled(cells.slice(start, start + width)));
-      return (filled.length > 0 ? filled : [first]).map((start) => ({ at, cells: oneCopy(cells, start) }));
+      return (filled.length > 0 ? filled : [first]).map((start) => ({
+        at,
+        cells: oneCopy(cells, start),
+        comments: comments && oneCopy(comments, start),
+      }));
     }),
   };
 }

@@ -1,6 +1,13 @@
-import { DOOR_ON_FLOOR, HOUSE_NUMBER, UNIT_WORD, WITHOUT_NUMBER } from '../words/doorWords';
+import {
+  BARE_UNIT,
+  DOOR_ON_FLOOR,
+  HOUSE_NUMBER,
+  LONGEST_ADDRESS,
+  UNIT_WORD,
+  WITHOUT_NUMBER,
+} from '../words/doorWords';
 import { plain } from '../words/plain';
-import { endsLikeStreet, looksLikeStreet, needsNumber } from '../words/streets';
+import { endsLikeStreet, looksLikeStreet, needsNumber, SURE_KIND } from '../words/streets';
 
 /** Which side of the street's name the house number is on. */
 export type NumberSide = 'before' | 'after';
@@ -12,15 +19,16 @@ export interface SplitAddress {
   unit?: string;
 }
 
-/** No address is this long, and the search for its number need not be either. */
-const LONGEST_ADDRESS = 300;
 const NUMBER = `(?:${HOUSE_NUMBER}|${WITHOUT_NUMBER})`;
 const NUMBER_SIGN = '(?:(?:n[o°r]|nro|num)\\.? ?|n\\.°? ?|# ?)';
 const UNIT = new RegExp(
-  `(?:^|,? |,)${UNIT_WORD}(?:\\.? ?# ?|\\. ?| )((?:[a-z]{0,2}-?\\d[a-z\\d°-]*|[a-z]{1,2})\\b°?)`,
+  `(?:^|,? |,)${UNIT_WORD}(?:\\.? ?# ?|\\. ?| |(?=\\d))((?:[a-z]{0,2}-?\\d[a-z\\d°-]*|[a-z]{1,2})\\b°?)`,
 );
-const HASH_UNIT = /,? ?# ?([a-z\d-]+)(?=,|$)/;
-const LEADING = new RegExp(`^${NUMBER_SIGN}?(${NUMBER})(?:, ?| )(?=[^ ])`);
+/** "Oak St #2" or "Oak St, 4B". */
+const UNIT_AFTER_STREET = /(?:,? ?# ?|, ?(?=\d{1,3}[a-z]?\b))([a-z\d-]+)(?=,|$)/;
+/** The rest of "14 - 16", "18 & 20" or "12 B Oak St", but not the street of "12 B St". */
+const NUMBER_GOES_ON = `(?: ?[-&] ?\\d+[a-z]?| [a-d](?= (?!${SURE_KIND} )[^ ,]+ [^ ]))?`;
+const LEADING = new RegExp(`^${NUMBER_SIGN}?(${NUMBER}${NUMBER_GOES_ON})(?:, ?|\\.? (?:- )?)(?=[^ ])`);
 const TRAILING = new RegExp(
   `(?:, ?| |\\.(?=\\d))${NUMBER_SIGN}?(${NUMBER}(?: [a-z](?=,|$))?)(?=$|,| - | \\(| \\d{1,2}\\.?°)`,
   'g',
@@ -29,13 +37,13 @@ const FLOOR = new RegExp(
   `^(?:,| -)? ?(\\d{1,2}\\.?°(?:, ?${DOOR_ON_FLOOR}\\.?|[^,]{0,12})|\\d{1,2} ?[a-z])(?=,|$)`,
 );
 const PART_WORD =
-  'rear|front|upper|lower|upstairs|downstairs|basement|bldg|building|block|bajo|atico|local|puerta|esc|escalera|bloque|torre|casa|fundos|frente|loja|bloco|bl|r/c|bat|batiment|top|stiege|hinterhaus|scala';
+  '(?:\\d+(?:st|nd|rd|th)|ground|first|second|top|basement) (?:floor flat|floor|flat|fl)|floor|fl(?= \\d\\d?\\b)|rear|front|upper|lower|upstairs|downstairs|basement|bldg|building|block|bajo|atico|local|puerta|esc|escalera|bloque|torre|casa|fundos|frente|loja|bloco|bl|r/c|bat|batiment|top|stiege|hinterhaus|scala';
 /** Taken for a town, it would be dropped, and two households would become one. */
 const PART_OF_BUILDING = new RegExp(
-  `(?:, ?| - | \\(|(?<=\\d[a-z]?) )((?:${PART_WORD}|${UNIT_WORD})\\b\\.?(?: (?:\\d{1,4}|${DOOR_ON_FLOOR})\\.?)?\\)?)(?=,| - |$)`,
+  `(?:, ?| - | \\(|(?<=\\d[a-z]?) |(?<= ${SURE_KIND}) (?!upper|lower|top\\b(?! f)))((?:${PART_WORD}|${UNIT_WORD})\\b\\.?(?: (?:\\d{1,4}|${DOOR_ON_FLOOR})\\.?)?\\)?)(?=,| - |$)`,
 );
-/** Where "Hauptstr. 5 50667 Köln" lacks its comma. */
-const BEFORE_POSTCODE = /\b (?=\d{5} [^\d,-]+$)/;
+/** Where "Hauptstr. 5 50667 Köln" and "12 Oak St 4B" lack one. */
+const MISSING_COMMA = new RegExp(`\\b (?=\\d{5} [^\\d,-]+$)| (?=${BARE_UNIT})`, 'i');
 const POST_BOX =
   /^(?:p\.? ?o\.? ?box|post office box|apartado|caixa postal|boite postale|postfach|casella postale)\b/i;
 
@@ -57,7 +65,7 @@ function takeUnit(address: string, pattern: RegExp): { rest: string; unit: strin
 }
 
 function withoutUnit(address: string): { rest: string; unit?: string } {
-  const rest = address.replace(BEFORE_POSTCODE, ', ');
+  const rest = address.replace(MISSING_COMMA, ', ');
   return takeUnit(rest, UNIT) ?? { rest };
 }
 
@@ -72,10 +80,14 @@ function numberBefore(address: string): SplitAddress | undefined {
   const [whole, number = ''] = match;
   const start = whole.lastIndexOf(number);
   const rest = address.slice(whole.length);
-  const hashed = takeUnit(rest, HASH_UNIT);
-  const street = firstPart(hashed?.rest ?? rest);
+  const after = takeUnit(rest, UNIT_AFTER_STREET);
+  const street = firstPart(after?.rest ?? rest);
   return street
-    ? { street, number: address.slice(start, start + number.length), unit: hashed?.unit }
+    ? {
+        street,
+        number: address.slice(start, start + number.length).replace(/ ?([-–]) ?/, '$1'),
+        unit: after?.unit,
+      }
     : undefined;
 }
 

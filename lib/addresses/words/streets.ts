@@ -36,7 +36,10 @@ const SPELLED_OUT = new Map(
 const KINDS_AT_END = wordSet(`street road avenue lane drive close court crescent place square terrace gardens
   grove circle highway parkway boulevard way walk row hill hills park view rise mews green parade side trail
   loop alley quay wharf vale croft meadow meadows field fields gate end yard heights ridge cove chase pike
-  path bank estate esplanade broadway approach circus village circuit promenade crossing point`);
+  path bank estate esplanade approach circus village circuit promenade crossing point`);
+/** A pattern for the kinds that hardly any town's name has, unlike Park or Hill. */
+export const SURE_KIND =
+  '(?:street|st|road|rd|avenue|ave?|lane|ln|drive|dr|close|court|ct|crescent|cres|place|pl|terrace|circle|cir|parkway|pkwy|boulevard|blvd|way)\\.?';
 const KINDS_AT_START =
   wordSet(`calle carrera avenue camino paseo plaza pasaje callejon calzada privada cerrada
   carretera ronda travesia diagonal transversal jiron carrer rua travessa alameda estrada rodovia praca largo
