@@ -1,56 +1,40 @@
 import type { Instant } from '@/lib/basics/instants';
-import { trimmedOrAbsent } from '@/lib/basics/text';
 import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
 import { findSame, territoryKey } from '@/lib/places/identity';
 import { blankTerritory } from '@/lib/records/blanks';
-import { FIELDS } from '@/lib/records/fields/table';
-import { asStored, refuseIfAny, textProblem } from '@/lib/records/limits';
+import { refuseIfAny } from '@/lib/records/limits';
 import { mustGet } from '@/lib/records/records';
 import type { StreetOrder, Territory } from '@/lib/records/types';
 import { beforeReceived, HOLDING_DATES, type HoldingDates } from '@/lib/territories/holding';
 
 import { leaveFutureVisitsBehind } from './futureDates';
+import { storedTexts, textProblems, type TextsOf } from './texts';
 
 /** A date that is left out stays as it is, and an empty one is removed. */
-export interface TerritoryInput extends HoldingDates {
+export interface TerritoryInput extends HoldingDates, Partial<TextsOf<'territories'>> {
   name: string;
-  number?: string;
-  town?: string;
-  notes?: string;
 }
 
 /** Edits the territory with this id, or creates one. */
-export function saveTerritory(
-  { name, number = '', town = '', notes = '', ...dates }: TerritoryInput,
-  id?: string,
-): Action {
+export function saveTerritory(input: TerritoryInput, id?: string): Action {
   return (records, { now, newId }) => {
-    const others = records.list('territories').filter((other) => other.id !== id);
-    const twin = findSame(others, territoryKey, { name, number });
-    const stored = id ? mustGet(records, 'territories', id) : blankTerritory(newId(), name, now);
+    const stored = id ? mustGet(records, 'territories', id) : blankTerritory(newId(), input.name, now);
+    // A merge can leave two territories with one name, which must not block other edits.
+    const hasNewName = !id || territoryKey(stored) !== territoryKey(input);
+    const twin = hasNewName && findSame(records.list('territories'), territoryKey, input);
     const held = Object.fromEntries(
-      HOLDING_DATES.map((date) => [date, (dates[date] ?? stored[date]) || undefined]),
+      HOLDING_DATES.map((date) => [date, (input[date] ?? stored[date]) || undefined]),
     );
     refuseIfAny({
-      name: twin
-        ? `A territory with this name and number already exists${twin.archived ? '. Restore it from Archived.' : ''}`
-        : textProblem(FIELDS.territories.name, name),
-      number: textProblem(FIELDS.territories.number, number),
-      town: textProblem(FIELDS.territories.town, town),
-      notes: textProblem(FIELDS.territories.notes, notes),
+      ...textProblems('territories', input),
+      ...(twin && {
+        name: `A territory with this name and number already exists${twin.archived ? '. Restore it from Archived.' : ''}`,
+      }),
       dueBackAt: beforeReceived(held.dueBackAt, held),
       returnedAt: beforeReceived(held.returnedAt, held),
     });
-    const territory: Territory = {
-      ...stored,
-      ...held,
-      name: name.trim(),
-      number: trimmedOrAbsent(number),
-      town: trimmedOrAbsent(town),
-      notes: asStored(FIELDS.territories.notes, notes),
-    };
-    return { put: { territories: [territory] } };
+    return { put: { territories: [{ ...stored, ...held, ...storedTexts('territories', input) }] } };
   };
 }
 
