@@ -15,6 +15,7 @@ import type { ReturnVisit } from '@/lib/records/types';
 import { diallable } from '@/lib/returnVisits/phoneNumber';
 import { atTimeOf } from '@/lib/returnVisits/quickDates';
 import { appointmentOf, isTurn, repeatOf, turnOnceEdited } from '@/lib/returnVisits/repeat';
+import { studyOnceOff } from '@/lib/returnVisits/study';
 import { newestWishes, WISH_NAMES } from '@/lib/returnVisits/wishes';
 
 import { atResidence, residenceProblems, sharePinWithHouse, vacateHouse, type Residence } from './residence';
@@ -49,7 +50,6 @@ function checked(person: ReturnVisit, before?: ReturnVisit): ReturnVisit {
   return {
     ...person,
     ...storedTexts('returnVisits', person),
-    isStudy: person.isStudy || undefined,
     clearedVisitAt: person.nextVisitAt ? undefined : person.clearedVisitAt,
     repeatTurnAt: turnOnceEdited(person, before),
   };
@@ -69,6 +69,7 @@ export function addReturnVisit(where: Residence, input: ReturnVisitInput, firstC
       reminderLeadMin: settingsOf(records).defaultLeadMin,
       ...coordinatesOf(house),
       ...input,
+      isStudy: input.isStudy || undefined,
       state: 'active',
       // Only a visit older than its person counts as working the street.
       createdAt: strictlyAfter(firstCall?.createdAt, context.now),
@@ -89,6 +90,7 @@ export function editReturnVisit(id: string, input: ReturnVisitInput): Action {
   return (records, context) => {
     const before = mustGet(records, 'returnVisits', id);
     const edited = { ...before, ...input };
+    edited.isStudy ||= studyOnceOff(records, before, context.now);
     // The form shows the newest wishes. One that came from a call, and is left as it was, stays the call's.
     const shown = newestWishes(records, before);
     const rewritten = WISH_NAMES.filter((name) => (input[name] ?? shown[name]) !== shown[name]);
