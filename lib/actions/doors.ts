@@ -2,7 +2,6 @@ import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
 import { buildingNumbered, type Building } from '@/lib/doors/buildings';
 import { doorNamed } from '@/lib/doors/nextDoor';
-import { houseLabel } from '@/lib/places/address';
 import { BUILDING_RULE } from '@/lib/places/houseBatches';
 import { houseKey } from '@/lib/places/identity';
 import { refuseIfAny, textProblem } from '@/lib/records/limits';
@@ -10,7 +9,7 @@ import { MissingRecordError, mustGet } from '@/lib/records/records';
 import type { Outcome, Visit } from '@/lib/records/types';
 
 import type { FlagChoices } from './doNotCall';
-import { addHouses } from './houses';
+import { addHouses, alreadyThere } from './houses';
 import { logVisit } from './visits';
 
 /** What is logged at each of several doors. */
@@ -43,7 +42,7 @@ export function renameBuilding({ id, streetId, houses }: Building, typed: string
     const taken = new Set(namesake?.id === id ? [] : namesake?.houses.map(houseKey));
     const twin = renamed.find((house) => taken.has(houseKey(house)));
     refuseIfAny({
-      number: textProblem(BUILDING_RULE, number) ?? (twin && `${houseLabel(twin)} is already on this street`),
+      number: textProblem(BUILDING_RULE, number) ?? (twin && alreadyThere(twin)),
     });
     return { put: { houses: renamed } };
   };

@@ -43,7 +43,7 @@ export function addHouses(streetId: string, numbers: readonly HouseNumber[]): Ac
   return (records, context) => ({ put: { houses: newHouses(records, streetId, numbers, context) } });
 }
 
-function alreadyThere(number: HouseNumber): string {
+export function alreadyThere(number: HouseNumber): string {
   return `${houseLabel(number)} is already on this street`;
 }
 

@@ -1,6 +1,7 @@
+import { isSameData } from '@/lib/basics/isSameData';
 import type { Action } from '@/lib/changes/changeSet';
 import { campaignOf, recalledWalk, rememberedWalks, type WalkScope } from '@/lib/doors/walkMemory';
-import type { Walk, WalkSettings } from '@/lib/walks/walk';
+import type { Walk } from '@/lib/walks/walk';
 
 import { changeSettings } from './settings';
 
@@ -13,10 +14,10 @@ export function rememberWalk({ id, streetId }: WalkScope, change: Partial<Walk>)
     if (!records.get('streets', streetId)) return {};
     const before = recalledWalk(records, { id, streetId });
     const after = { ...before, ...change };
-    if (JSON.stringify(after) === JSON.stringify(before)) return {};
+    if (isSameData(after, before)) return {};
     const others = rememberedWalks(records).filter((walk) => walk.id !== id);
     const latest = { ...after, id, campaign: campaignOf(records, streetId) };
-    const settings: WalkSettings = { walks: [latest, ...others].slice(0, MAX_REMEMBERED_WALKS) };
-    return changeSettings(settings)(records, context);
+    const walks = [latest, ...others].slice(0, MAX_REMEMBERED_WALKS);
+    return changeSettings({ walks })(records, context);
   };
 }

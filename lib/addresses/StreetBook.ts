@@ -1,8 +1,8 @@
+import { looseHouseKey } from '@/lib/places/identity';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { HouseNumber } from '@/lib/records/types';
 
 import type { ListedDoor, ListedStreet } from './reading';
-import { looseHouseKey } from './words/doorWords';
 import { remembering } from './words/remembering';
 import { looseStreetKey } from './words/streets';
 

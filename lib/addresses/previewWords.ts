@@ -25,13 +25,9 @@ export function effectOf(planned: PlannedTerritory): string {
 /** "Marked “Eliminar”: rows 14 and 90." */
 export function causesOf(leftOut: readonly LeftOut[]): string {
   const causes = [...groupBy(leftOut, ({ cause }) => cause)];
-  const told = causes.slice(0, MOST_CAUSES).map(
-    ([cause, rows]) =>
-      `${cause}: ${namedRows(
-        'row',
-        rows.map(({ at }) => at),
-      )}.`,
-  );
+  const told = causes
+    .slice(0, MOST_CAUSES)
+    .map(([cause, rows]) => `${cause}: ${namedRows(rows.map(({ at }) => at))}.`);
   const untold = causes.length - told.length;
   return [...told, ...(untold > 0 ? [`And ${counted(untold, 'other cause')}.`] : [])].join(' ');
 }

@@ -5,6 +5,7 @@ import type { Records } from '@/lib/records/records';
 
 import { nameOfFile } from './adding/territoryNames';
 import { pastedCells } from './files/pastedCells';
+import type { KnownStreet } from './message/KnownPlaces';
 import { readMessage } from './message/readMessage';
 import { Asker, type Answers, type Question } from './questions';
 import type { ListedTerritory, Reading } from './reading';
@@ -18,9 +19,14 @@ export interface ListReading extends Reading {
   questions: readonly Question[];
 }
 
-const tablesIn = cachedByIdentity((source: ListSource) => ({
-  tables: 'tables' in source ? source.tables : pastedCells(source.text),
-}));
+const tablesIn = cachedByIdentity((source: ListSource) =>
+  'tables' in source ? source.tables : pastedCells(source.text),
+);
+
+function knownStreets(records: Records, territoryId: string | undefined): KnownStreet[] {
+  const streets = territoryId === undefined ? [] : orderedStreets(records, territoryId);
+  return streets.map(({ id, name }) => ({ name, doors: records.childrenOf('houses', id) }));
+}
 
 function withSuggestedName(territory: ListedTerritory): ListedTerritory {
   const { name, number, streets } = territory;
@@ -37,20 +43,12 @@ export function* readList(
   territoryId?: string,
 ): Steps<ListReading> {
   const asker = new Asker(answers);
-  const { tables } = tablesIn(source);
+  const tables = tablesIn(source);
   const layouts = tables && layoutsOf(tables, answers);
-  let reading: Reading;
-  if (layouts || 'tables' in source) {
-    reading = yield* readTables(
-      layouts ?? [],
-      'fileName' in source ? nameOfFile(source.fileName) : '',
-      asker,
-    );
-  } else {
-    const streets = territoryId === undefined ? [] : orderedStreets(records, territoryId);
-    const known = streets.map(({ id, name }) => ({ name, doors: records.childrenOf('houses', id) }));
-    reading = yield* readMessage(source.text, known, asker);
-  }
+  const reading =
+    'text' in source && !layouts
+      ? yield* readMessage(source.text, knownStreets(records, territoryId), asker)
+      : yield* readTables(layouts ?? [], 'fileName' in source ? nameOfFile(source.fileName) : '', asker);
   return {
     ...reading,
     territories: reading.territories.map(withSuggestedName),

@@ -1,5 +1,5 @@
 import { FileError } from '@/lib/exchange/format';
-import { formatCount, listed } from '@/lib/format/words';
+import { formatCount, listedInShort } from '@/lib/format/words';
 
 /** A date is one that the spreadsheet itself holds as a date, with its day in UTC. */
 export type Cell = string | Date;
@@ -45,8 +45,6 @@ export function rowText(row: Row): string {
 const MOST_NAMED = 4;
 
 /** "row 5", "rows 14 and 90" or "rows 2, 3, 4 and 12 more". */
-export function namedRows(noun: string, numbers: readonly number[]): string {
-  const named = numbers.slice(0, numbers.length > MOST_NAMED ? MOST_NAMED - 1 : MOST_NAMED).map(String);
-  const rest = numbers.length - named.length;
-  return `${noun}${numbers.length > 1 ? 's' : ''} ${listed(rest > 0 ? [...named, `${formatCount(rest)} more`] : named)}`;
+export function namedRows(numbers: readonly number[]): string {
+  return `row${numbers.length > 1 ? 's' : ''} ${listedInShort(numbers, MOST_NAMED)}`;
 }

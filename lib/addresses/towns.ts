@@ -1,5 +1,5 @@
 import type { Asker } from './questions';
-import { BARE_UNIT, BRITISH_POSTCODE, HOUSE_NUMBER, LONGEST_ADDRESS, UNIT_WORD } from './words/doorWords';
+import { BARE_UNIT, BRITISH_POSTCODE, HOUSE_NUMBER, LONGEST_ADDRESS, UNIT_WORD } from './words/addressParts';
 import { plain, quoted } from './words/plain';
 import { endsLikeStreet, startsLikeStreet, SURE_KIND } from './words/streets';
 

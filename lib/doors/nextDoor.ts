@@ -1,6 +1,7 @@
 import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
-import { compareStrings, nameKey, plainDigits } from '@/lib/basics/text';
+import { compareStrings, plainDigits } from '@/lib/basics/text';
 import { houseLabel } from '@/lib/places/address';
+import { looseHouseKey } from '@/lib/places/identity';
 import { orderedHouses } from '@/lib/places/order';
 import { cachedById, type Records } from '@/lib/records/records';
 import type { House, HouseNumber } from '@/lib/records/types';
@@ -90,7 +91,7 @@ export function doorAfter(records: Records, streetId: string, text: string): str
 
 /** A do-not-call at 12A must be found under "12 a", and in another script's digits. */
 function looseKey(label: string): string {
-  return nameKey(plainDigits(label)).replace(/ (?=\D)|(\D) /g, '$1');
+  return looseHouseKey({ number: plainDigits(label) }).replace(/ (?=\D)|(\D) /g, '$1');
 }
 
 const byLooseKey = cachedByIdentity(

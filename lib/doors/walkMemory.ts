@@ -3,7 +3,7 @@ import { placeOf, type Place } from '@/lib/places/address';
 import { mustGet, type Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
 import type { House } from '@/lib/records/types';
-import type { RememberedWalk, Walk, WalkingOrder, WalkSettings } from '@/lib/walks/walk';
+import type { RememberedWalk, Walk, WalkingOrder } from '@/lib/walks/walk';
 
 import { lastWorkedVisit, streetProgress } from './progress';
 import { isInCampaign } from './status';
@@ -20,15 +20,14 @@ export function campaignOf(records: Records, streetId: string): Instant {
 }
 
 export function rememberedWalks(records: Records): readonly RememberedWalk[] {
-  const settings: WalkSettings = settingsOf(records);
-  return settings.walks ?? [];
+  return settingsOf(records).walks ?? [];
 }
 
 const wholeOf = ({ reversed }: WalkingOrder): WalkingOrder => ({ ...WHOLE_STREET, reversed });
 
 /** As it was left. In a new campaign every door is to do again, so only the direction is kept. */
 export function recalledWalk(records: Records, scope: WalkScope): Walk {
-  const { lastWalk }: WalkSettings = settingsOf(records);
+  const { lastWalk } = settingsOf(records);
   const stored = rememberedWalks(records).find(({ id }) => id === scope.id);
   const order = stored?.order ?? (lastWalk?.streetId === scope.id ? lastWalk.order : WHOLE_STREET);
   const isCurrent = stored

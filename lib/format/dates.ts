@@ -22,6 +22,7 @@ export interface ClockSettings {
   uses24Hours?: boolean;
 }
 
+const DAYS_WITHOUT_A_YEAR = 300;
 const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
 
 const formatters = new Map<keyof typeof STYLES, Intl.DateTimeFormat>();
@@ -89,6 +90,11 @@ export function formatDay(instant: Instant, now: Instant): string {
 /** "14 Jul 2026", or "14 Jul" in the year of `now`. */
 export function formatDate(instant: Instant, now?: Instant): string {
   return inStyle(isThisYear(instant, now) ? 'day' : 'dayWithYear', instant);
+}
+
+/** For where room is short: a date of the last ten months does without its year, even last year's. */
+export function formatRecentDate(instant: Instant, now: Instant): string {
+  return inStyle(Math.abs(daysFrom(now, instant)) < DAYS_WITHOUT_A_YEAR ? 'day' : 'dayWithYear', instant);
 }
 
 /** "today" or "19 Dec", to end a sentence. */

@@ -1,4 +1,3 @@
-import { differenceInDays } from 'date-fns/differenceInDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Instant } from '@/lib/basics/instants';
@@ -10,15 +9,13 @@ import type { TimeOfWeek } from '@/lib/doors/tries';
 import type { Records } from '@/lib/records/records';
 import type { House, ReturnVisit, Visit } from '@/lib/records/types';
 
-import { formatBrief, formatDate, formatMonth, formatTime, formatWeekdayDate } from './dates';
+import { formatBrief, formatMonth, formatRecentDate, formatTime, formatWeekdayDate } from './dates';
 import { counted, formatCount, listed, OUTCOME_LABELS, statusLabel } from './words';
 
 export interface Caption {
   text: string;
   isWarning: boolean;
 }
-
-const DAYS_WITHOUT_A_YEAR = 300;
 
 const TRIED_AT: Record<TimeOfWeek, string> = {
   weekday_daytime: 'in the daytime on a weekday',
@@ -50,11 +47,6 @@ export function whatHappened({ outcome, byLetter }: Pick<Visit, 'outcome' | 'byL
   return byLetter && outcome === 'literature_left' ? 'Letter sent' : OUTCOME_LABELS[outcome];
 }
 
-/** A row is narrow, so a recent date does without its year. */
-function pastDate(at: Instant, now: Instant): string {
-  return formatDate(at, differenceInDays(now, at) < DAYS_WITHOUT_A_YEAR ? at : now);
-}
-
 /** A row's second line, given the person due soonest there. It holds no name and no note. */
 export function doorLine(
   house: House,
@@ -70,10 +62,10 @@ export function doorLine(
   }
   if (!lastVisit) return '';
   const { at } = lastVisit;
-  if (!visitedInCampaign) return `Last campaign: ${pastDate(at, now)}`;
+  if (!visitedInCampaign) return `Last campaign: ${formatRecentDate(at, now)}`;
   // The chip already says what happened.
   if (status === 'not_at_home') return formatBrief(at, now);
-  return `${whatHappened(lastVisit)} · ${isSameDay(at, now) ? formatTime(at) : pastDate(at, now)}`;
+  return `${whatHappened(lastVisit)} · ${isSameDay(at, now) ? formatTime(at) : formatRecentDate(at, now)}`;
 }
 
 /** "×2 · last Sat 2 Jan". */

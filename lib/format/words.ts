@@ -52,6 +52,13 @@ export function listed(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
+/** With more than `most` items, "a, b and 6 more". */
+export function listedInShort(items: readonly (string | number)[], most: number): string {
+  const named = items.slice(0, items.length > most ? most - 1 : most).map(String);
+  const rest = items.length - named.length;
+  return listed(rest > 0 ? [...named, `${formatCount(rest)} more`] : named);
+}
+
 /** The chip's text, such as "Not at home ×2". */
 export function statusLabel({
   status,

@@ -1,4 +1,4 @@
-import { listed } from '@/lib/format/words';
+import { listedInShort } from '@/lib/format/words';
 import { coordinatesOf, type Place } from '@/lib/places/address';
 import type { Records } from '@/lib/records/records';
 import type { Coordinates, ReturnVisit } from '@/lib/records/types';
@@ -30,11 +30,7 @@ export function pinsOf(groups: DueGroups): { pinned: PinnedPerson[]; unplaced: R
 
 /** "Ana and Tom", or "Ana, Tom and 6 more". */
 export function pinLabel(names: readonly string[]): string {
-  return listed(
-    names.length > MOST_NAMES
-      ? [...names.slice(0, MOST_NAMES - 1), `${names.length - MOST_NAMES + 1} more`]
-      : names,
-  );
+  return listedInShort(names, MOST_NAMES);
 }
 
 /** Where to open the map when placing a pin: near the street's pins, the territory's or, failing those, all. */

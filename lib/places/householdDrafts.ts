@@ -4,7 +4,7 @@ import { idsOf } from '@/lib/records/tree';
 import { NO_PARENT, type Draft } from '@/lib/records/types';
 
 import { placeOf, type Place } from './address';
-import { houseKey, streetKey } from './identity';
+import { looseHouseKey, streetKey } from './identity';
 
 /** A new return visit's draft belongs to no record yet, so only the address typed in it says whose it is. */
 export function isTypedFor({ ownerId, values }: Draft, { house, street }: Omit<Place, 'territory'>): boolean {
@@ -12,7 +12,7 @@ export function isTypedFor({ ownerId, values }: Draft, { house, street }: Omit<P
   return (
     ownerId === NO_PARENT &&
     streetKey({ name }) === streetKey(street) &&
-    houseKey({ number, unit }) === houseKey(house)
+    looseHouseKey({ number, unit }) === looseHouseKey(house)
   );
 }
 

@@ -4,7 +4,7 @@ import { mustGet, type Records } from '@/lib/records/records';
 import type { HouseNumber, Street, Territory } from '@/lib/records/types';
 
 import type { Place } from './address';
-import { findSame, houseKey, streetKey } from './identity';
+import { findHouse, findSame, streetKey } from './identity';
 import { isOtherCalls, OTHER_CALLS } from './otherCalls';
 
 export interface TypedAddress extends HouseNumber {
@@ -20,7 +20,7 @@ export function findPlace(records: Records, address: TypedAddress): Partial<Plac
     : records.list('territories').find((other) => isOtherCalls(other) && !other.fromOthers);
   const street =
     territory && findSame(records.childrenOf('streets', territory.id), streetKey, { name: address.street });
-  const house = street && findSame(records.childrenOf('houses', street.id), houseKey, address);
+  const house = street && findHouse(records.childrenOf('houses', street.id), address);
   return { territory, street, house };
 }
 

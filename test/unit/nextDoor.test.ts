@@ -1,5 +1,5 @@
-import { addAndLog } from '@/lib/actions/doors';
 import { setDoNotCall } from '@/lib/actions/doNotCall';
+import { addAndLog } from '@/lib/actions/doors';
 import { addHouses } from '@/lib/actions/houses';
 import { doorAfter, doorNamed, guessNextDoor, stepped } from '@/lib/doors/nextDoor';
 import { nextDoorCaption } from '@/lib/format/doorWords';
@@ -66,7 +66,7 @@ test('one Undo takes back the visit, the house and the guess', async () => {
 test('typed text finds a house however it is written, a flat by its label, and flats by their number', async () => {
   const { repository, records, streetId } = await streetWith(['12A']);
   repository.save(addHouses(streetId, [{ number: '14', unit: '2' }]));
-  for (const text of [' 12a ', '12 a', '١٢A'])
+  for (const text of [' 12a ', '12 a', '12-A', '١٢A'])
     expect(doorNamed(records, streetId, text).house?.number).toBe('12A');
   expect(doorNamed(records, streetId, '1 4')).toEqual({});
   expect(doorNamed(records, streetId, '14 Unit 2').house?.unit).toBe('2');

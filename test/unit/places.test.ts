@@ -99,6 +99,28 @@ test.each<[Action, FieldProblems]>([
   expect(problemsOf(() => repository.save(action))).toEqual(problems);
 });
 
+test('one of two namesake territories can still be edited', async () => {
+  const [north] = elmStreet().territories;
+  const repository = await repositoryWith({
+    territories: [north, { ...north, id: 'twin', town: 'Eastwick' }],
+  });
+  repository.save(saveTerritory({ name: 'North 4', town: ' Ashford ' }, 'north'));
+  expect(repository.records.get('territories', 'north')?.town).toBe('Ashford');
+});
+
+test.each(['4 a', '4-A'])(
+  'someone typed at “%s” lives at 4A, whose do-not-call then applies',
+  async (number) => {
+    const street = elmStreet(1);
+    street.houses[0].number = '4A';
+    const repository = await repositoryWith(street);
+    repository.save(
+      addReturnVisit({ street: 'Elm Street', number, territoryId: 'north' }, { personLabel: 'Tom' }),
+    );
+    expect(repository.records.list('returnVisits')).toMatchObject([{ houseId: 'h1' }]);
+  },
+);
+
 test('a typed address goes to the territory that has its street, and otherwise to Other calls', async () => {
   const repository = await repositoryWith(elmStreet());
   const { records } = repository;

@@ -3,7 +3,7 @@ import { groupBy } from '@/lib/basics/groupBy';
 import { nameKey } from '@/lib/basics/text';
 import { distinctName } from '@/lib/exchange/export/names';
 import { findLocal } from '@/lib/merge/matching/byId';
-import { houseKey, townsDiffer } from '@/lib/places/identity';
+import { houseKey, territoriesNamed, townsDiffer } from '@/lib/places/identity';
 import { isOtherCalls } from '@/lib/places/otherCalls';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Street, Territory } from '@/lib/records/types';
@@ -14,7 +14,6 @@ import { looseStreetKey } from '../words/streets';
 import { contentId } from './contentId';
 import type { NamedTerritory } from './territoryNames';
 
-const byName = cachedByIdentity((all: readonly Territory[]) => groupBy(all, ({ name }) => nameKey(name)));
 const byNumber = cachedByIdentity((all: readonly Territory[]) =>
   groupBy(all, ({ number }) => nameKey(number)),
 );
@@ -39,7 +38,7 @@ export function territoryIdOf({ listed, name, number, town }: NamedTerritory): s
 }
 
 export function namesakesOf(records: Records, wanted: NamedTerritory): Territory[] {
-  return (byName(records.list('territories')).get(nameKey(wanted.name)) ?? []).filter(
+  return territoriesNamed(records, wanted.name).filter(
     (own) => !townsDiffer(own, wanted) && (!wanted.number || nameKey(own.number) === nameKey(wanted.number)),
   );
 }

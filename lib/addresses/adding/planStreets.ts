@@ -1,13 +1,12 @@
 import { groupBy } from '@/lib/basics/groupBy';
 import { toInstant, type Instant } from '@/lib/basics/instants';
-import { localTime } from '@/lib/format/localTime';
+import { localDay } from '@/lib/format/localTime';
 import { findLocal } from '@/lib/merge/matching/byId';
-import { findSame, houseKey, streetKey } from '@/lib/places/identity';
+import { findHouse, findSame, houseKey, looseHouseKey, streetKey } from '@/lib/places/identity';
 import type { Records } from '@/lib/records/records';
-import type { House, HouseNumber, Outcome, Street, Visit } from '@/lib/records/types';
+import type { House, Outcome, Street, Visit } from '@/lib/records/types';
 
 import type { ListedDoor, ListedStreet } from '../reading';
-import { looseHouseKey } from '../words/doorWords';
 import { looseStreetKey } from '../words/streets';
 import { contentId } from './contentId';
 import { byLooseName } from './findTarget';
@@ -36,10 +35,6 @@ export interface Planning {
 
 const NONE: readonly never[] = [];
 
-function dayOf(at: Instant): string {
-  return localTime(at).slice(0, 10);
-}
-
 /** Named doors keep the order in which they were added, and of two visits at one time the later entry counts. */
 function inTurn(now: Instant, turn: number): Instant {
   return toInstant(Date.parse(now) + turn);
@@ -50,13 +45,13 @@ function planVisits(
   outcomes: readonly Outcome[],
   { records, now, loggedAt }: Planning,
 ): Pick<PlannedDoor, 'visits' | 'repeats'> {
-  const day = dayOf(loggedAt);
+  const day = localDay(loggedAt);
   const idOf = (outcome: Outcome): string => contentId(houseId, outcome, day);
   const isRepeat = (outcome: Outcome): boolean =>
     records.get('visits', idOf(outcome)) !== undefined ||
     records
       .childrenOf('visits', houseId)
-      .some((visit) => visit.outcome === outcome && dayOf(visit.at) === day);
+      .some((visit) => visit.outcome === outcome && localDay(visit.at) === day);
   const visits = outcomes
     .filter((outcome) => !isRepeat(outcome))
     .map((outcome, index) => ({
@@ -89,7 +84,7 @@ function planDoors(streetId: string, doors: readonly ListedDoor[], planning: Pla
   return doors.map((door, index) => {
     const { doNotCall, doNotCallSince, notes, lat, lng, outcomes } = door;
     const alike = own.size > 0 ? own.get(looseHouseKey(door)) : undefined;
-    const stored = alike && (findSame<HouseNumber, House>(alike, houseKey, door) ?? alike[0]);
+    const stored = alike && findHouse(alike, door);
     const { number, unit } = stored ?? door;
     const id = stored?.id ?? idOfUnlisted(contentId(streetId, houseKey(door)), door, records);
     const house: House = {
@@ -100,7 +95,7 @@ function planDoors(streetId: string, doors: readonly ListedDoor[], planning: Pla
       createdAt: /^\d/.test(number) ? now : inTurn(now, index),
     };
     if (unit) house.unit = unit;
-    if (doNotCallSince && dayOf(doNotCallSince) <= dayOf(now)) house.doNotCallSince = doNotCallSince;
+    if (doNotCallSince && localDay(doNotCallSince) <= localDay(now)) house.doNotCallSince = doNotCallSince;
     if (outcomes?.includes('do_not_call')) house.doNotCallSince = planning.loggedAt;
     if (notes) house.notes = notes;
     if (lat !== undefined) Object.assign(house, { lat, lng });

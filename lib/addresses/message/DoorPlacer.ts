@@ -3,15 +3,15 @@ import { formatCount } from '@/lib/format/words';
 import { houseLabel } from '@/lib/places/address';
 import type { HouseNumber } from '@/lib/records/types';
 
+import { lengthFault } from '../lengthFault';
 import type { Asker } from '../questions';
 import type { LeftOut } from '../reading';
 import { MAX_ROWS } from '../sheet';
 import { StreetBook } from '../StreetBook';
-import { lengthFault } from '../table/rowFaults';
 import { quoted } from '../words/plain';
+import type { Clause } from './clause';
 import { expandItems } from './expandItems';
 import type { KnownPlaces } from './KnownPlaces';
-import type { Clause } from './clause';
 import type { Line } from './lines';
 import { isDoNotCall } from './vocabulary';
 

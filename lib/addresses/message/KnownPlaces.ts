@@ -1,11 +1,10 @@
 import { nameKey } from '@/lib/basics/text';
-import { houseKey, streetKey } from '@/lib/places/identity';
+import { houseKey, looseHouseKey, streetKey } from '@/lib/places/identity';
 import type { HouseNumber } from '@/lib/records/types';
 
-import { looseHouseKey } from '../words/doorWords';
 import { hintsAtRefusal } from '../words/refusals';
 import { remembering } from '../words/remembering';
-import { looksLikeStreet, looseStreetKey } from '../words/streets';
+import { looksLikeStreet, looseStreetKey, MOST_STREET_WORDS } from '../words/streets';
 import { isLeadIn, isLikelyTalk, isTalk } from './vocabulary';
 
 export interface KnownStreet {
@@ -16,7 +15,6 @@ export interface KnownStreet {
 /** `rest` is what stood around the street's name. */
 export type Recognised = { kind: 'street'; street: string; rest?: string } | { kind: 'doubtful' | 'talk' };
 
-const LONGEST_NAME = 8;
 const LONGEST_DOUBTFUL_NAME = 5;
 const LONGEST_SENTENCE = 40;
 const MOST_STREETS_OFFERED = 60;
@@ -101,7 +99,7 @@ export class KnownPlaces {
       if (isLeadIn(words[start])) continue;
       const talk = words.slice(start).findIndex(isTalk);
       const length = talk < 0 ? words.length - start : talk;
-      for (let end = start + Math.min(length, LONGEST_NAME); end > start; end -= 1) {
+      for (let end = start + Math.min(length, MOST_STREET_WORDS); end > start; end -= 1) {
         const street = words.slice(start, end).join(' ');
         if (!this.isStreet(street) && !looksLikeStreet(street)) continue;
         return { kind: 'street', street, rest: [...words.slice(0, start), ...words.slice(end)].join(' ') };

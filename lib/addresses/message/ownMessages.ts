@@ -44,7 +44,7 @@ function asStreetLine(line: Line): OwnLine | undefined {
     : { ...line, street: streetName(name.trim()), text: doors, isDoorsOnly: true };
 }
 
-function partnerMessage(lines: readonly Line[]): OwnMessage | undefined {
+function asPartnerMessage(lines: readonly Line[]): OwnMessage | undefined {
   const request = lines.findIndex(({ text }) => REQUEST.test(text));
   if (request < 0 && !lines.some(({ text }) => LAST_REPLY_LINE.test(text))) return undefined;
   const title = lines[request - 1];
@@ -86,7 +86,7 @@ function flaggedLines(lines: readonly Line[], places: KnownPlaces): OwnLine[] {
   });
 }
 
-function notAtHomeList(lines: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
+function asNotAtHomeList(lines: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
   const top = lines.findIndex(({ typed }) => NOT_AT_HOME_TITLE.test(typed));
   const first = lines.findIndex(({ typed }) => TRIED.test(typed) || NONE.test(typed));
   if (top < 0 || first <= top) return undefined;
@@ -127,7 +127,7 @@ function isBareTitle(text: string, places: KnownPlaces): boolean {
 }
 
 /** A title, and then a paragraph of one line for each street. */
-function chosenDoors([first, ...rest]: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
+function asChosenDoors([first, ...rest]: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
   if (!first || rest.length === 0 || !rest.every(({ followsGap }) => followsGap)) return undefined;
   const title = splitTitle(first.typed);
   const lines = rest
@@ -144,5 +144,5 @@ function chosenDoors([first, ...rest]: readonly Line[], places: KnownPlaces): Ow
 }
 
 export function asOwnMessage(lines: readonly Line[], places: KnownPlaces): OwnMessage | undefined {
-  return partnerMessage(lines) ?? notAtHomeList(lines, places) ?? chosenDoors(lines, places);
+  return asPartnerMessage(lines) ?? asNotAtHomeList(lines, places) ?? asChosenDoors(lines, places);
 }

@@ -1,16 +1,14 @@
 import { plain } from '../words/plain';
-import { looksLikeStreet, needsNumber } from '../words/streets';
+import { looksLikeStreet, MOST_STREET_WORDS, needsNumber } from '../words/streets';
 import type { Token } from './tokens';
 
 // What a token is can depend on its neighbours: the 9 of "Route 9" is a word, and the "and" of "2 and 4" a comma.
 
-/** No street's name has more words, which also bounds the looking back. */
-const LONGEST_NAME = 8;
 const JOINS = /^(?:and|&|\+|et|und|or|plus|then)$/;
 
 function wordsBefore(line: string, tokens: readonly Token[], index: number): { text: string; first: number } {
   let first = index;
-  while (index - first < LONGEST_NAME && tokens[first - 1]?.kind === 'word') first -= 1;
+  while (index - first < MOST_STREET_WORDS && tokens[first - 1]?.kind === 'word') first -= 1;
   return { first, text: first < index ? line.slice(tokens[first]?.start, tokens[index - 1]?.end) : '' };
 }
 
@@ -23,7 +21,7 @@ function isPartOfName(
   const kindAt = (at: number): Token['kind'] | undefined => tokens[at]?.kind;
   const { text, first } = wordsBefore(line, tokens, index);
   let next = index + 1;
-  while (next - index < LONGEST_NAME && kindAt(next) === 'word') next += 1;
+  while (next - index < MOST_STREET_WORDS && kindAt(next) === 'word') next += 1;
   if (text === '' && next === index + 1) return false;
 
   const isBeforeList = kindAt(next) === 'colon' && kindAt(next + 1) === 'door';

@@ -5,7 +5,7 @@ import {
   HOUSE_NUMBER,
   UNIT_WORD,
   WITHOUT_NUMBER,
-} from '../words/doorWords';
+} from '../words/addressParts';
 import { plain } from '../words/plain';
 import { LABEL_PATTERNS, TERRITORY_NUMBER, type Label } from './vocabulary';
 

@@ -17,7 +17,7 @@ export class Remarks {
   private readonly rows = new Map<keyof typeof SENTENCES, Set<number>>();
 
   get sentences(): string[] {
-    return [...this.rows].map(([kind, rows]) => SENTENCES[kind](namedRows('row', [...rows])));
+    return [...this.rows].map(([kind, rows]) => SENTENCES[kind](namedRows([...rows])));
   }
 
   note(kind: keyof typeof SENTENCES, at: number): void {

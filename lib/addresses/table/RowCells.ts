@@ -3,7 +3,7 @@ import type { Instant } from '@/lib/basics/instants';
 import type { Asker } from '../questions';
 import { cellText, type Row } from '../sheet';
 import { takeTown } from '../towns';
-import { UNIT_WORD } from '../words/doorWords';
+import { UNIT_WORD } from '../words/addressParts';
 import { STARRED, withoutDoNotCall } from '../words/doNotCall';
 import { quoted, tidy } from '../words/plain';
 import { remembering } from '../words/remembering';

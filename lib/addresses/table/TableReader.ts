@@ -1,9 +1,10 @@
 import { mapInSteps, type Steps } from '@/lib/basics/steps';
 import { nameKey } from '@/lib/basics/text';
 
+import { lengthFault } from '../lengthFault';
 import { cellText, rowText, type NumberedRow, type Row } from '../sheet';
+import { isHouseNumber } from '../words/addressParts';
 import { mentionsDoNotCall, saysOnlyDoNotCall } from '../words/doNotCall';
-import { isHouseNumber } from '../words/doorWords';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
 import { BECAME_DATE, withoutLikelyDates } from './convertedNumbers';
@@ -11,7 +12,7 @@ import type { Entry, Findings, RowTerritory } from './entry';
 import type { Layout } from './layouts';
 import { RowCells } from './RowCells';
 import { rowDoor } from './rowDoor';
-import { addressFault, lengthFault } from './rowFaults';
+import { addressFault } from './rowFaults';
 import { RowMarker } from './RowMarker';
 import type { SplitAddress } from './wholeAddress';
 

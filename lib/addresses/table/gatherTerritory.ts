@@ -4,7 +4,7 @@ import { FIELDS } from '@/lib/records/fields/table';
 
 import type { ListedTerritory } from '../reading';
 import { StreetBook } from '../StreetBook';
-import { isNumberless } from '../words/doorWords';
+import { isNumberless } from '../words/addressParts';
 import { clipped, squashed } from '../words/plain';
 import { remembering } from '../words/remembering';
 import { asLeftOut, type Entry, type Findings } from './entry';

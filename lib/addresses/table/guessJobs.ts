@@ -1,5 +1,5 @@
+import { isHouseNumber } from '../words/addressParts';
 import { mentionsDoNotCall } from '../words/doNotCall';
-import { isHouseNumber } from '../words/doorWords';
 import { isStreetKind, looksLikeStreet } from '../words/streets';
 import { isOwnExport, most, sampleOf, type Table } from './findTable';
 import { senseOf, type Sense } from './headings';

@@ -1,12 +1,12 @@
 import { groupBy } from '@/lib/basics/groupBy';
 import { mapInSteps, within, type Steps } from '@/lib/basics/steps';
 import { nameKey } from '@/lib/basics/text';
+import { looseHouseKey } from '@/lib/places/identity';
 
 import type { Asker } from '../questions';
 import type { LeftOut, Reading } from '../reading';
 import { rowText } from '../sheet';
 import { mentionsDoNotCall } from '../words/doNotCall';
-import { looseHouseKey } from '../words/doorWords';
 import { quoted } from '../words/plain';
 import { remembering } from '../words/remembering';
 import { looksLikeStreet, looseStreetKey } from '../words/streets';

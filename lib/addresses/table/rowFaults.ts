@@ -1,20 +1,8 @@
-import { FIELDS } from '@/lib/records/fields/table';
-import { textProblem } from '@/lib/records/limits';
-
+import { lengthFault } from '../lengthFault';
 import { conversionFault } from './convertedNumbers';
 import { isPostBox, type SplitAddress } from './wholeAddress';
 
 const SEVERAL = /\d ?[,;] ?\d+[a-z]? ?[,;&] ?\d|\d ?[-–] ?\d+ \(?(?:odd|even)/i;
-
-export function lengthFault({ street, number, unit = '' }: SplitAddress): string | undefined {
-  const parts = [
-    [FIELDS.streets.name, street],
-    [FIELDS.houses.number, number],
-    [FIELDS.houses.unit, unit],
-  ] as const;
-  const [rule] = parts.find(([rule, text]) => text.length > rule.max && textProblem(rule, text)) ?? [];
-  return rule && `${rule.label} is over ${rule.max} characters`;
-}
 
 /** Why a row's address cannot be a door, if it cannot. */
 export function addressFault(address: SplitAddress): string | undefined {

@@ -5,7 +5,7 @@ import {
   LONGEST_ADDRESS,
   UNIT_WORD,
   WITHOUT_NUMBER,
-} from '../words/doorWords';
+} from '../words/addressParts';
 import { plain } from '../words/plain';
 import { endsLikeStreet, looksLikeStreet, needsNumber, SURE_KIND } from '../words/streets';
 

@@ -48,6 +48,8 @@ const KINDS_AT_START =
 /** Kinds that are written as one word with the name: "Kingsway", "Mühlenweg". */
 const JOINED_KIND =
   /.(sway|roadway|straat|laan|street|weg|gasse|allee|platz|ring|damm|ufer|steig|pfad|markt|graben|chaussee)$/;
+/** No street's name has more, which also bounds the search for one. */
+export const MOST_STREET_WORDS = 8;
 const DIRECTIONS = wordSet('north south east west ne nw se sw');
 /** Words that are no name by themselves, so that the number after them belongs to the street: "Route 9". */
 const BEFORE_OWN_NUMBER = wordSet('road street lane fm sr cr');

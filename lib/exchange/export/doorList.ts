@@ -11,16 +11,16 @@ const SHORTEST_RANGE = 4;
 /** The reader takes only so many in a row, so a longer list names its building again. */
 const MOST_UNITS_IN_A_ROW = 200;
 
-export function quoted(text: string): string {
+export function inQuotes(text: string): string {
   return `"${text.replace(/"/g, '""').replace(/\s+/g, ' ')}"`;
 }
 
 function numberName(number: string): string {
-  return PLAIN_NUMBER.test(number) ? number : quoted(number);
+  return PLAIN_NUMBER.test(number) ? number : inQuotes(number);
 }
 
 function unitName(unit: string): string {
-  return PLAIN_UNIT.test(unit) ? unit : quoted(unit);
+  return PLAIN_UNIT.test(unit) ? unit : inQuotes(unit);
 }
 
 /** `12`, `12 unit 4`, or in quotes where it could be taken for a range, a list or a street: `"413-419"`. */

@@ -11,7 +11,7 @@ import { mustGet, type Records } from '@/lib/records/records';
 import type { House, HouseStatus, ReturnVisit, Street, Visit } from '@/lib/records/types';
 import { newestWishes } from '@/lib/returnVisits/wishes';
 
-import { doorList, doorName, quoted } from './doorList';
+import { doorList, doorName, inQuotes } from './doorList';
 import { privateTexts, visitText } from './noteLines';
 import { partnerDoors, type PartnerChoice } from './parts';
 
@@ -55,16 +55,17 @@ export function returnVisitMessage(
 }
 
 function streetName({ name }: Street): string {
-  return /[:"\n]/.test(name) ? quoted(name) : name;
+  return /[:"\n]/.test(name) ? inQuotes(name) : name;
+}
+
+function streetLine(street: Street, houses: readonly House[]): string {
+  return `${streetName(street)}: ${doorList(houses)}`.trimEnd();
 }
 
 /** Whichever doors are listed, every do-not-call of the street follows: whoever reads it may cross the road. */
-function streetLines(records: Records, street: Street, houses: readonly House[]): Lines {
+function streetWithFlags(records: Records, street: Street, houses: readonly House[]): Lines {
   const flagged = orderedHouses(records, street.id).filter(({ doNotCall }) => doNotCall);
-  return [
-    `${streetName(street)}: ${doorList(houses)}`.trimEnd(),
-    flagged.length > 0 && `Do not call: ${doorList(flagged)}`,
-  ];
+  return [streetLine(street, houses), flagged.length > 0 && `Do not call: ${doorList(flagged)}`];
 }
 
 /** The addresses of some doors in one territory. */
@@ -75,9 +76,7 @@ export function doorsMessage(records: Records, houseIds: readonly string[]): str
   const isListed = ({ id, doNotCall }: House): boolean => chosen.has(id) && !doNotCall;
   return paragraphs(
     [places[0] && territoryTitle(places[0].territory)],
-    ...streets.map((street) => [
-      `${streetName(street)}: ${doorList(orderedHouses(records, street.id).filter(isListed))}`,
-    ]),
+    ...streets.map((street) => [streetLine(street, orderedHouses(records, street.id).filter(isListed))]),
   );
 }
 
@@ -86,7 +85,7 @@ export function partnerMessage(records: Records, choice: PartnerChoice): string 
   return paragraphs(
     [territoryTitle(mustGet(records, 'territories', choice.territoryId)), 'Please fill in and send back.'],
     ...partnerDoors(records, choice).map(({ street, houses }) => [
-      ...streetLines(records, street, houses),
+      ...streetWithFlags(records, street, houses),
       ...REPLY_LINES,
     ]),
   );

@@ -1,8 +1,7 @@
-import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
-import { groupBy } from '@/lib/basics/groupBy';
 import { nameKey } from '@/lib/basics/text';
-import { localTime } from '@/lib/format/localTime';
+import { localDay } from '@/lib/format/localTime';
 import { territoryTitle } from '@/lib/places/address';
+import { territoriesNamed } from '@/lib/places/identity';
 import { FIELDS } from '@/lib/records/fields/table';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Territory } from '@/lib/records/types';
@@ -16,13 +15,9 @@ const MAX_TOWN_LENGTH = 10;
 /** All but letters and digits of any script: separators, dots, controls, direction marks, symbols and emoji. */
 const UNSAFE_IN_NAMES = /[^a-z0-9\u00c0-\u061b\u061d-\u1fff\u3040-\ud7a3]+/g;
 
-const byName = cachedByIdentity((territories: readonly Territory[]) =>
-  groupBy(territories, ({ name }) => nameKey(name)),
-);
-
 /** Among all on the phone, so that two which are exported one after the other can be told apart too. */
 function namesakesOf(records: Records, { id, name }: Territory): Territory[] {
-  return (byName(records.list('territories')).get(nameKey(name)) ?? []).filter((other) => other.id !== id);
+  return territoriesNamed(records, name).filter((other) => other.id !== id);
 }
 
 function townIfNeeded(records: Records, territory: Territory): string | undefined {
@@ -62,6 +57,6 @@ function scopeWords(records: Records, { territoryId, contents, purpose }: Export
 export function fileName(records: Records, format: FileFormat, options: ExportOptions): string {
   const { contents, now } = options;
   const warning = contents === 'with_notes' || contents === 'person' ? 'with-notes' : '';
-  const words = ['doorbook', ...scopeWords(records, options), warning, localTime(now).slice(0, 10)];
+  const words = ['doorbook', ...scopeWords(records, options), warning, localDay(now)];
   return `${words.filter(Boolean).join('-')}.${format}`;
 }

@@ -3,13 +3,12 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { toInstant, type Instant } from '@/lib/basics/instants';
 import { RecordIndex } from '@/lib/changes/RecordIndex';
-import { houseSummary, isFollowUp, isToDo } from '@/lib/doors/status';
+import { houseSummary, isFollowUp, isInCampaign, isToDo } from '@/lib/doors/status';
 import { isOnSide } from '@/lib/doors/walking';
 import { counted, describeCounts } from '@/lib/format/words';
 import { placeOf } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
 import { blankTerritory } from '@/lib/records/blanks';
-import { momentOf } from '@/lib/records/futureDates';
 import { copier } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { House, Street, Territory, Visit } from '@/lib/records/types';
@@ -67,9 +66,7 @@ export function partnerPart(records: Records, choice: PartnerChoice): Records {
     territories: [territory],
     streets: doors.map(({ street }) => street),
     houses,
-    visits: houses.flatMap((house) =>
-      doorVisits(records, house, (visit) => momentOf(visit) >= momentOf(territory)),
-    ),
+    visits: houses.flatMap((house) => doorVisits(records, house, (visit) => isInCampaign(visit, territory))),
   });
 }
 

@@ -1,10 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-
 import type { Instant } from '@/lib/basics/instants';
 import { percentVisited, streetProgress, territoryProgress } from '@/lib/doors/progress';
 import { houseSummary } from '@/lib/doors/status';
 import { triesAt } from '@/lib/doors/tries';
-import { formatDate, formatWeekdayTime } from '@/lib/format/dates';
+import { formatDate, formatRecentDate, formatWeekdayTime } from '@/lib/format/dates';
 import { countedRecords, formatCount } from '@/lib/format/words';
 import { houseLabel } from '@/lib/places/address';
 import { orderedHouses, orderedStreets } from '@/lib/places/order';
@@ -18,9 +16,6 @@ import { bar } from './summary';
 /** Each heading, with its share of the width in per cent. */
 type Columns = Readonly<Record<string, number>>;
 type Cells = Content[];
-
-/** Within this many days of the page's own date, a date needs no year. */
-const YEAR_IS_PLAIN_DAYS = 300;
 
 function table(title: Content, columns: Columns, rows: Cells[]): Markup {
   if (rows.length === 0) return markup`<h2>${title}</h2>\n<p class="none">None</p>`;
@@ -70,10 +65,10 @@ export function progressTable(records: Records, territoryId: string): Markup {
 
 /** Several doors to a line, so that a territory of the usual size fits on one page. */
 export function notAtHomeTable(records: Records, territoryId: string, now: Instant): Markup {
-  const dayOf = (at: Instant): string =>
-    formatDate(at, Math.abs(differenceInCalendarDays(now, at)) < YEAR_IS_PLAIN_DAYS ? at : undefined);
   const door = (house: House): Markup => {
-    const tries = triesAt(records, house.id).map((at) => `${dayOf(at)}, ${formatWeekdayTime(at)}`);
+    const tries = triesAt(records, house.id).map(
+      (at) => `${formatRecentDate(at, now)}, ${formatWeekdayTime(at)}`,
+    );
     return markup`<li><strong>${houseLabel(house)}</strong> <span>${tries.join('\n')}</span></li>\n`;
   };
   const rows = orderedStreets(records, territoryId).flatMap(({ id, name }) => {

@@ -1,6 +1,3 @@
-import { houseKey } from '@/lib/places/identity';
-import type { HouseNumber } from '@/lib/records/types';
-
 import { plain, squashed, wordSet } from './plain';
 import { SURE_KIND } from './streets';
 
@@ -33,11 +30,6 @@ const NUMBERLESS = wordSet('sn sno snc sinnumero semnumero sansnumero ohnenummer
 /** "S/N" and its kin, which name a door without telling it from the next. */
 export function isNumberless(number: string): boolean {
   return !/\d/.test(number) && NUMBERLESS.has(squashed(number));
-}
-
-/** Equal for "4a", "4 A", "4-A" and "4/A", so that a mark on one is not lost on a twin. */
-export function looseHouseKey(door: HouseNumber): string {
-  return houseKey(door).replace(/^(\d+)[ /-](?=(?:[A-Z]|BIS|TER)\0)/, '$1');
 }
 
 const ONLY_NUMBER = new RegExp(`^${HOUSE_NUMBER}$`);
