@@ -5,7 +5,9 @@ import { tidyOtherCalls } from '@/lib/actions/otherCalls';
 import { deleteReturnVisit, moveReturnVisit } from '@/lib/actions/returnVisits';
 import { deleteVisit, logVisit } from '@/lib/actions/visits';
 import type { Action } from '@/lib/changes/changeSet';
+import { isOtherCalls } from '@/lib/places/otherCalls';
 import { addedIds } from '@/lib/storage/repository';
+import { listFile, previewOf } from '@/test/support/addresses';
 import { exportText, importInto, treeOf } from '@/test/support/exchange';
 import { withTom } from '@/test/support/people';
 
@@ -82,4 +84,25 @@ test('a house that two devices have each half emptied goes with the import, and 
   expect(phone.records.get('houses', phone.houseId)).toBeUndefined();
   phone.save(undo);
   expect(treeOf(phone.records)).toEqual(before);
+});
+
+test.each(['csv', 'json', 'pdf'] as const)(
+  'in %s, they go only with notes on or when chosen by name',
+  async (format) => {
+    const { records } = await atFarLane((id) => setDoNotCall(id));
+    const territoryId = records.list('territories').find(isOtherCalls)?.id;
+    const forOverseer = exportText(records, { contents: 'no_notes' }, format);
+    expect(forOverseer).toContain('Elm Street');
+    expect(forOverseer).not.toMatch(/Other calls|Far Lane/);
+    expect(exportText(records, { contents: 'with_notes' }, format)).toContain('Far Lane');
+    expect(exportText(records, { contents: 'no_notes', territoryId }, format)).toContain('Far Lane');
+  },
+);
+
+test('a CSV says “No address” without its code, and that row is read back as no door', async () => {
+  const { records, save } = await withTom();
+  save(moveReturnVisit('tom', undefined));
+  const csv = exportText(records, { contents: 'with_notes' }, 'csv');
+  expect(csv).toContain('Other calls,No address,No address,,return_visit');
+  expect(previewOf(records, await listFile(csv)).merge.changes).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { mapInSteps, type Steps } from '@/lib/basics/steps';
 import { nameKey } from '@/lib/basics/text';
+import { NO_ADDRESS } from '@/lib/places/otherCalls';
 
 import { lengthFault } from '../lengthFault';
 import { cellText, rowText, type NumberedRow, type Row } from '../sheet';
@@ -120,6 +121,7 @@ export class TableReader {
   ): string | undefined {
     if (this.values.becameDate(cells, 'number') || this.values.becameDate(cells, 'unit')) return BECAME_DATE;
     if (own.number && this.values.holdsRanges) return 'A range, which only Paste addresses can read';
+    if (own.number === NO_ADDRESS) return 'Someone whose address is not known';
     if (own.street && this.values.isExact) return lengthFault(address);
     if (own.street && !own.number && this.isStrayText(cells, own.street, next))
       return addressFault(address) ?? 'Not an address';

@@ -2,6 +2,7 @@ import { mapInSteps, type Steps } from '@/lib/basics/steps';
 import { houseSummary } from '@/lib/doors/status';
 import { localTime } from '@/lib/format/localTime';
 import { orderedHouses } from '@/lib/places/order';
+import { isPlaceholder, NO_ADDRESS } from '@/lib/places/otherCalls';
 import type { Records } from '@/lib/records/records';
 import type { House, Street } from '@/lib/records/types';
 
@@ -25,7 +26,8 @@ export function* writeCsv(records: Records, scope: ExportScope): Steps<string> {
   const streets = yield* mapInSteps(streetsIn(records, scope), 1, ({ territory, street }) => {
     const place = `${nameCell(distinctName(records, territory))},${nameCell(street.name)}`;
     const rows = orderedHouses(records, street.id).map((house, index) => {
-      const { id, number, unit = '' } = house;
+      const { id, unit = '' } = house;
+      const number = isPlaceholder(house) ? NO_ADDRESS : house.number;
       const { status, lastVisitAt } = houseSummary(records, id);
       // The app's own values never need quoting.
       const figures = `${status},${lastVisitAt ? localTime(lastVisitAt) : ''},${records.childrenOf('visits', id).length}`;

@@ -1,6 +1,7 @@
 import type { Instant } from '@/lib/basics/instants';
 import { countedRecords } from '@/lib/format/words';
 import { orderedStreets, orderedTerritories } from '@/lib/places/order';
+import { isOtherCalls } from '@/lib/places/otherCalls';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Street, Territory } from '@/lib/records/types';
 
@@ -22,10 +23,17 @@ export function includesNotes({ contents }: ExportScope): boolean {
   return contents !== 'no_notes';
 }
 
-export function territoriesIn(records: Records, { territoryId }: ExportScope): readonly Territory[] {
-  return territoryId === undefined
-    ? orderedTerritories(records)
-    : [mustGet(records, 'territories', territoryId)];
+/** An address there is no territory's record, and tells only that someone interested lives at it. */
+export function leavesOutOtherCalls(records: Records, scope: ExportScope): boolean {
+  return (
+    scope.territoryId === undefined && !includesNotes(scope) && records.list('territories').some(isOtherCalls)
+  );
+}
+
+export function territoriesIn(records: Records, scope: ExportScope): readonly Territory[] {
+  if (scope.territoryId !== undefined) return [mustGet(records, 'territories', scope.territoryId)];
+  const all = orderedTerritories(records);
+  return leavesOutOtherCalls(records, scope) ? all.filter((territory) => !isOtherCalls(territory)) : all;
 }
 
 export function streetsIn(records: Records, scope: ExportScope): { territory: Territory; street: Street }[] {
