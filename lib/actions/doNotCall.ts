@@ -1,4 +1,6 @@
-import type { Instant } from '@/lib/basics/instants';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { toInstant, type Instant } from '@/lib/basics/instants';
 import { chain } from '@/lib/changes/chain';
 import type { Action } from '@/lib/changes/changeSet';
 import { mustGet } from '@/lib/records/records';
@@ -36,6 +38,10 @@ export function clearDoNotCall(houseId: string): Action {
       houses: [{ ...mustGet(records, 'houses', houseId), doNotCall: false, doNotCallSince: undefined }],
     },
   });
+}
+
+export function flagDateProblem(since: Instant, now: Instant): string | undefined {
+  return toInstant(startOfDay(since)) > now ? 'That date is in the future' : undefined;
 }
 
 export function dateDoNotCall(houseId: string, doNotCallSince: Instant): Action {

@@ -19,7 +19,7 @@ function holdsNothing(records: Records, level: 'territories' | 'streets' | 'hous
   );
 }
 
-function isEmpty(records: Records, houseId: string): boolean {
+export function isEmptyHouse(records: Records, houseId: string): boolean {
   const house = records.get('houses', houseId);
   if (!house || house.doNotCall || coordinatesOf(house)) return false;
   // A forgotten household's address keeps older files from bringing them back.
@@ -41,7 +41,9 @@ function touchedBy(records: Records, changes: readonly Change[]): Place[] {
     if (before && collection in PARENT_FIELD)
       ids.add(collection === 'houses' ? id : parentIdOf(collection, before));
   });
-  return [...ids].flatMap((id) => otherCall(records, id)).filter(({ house }) => !isEmpty(records, house.id));
+  return [...ids]
+    .flatMap((id) => otherCall(records, id))
+    .filter(({ house }) => !isEmptyHouse(records, house.id));
 }
 
 interface Tidying {
@@ -69,7 +71,7 @@ export function withoutEmptied(
   };
   changes.forEach(stage);
   for (const { house, street, territory } of places) {
-    if (!isEmpty(staged, house.id)) continue;
+    if (!isEmptyHouse(staged, house.id)) continue;
     add({ remove: { houses: [house.id] } });
     dropIfEmpty('streets', street.id);
     dropIfEmpty('territories', territory.id);

@@ -1,3 +1,4 @@
+import { nameKey } from '@/lib/basics/text';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { Coordinates, House, HouseNumber, Street, Territory } from '@/lib/records/types';
 
@@ -49,9 +50,26 @@ export function isSamePin(a: Partial<Coordinates>, b: Partial<Coordinates> = {})
   return a.lat === b.lat && a.lng === b.lng;
 }
 
+type Titled = Pick<Territory, 'name' | 'number'>;
+
+/** Undefined where the name already ends with it, as "Territory 12" does. */
+function numberNotInName({ name, number }: Titled): string | undefined {
+  return ` ${nameKey(name)}`.endsWith(` ${nameKey(number)}`) ? undefined : number;
+}
+
+/** "No. 12", to show beside the name. */
+export function numberLabel(territory: Titled): string | undefined {
+  const number = numberNotInName(territory);
+  return number ? `No. ${number}` : undefined;
+}
+
 /** "North 4" or "North 4, No. 12". */
-export function territoryTitle({ name, number }: Pick<Territory, 'name' | 'number'>): string {
+export function joinTitle(name: string, number: string | undefined): string {
   return number ? `${name}, No. ${number}` : name;
+}
+
+export function territoryTitle(territory: Titled): string {
+  return joinTitle(territory.name, numberNotInName(territory));
 }
 
 export function addressOf(records: Records, houseId: string): string {

@@ -4,6 +4,8 @@ import { nextSaturday } from 'date-fns/nextSaturday';
 
 import { toInstant, type Instant } from '@/lib/basics/instants';
 
+const QUARTER_HOUR_MS = 15 * 60_000;
+
 const DAY_OF = {
   Tomorrow: (today: Date) => addDays(today, 1),
   Saturday: (today: Date) => nextSaturday(today),
@@ -22,7 +24,13 @@ export function atTimeOf(day: Date, time: Instant): Instant {
   return toInstant(new Date(day).setHours(clock.getHours(), clock.getMinutes(), 0, 0));
 }
 
-/** Counted from today. It keeps the appointment's time of day, or takes the present one. */
-export function quickDate(choice: QuickDate, now: Instant, appointment: Instant = now): Instant {
+/** Nobody arranges to come at 11:07. */
+function lastQuarterHour(now: Instant): Instant {
+  const time = Date.parse(now);
+  return toInstant(time - (time % QUARTER_HOUR_MS));
+}
+
+/** Counted from today. It keeps the appointment's time of day, or takes the present quarter of an hour. */
+export function quickDate(choice: QuickDate, now: Instant, appointment = lastQuarterHour(now)): Instant {
   return atTimeOf(DAY_OF[choice](new Date(now)), appointment);
 }

@@ -24,6 +24,7 @@ test('quick dates count from today and keep the appointment’s time', () => {
     ['01-08', '01-09', '01-14', '01-21', '02-07'].map((day) => at(`${day} 18:30`)),
   );
   expect(quickDate('Saturday', at('01-09 09:15'))).toBe(at('01-16 09:15'));
+  expect(quickDate('Tomorrow', at('01-09 11:07'))).toBe(at('01-10 11:00'));
   expect(quickDate('In a month', at('01-31 09:15'))).toBe(at('02-28 09:15'));
 });
 

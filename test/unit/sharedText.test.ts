@@ -7,9 +7,11 @@ import { exportFile } from '@/lib/exchange/export/exportFile';
 import { doorsMessage, notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
 import type { ExportScope } from '@/lib/exchange/export/scope';
 import { formatDate, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
+import { territoryTitle } from '@/lib/places/address';
 import type { Records } from '@/lib/records/records';
 import type { Territory } from '@/lib/records/types';
 import type { FileFormat } from '@/lib/services/files';
+import { previewOf } from '@/test/support/addresses';
 import { exportText } from '@/test/support/exchange';
 import { aPerson, aVisit, elmStreet } from '@/test/support/fixtures';
 
@@ -67,6 +69,32 @@ test('territories with one name differ in their files’ names and rows, exporte
       (middle) => `doorbook-${middle}-2027-01-07.csv`,
     ),
   );
+});
+
+test.each([
+  ['Territory 12', '12', 'Territory 12'],
+  ['North 4b', '4B', 'North 4b'],
+  ['12', '12', '12'],
+  ['Territory 112', '12', 'Territory 112, No. 12'],
+  ['12 Acres', '12', '12 Acres, No. 12'],
+])('“%s”, with the number %s, is shown as “%s”', (name, number, title) => {
+  expect(territoryTitle({ name, number })).toBe(title);
+});
+
+test('“Territory 12” goes out with its number once, unless it has a namesake, and is known again', () => {
+  const twelve = { name: 'Territory 12', number: '12' };
+  const cases = [
+    [namesakes(twelve), 'Territory 12', 'territory-12'],
+    [namesakes(twelve, { name: twelve.name }), 'Territory 12, No. 12', 'territory-12-no-12'],
+  ] as const;
+  for (const [records, title, slug] of cases) {
+    const text = doorsMessage(records, ['h0']);
+    expect(text.split('\n')[0]).toBe(title);
+    expect(previewOf(records, { text }).taken.map(({ target }) => target?.id)).toEqual(['0']);
+    expect(nameOf(records, { territoryId: '0', contents: 'no_notes' })).toBe(
+      `doorbook-${slug}-2027-01-07.csv`,
+    );
+  }
 });
 
 test('the longest name fits a file system', () => {

@@ -5,13 +5,14 @@ import { houseSummary } from '@/lib/doors/status';
 import { triesAt } from '@/lib/doors/tries';
 import { formatDate, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
 import { FLAG_WARNING, OUTCOME_LABELS } from '@/lib/format/words';
-import { fullAddress, placeOf, territoryTitle } from '@/lib/places/address';
+import { fullAddress, placeOf } from '@/lib/places/address';
 import { callsOn, orderedHouses, orderedStreets } from '@/lib/places/order';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { House, HouseStatus, ReturnVisit, Street, Visit } from '@/lib/records/types';
 import { newestWishes } from '@/lib/returnVisits/wishes';
 
 import { doorList, doorName, inQuotes } from './doorList';
+import { writtenTitle } from './names';
 import { privateTexts, visitText } from './noteLines';
 import { partnerDoors, type PartnerChoice } from './parts';
 
@@ -75,7 +76,7 @@ export function doorsMessage(records: Records, houseIds: readonly string[]): str
   const streets = [...new Set(places.map(({ street }) => street))];
   const isListed = ({ id, doNotCall }: House): boolean => chosen.has(id) && !doNotCall;
   return paragraphs(
-    [places[0] && territoryTitle(places[0].territory)],
+    [places[0] && writtenTitle(records, places[0].territory)],
     ...streets.map((street) => [streetLine(street, orderedHouses(records, street.id).filter(isListed))]),
   );
 }
@@ -83,7 +84,10 @@ export function doorsMessage(records: Records, houseIds: readonly string[]): str
 /** A partner's doors, with lines for them to fill in and send back. */
 export function partnerMessage(records: Records, choice: PartnerChoice): string {
   return paragraphs(
-    [territoryTitle(mustGet(records, 'territories', choice.territoryId)), 'Please fill in and send back.'],
+    [
+      writtenTitle(records, mustGet(records, 'territories', choice.territoryId)),
+      'Please fill in and send back.',
+    ],
     ...partnerDoors(records, choice).map(({ street, houses }) => [
       ...streetWithFlags(records, street, houses),
       ...REPLY_LINES,
@@ -125,7 +129,7 @@ export function notAtHomeMessage(
   );
   const doNotCall = byStreet('do_not_call', doorName);
   return paragraphs(
-    [`Not at home: ${territoryTitle(territory)}`, territory.town],
+    [`Not at home: ${writtenTitle(records, territory)}`, territory.town],
     ...notAtHome,
     [notAtHome.length === 0 && (onlyStreet ? `None on ${streetName(onlyStreet)}` : 'None')],
     [doNotCall.length > 0 && 'Do not call:'],

@@ -1,6 +1,6 @@
 import { nameKey } from '@/lib/basics/text';
 import { localDay } from '@/lib/format/localTime';
-import { territoryTitle } from '@/lib/places/address';
+import { joinTitle } from '@/lib/places/address';
 import { territoriesNamed } from '@/lib/places/identity';
 import { FIELDS } from '@/lib/records/fields/table';
 import { mustGet, type Records } from '@/lib/records/records';
@@ -20,6 +20,18 @@ function namesakesOf(records: Records, { id, name }: Territory): Territory[] {
   return territoriesNamed(records, name).filter((other) => other.id !== id);
 }
 
+/** "Territory 12" needs no "No. 12", unless it has a namesake. "Mill Road 4" does, or it would read as a door. */
+function numberIfNeeded(records: Records, territory: Territory): string | undefined {
+  const { name, number } = territory;
+  const isNamedByNumber = /^territory (\d+)$/i.exec(name)?.[1] === number;
+  return isNamedByNumber && namesakesOf(records, territory).length === 0 ? undefined : number;
+}
+
+/** For text that Doorbook may read back. */
+export function writtenTitle(records: Records, territory: Territory): string {
+  return joinTitle(territory.name, numberIfNeeded(records, territory));
+}
+
 function townIfNeeded(records: Records, territory: Territory): string | undefined {
   const hasTwin = namesakesOf(records, territory).some(
     ({ number }) => nameKey(number) === nameKey(territory.number),
@@ -31,7 +43,7 @@ function townIfNeeded(records: Records, territory: Territory): string | undefine
 export function distinctName(records: Records, territory: Territory): string {
   if (namesakesOf(records, territory).length === 0) return territory.name;
   const town = townIfNeeded(records, territory);
-  return town ? `${territoryTitle(territory)} (${town})` : territoryTitle(territory);
+  return writtenTitle(records, territory) + (town ? ` (${town})` : '');
 }
 
 function slugOf(text = '', maxLength = MAX_SLUG_LENGTH): string {
@@ -44,7 +56,7 @@ function scopeWords(records: Records, { territoryId, contents, purpose }: Export
   if (contents === 'person') return ['return-visit'];
   if (territoryId === undefined) return [purpose ?? (contents === 'backup' ? 'backup' : 'all-territories')];
   const territory = mustGet(records, 'territories', territoryId);
-  const number = slugOf(territory.number, FIELDS.territories.number.max);
+  const number = slugOf(numberIfNeeded(records, territory), FIELDS.territories.number.max);
   return [
     slugOf(territory.name) || 'territory',
     number && `no-${number}`,

@@ -1,6 +1,7 @@
 import { datesWorked, percentVisited, territoryProgress, type Progress } from '@/lib/doors/progress';
 import { formatDate } from '@/lib/format/dates';
 import { countedRecords, formatCount } from '@/lib/format/words';
+import { numberLabel } from '@/lib/places/address';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
@@ -12,7 +13,8 @@ import { markup, type Content, type Markup } from './html';
 
 /** Which territory it is, who held it, and between which dates. */
 export function heading(records: Records, territory: Territory): Markup {
-  const { name, number, town } = territory;
+  const { name, town } = territory;
+  const number = numberLabel(territory);
   const fact = (label: string, value: string | undefined): Markup[] =>
     value ? [markup`<div><dt>${label}</dt> <dd>${value}</dd></div>\n`] : [];
   const facts = [
@@ -24,7 +26,7 @@ export function heading(records: Records, territory: Territory): Markup {
   return markup`<header>
 <div><p class="kind">Territory record</p>
 <h1>${name}${town && markup` <small>${town}</small>`}</h1></div>
-${number && markup`<p class="number">No. ${number}</p>`}
+${number && markup`<p class="number">${number}</p>`}
 </header>
 ${facts.length > 0 && markup`<dl>${facts}</dl>`}`;
 }
