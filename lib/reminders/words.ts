@@ -8,10 +8,9 @@ import { reminderTime, type ReminderChoice } from './wanted';
 export function describeReminder(person: ReturnVisit, now: Instant): string | undefined {
   const at = dueStateOf(person, now) === 'upcoming' ? reminderTime(person) : undefined;
   if (!at) return undefined;
-  const lead = LEAD_LABELS[person.reminderLeadMin].toLowerCase();
-  if (at > now) return `Reminder: ${lead}`;
-  const bookedAt = person.editedAt?.nextVisitAt ?? person.createdAt;
-  return at > bookedAt ? `The reminder was ${lead}` : 'No reminder: it was too soon';
+  return at > now
+    ? `Reminder: ${LEAD_LABELS[person.reminderLeadMin].toLowerCase()}`
+    : 'The reminder’s time has passed';
 }
 
 /** Says why a date chosen now would bring no reminder, although one is wanted. */
