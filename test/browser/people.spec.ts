@@ -74,11 +74,12 @@ test('the newest request shows, and Not interested offers to close', async ({ ap
 
 test('a reminder that has come, or cannot, is put in plain words', async ({ app }) => {
   await app.open(TOM, tomsStreet({ nextVisitAt: at('01-08 09:30'), reminderLeadMin: 1440 }));
-  await expect(app.text('The reminder was 1 day before')).toBeVisible();
+  await expect(app.text('The reminder’s time has passed')).toBeVisible();
   await app.tap('Reschedule', 'Next week', 'Reschedule');
   await expect(app.control('Tomorrow')).toContainText('No reminder');
   await app.tap('Tomorrow');
-  await expect(app.text('No reminder: it was too soon')).toBeVisible();
+  await expect(app.text(/^No reminder: too soon/)).toBeVisible();
+  await expect(app.text('The reminder’s time has passed')).toBeVisible();
   await app.tap('Return visit options', 'Delete return visit');
   await expect(app.text('Their details and reminder are deleted.')).toBeVisible();
 });
