@@ -13,6 +13,10 @@ export function isOtherCalls({ name }: Pick<Territory, 'name'>): boolean {
   return OTHER_CALLS_NAME.test(name);
 }
 
+export function isBeingWorked(territory: Territory): boolean {
+  return !territory.archived && !isOtherCalls(territory);
+}
+
 /** It only holds the people who have no address, so there are no doors to add to it. */
 export function isPlaceholderStreet({ name }: Street, territory: Territory | undefined): boolean {
   return name === NO_ADDRESS && territory !== undefined && isOtherCalls(territory);
