@@ -9,10 +9,10 @@ import { Screen } from './Screen';
 
 /** A whole screen for one message, which needs neither the router nor the records. */
 export function MessageScreen(props: EmptyStateProps): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top;
   return (
     <Screen>
-      <Column fill style={{ paddingTop: top, paddingBottom: bottom }}>
+      <Column fill style={{ paddingTop }}>
         <Page>
           <EmptyState {...props} />
         </Page>

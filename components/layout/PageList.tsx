@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
 import { useFirstFew } from '@/hooks/layout/useFirstFew';
 import { useOnAdded } from '@/hooks/layout/useOnAdded';
+import { useToastRoom } from '@/hooks/layout/useToastRoom';
 
 import { bringIntoView } from './bringIntoView';
 import { readable } from './readable';
@@ -40,7 +41,7 @@ export function PageList<T extends { id: string }>({
   empty,
   footer,
 }: PageListProps<T>): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
+  const paddingBottom = useSafeAreaInsets().bottom + useToastRoom();
   const shown = useFirstFew(items);
   const list = useRef<RecycledListRef<T>>(null);
   useOnAdded(items, (added) => revealsAdded && bringIntoView(list.current, items.indexOf(added)));

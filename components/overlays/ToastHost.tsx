@@ -6,8 +6,8 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { readable } from '@/components/layout/readable';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACE, TYPE } from '@/constants/theme';
-import { useTextScale } from '@/hooks/layout/useTextScale';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { TOAST_LINES, TOAST_MARGIN, useToastRoom } from '@/hooks/layout/useToastRoom';
 import { useServices } from '@/hooks/phone/useServices';
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 import { hideToast, takeToastAction, useToastStore, type ToastAction } from '@/lib/stores/toast.store';
@@ -15,20 +15,14 @@ import { themedStyles } from '@/lib/theme/themedStyles';
 
 /** Long enough to notice a slip on the way to the next door. */
 const SHOWN_FOR_MS = 10_000;
-const MESSAGE_LINES = 2;
-const MARGIN = SPACE.sm;
 const CONFIG: ToastConfig = { success: () => <ToastCard /> };
 
-/** The height that a toast takes with its margins. A list of doors keeps this much free beneath it. */
-export function useToastRoom(): number {
-  const scale = useTextScale({ isChrome: true });
-  return TYPE.small.lineHeight * scale * MESSAGE_LINES + SPACE.md + MARGIN * 2;
-}
+export { useToastRoom };
 
 function ToastCard(): ReactNode {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  const height = useToastRoom() - MARGIN * 2;
+  const height = useToastRoom() - TOAST_MARGIN * 2;
   if (!toast) return null;
 
   const take = (action: ToastAction): void => {
@@ -39,7 +33,7 @@ function ToastCard(): ReactNode {
   return (
     <View style={readable}>
       <View testID="toast" style={[styles.card, { height }]}>
-        <Text size="small" color="onInverse" numberOfLines={MESSAGE_LINES} isChrome style={styles.message}>
+        <Text size="small" color="onInverse" numberOfLines={TOAST_LINES} isChrome style={styles.message}>
           {toast.message}
         </Text>
         {toast.actions.map((action) => (
@@ -79,7 +73,7 @@ export const ToastHost = memo(function ToastHost(): ReactNode {
       <Toast
         config={CONFIG}
         position="bottom"
-        bottomOffset={MARGIN}
+        bottomOffset={TOAST_MARGIN}
         avoidKeyboard={false}
         visibilityTime={SHOWN_FOR_MS}
       />

@@ -16,6 +16,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock/useClock';
 import { useImport } from '@/hooks/importing/useImport';
+import { useToastRoom } from '@/hooks/layout/useToastRoom';
 import { useErase } from '@/hooks/privacy/useErase';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactNode {
   const repository = useRepository();
   const { defaultLeadMin, theme, lastExportAt } = useRecords(settingsOf);
   const today = useToday();
+  const paddingBottom = useToastRoom();
   const save = useSave();
   const { pickFile } = useImport();
   const startNewCampaign = useNewCampaign();
@@ -53,7 +55,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TabTopBar title="Settings" />
       <FormScroller barsHeight={0} refusals={0}>
-        <Column gap="md">
+        <Column gap="md" style={{ paddingBottom }}>
           <SectionTitle>Backup</SectionTitle>
           <BackupCard />
 

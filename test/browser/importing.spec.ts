@@ -151,3 +151,30 @@ test('the second of two imports in a row can be undone', async ({ app }) => {
   await app.tap('Undo');
   await expect.poll(async () => snapshot(await app.stored())).toMatchObject({ visits: [{ id: 'at-h1' }] });
 });
+
+test('the message that stays after an import hides no page’s last control', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 588 });
+  const records = sampleRecords(SAMPLES.Small, Date.parse(NOW));
+  records.territories.push({ ...elmStreet().territories[0], name: 'Wharf', archived: true });
+  await app.open('/');
+  await app.pick(exportText((await repositoryWith(records)).records));
+  await app.tap('Import records');
+
+  const expectClearOfToast = async (name: string) => {
+    const control = app.control(name);
+    await expect(async () => {
+      await control.evaluate((element) => element.scrollIntoView());
+      const [{ y, height }, toast] = [
+        (await control.boundingBox())!,
+        (await app.part('toast').boundingBox())!,
+      ];
+      expect(y + height).toBeLessThanOrEqual(toast.y);
+    }).toPass({ timeout: 10_000 });
+  };
+  await expect(app.text('Records imported')).toBeInViewport({ ratio: 1 });
+  await expectClearOfToast('Archived (1)');
+  await app.tap('Settings');
+  await expectClearOfToast('Erase all data');
+  await app.tap('Territories', /^North 4/);
+  await expectClearOfToast('Paste addresses');
+});
