@@ -11,9 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { useImportAnswers } from '@/hooks/importing/useImportAnswers';
 import { goBack } from '@/hooks/navigation/go';
 import { openQuestion, type ImportPlan } from '@/lib/exchange/import/planImport';
+import type { CheckedFile } from '@/lib/exchange/import/readFile';
 import { formatDateTime } from '@/lib/format/dates';
 import { describeCounts } from '@/lib/format/words';
-import { territoryTitle } from '@/lib/places/address';
+import { streetAddress, territoryTitle } from '@/lib/places/address';
 import { dropImport, useImportStore } from '@/lib/stores/import.store';
 
 import { DeletionsQuestion, OwnerQuestion } from './ImportQuestions';
@@ -22,6 +23,20 @@ const STILL_TO_ANSWER = {
   owner: 'First say whose file it is.',
   deletions: 'First choose Delete or Keep, above.',
 };
+
+/** Such a file holds one person, with their house and its street. */
+function HandedOver({ file }: { file: CheckedFile }): ReactNode {
+  const [street] = file.lists.streets;
+  const [house] = file.lists.houses;
+  if (!street || !house) return null;
+  const address = streetAddress({ house, street });
+  return (
+    <PreviewCard
+      title="Handed over to you"
+      items={file.lists.returnVisits.map(({ personLabel }) => `${personLabel} · ${address}`)}
+    />
+  );
+}
 
 function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
   const { file, answers, merge } = plan;
@@ -34,6 +49,7 @@ function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
     <Screen>
       <TopBar title="Import" subtitle={file.exportedAt && `Made ${formatDateTime(file.exportedAt)}`} />
       <Page>
+        {file.handedOver && <HandedOver file={file} />}
         <OwnerQuestion plan={plan} onAnswer={answer} />
         {question === 'owner' ? (
           <PreviewCard

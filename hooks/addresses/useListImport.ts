@@ -1,15 +1,14 @@
 import { useState } from 'react';
 
 import { useFileJob } from '@/hooks/files/useFileJob';
-import { goBackTo, goHome, goOnTo } from '@/hooks/navigation/go';
 import { useSaveMerge } from '@/hooks/merging/useSaveMerge';
+import { goBackTo, goHome, goOnTo } from '@/hooks/navigation/go';
 import { useServices } from '@/hooks/phone/useServices';
 import type { ListChoices } from '@/lib/addresses/choices';
 import type { ListPreview, ListProblems } from '@/lib/addresses/previewList';
 import { importedMessage } from '@/lib/addresses/previewWords';
 import type { Answers } from '@/lib/addresses/questions';
 import type { ListSource } from '@/lib/addresses/source';
-import { showToast } from '@/lib/stores/toast.store';
 
 import { useListPreview, type PreviewState } from './useListPreview';
 
@@ -46,9 +45,7 @@ export function useListImport(source: ListSource, onImported?: () => void): List
       setRefusals((count) => count + 1);
       return announce(problem ?? state.refusal ?? '');
     }
-    const { merge } = preview;
-    if (merge.changes.length === 0) showToast('Nothing new: you already have all of this');
-    else await saveMerge(merge, importedMessage(merge));
+    await saveMerge(preview.merge, importedMessage(preview.merge));
     showResult(preview);
     onImported?.();
   };

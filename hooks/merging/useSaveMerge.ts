@@ -1,7 +1,6 @@
 import { useRepository } from '@/hooks/records/useRepository';
 import { isEdit } from '@/lib/backup/isEdit';
 import type { Merge } from '@/lib/merge/mergeRecords';
-import type { Receipt } from '@/lib/storage/repository';
 import { endUndoOf, holdUndoableImport } from '@/lib/stores/import.store';
 import { reportAndDraw, withProgress } from '@/lib/stores/progress';
 import { hideToast, showToast } from '@/lib/stores/toast.store';
@@ -12,12 +11,13 @@ import { useUndoImport } from './useUndoImport';
 const MANY_CHANGES = 2_000;
 
 /** Stores a merge, and offers Undo until the next change. Rejects if it could not be stored. */
-export function useSaveMerge(): (merge: Merge, done: string) => Promise<Receipt> {
+export function useSaveMerge(): (merge: Merge, done: string) => Promise<void> {
   const repository = useRepository();
   const undo = useUndoImport();
 
   return (merge, done) =>
     withProgress('Saving the records', async (report) => {
+      if (merge.changes.length === 0) return void showToast('Nothing new: you already have all of this');
       if (merge.changes.length > MANY_CHANGES) await reportAndDraw(report, 0.5);
       const receipt = repository.importTree(merge);
       await receipt.stored;
@@ -38,6 +38,5 @@ export function useSaveMerge(): (merge: Merge, done: string) => Promise<Receipt>
         hideToast(toast);
         endUndoOf(receipt);
       });
-      return receipt;
     });
 }

@@ -178,3 +178,22 @@ test('the message that stays after an import hides no page’s last control', as
   await app.tap('Territories', /^North 4/);
   await expectClearOfToast('Paste addresses');
 });
+
+test('a file that brings nothing says so, and leaves nothing to undo', async ({ app }) => {
+  await app.open('/settings', elmStreet());
+  await app.pick(exportText(await app.stored()));
+  await app.tap('Import records');
+  await expect(app.part('toast')).toHaveText('Nothing new: you already have all of this');
+  await expect(app.control('Import')).toBeVisible();
+  await expect(app.control('Undo import')).toHaveCount(0);
+});
+
+test('the preview of a person who was handed over names them and their address', async ({ app }) => {
+  const person = aPerson('h3', { personLabel: 'Daniel' });
+  await app.open(`/return-visit/${person.id}`, { ...elmStreet(), returnVisits: [person] });
+  await app.tap('Return visit options', 'Hand over');
+  const file = await app.shared('Share');
+  await app.tap('Keep open', 'Back', 'Settings', 'Erase all data', 'Erase everything');
+  await app.pick(file.text);
+  await expect(app.text('Daniel · 3 Elm Street')).toBeInViewport();
+});

@@ -9,7 +9,7 @@ import { CASES_TEXT } from '@/test/support/fixtures';
 
 import type { Scenes } from './stage';
 
-export const importing: Scenes = ({ records }) => {
+export const importing: Scenes = ({ records, returnVisit }) => {
   const importAs = (owner: string) => async (app: App) => {
     const other = await Device.with(records);
     const [first, second, , fourth, flagged] = records.houses;
@@ -29,6 +29,16 @@ export const importing: Scenes = ({ records }) => {
     'whose file': { path: '/settings', act: (app) => app.pick(CASES_TEXT), shows: 'Whose file is it?' },
     'my own file': { path: '/settings', act: importAs('Mine'), shows: 'Deleted on your other device' },
     'their file': { path: '/settings', act: importAs("Someone else's"), shows: 'Their later changes' },
+    'person handed over': {
+      path: returnVisit,
+      taps: ['Return visit options', 'Hand over'],
+      async act(app) {
+        const file = await app.shared('Share');
+        await app.tap('Keep open', 'Back', 'Settings');
+        await app.pick(file.text);
+      },
+      shows: 'Handed over to you',
+    },
     refused: { path: '/settings', act: (app) => app.pick('{}'), shows: 'Could not import this file' },
   };
 };
