@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
@@ -22,7 +22,9 @@ export function ButtonBar({
         {children}
         <Row wrap style={styles.buttons}>
           {buttons.map((button) => (
-            <Button key={button.label} grow isChrome {...button} />
+            <View key={button.label} style={styles.button}>
+              <Button isChrome {...button} />
+            </View>
           ))}
         </Row>
       </Column>
@@ -33,4 +35,6 @@ export function ButtonBar({
 const styles = StyleSheet.create({
   bar: { paddingVertical: SPACE.md },
   buttons: { rowGap: SPACE.xs },
+  // Narrower than other rows of buttons allow, since a second line would leave little above a keyboard.
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

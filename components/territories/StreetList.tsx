@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { PageList } from '@/components/layout/PageList';
 import { TopBar } from '@/components/layout/TopBar';
+import { openExportSheet } from '@/components/sharing/ExportSheet';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -23,6 +24,7 @@ interface StreetListProps {
 
 export function StreetList({ territory, streets, chosenId, onChoose }: StreetListProps): ReactNode {
   const { id: territoryId, number, town } = territory;
+  const hasStreetsToWork = streets.length > 0 && !isOtherCalls(territory);
   const adding: ButtonProps[] = [
     { glyph: 'add', label: 'Add street', onPress: () => goTo('/street/new', { territoryId }) },
     { glyph: 'paste', label: 'Paste addresses', onPress: () => goTo('/paste', { territoryId }) },
@@ -41,7 +43,7 @@ export function StreetList({ territory, streets, chosenId, onChoose }: StreetLis
         renderItem={(street, index) => (
           <StreetRow
             street={street}
-            showsProgress={!isOtherCalls(territory)}
+            showsProgress={hasStreetsToWork}
             isFirst={index === 0}
             isLast={index === streets.length - 1}
             isChosen={street.id === chosenId}
@@ -50,7 +52,7 @@ export function StreetList({ territory, streets, chosenId, onChoose }: StreetLis
         )}
         header={
           <>
-            <TerritoryOverview territory={territory} />
+            <TerritoryOverview territory={territory} hasStreetsToWork={hasStreetsToWork} />
             {streets.length > 0 && <SectionTitle>Streets</SectionTitle>}
           </>
         }
@@ -63,13 +65,23 @@ export function StreetList({ territory, streets, chosenId, onChoose }: StreetLis
           />
         }
         footer={
-          streets.length > 0 && (
-            <Row wrap>
-              {adding.map((button) => (
-                <Button key={button.label} grow variant="quiet" {...button} />
-              ))}
-            </Row>
-          )
+          <>
+            {streets.length > 0 && (
+              <Row wrap>
+                {adding.map((button) => (
+                  <Button key={button.label} grow variant="quiet" {...button} />
+                ))}
+              </Row>
+            )}
+            {!hasStreetsToWork && (
+              <Button
+                variant="bare"
+                glyph="share"
+                label="Export"
+                onPress={() => openExportSheet(territoryId)}
+              />
+            )}
+          </>
         }
       />
     </>

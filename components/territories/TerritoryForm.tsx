@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { TextLink } from '@/components/ui/TextLink';
+import { SPACE } from '@/constants/theme';
 import { useForm, type Submission } from '@/hooks/forms/useForm';
 import { goHome, goOnTo, goTo } from '@/hooks/navigation/go';
 import { useDeletePlace } from '@/hooks/places/useDeletePlace';
@@ -54,13 +58,19 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
       form={form}
       buttons={territory ? [saving] : [{ ...saving, variant: 'tinted' }, goingOn]}
     >
-      {!territory && <Button variant="tinted" glyph="paste" label="Paste addresses" onPress={paste} />}
-      <TextField
-        rule={FIELDS.territories.name}
-        autoFocus={!territory}
-        autoCapitalize="words"
-        {...form.field('name')}
-      />
+      <Column>
+        <TextField
+          rule={FIELDS.territories.name}
+          autoFocus={!territory}
+          autoCapitalize="words"
+          {...form.field('name')}
+        />
+        {!territory && (
+          <Row style={styles.link}>
+            <TextLink glyph="paste" label="Paste addresses" onPress={paste} />
+          </Row>
+        )}
+      </Column>
       <TextField rule={FIELDS.territories.number} placeholder="Optional" {...form.field('number')} />
       <TextField
         rule={FIELDS.territories.town}
@@ -84,3 +94,5 @@ export function TerritoryForm({ territory }: { territory?: Territory }): ReactNo
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginBottom: -SPACE.md } });

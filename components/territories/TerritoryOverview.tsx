@@ -18,7 +18,7 @@ import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Territory } from '@/lib/records/types';
 import { describeHolding, isOverdue } from '@/lib/territories/holding';
 
-import { ActionGrid } from './ActionGrid';
+import { ActionRow } from './ActionRow';
 import { ProgressCard } from './ProgressCard';
 
 function ArchivedNotice({ territory }: { territory: Territory }): ReactNode {
@@ -65,34 +65,52 @@ function Dates({ territory }: { territory: Territory }): ReactNode {
   );
 }
 
-export function TerritoryOverview({ territory }: { territory: Territory }): ReactNode {
+function Actions({ territory, notAtHome }: { territory: Territory; notAtHome: number }): ReactNode {
+  const { id, archived } = territory;
+  return (
+    <ActionRow
+      actions={[
+        {
+          glyph: 'notAtHome',
+          label: `${formatCount(notAtHome)} not at home`,
+          onPress: () => goTo('/territory/[id]/not-at-home', { id }),
+        },
+        !archived && {
+          glyph: 'partner',
+          label: 'Partner',
+          onPress: () => goTo('/territory/[id]/partner', { id }),
+        },
+        !archived && { glyph: 'handBack', label: 'Hand back', onPress: () => openHandBackSheet(territory) },
+        { glyph: 'share', label: 'Export', onPress: () => openExportSheet(id) },
+      ]}
+    />
+  );
+}
+
+interface TerritoryOverviewProps {
+  territory: Territory;
+  hasStreetsToWork: boolean;
+}
+
+export function TerritoryOverview({ territory, hasStreetsToWork }: TerritoryOverviewProps): ReactNode {
   const { id, notes, archived } = territory;
   const progress = useTerritoryProgress(id);
-  const isWorkable = !isOtherCalls(territory) && progress.streets > 0;
-  const isHeld = isWorkable && !archived;
-  const dates = <Dates territory={territory} />;
+  const details = (
+    <>
+      <Dates territory={territory} />
+      {notes !== '' && <LongText text={notes} />}
+    </>
+  );
 
   return (
     <>
       {archived && <ArchivedNotice territory={territory} />}
-      {isWorkable && progress.houses > 0 ? <ProgressCard progress={progress}>{dates}</ProgressCard> : dates}
-      <ActionGrid
-        actions={[
-          isWorkable && {
-            glyph: 'notAtHome',
-            label: `${formatCount(progress.notAtHome)} not at home`,
-            onPress: () => goTo('/territory/[id]/not-at-home', { id }),
-          },
-          isHeld && {
-            glyph: 'partner',
-            label: 'Partner',
-            onPress: () => goTo('/territory/[id]/partner', { id }),
-          },
-          isHeld && { glyph: 'handBack', label: 'Hand back', onPress: () => openHandBackSheet(territory) },
-          { glyph: 'share', label: 'Export', onPress: () => openExportSheet(id) },
-        ]}
-      />
-      {notes !== '' && <LongText text={notes} />}
+      {hasStreetsToWork && progress.houses > 0 ? (
+        <ProgressCard progress={progress}>{details}</ProgressCard>
+      ) : (
+        details
+      )}
+      {hasStreetsToWork && <Actions territory={territory} notAtHome={progress.notAtHome} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
 import { orderedStreets } from '@/lib/places/order';
@@ -122,4 +124,23 @@ test('addresses pasted from the New territory form go into the territory that wa
   await app.tap('Import records');
   await expect.poll(() => app.storedCount('houses')).toBe(4);
   expect((await app.stored()).list('territories')).toMatchObject([{ name: 'North 4' }]);
+});
+
+test('on a small phone, the way from a new territory to its streets has nothing in front of it', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 588 });
+  const top = async (part: Locator) => (await part.boundingBox())!.y;
+  await app.open('/', sample());
+  await app.tap(/^North 4/);
+  await expect(app.control(/ houses · /).nth(1)).toBeInViewport({ ratio: 1 });
+  expect(await top(app.control('Export'))).toBe(await top(app.control(/^\d+ not at home$/)));
+
+  await app.tap('Back', 'New territory');
+  expect(await top(app.control('Paste addresses'))).toBeGreaterThan(await top(app.field('Name')));
+  expect(await top(app.control('Save'))).toBe(await top(app.control('Save and add a street')));
+  await app.fill({ Name: 'Abbey' });
+  await app.tap('Save', /^Abbey/);
+  expect(await top(app.control('Export'))).toBeGreaterThan(await top(app.control('Add street')));
 });
