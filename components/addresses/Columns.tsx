@@ -1,5 +1,6 @@
 import { Fragment, useState, type ReactNode } from 'react';
 
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Button } from '@/components/ui/Button';
 import { Rule } from '@/components/ui/CardSlice';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,6 @@ import { groupBy } from '@/lib/basics/groupBy';
 import { shortened } from '@/lib/format/shortened';
 import { counted } from '@/lib/format/words';
 
-import { FirstFew } from './FirstFew';
 import { PickerRow } from './PickerRow';
 import { QuestionRow } from './Questions';
 import { Section, SectionRow } from './Section';
@@ -109,7 +109,7 @@ export function Columns({ layouts, questions, list }: ColumnsProps): ReactNode {
     <>
       {layouts.length > 1 && (
         <Section title="Sheets">
-          <FirstFew isRuled items={layouts} atFirst={SHEETS_AT_FIRST} noun={['sheet']}>
+          <ShowMore isRuled items={layouts} atFirst={SHEETS_AT_FIRST} noun={['sheet']}>
             {({ table, isUsed }) => (
               <Toggle
                 label={table.name}
@@ -118,10 +118,10 @@ export function Columns({ layouts, questions, list }: ColumnsProps): ReactNode {
                 onChange={(isOn) => list.answer({ [sheetAnswerId(table)]: String(isOn) })}
               />
             )}
-          </FirstFew>
+          </ShowMore>
         </Section>
       )}
-      <FirstFew items={shown} atFirst={LAYOUTS_AT_FIRST} noun={['sheet']}>
+      <ShowMore items={shown} atFirst={LAYOUTS_AT_FIRST} noun={['sheet']}>
         {(layout) => (
           <Section title={shown.length > 1 ? `Columns of ${layout.table.name}` : 'Columns'}>
             {layout === shown[0] &&
@@ -134,7 +134,7 @@ export function Columns({ layouts, questions, list }: ColumnsProps): ReactNode {
             <ColumnRows key={layoutId(layout.table)} layout={layout} list={list} />
           </Section>
         )}
-      </FirstFew>
+      </ShowMore>
     </>
   );
 }

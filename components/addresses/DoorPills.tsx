@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE, type ToneName } from '@/constants/theme';
 import { useLook } from '@/lib/theme/useLook';
-
-import { FirstFew } from './FirstFew';
 
 const SHOWN_AT_FIRST = 40;
 
@@ -20,7 +19,7 @@ export function DoorPills({ doors }: { doors: readonly DoorPill[] }): ReactNode 
   const { tones } = useLook().colors;
   return (
     <Row wrap gap="xs">
-      <FirstFew items={doors} atFirst={SHOWN_AT_FIRST} noun={['door']}>
+      <ShowMore items={doors} atFirst={SHOWN_AT_FIRST} noun={['door']}>
         {({ label, tone = 'neutral' }) => (
           <Text
             centered
@@ -32,7 +31,7 @@ export function DoorPills({ doors }: { doors: readonly DoorPill[] }): ReactNode 
             {label}
           </Text>
         )}
-      </FirstFew>
+      </ShowMore>
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import { counted } from '@/lib/format/words';
 import { openSheet } from '@/lib/stores/overlay.store';
 import { useLook } from '@/lib/theme/useLook';
 
-import { FirstFew } from './FirstFew';
 import { SectionRow } from './Section';
 
 const SHOWN_AT_FIRST = 20;
@@ -26,7 +26,7 @@ interface LeftOutProps {
 export function LeftOutRows({ rows, noun, tone }: LeftOutProps & { tone?: ToneName }): ReactNode {
   return (
     <View>
-      <FirstFew isRuled={!tone} items={rows} atFirst={SHOWN_AT_FIRST} noun={[noun.toLowerCase()]}>
+      <ShowMore isRuled={!tone} items={rows} atFirst={SHOWN_AT_FIRST} noun={[noun.toLowerCase()]}>
         {({ at, sheet, text, cause }) => (
           <SectionRow>
             <Column>
@@ -39,7 +39,7 @@ export function LeftOutRows({ rows, noun, tone }: LeftOutProps & { tone?: ToneNa
             </Column>
           </SectionRow>
         )}
-      </FirstFew>
+      </ShowMore>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -8,8 +9,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CHROME_SCALE, SPACE } from '@/constants/theme';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 import { useLook } from '@/lib/theme/useLook';
-
-import { FirstFew } from './FirstFew';
 
 const OPTIONS_AT_FIRST = 20;
 
@@ -28,7 +27,7 @@ function Options({ title, options, value, onPick }: Picker): ReactNode {
   };
   return (
     <View role="group" aria-label={title}>
-      <FirstFew isRuled items={options} atFirst={OPTIONS_AT_FIRST} noun={['choice']}>
+      <ShowMore isRuled items={options} atFirst={OPTIONS_AT_FIRST} noun={['choice']}>
         {([option, label]) => (
           <Touchable role="radio" aria-checked={option === value} onPress={() => pick(option)}>
             <Row spread>
@@ -42,7 +41,7 @@ function Options({ title, options, value, onPick }: Picker): ReactNode {
             </Row>
           </Touchable>
         )}
-      </FirstFew>
+      </ShowMore>
     </View>
   );
 }

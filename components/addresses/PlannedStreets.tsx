@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ToneName } from '@/constants/theme';
@@ -11,7 +12,6 @@ import { houseLabel } from '@/lib/places/address';
 import { OUTCOMES } from '@/lib/records/types';
 
 import { DoorPills } from './DoorPills';
-import { FirstFew } from './FirstFew';
 import { SectionRow } from './Section';
 
 const SHOWN_AT_FIRST = 10;
@@ -80,8 +80,8 @@ export function PlannedStreets({ territories }: { territories: readonly PlannedT
     })),
   );
   return (
-    <FirstFew isRuled items={streets} atFirst={SHOWN_AT_FIRST} noun={RECORD_NOUNS.streets}>
+    <ShowMore isRuled items={streets} atFirst={SHOWN_AT_FIRST} noun={RECORD_NOUNS.streets}>
       {(street) => <StreetDoors {...street} />}
-    </FirstFew>
+    </ShowMore>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { ShowMore } from '@/components/layout/ShowMore';
+import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { InView } from '@/components/ui/InView';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Button } from '@/components/ui/Button';
 import type { ListImport } from '@/hooks/addresses/useListImport';
 import { answerTo, sameForOthers, type Answers, type Question } from '@/lib/addresses/questions';
 
-import { FirstFew } from './FirstFew';
 import { PickerRow } from './PickerRow';
 import { Section, SectionRow } from './Section';
 
@@ -59,7 +59,7 @@ export function OpenQuestions({ questions, list }: QuestionsProps): ReactNode {
   const otherCount = Object.keys(others).length;
   return (
     <Section title="What does this mean?">
-      <FirstFew
+      <ShowMore
         isRuled
         items={questions}
         atFirst={SHOWN_AT_FIRST + Math.max(0, firstOpen)}
@@ -86,7 +86,7 @@ export function OpenQuestions({ questions, list }: QuestionsProps): ReactNode {
             </>
           )
         }
-      </FirstFew>
+      </ShowMore>
     </Section>
   );
 }
@@ -96,7 +96,7 @@ export function Meanings({ questions, list: { choices, answer } }: QuestionsProp
   if (questions.length === 0) return null;
   return (
     <Section title="What each status means">
-      <FirstFew isRuled items={questions} atFirst={SHOWN_AT_FIRST} noun={['status', 'statuses']}>
+      <ShowMore isRuled items={questions} atFirst={SHOWN_AT_FIRST} noun={['status', 'statuses']}>
         {(question) => {
           const value = answerTo(question, choices.answers) ?? '';
           return (
@@ -112,7 +112,7 @@ export function Meanings({ questions, list: { choices, answer } }: QuestionsProp
             />
           );
         }}
-      </FirstFew>
+      </ShowMore>
     </Section>
   );
 }

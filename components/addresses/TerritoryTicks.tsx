@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -17,7 +18,6 @@ import { RECORD_NOUNS } from '@/lib/format/words';
 import { openSheet } from '@/lib/stores/overlay.store';
 
 import { TargetRow } from './Destination';
-import { FirstFew } from './FirstFew';
 import { PlannedStreets } from './PlannedStreets';
 import { Refused } from './Section';
 
@@ -84,9 +84,9 @@ export function TerritoryTicks({
       </Row>
       <Card variant="rows">
         <Refused reason={list.problems.ticks} refusals={list.refusals} />
-        <FirstFew isRuled items={territories} atFirst={SHOWN_AT_FIRST} noun={RECORD_NOUNS.territories}>
+        <ShowMore isRuled items={territories} atFirst={SHOWN_AT_FIRST} noun={RECORD_NOUNS.territories}>
           {(planned) => <TerritoryTick planned={planned} list={list} />}
-        </FirstFew>
+        </ShowMore>
       </Card>
     </Column>
   );

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
-import { Button } from '@/components/ui/Button';
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
@@ -23,11 +23,9 @@ function chooseDay(day: string | undefined): void {
 
 function DayOptions({ groups, day: chosen }: Pick<MapPeople, 'groups' | 'day'>): ReactNode {
   const now = useNow();
-  const [limit, setLimit] = useState(DAYS_AT_FIRST);
   const days = [...callsByDay(groups, now)];
   const option = (day: string | undefined, label: string, detail?: string): ReactNode => (
     <ListRow
-      key={label}
       glyph="calendar"
       tone={day === chosen ? 'brand' : 'neutral'}
       label={label}
@@ -39,10 +37,9 @@ function DayOptions({ groups, day: chosen }: Pick<MapPeople, 'groups' | 'day'>):
   return (
     <View>
       {option(undefined, ANY_DAY, days.length === 0 ? 'No call has a date yet' : undefined)}
-      {days
-        .slice(0, limit)
-        .map(([day, calls]) => option(day, dayTitle(day, now), counted(calls.length, 'call')))}
-      {days.length > limit && <Button variant="bare" label="Later days" onPress={() => setLimit(Infinity)} />}
+      <ShowMore items={days} atFirst={DAYS_AT_FIRST} noun={['day']}>
+        {([day, calls]) => option(day, dayTitle(day, now), counted(calls.length, 'call'))}
+      </ShowMore>
     </View>
   );
 }

@@ -1,15 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { readable } from '@/components/layout/readable';
+import { ShowMore } from '@/components/layout/ShowMore';
 import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
-import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACE } from '@/constants/theme';
 import type { ReturnVisit } from '@/lib/records/types';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
-const CARDS_AT_ONCE = 12;
+const CARDS_AT_FIRST = 12;
 const SIDE_WIDTH = 360;
 
 /** Everyone at the chosen pin. It takes room from the map, and so covers none of it. */
@@ -21,7 +21,6 @@ export function PinCards({
   isBeside: boolean;
 }): ReactNode {
   const styles = useStyles();
-  const [limit, setLimit] = useState(CARDS_AT_ONCE);
   return (
     <ScrollView
       testID="pin-cards"
@@ -29,12 +28,9 @@ export function PinCards({
       contentContainerStyle={[readable, styles.cards]}
     >
       {people.length > 1 && <SectionTitle>{`${people.length} people here`}</SectionTitle>}
-      {people.slice(0, limit).map((person) => (
-        <ReturnVisitCard key={person.id} person={person} />
-      ))}
-      {people.length > limit && (
-        <Button variant="bare" label="More people" onPress={() => setLimit(limit + CARDS_AT_ONCE)} />
-      )}
+      <ShowMore items={people} atFirst={CARDS_AT_FIRST} noun={['person', 'people']}>
+        {(person) => <ReturnVisitCard person={person} />}
+      </ShowMore>
     </ScrollView>
   );
 }

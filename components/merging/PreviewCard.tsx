@@ -1,14 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { ShowMore } from '@/components/layout/ShowMore';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ToneName } from '@/constants/theme';
-import { formatCount } from '@/lib/format/words';
 
 const SHOWN_AT_FIRST = 12;
-const SHOWN_AT_A_TIME = 100;
 
 export interface PreviewHeading {
   title: string;
@@ -32,7 +30,6 @@ export function PreviewCard<T>({
   renderItem,
   children,
 }: PreviewCardProps<T>): ReactNode {
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   if (items.length === 0) return null;
   return (
     <Card>
@@ -46,16 +43,9 @@ export function PreviewCard<T>({
           </Text>
         )}
       </Column>
-      {items.slice(0, limit).map((item, index) => (
-        <Column key={index}>{renderItem?.(item) ?? <Text size="small">{String(item)}</Text>}</Column>
-      ))}
-      {items.length > limit && (
-        <Button
-          variant="bare"
-          label={`Show more (${formatCount(items.length - limit)})`}
-          onPress={() => setLimit(limit + SHOWN_AT_A_TIME)}
-        />
-      )}
+      <ShowMore items={items} atFirst={SHOWN_AT_FIRST} noun={['line']}>
+        {(item) => <Column>{renderItem?.(item) ?? <Text size="small">{String(item)}</Text>}</Column>}
+      </ShowMore>
       {children}
     </Card>
   );

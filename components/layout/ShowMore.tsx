@@ -6,7 +6,7 @@ import { counted } from '@/lib/format/words';
 
 const SHOWN_AT_A_TIME = 100;
 
-interface FirstFewProps<T> {
+interface ShowMoreProps<T> {
   items: readonly T[];
   atFirst: number;
   /** As in "Show 12 more streets". */
@@ -15,14 +15,14 @@ interface FirstFewProps<T> {
   children: (item: T) => ReactNode;
 }
 
-/** A list that may run to thousands, inside a page that draws all of itself at once. */
-export function FirstFew<T>({
+/** A list that may run to thousands, inside a page or sheet that draws all of itself at once. */
+export function ShowMore<T>({
   items,
   atFirst,
   noun: [one, many = `${one}s`],
   isRuled,
   children,
-}: FirstFewProps<T>): ReactNode {
+}: ShowMoreProps<T>): ReactNode {
   const [extra, setExtra] = useState(0);
   const more = Math.min(items.length - atFirst - extra, SHOWN_AT_A_TIME);
   return (
