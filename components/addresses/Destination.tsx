@@ -4,13 +4,12 @@ import { Card } from '@/components/ui/Card';
 import { Rule } from '@/components/ui/CardSlice';
 import { TextField } from '@/components/ui/TextField';
 import type { ListImport } from '@/hooks/addresses/useListImport';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useTerritories } from '@/hooks/territories/useTerritories';
 import type { PlannedTerritory } from '@/lib/addresses/adding/planTerritory';
 import { NEW_TERRITORY } from '@/lib/addresses/choices';
 import { doorsIn } from '@/lib/addresses/previewWords';
 import { counted } from '@/lib/format/words';
 import { territoryTitle } from '@/lib/places/address';
-import { orderedTerritories } from '@/lib/places/order';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Territory } from '@/lib/records/types';
 
@@ -29,7 +28,7 @@ function optionLabel(territory: Territory): string {
 }
 
 export function TargetRow({ planned, list: { choices, choose } }: DestinationProps): ReactNode {
-  const territories = useRecords(orderedTerritories);
+  const territories = useTerritories();
   const { key, target } = planned;
   return (
     <PickerRow
@@ -46,7 +45,7 @@ export function TargetRow({ planned, list: { choices, choose } }: DestinationPro
 
 /** Where a list's only territory goes, and what it is called if it is new. */
 export function Destination({ planned, list }: DestinationProps): ReactNode {
-  const hasTerritories = useRecords((records) => records.list('territories').length > 0);
+  const hasTerritories = useTerritories().length > 0;
   return (
     <Card variant="rows">
       {hasTerritories && <TargetRow planned={planned} list={list} />}

@@ -4,7 +4,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { usePastedList } from '@/hooks/addresses/usePastedList';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useTerritory } from '@/hooks/territories/useTerritories';
 
 import { ListPreviewBody } from './ListPreviewBody';
 import { Refused } from './Section';
@@ -12,7 +12,7 @@ import { Refused } from './Section';
 const EXAMPLE = 'Oak Rd 1-9 odd\nDo not call: 7\nNot at home: 3';
 
 export function PasteScreen({ territoryId }: { territoryId: string | undefined }): ReactNode {
-  const territory = useRecords((records) => records.get('territories', territoryId ?? ''));
+  const territory = useTerritory(territoryId);
   const { text, setText, list } = usePastedList(territory?.id);
   const isEmpty = text.trim() === '';
   const nothingFound =

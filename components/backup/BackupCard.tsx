@@ -12,13 +12,12 @@ import { useBackUp } from '@/hooks/backup/useBackUp';
 import { useBackupLock } from '@/hooks/backup/useBackupLock';
 import { useToday } from '@/hooks/clock/useClock';
 import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { formatNearDate } from '@/lib/format/dates';
 import { confirmedCode } from '@/lib/locks/backupLock';
-import { settingsOf } from '@/lib/records/settings';
 
 export function BackupCard(): ReactNode {
-  const { lastBackupAt } = useRecords(settingsOf);
+  const { lastBackupAt } = useSettings();
   const today = useToday();
   const backUp = useBackUp();
   const { lock, turn } = useBackupLock();

@@ -7,7 +7,6 @@ import { TabTopBar } from '@/components/layout/TopBar';
 import { LockSetting } from '@/components/lock/LockSetting';
 import { UndoImportRow } from '@/components/merging/UndoImportRow';
 import { openExportSheet } from '@/components/sharing/ExportSheet';
-import { PublisherNameField } from '@/components/sharing/PublisherNameField';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,39 +16,27 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock/useClock';
 import { useImport } from '@/hooks/importing/useImport';
 import { useToastRoom } from '@/hooks/layout/useToastRoom';
-import { useErase } from '@/hooks/privacy/useErase';
-import { useRecords } from '@/hooks/records/useRecords';
-import { useRepository } from '@/hooks/records/useRepository';
-import { useSave } from '@/hooks/records/useSave';
+import { useEraseAll } from '@/hooks/settings/useEraseAll';
+import { useChangeSettings, useSettings } from '@/hooks/settings/useSettings';
 import { useNewCampaign } from '@/hooks/territories/useNewCampaign';
-import { changeSettings } from '@/lib/actions/settings';
 import { formatNearDate } from '@/lib/format/dates';
-import { describeCounts, LEAD_LABELS } from '@/lib/format/words';
+import { LEAD_LABELS } from '@/lib/format/words';
 import type { Settings, ThemeChoice } from '@/lib/records/preferences';
-import { settingsOf } from '@/lib/records/settings';
 import type { LeadMinutes } from '@/lib/records/types';
 
+import { PublisherNameField } from './PublisherNameField';
 import { ReminderPermission } from './ReminderPermission';
 
 const THEMES: Record<ThemeChoice, string> = { system: 'System', light: 'Light', dark: 'Dark' };
 
 export function SettingsScreen(): ReactNode {
-  const repository = useRepository();
-  const { defaultLeadMin, theme, lastExportAt } = useRecords(settingsOf);
+  const { defaultLeadMin, theme, lastExportAt } = useSettings();
+  const change = useChangeSettings();
   const today = useToday();
   const paddingBottom = useToastRoom();
-  const save = useSave();
   const { pickFile } = useImport();
   const startNewCampaign = useNewCampaign();
-  const erase = useErase();
-
-  const change = (settings: Partial<Settings>): void =>
-    void save(changeSettings(settings), { subject: 'Settings' });
-  const eraseAll = (): Promise<void> =>
-    erase(
-      describeCounts((collection) => repository.records.list(collection).length),
-      () => repository.eraseAll(),
-    );
+  const eraseAll = useEraseAll();
 
   return (
     <Screen>

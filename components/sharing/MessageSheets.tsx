@@ -6,11 +6,13 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useRepository } from '@/hooks/records/useRepository';
 import { useShare } from '@/hooks/sharing/useShare';
 import { doorsMessage, notAtHomeMessage, returnVisitMessage } from '@/lib/exchange/export/messages';
+import type { Records } from '@/lib/records/records';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
 
 import { PreviewBox } from './PreviewBox';
 
-function MessagePreview({ text }: { text: string }): ReactNode {
+function MessagePreview({ write }: { write: (records: Records) => string }): ReactNode {
+  const text = write(useRepository().records);
   const { shareText } = useShare();
   return (
     <>
@@ -23,7 +25,6 @@ function MessagePreview({ text }: { text: string }): ReactNode {
 }
 
 function ReturnVisitMessage({ id }: { id: string }): ReactNode {
-  const { records } = useRepository();
   const [withCalls, setWithCalls] = useState(false);
   return (
     <>
@@ -33,21 +34,16 @@ function ReturnVisitMessage({ id }: { id: string }): ReactNode {
         isOn={withCalls}
         onChange={setWithCalls}
       />
-      <MessagePreview text={returnVisitMessage(records, id, { withCalls })} />
+      <MessagePreview write={(records) => returnVisitMessage(records, id, { withCalls })} />
     </>
   );
 }
 
-function NotAtHomeMessage({ territoryId, streetId }: { territoryId: string; streetId?: string }): ReactNode {
-  return <MessagePreview text={notAtHomeMessage(useRepository().records, territoryId, streetId)} />;
-}
-
-function DoorsMessage({ houseIds }: { houseIds: readonly string[] }): ReactNode {
-  return <MessagePreview text={doorsMessage(useRepository().records, houseIds)} />;
-}
-
 export function openDoorsMessage(houseIds: readonly string[]): void {
-  openSheet({ title: 'Share addresses', content: <DoorsMessage houseIds={houseIds} /> });
+  openSheet({
+    title: 'Share addresses',
+    content: <MessagePreview write={(records) => doorsMessage(records, houseIds)} />,
+  });
 }
 
 export function openReturnVisitMessage(id: string): void {
@@ -57,6 +53,6 @@ export function openReturnVisitMessage(id: string): void {
 export function openNotAtHomeMessage(territoryId: string, streetId?: string): void {
   openSheet({
     title: 'Share not-at-homes',
-    content: <NotAtHomeMessage territoryId={territoryId} streetId={streetId} />,
+    content: <MessagePreview write={(records) => notAtHomeMessage(records, territoryId, streetId)} />,
   });
 }

@@ -4,15 +4,12 @@ import { PageList } from '@/components/layout/PageList';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useRecords } from '@/hooks/records/useRecords';
-import { orderedTerritories } from '@/lib/places/order';
+import { useArchivedTerritories } from '@/hooks/territories/useTerritories';
 
 import { TerritoryCard } from './TerritoryCard';
 
 export function ArchivedScreen(): ReactNode {
-  const archived = useRecords((records) =>
-    orderedTerritories(records).filter((territory) => territory.archived),
-  );
+  const archived = useArchivedTerritories();
   return (
     <Screen>
       <TopBar title="Archived" />

@@ -8,38 +8,24 @@ import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { useRecords } from '@/hooks/records/useRecords';
-import { useSave } from '@/hooks/records/useSave';
-import { moveStreet } from '@/lib/actions/streets';
-import { setStreetOrder } from '@/lib/actions/territories';
-import { orderedStreets } from '@/lib/places/order';
+import { useStreetsOf } from '@/hooks/doors/useStreets';
+import { useStreetOrder } from '@/hooks/territories/useStreetOrder';
 import type { StreetOrder, Territory } from '@/lib/records/types';
 
 const ORDERS: Record<StreetOrder, string> = { alphabetical: 'A–Z', manual: 'Manual order' };
-const SAVING = { subject: 'Street order' };
 
 export function StreetOrderScreen({ territory }: { territory: Territory }): ReactNode {
-  const streets = useRecords((records) => orderedStreets(records, territory.id));
-  const save = useSave();
+  const streets = useStreetsOf(territory.id);
+  const { setOrder, move } = useStreetOrder(territory.id);
   const header = (
-    <Choices
-      grow
-      label="Street order"
-      options={ORDERS}
-      value={territory.streetOrder}
-      onChange={(streetOrder) => save(setStreetOrder(territory.id, streetOrder), SAVING)}
-    />
+    <Choices grow label="Street order" options={ORDERS} value={territory.streetOrder} onChange={setOrder} />
   );
 
   return (
     <Screen>
       <TopBar title="Sort streets" subtitle={territory.name} />
       {territory.streetOrder === 'manual' && streets.length > 0 ? (
-        <OrderList
-          items={streets}
-          header={header}
-          onMove={(id, places) => save(moveStreet(id, places), SAVING)}
-        />
+        <OrderList items={streets} header={header} onMove={move} />
       ) : (
         <PageList
           items={streets}

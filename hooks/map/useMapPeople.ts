@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useNow } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
+import { useTerritory } from '@/hooks/territories/useTerritories';
 import { pinsOf } from '@/lib/map/pins';
 import { callsByDay, dayToPlan } from '@/lib/plan/days';
 import type { Territory } from '@/lib/records/types';
@@ -20,7 +21,7 @@ export interface MapPeople extends ReturnType<typeof pinsOf> {
 export function useMapPeople(): MapPeople {
   const filter = useMapStore();
   const now = useNow();
-  const territory = useRecords((records) => records.get('territories', filter.territoryId ?? ''));
+  const territory = useTerritory(filter.territoryId);
   const people = useRecords((records) =>
     narrowed(records, { onlyStudies: false, territoryId: territory?.id }),
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { useStreetsOf } from '@/hooks/doors/useStreets';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
 import { streetProgress } from '@/lib/doors/progress';
 import { partnerMessage } from '@/lib/exchange/export/messages';
 import { describePart, partnerDoors, partnerPart, type PartnerChoice } from '@/lib/exchange/export/parts';
-import { orderedStreets } from '@/lib/places/order';
 import type { Street } from '@/lib/records/types';
 import { tell } from '@/lib/stores/overlay.store';
 
@@ -29,7 +29,7 @@ interface Partner {
 export function usePartner(territoryId: string): Partner {
   const repository = useRepository();
   const { shareFile, shareText } = useShare();
-  const streets = useRecords((records) => orderedStreets(records, territoryId));
+  const streets = useStreetsOf(territoryId);
   const [options, setOptions] = useState<PartnerOptions>({
     territoryId,
     streetIds: streets.length === 1 ? streets.map(({ id }) => id) : [],

@@ -4,7 +4,7 @@ import { RouteRecord } from '@/components/navigation/RouteRecord';
 import { StreetForm } from '@/components/streets/StreetForm';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 
-export default function RenameStreetRoute(): ReactNode {
+export default function EditStreetRoute(): ReactNode {
   const { focus } = useRouteParams<'/street/[id]/edit'>();
   return (
     <RouteRecord collection="streets">

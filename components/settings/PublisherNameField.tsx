@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { TextField } from '@/components/ui/TextField';
-import { usePublisherName } from '@/hooks/sharing/usePublisherName';
+import { usePublisherName } from '@/hooks/settings/usePublisherName';
 import { PUBLISHER_NAME } from '@/lib/records/fields/territory';
 
 export function PublisherNameField(): ReactNode {
