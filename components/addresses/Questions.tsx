@@ -23,9 +23,10 @@ interface QuestionRowProps {
   question: Question;
   answers: Answers;
   onAnswer: (answers: Answers) => void;
+  error?: string;
 }
 
-export function QuestionRow({ question, answers, onAnswer }: QuestionRowProps): ReactNode {
+export function QuestionRow({ question, answers, onAnswer, error }: QuestionRowProps): ReactNode {
   const { id, title, detail, options } = question;
   return (
     <SectionRow>
@@ -45,6 +46,11 @@ export function QuestionRow({ question, answers, onAnswer }: QuestionRowProps): 
         value={answerTo(question, answers) ?? ''}
         onChange={(value) => onAnswer({ [id]: value })}
       />
+      {error !== undefined && (
+        <Text role="alert" size="small" color="danger">
+          {error}
+        </Text>
+      )}
     </SectionRow>
   );
 }
@@ -68,10 +74,12 @@ export function OpenQuestions({ questions, list }: QuestionsProps): ReactNode {
         {(question) =>
           problems.questions && question === questions[firstOpen] ? (
             <InView cue={refusals}>
-              <QuestionRow question={question} answers={choices.answers} onAnswer={answer} />
-              <Text role="alert" size="small" color="danger">
-                {problems.questions}
-              </Text>
+              <QuestionRow
+                question={question}
+                answers={choices.answers}
+                onAnswer={answer}
+                error={problems.questions}
+              />
             </InView>
           ) : (
             <>

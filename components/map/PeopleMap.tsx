@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { readable } from '@/components/layout/readable';
 import type { MapButton } from '@/components/pins/MapButtons';
 import { PositionNote } from '@/components/pins/MapNote';
 import { MapSurface } from '@/components/pins/MapSurface';
@@ -71,7 +72,7 @@ export function PeopleMap({ pinned, territory, day }: MapPeople): ReactNode {
       <Column fill>
         {!chosen && <PositionNote status={me.status} />}
         {pinned.length === 0 && (
-          <Column style={styles.notice}>
+          <Column style={[readable, styles.notice]}>
             <Notice
               title="No pins yet"
               message={
@@ -96,4 +97,7 @@ export function PeopleMap({ pinned, territory, day }: MapPeople): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' }, notice: { padding: SPACE.md } });
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  notice: { paddingVertical: SPACE.md },
+});

@@ -78,9 +78,9 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
       <ExportPreview scope={scope} />
       {format === 'json' && !withNotes && (
         <Notice
-          tone="warning"
+          tone="neutral"
           title="This file is not a backup"
-          message="A backup holds every territory with all its notes. Keep it to yourself."
+          message="It would bring no notes or people to a new phone."
           actions={[{ label: 'Back up everything', onPress: backUpInstead }]}
         />
       )}
