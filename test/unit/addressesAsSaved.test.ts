@@ -106,7 +106,7 @@ describe('a number that the spreadsheet converted', () => {
 test.each([
   [['Street;Number;DNC', 'Oak Rd;4;', 'Oak Rd;No. 4;x', 'Oak Rd;#6;', 'Oak Rd;8.;'], '4*, 6, 8'],
   [
-    ['Street;Number;Unit', 'Oak Rd;1;N/A', 'Oak Rd;3;NULL', 'Oak Rd;-;-', 'Oak Rd;-;'],
+    ['Street;Number;Unit', 'Oak Rd;1;N/A', 'Oak Rd;3;NULL', 'Oak Rd;-;#DIV/0!', 'Oak Rd;-;'],
     '1, 3, No number, No number 2',
   ],
   [['Address', '12 B Oak Rd', '14 - 16 Oak Rd', '18 & 20 Oak Rd', '22. Oak Rd'], '12 B, 14-16, 18 & 20, 22'],

@@ -22,7 +22,7 @@ const DITTO = /^(?:["”〃]|''|ditt?o|[ií]dem)$/i;
 /** A program that takes a column for amounts writes house 12 as "12.0", and 1830 as "1,830". */
 const AS_AMOUNT = /^(\d{1,3}),(\d{3})(?:\.0+)?$|^(\d+)[.,]00?$/;
 /** What people and programs put in a cell that has no value. */
-const NO_VALUE = /^(?:[-–—?.]+|#?n\/a|null|none|nan|#(?:ref|value)!)$/i;
+const NO_VALUE = /^(?:[-–—?.]+|#?n\/a|null|none|nan|#[a-z/0]+[!?])$/i;
 /** "No. 4", "#4" and "4." are all house 4, so that a mark on one is not lost on a twin. */
 const AROUND_NUMBER = /^(?:n[or°º]\.? ?|# ?|')(?=\d)|(?<=\d)[.,]$/gi;
 const RANGE_HEADING = /^(?:from|to|start|end|von|hasta)(?: (?:no\.?|number|house))?$/i;
