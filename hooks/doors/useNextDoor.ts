@@ -5,9 +5,7 @@ import { goTo } from '@/hooks/navigation/go';
 import { useFlagQuestions } from '@/hooks/places/useFlagQuestions';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
-import { useSave } from '@/hooks/records/useSave';
 import { addAndLog } from '@/lib/actions/doors';
-import { addHouses } from '@/lib/actions/houses';
 import { gridOf } from '@/lib/doors/buildings';
 import { doorAfter, doorNamed, guessNextDoor } from '@/lib/doors/nextDoor';
 import { nextDoorCaption, type Caption } from '@/lib/format/doorWords';
@@ -20,6 +18,7 @@ import { confirm } from '@/lib/stores/overlay.store';
 
 import { useQuickLog, useSaveVisit } from './useQuickLog';
 import type { StreetWalk } from './useStreetWalk';
+import { useUnlistedDoorForm } from './useUnlistedDoorForm';
 
 export interface NextDoor {
   text: string;
@@ -36,7 +35,7 @@ export interface NextDoor {
 
 export function useNextDoor(street: Street, { reveal, setAddsAsIWalk }: StreetWalk): NextDoor {
   const { records } = useRepository();
-  const save = useSave();
+  const openUnlisted = useUnlistedDoorForm(street);
   const saveVisit = useSaveVisit();
   const quickLog = useQuickLog();
   const { beforeSettingAt } = useFlagQuestions();
@@ -82,11 +81,8 @@ export function useNextDoor(street: Street, { reveal, setAddsAsIWalk }: StreetWa
 
   const openForm = async (): Promise<void> => {
     moveOn();
-    // The house comes first, since the form's draft must belong to one.
-    if (!house && !(await save(addHouses(street.id, [{ number: text }]), { subject: address })))
-      setTyped(typed);
-    const houseId = doorNamed(records, street.id, text).house?.id;
-    if (houseId) goTo('/visit/new', { houseId });
+    if (house) goTo('/visit/new', { houseId: house.id });
+    else await openUnlisted(text.trim(), () => setTyped(typed));
   };
 
   return {

@@ -49,3 +49,28 @@ test('Next door logs to a listed house, warns at a do-not-call, and takes a name
     .poll(async () => [await app.storedCount('houses'), await app.storedCount('visits')])
     .toEqual([4, 2]);
 });
+
+test('a form opened by Next door lists the house only if something is typed or saved', async ({ app }) => {
+  await app.open('/street/elm', elmStreet(0));
+  await app.fill({ 'Next door': '14' });
+  await app.tap('Answered, 14', 'Log visit with notes', 'Conversation', 'Back');
+  await expect(app.text('No houses yet')).toBeVisible();
+  await expect(app.field('Next door')).toHaveValue('14');
+  await expect.poll(() => app.storedCount('houses')).toBe(0);
+
+  await app.tap('Answered, 14', 'Log visit with notes');
+  await app.fill({ 'Conversation notes': 'Baby asleep' });
+  await app.tap('Back');
+  await expect(app.door('14')).toContainText('Unsaved note');
+
+  await app.fill({ 'Next door': '16' });
+  await app.tap('Answered, 16', 'Log visit with notes');
+  await app.field('Conversation notes').waitFor();
+  await app.flip('Fail writes');
+  await app.fill({ 'Conversation notes': 'Held in memory' });
+  await app.text('This text is kept only while Doorbook stays open').waitFor();
+  await app.flip('Fail writes');
+  await app.tap('Back');
+  await expect(app.door('16')).toContainText('Unsaved note');
+  expect(await app.storedCount('houses')).toBe(2);
+});
