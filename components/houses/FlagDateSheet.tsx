@@ -1,12 +1,10 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { useToday } from '@/hooks/clock/useClock';
 import { useSave } from '@/hooks/records/useSave';
-import { dateDoNotCall } from '@/lib/actions/doNotCall';
-import { toInstant } from '@/lib/basics/instants';
+import { dateDoNotCall, flagDateProblem } from '@/lib/actions/doNotCall';
 import type { House } from '@/lib/records/types';
 import { closeSheet } from '@/lib/stores/overlay.store';
 
@@ -14,10 +12,10 @@ export function FlagDateSheet({ house, address }: { house: House; address: strin
   const save = useSave();
   const today = useToday();
   const [since, setSince] = useState(house.doNotCallSince ?? today);
-  const isAhead = toInstant(startOfDay(since)) > today;
+  const problem = flagDateProblem(since, today);
 
   const submit = (): void => {
-    if (isAhead) return;
+    if (problem) return;
     closeSheet();
     void save(dateDoNotCall(house.id, since), {
       subject: `Do not call date at ${address}`,
@@ -31,7 +29,7 @@ export function FlagDateSheet({ house, address }: { house: House; address: strin
         mode="date"
         label="Do not call since"
         hint="Copy it from the territory card, if it is there."
-        error={isAhead ? 'That date is in the future' : undefined}
+        error={problem}
         value={since}
         onChange={setSince}
       />

@@ -9,9 +9,8 @@ import { MenuButton } from '@/components/overlays/Menu';
 import { useForgetItem } from '@/components/privacy/useForgetItem';
 import { ReturnVisitCard } from '@/components/returnVisits/ReturnVisitCard';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Toggle } from '@/components/ui/Toggle';
 import { Timeline } from '@/components/visits/Timeline';
 import { SPACE } from '@/constants/theme';
@@ -24,7 +23,6 @@ import { useHouseHistory } from '@/hooks/places/useHouseHistory';
 import { streetAddress } from '@/lib/places/address';
 import type { House } from '@/lib/records/types';
 
-import { DoNotCallSince } from './DoNotCallSince';
 import { HouseSummary } from './HouseSummary';
 
 export function HouseScreen({ house }: { house: House }): ReactNode {
@@ -55,13 +53,13 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
           label: house.doNotCall ? 'Clear do not call' : 'Do not call',
           onPress: flipFlag,
         },
-        forgetItem,
         {
           glyph: 'delete',
           tone: 'danger',
           label: 'Delete house',
           onPress: () => remove('houses', id, address, goBack),
         },
+        forgetItem,
       ]}
     />
   );
@@ -75,15 +73,21 @@ export function HouseScreen({ house }: { house: House }): ReactNode {
         emptyText="No visits yet. Log the first one below."
         footer={
           <Column gap="md" style={visits.length > 0 && styles.afterVisits}>
-            <Button variant="quiet" {...addPerson} />
-            <Card variant="rows">
-              <Toggle label="Do not call" isOn={house.doNotCall} onChange={flipFlag} />
-            </Card>
+            <Row wrap>
+              <Button grow variant="quiet" {...addPerson} />
+              <Button
+                grow
+                variant="quiet"
+                glyph="note"
+                label={house.notes ? 'Edit note' : 'Add a note'}
+                onPress={() => goTo('/house/[id]/edit', { id, focus: 'notes' })}
+              />
+            </Row>
+            <Toggle label="Do not call" isOn={house.doNotCall} onChange={flipFlag} />
           </Column>
         }
       >
-        <HouseSummary house={house} />
-        {house.doNotCall && <DoNotCallSince house={house} address={address} />}
+        <HouseSummary house={house} address={address} />
         <LooseNotes ownerIds={[id, ...people.map((person) => person.id)]} />
         {people.length > 0 && <SectionTitle>Return visits</SectionTitle>}
         {people.map((person) => (

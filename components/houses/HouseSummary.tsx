@@ -1,44 +1,37 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { StatusChip } from '@/components/doors/StatusChip';
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { LongText } from '@/components/ui/LongText';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { goTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
-import { houseSummary } from '@/lib/doors/status';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Column, Row } from '@/components/ui/Stack';
+import { useSummary } from '@/hooks/doors/useDoor';
 import { coordinatesOf } from '@/lib/places/address';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { House } from '@/lib/records/types';
 
+import { DoNotCallSince } from './DoNotCallSince';
+
 /** What to know before knocking: the status, and the house's own note. */
-export function HouseSummary({ house }: { house: House }): ReactNode {
-  const { id, notes } = house;
-  const summary = useRecords((records) => houseSummary(records, id));
-  const edit = (): void => goTo('/house/[id]/edit', { id });
-  const editNote = (): void => goTo('/house/[id]/edit', { id, focus: 'notes' });
+export function HouseSummary({ house, address }: { house: House; address: string }): ReactNode {
+  const { id, notes, doNotCall } = house;
+  const summary = useSummary(id);
   return (
     <>
-      <Row spread wrap>
-        <StatusChip summary={summary} />
-        <Row wrap style={styles.chips}>
-          {coordinatesOf(house) && <Chip glyph="pin" label="Pinned" isChrome onPress={edit} />}
-          <Chip glyph="note" label={notes ? 'Edit note' : 'Add a note'} isChrome onPress={editNote} />
+      {doNotCall ? (
+        <DoNotCallSince house={house} address={address} />
+      ) : (
+        <Row wrap>
+          {summary && <StatusChip summary={summary} />}
+          {coordinatesOf(house) && <Badge label="Pinned" />}
         </Row>
-      </Row>
+      )}
       {!!notes && (
-        <Card>
-          <Text size="small" weight="semibold">
-            {FIELDS.houses.notes.label}
-          </Text>
+        <Column gap="xs">
+          <SectionTitle>{FIELDS.houses.notes.label}</SectionTitle>
           <LongText text={notes} />
-        </Card>
+        </Column>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { maxWidth: '100%' } });

@@ -27,7 +27,7 @@ export function useDoNotCallSwitch({ id, doNotCall }: House, address: string): (
     )
       await save(clearDoNotCall(id), {
         subject: `Clearing do not call at ${address}`,
-        done: `${address}: flag cleared`,
+        done: `${address}: do not call cleared`,
       });
   };
   return doNotCall ? clear : mark;

@@ -34,7 +34,7 @@ test('a house keeps a note and a pin, and a pin alone is kept as a draft', async
   await app.tap('Back', 'Add a note');
   await app.fill({ 'House note': 'Dog in the garden' });
   await app.tap('Save');
-  await expect(app.control('Pinned')).toBeVisible();
+  await expect(app.text('Pinned')).toBeVisible();
   await expect(app.text('Dog in the garden')).toBeVisible();
   expect((await app.stored()).get('houses', 'h3')).toMatchObject({
     notes: 'Dog in the garden',
