@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Stack';
 import { counted } from '@/lib/format/words';
 import type { Street } from '@/lib/records/types';
 
@@ -28,7 +26,7 @@ export function StreetChips({ label, streets, chosenIds, onChange }: StreetChips
 
   return (
     <Field label={label}>
-      <Row wrap role="group" aria-label={label} style={styles.chips}>
+      <ChipRow role="group" aria-label={label}>
         {shown.map(({ id, name }) => (
           <Chip
             key={id}
@@ -46,9 +44,7 @@ export function StreetChips({ label, streets, chosenIds, onChange }: StreetChips
             onPress={() => setShowsAll(true)}
           />
         )}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { ReturnVisitList } from '@/hooks/returnVisits/useReturnVisitList';
 import { narrowReturnVisits } from '@/lib/stores/returnVisits.store';
 
 export function ListFilters({ list }: { list: ReturnVisitList }): ReactNode {
   const { onlyStudies, territory, offers } = list;
   return (
-    <Row wrap style={styles.chips}>
+    <ChipRow>
       {offers.studies && (
         <Chip
           isChrome
@@ -28,8 +26,6 @@ export function ListFilters({ list }: { list: ReturnVisitList }): ReactNode {
           onChoose={(territoryId) => narrowReturnVisits({ territoryId })}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

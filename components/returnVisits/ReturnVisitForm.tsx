@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
+import { OnOffField } from '@/components/forms/OnOffField';
+import { PersonField } from '@/components/forms/PersonField';
 import { LocationField } from '@/components/pins/LocationField';
+import { RepeatField } from '@/components/schedule/RepeatField';
 import { ScheduleFields } from '@/components/schedule/ScheduleFields';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextField } from '@/components/ui/TextField';
-import { Toggle } from '@/components/ui/Toggle';
 import type { ReturnVisitTarget } from '@/hooks/returnVisits/returnVisitValues';
 import { useReturnVisitForm } from '@/hooks/returnVisits/useReturnVisitForm';
 import { FLAG_WARNING } from '@/lib/format/words';
@@ -40,39 +42,32 @@ export function ReturnVisitForm({ person, house }: ReturnVisitTarget): ReactNode
       form={form}
       buttons={[{ label: 'Save', onPress: submit }]}
     >
-      <TextField
-        rule={RULES.personLabel}
-        placeholder="Such as “Older man, blue door”"
-        {...form.field('personLabel')}
-      />
+      <PersonField name="personLabel" autoFocus={!person && !form.restored} {...form.field('personLabel')} />
       {!person && residence}
-      <TextField
-        rule={RULES.nextTopic}
-        placeholder="What to talk about, or bring"
-        {...form.field('nextTopic')}
-      />
+      <PersonField name="nextTopic" {...form.field('nextTopic')} />
       <ScheduleFields form={form} choice={input} person={person} />
 
       <SectionTitle>About them</SectionTitle>
-      <Toggle
-        label={RULES.isStudy.label}
-        detail="Counts in each month’s people studied with"
-        isOn={form.values.study === 'on'}
-        onChange={(isOn) => form.set({ study: isOn ? 'on' : 'off' })}
-      />
-      <TextField rule={RULES.phone} inputMode="tel" placeholder="Optional" {...form.field('phone')} />
       {WISH_NAMES.map((name) => (
         <TextField
           key={name}
           rule={RULES[name]}
+          lines={1}
           hint={outdated(name) ? `From a call. Before that: ${outdated(name)}` : undefined}
           {...form.field(name)}
         />
       ))}
-
-      <SectionTitle>Where</SectionTitle>
+      <TextField rule={RULES.phone} inputMode="tel" placeholder="Optional" {...form.field('phone')} />
       {person && residence}
       <LocationField field={pinField} place={place} address={lookupAddress(address)} />
+
+      <SectionTitle>Regular visits</SectionTitle>
+      <OnOffField
+        label={RULES.isStudy.label}
+        detail="Counts in each month’s people studied with"
+        {...form.field('study')}
+      />
+      <RepeatField form={form} choice={input} person={person} />
     </FormScreen>
   );
 }

@@ -1,9 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useNow } from '@/hooks/clock/useClock';
 import type { Instant } from '@/lib/basics/instants';
 import { QUICK_DATES, quickDate, type QuickDate } from '@/lib/returnVisits/quickDates';
@@ -13,28 +11,25 @@ interface QuickDateChipsProps {
   value: Instant;
   onChange: (date: Instant) => void;
   choices?: readonly QuickDate[];
-  /** Further chips, at the end of the row. */
-  children?: ReactNode;
 }
 
-export function QuickDateChips({
-  value,
-  onChange,
-  choices = QUICK_DATES,
-  children,
-}: QuickDateChipsProps): ReactNode {
+export function QuickDateChips({ value, onChange, choices = QUICK_DATES }: QuickDateChipsProps): ReactNode {
   const now = useNow();
+  const dateOf = (choice: QuickDate): Instant => quickDate(choice, now, value || undefined);
+  // Two can mean one day, as "Saturday" and "Next week" do on a Saturday.
+  const [tapped, setTapped] = useState<QuickDate>();
+  const chosen = [tapped, ...choices].find((choice) => choice && isSameDay(dateOf(choice), value));
+  const choose = (choice: QuickDate): void => {
+    setTapped(choice);
+    onChange(dateOf(choice));
+  };
+
   return (
-    <Row wrap style={styles.chips}>
-      {choices.map((choice) => {
-        const date = quickDate(choice, now, value || undefined);
-        return (
-          <Chip key={choice} label={choice} isOn={isSameDay(date, value)} onPress={() => onChange(date)} />
-        );
-      })}
-      {children}
-    </Row>
+    <ChipRow>
+      {choices.map((choice) => (
+        <Chip key={choice} label={choice} isOn={choice === chosen} onPress={() => choose(choice)} />
+      ))}
+      {value !== '' && <Chip label="No date" onPress={() => onChange('')} />}
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,29 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
+import { OnOffField } from '@/components/forms/OnOffField';
 import { ChoiceField } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DateField';
 import { InView } from '@/components/ui/InView';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { Toggle } from '@/components/ui/Toggle';
 import { useNow } from '@/hooks/clock/useClock';
 import type { Form } from '@/hooks/forms/useForm';
 import type { ReturnVisitValues } from '@/hooks/returnVisits/returnVisitValues';
-import { describeTurn, REPEAT_LABELS } from '@/lib/format/people';
 import { LEAD_LABELS } from '@/lib/format/words';
 import type { ReturnVisit } from '@/lib/records/types';
 import { reminderTime, type ReminderChoice } from '@/lib/reminders/wanted';
 import { missedReminder } from '@/lib/reminders/words';
 import { quickDate } from '@/lib/returnVisits/quickDates';
-import { turnOnceEdited } from '@/lib/returnVisits/repeat';
 
 import { QuickDateChips } from './QuickDateChips';
 import { RemindersOffNotice } from './RemindersOffNotice';
 
-const REPEATS: Record<ReturnVisitValues['repeat'], string> = { 0: 'No repeat', ...REPEAT_LABELS };
-
-interface ScheduleFieldsProps {
+export interface ScheduleFieldsProps {
   form: Form<ReturnVisitValues>;
   choice: ReminderChoice & Pick<ReturnVisit, 'repeatWeeks'>;
   /** As saved. */
@@ -33,7 +28,6 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ form, choice, person }: ScheduleFieldsProps): ReactNode {
   const now = useNow();
   const date = form.field('nextVisitAt');
-  const turn = turnOnceEdited(choice, person);
   const isNewChoice = !person || reminderTime(choice) !== reminderTime(person);
   const missed = isNewChoice ? missedReminder(choice, now) : undefined;
 
@@ -41,27 +35,15 @@ export function ScheduleFields({ form, choice, person }: ScheduleFieldsProps): R
     <>
       <Column gap="xs">
         <DateField label="Next visit" suggestion={quickDate('Tomorrow', now)} {...date} />
-        <QuickDateChips value={date.value} onChange={date.onChange}>
-          {date.value !== '' && <Chip label="No date" onPress={() => date.onChange('')} />}
-        </QuickDateChips>
+        <QuickDateChips value={date.value} onChange={date.onChange} />
         {missed !== undefined && (
           <InView>
             <Notice tone="warning" title={missed} />
           </InView>
         )}
       </Column>
-      <ChoiceField
-        label="Repeat"
-        options={REPEATS}
-        hint={turn && `On ${describeTurn({ turn })}`}
-        {...form.field('repeat')}
-      />
       <Column gap="xs">
-        <Toggle
-          label="Reminder"
-          isOn={choice.reminderOn}
-          onChange={(isOn) => form.set({ reminder: isOn ? 'on' : 'off' })}
-        />
+        <OnOffField label="Reminder" {...form.field('reminder')} />
         {choice.reminderOn && (
           <>
             <ChoiceField

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { OnOffField } from '@/components/forms/OnOffField';
 import { ChoiceField } from '@/components/ui/Choices';
 import { TextField } from '@/components/ui/TextField';
-import { Toggle } from '@/components/ui/Toggle';
 import type { Form } from '@/hooks/forms/useForm';
 import type { BatchValues } from '@/lib/batches/typedBatches';
 import { BUILDING_RULE } from '@/lib/places/houseBatches';
@@ -17,7 +17,7 @@ const EXAMPLES = {
 };
 
 export function FlatsFields({ form }: { form: Form<BatchValues> }): ReactNode {
-  const { numbering, marking, groundFloor } = form.values;
+  const { numbering, marking } = form.values;
   return (
     <>
       <TextField
@@ -43,11 +43,10 @@ export function FlatsFields({ form }: { form: Form<BatchValues> }): ReactNode {
       ) : (
         <>
           <FieldPair form={form} labels={{ floors: 'Floors', doors: 'Doors per floor' }} />
-          <Toggle
+          <OnOffField
             label="Ground floor"
             detail="Adds floor G below floor 1"
-            isOn={groundFloor === 'on'}
-            onChange={(isOn) => form.set({ groundFloor: isOn ? 'on' : 'off' })}
+            {...form.field('groundFloor')}
           />
         </>
       )}

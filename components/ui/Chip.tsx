@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/lib/theme/themedStyles';
@@ -33,7 +34,13 @@ export function Chip({ label, glyph, isOn, isChrome, style, ...rest }: ChipProps
   );
 }
 
+/** Its lines need no gap, since each chip brings its own room above and below. */
+export function ChipRow(props: Omit<ViewProps, 'style'>): ReactNode {
+  return <View style={useStyles().row} {...props} />;
+}
+
 const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, maxWidth: '100%' },
   target: { maxWidth: '100%', paddingVertical: SPACE.xs },
   pill: {
     minHeight: 40,

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACE } from '@/constants/theme';
-
-import { Chip } from './Chip';
+import { Chip, ChipRow } from './Chip';
 import { Field } from './Field';
 
 interface ChoicesProps<T extends string> {
@@ -26,7 +24,7 @@ export function Choices<T extends string>({
   isChrome,
 }: ChoicesProps<T>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <ChipRow role="radiogroup" aria-label={label}>
       {(Object.keys(options) as T[]).map((option) => (
         <Chip
           key={option}
@@ -39,7 +37,7 @@ export function Choices<T extends string>({
           style={grow && styles.grow}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
 
@@ -53,7 +51,4 @@ export function ChoiceField<T extends string>(
   );
 }
 
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, maxWidth: '100%' },
-  grow: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,19 +1,17 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 
+import { PersonField } from '@/components/forms/PersonField';
 import { QuickDateChips } from '@/components/schedule/QuickDateChips';
 import { RemindersOffNotice } from '@/components/schedule/RemindersOffNotice';
-import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { InView } from '@/components/ui/InView';
-import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useNow } from '@/hooks/clock/useClock';
 import type { Form } from '@/hooks/forms/useForm';
 import { useRecords } from '@/hooks/records/useRecords';
 import type { VisitValues } from '@/hooks/visits/useVisitForm';
-import { FIELDS } from '@/lib/records/fields/table';
 import { settingsOf } from '@/lib/records/settings';
 import { missedReminder } from '@/lib/reminders/words';
 import { quickDate } from '@/lib/returnVisits/quickDates';
@@ -47,26 +45,17 @@ export function CallAgain({ form }: { form: Form<VisitValues> }): ReactNode {
       <Toggle label="Call again" isOn={isOn} onChange={toggle} />
       {isOn && (
         <Details style={styles.details}>
-          <TextField
-            rule={FIELDS.returnVisits.personLabel}
-            placeholder="A name, or “Older man, blue door”"
+          <PersonField
+            name="personLabel"
             autoFocus={hasBeenTouched}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => topicBox.current?.focus()}
             {...form.field('personLabel')}
           />
-          <TextField
-            ref={topicBox}
-            rule={FIELDS.returnVisits.nextTopic}
-            lines={1}
-            placeholder="What to talk about"
-            {...form.field('nextTopic')}
-          />
+          <PersonField ref={topicBox} name="nextTopic" {...form.field('nextTopic')} />
           <View>
-            <QuickDateChips choices={DATES} {...form.field('nextVisitAt')}>
-              {nextVisitAt !== '' && <Chip label="No date" onPress={() => form.set({ nextVisitAt: '' })} />}
-            </QuickDateChips>
+            <QuickDateChips choices={DATES} {...form.field('nextVisitAt')} />
             <DateField
               isCompact
               label="Next visit"

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FormScreen } from '@/components/forms/FormScreen';
+import { OnOffField } from '@/components/forms/OnOffField';
+import { PersonField } from '@/components/forms/PersonField';
 import { useScheduling } from '@/components/schedule/useScheduling';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { Toggle } from '@/components/ui/Toggle';
 import { SPACE } from '@/constants/theme';
 import { goBack } from '@/hooks/navigation/go';
 import { useDeleteVisit } from '@/hooks/visits/useDeleteVisit';
@@ -69,11 +70,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
             <Choices label="Outcome" options={OUTCOME_LABELS} {...form.field('outcome')} />
           </Field>
           {visit?.byLetter && form.values.outcome === 'literature_left' && (
-            <Toggle
-              label={FIELDS.visits.byLetter.label}
-              isOn={form.values.letter === 'on'}
-              onChange={(isOn) => form.set({ letter: isOn ? 'on' : 'off' })}
-            />
+            <OnOffField label={FIELDS.visits.byLetter.label} {...form.field('letter')} />
           )}
         </Column>
         <TextField rule={FIELDS.visits.notes} {...form.field('notes')} />
@@ -95,7 +92,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
             />
           ))}
         </Column>
-        {person && <TextField rule={FIELDS.returnVisits.nextTopic} lines={1} {...form.field('nextTopic')} />}
+        {person && <PersonField name="nextTopic" {...form.field('nextTopic')} />}
         {!calledOn && <CallAgain form={form} />}
       </Column>
     </FormScreen>
