@@ -26,16 +26,21 @@ export function AddressFields({ form, territory, isNew }: AddressFieldsProps): R
     ...territories.map((option) => [option.id, territoryTitle(option)] as const),
     [OTHER_CALLS, OTHER_CALLS] as const,
   ]);
-  const advice = street.trim()
-    ? `A street in none of your territories is filed under “${OTHER_CALLS}”.`
-    : 'Met on a bus? You can leave the address out.';
+  const isBlank = street.trim() === '';
+  const advice = [
+    isBlank && 'Met on a bus? You can leave the address out.',
+    !isBlank &&
+      territories.length === 0 &&
+      `A street in none of your territories is filed under “${OTHER_CALLS}”.`,
+    !isNew && 'If the address changes, their calls move with them.',
+  ];
 
   return (
     <>
       <TextField
         rule={FIELDS.streets.name}
         autoCapitalize="words"
-        hint={isNew ? advice : `${advice} If it changes, their calls move with them.`}
+        hint={advice.filter(Boolean).join(' ') || undefined}
         {...form.field('street')}
       />
       <TextField rule={FIELDS.houses.number} hint={HOUSE_NUMBER_HINT} {...form.field('number')} />

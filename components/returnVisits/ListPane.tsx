@@ -8,16 +8,14 @@ import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { goTo } from '@/hooks/navigation/go';
-import { useReturnVisitList } from '@/hooks/returnVisits/useReturnVisitList';
 import { formatCount } from '@/lib/format/words';
 import { searchReturnVisits, showSegment, useReturnVisitsStore } from '@/lib/stores/returnVisits.store';
 
 import { PeopleList, type PeopleListProps } from './PeopleList';
 
-export function ListPane(props: Omit<PeopleListProps, 'list'>): ReactNode {
-  const list = useReturnVisitList();
+export function ListPane(props: PeopleListProps): ReactNode {
   const query = useReturnVisitsStore((state) => state.query);
-  const { segment, counts, onlyStudies, territory } = list;
+  const { segment, counts, onlyStudies, territory } = props.list;
   const segments = {
     due: `Due ${formatCount(counts.due)}`,
     upcoming: `Upcoming ${formatCount(counts.upcoming)}`,
@@ -61,7 +59,7 @@ export function ListPane(props: Omit<PeopleListProps, 'list'>): ReactNode {
       {query?.trim() ? (
         <SearchResults query={query} first="people" onOpenPerson={props.onOpen} />
       ) : (
-        <PeopleList key={[segment, onlyStudies, territory?.id].join()} list={list} {...props} />
+        <PeopleList key={[segment, onlyStudies, territory?.id].join()} {...props} />
       )}
     </>
   );

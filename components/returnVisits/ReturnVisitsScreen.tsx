@@ -5,12 +5,14 @@ import { Screen } from '@/components/layout/Screen';
 import { SplitView } from '@/components/layout/SplitView';
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
 import { useRecords } from '@/hooks/records/useRecords';
+import { useReturnVisitList } from '@/hooks/returnVisits/useReturnVisitList';
 
 import { ListPane } from './ListPane';
 import { PersonPane } from './PersonPane';
 
 export function ReturnVisitsScreen(): ReactNode {
   const isSplit = useIsSplit();
+  const list = useReturnVisitList();
   const [chosenId, setChosenId] = useState('');
   const chosen = useRecords((records) => records.get('returnVisits', chosenId));
   const unchoose = (): void => setChosenId('');
@@ -20,7 +22,7 @@ export function ReturnVisitsScreen(): ReactNode {
   return (
     <Screen>
       <SplitView
-        list={<ListPane chosenId={chosenId} onOpen={isSplit ? setChosenId : undefined} />}
+        list={<ListPane list={list} chosenId={chosenId} onOpen={isSplit ? setChosenId : undefined} />}
         detail={
           chosen &&
           (() => (
@@ -31,8 +33,8 @@ export function ReturnVisitsScreen(): ReactNode {
         }
         placeholder={{
           glyph: 'person',
-          title: 'Choose a person',
-          message: 'Their next visit and their calls will show here.',
+          title: list.rows.length > 0 ? 'Choose a person' : 'Nobody chosen',
+          message: 'A person’s next visit and their calls show here.',
         }}
         onClose={unchoose}
       />

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useNow, useToday } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
+import type { Instant } from '@/lib/basics/instants';
 import type { ReturnVisit, Territory } from '@/lib/records/types';
 import { sectionsOf, todaysCalls, type Section, type Segment } from '@/lib/returnVisits/lists';
 import { useReturnVisitsStore } from '@/lib/stores/returnVisits.store';
@@ -23,6 +24,8 @@ export interface ReturnVisitList {
   counts: Record<Segment, number>;
   rows: ListedPerson[];
   today: ReturnVisit[];
+  /** The soonest date that is still to come. */
+  nextAt: Instant | undefined;
 }
 
 export function useReturnVisitList(): ReturnVisitList {
@@ -46,5 +49,6 @@ export function useReturnVisitList(): ReturnVisitList {
   );
   const { due, upcoming, no_date, closed } = groups;
   const counts = { due: due.length, upcoming: upcoming.length + no_date.length, closed: closed.length };
-  return { segment, onlyStudies, territory, offers, counts, rows, today: todaysCalls(groups, useToday()) };
+  const today = todaysCalls(groups, useToday());
+  return { segment, onlyStudies, territory, offers, counts, rows, today, nextAt: upcoming[0]?.nextVisitAt };
 }
