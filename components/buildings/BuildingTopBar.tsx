@@ -39,7 +39,7 @@ export function BuildingTopBar({
   const { number, houses } = building;
   const address = streetAddress({ house: building, street });
   const isNamed = !/^\d/.test(number);
-  const isLargeText = useTextScale() > 1;
+  const hasRoomForStreet = useTextScale() <= 1 && !selection;
   const deletePlace = useDeletePlace();
   const remove = (): Promise<void> =>
     deletePlace(
@@ -69,7 +69,7 @@ export function BuildingTopBar({
       title={isNamed ? number : address}
       subtitle={
         <>
-          {isNamed && !isLargeText && `${street.name} · `}
+          {isNamed && hasRoomForStreet && `${street.name} · `}
           <Counts building={building} />
         </>
       }

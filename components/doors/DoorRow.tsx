@@ -69,7 +69,9 @@ export const DoorRow = memo(function DoorRow({
   const door = useDoor(house, showsTries);
   if (!door) return null;
 
-  const { summary, timesTried } = door;
+  const { summary, mark, timesTried } = door;
+  // Left to wrap by itself, a narrow row's line would break inside its date.
+  const line = shape === 'narrow' && !mark && !timesTried ? door.line.replace(/ · |(:) /, '$1\n') : door.line;
   const label = houseLabel(house);
   const title = fitsOnTile(number) ? unit && `Unit ${unit}` : label;
   const tile = fitsOnTile(number) ? number : (unit ?? number);
@@ -96,7 +98,7 @@ export const DoorRow = memo(function DoorRow({
           )}
           <View style={[styles.status, !title && styles.alone, { minHeight }]}>
             {!timesTried && <StatusChip summary={summary} />}
-            <Words {...door} />
+            <Words line={line} mark={mark} />
             {timesTried && <TimeMarks tried={timesTried} />}
           </View>
         </Column>

@@ -53,7 +53,7 @@ function Line({ glyph, label, tone, link, onPress }: LineProps): ReactNode {
             {label}
           </Text>
         </Row>
-        <Text size="small" weight="semibold" color="brand">
+        <Text size="small" weight="semibold" color="brand" style={styles.link}>
           {link}
         </Text>
       </Touchable>
@@ -120,4 +120,5 @@ const styles = StyleSheet.create({
   },
   wraps: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   words: { flexShrink: 1, maxWidth: '100%' },
+  link: { flexShrink: 0 },
 });

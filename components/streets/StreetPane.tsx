@@ -54,9 +54,10 @@ export function StreetPane({
   ) : (
     <StreetMenu street={street} walk={walk} onSelect={select} onLeave={onLeave} />
   );
+  // While the bar adds the doors, the other ways to add them wait in the menu.
   const footer = (
     <Row wrap style={[readable, styles.footer]}>
-      {adding.map((button) => (
+      {adding.slice(0, addsAsIWalk ? 1 : undefined).map((button) => (
         <Button key={button.label} grow variant="quiet" {...button} />
       ))}
     </Row>

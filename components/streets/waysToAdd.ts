@@ -3,7 +3,7 @@ import type { ListRowProps } from '@/components/ui/ListRow';
 import type { StreetWalk } from '@/hooks/doors/useStreetWalk';
 import { goTo } from '@/hooks/navigation/go';
 
-/** The ways to add houses, as buttons or as the rows of a menu. An empty street has Next door already. */
+/** As buttons or as the rows of a menu. Adding as I walk is first, except on an empty street, which has it on. */
 export function waysToAdd(streetId: string, walk: StreetWalk): (ButtonProps & ListRowProps)[] {
   const { hasHouses, hasAddresses, addsAsIWalk, setAddsAsIWalk } = walk;
   if (!hasAddresses) return [];

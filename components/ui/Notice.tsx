@@ -7,6 +7,10 @@ import { useLook } from '@/lib/theme/useLook';
 import { Button, type ButtonProps } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+/** With less room than this, at normal text size, a title takes a line of its own. */
+const TITLE_WIDTH = 140;
 
 interface NoticeProps {
   tone?: ToneName;
@@ -17,13 +21,26 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'brand', title, message, maxLines, actions }: NoticeProps): ReactNode {
-  const backgroundColor = useLook().colors.tones[tone].fill;
-  return (
-    <Row wrap spread style={[styles.box, { backgroundColor }]}>
-      <View style={styles.words}>
-        <Text size="small" weight="semibold" tone={tone}>
+  const { colors, fontScale } = useLook();
+  const box = [styles.box, { backgroundColor: colors.tones[tone].fill }];
+  const heading = { size: 'small', weight: 'semibold', tone } as const;
+
+  // A few words and one action make a single row, so that what they speak of stays in view.
+  const [link] = message === undefined && actions?.length === 1 ? actions : [];
+  if (link) {
+    return (
+      <Row wrap style={[box, styles.brief]}>
+        <Text {...heading} style={[styles.briefTitle, { flexBasis: TITLE_WIDTH * fontScale }]}>
           {title}
         </Text>
+        <TextLink label={link.label} onPress={link.onPress} />
+      </Row>
+    );
+  }
+  return (
+    <Row wrap spread style={box}>
+      <View style={styles.words}>
+        <Text {...heading}>{title}</Text>
         {message !== undefined && (
           <Text size="small" tone={tone} numberOfLines={maxLines}>
             {message}
@@ -43,5 +60,7 @@ export function Notice({ tone = 'brand', title, message, maxLines, actions }: No
 
 const styles = StyleSheet.create({
   box: { padding: SPACE.md, borderRadius: RADIUS.control },
+  brief: { paddingVertical: 0, rowGap: 0 },
+  briefTitle: { flexGrow: 1, paddingVertical: SPACE.sm },
   words: { maxWidth: '100%' },
 });
