@@ -99,6 +99,26 @@ export const forms: Scenes = ({ territory, street, house, flagged, returnVisit }
   'do not call dialog': { path: house, taps: ['Do not call'], shows: /as do not call\?$/ },
   'do not call house': { path: flagged, shows: /^Do not call since/ },
   'do not call date': { path: flagged, taps: [/^Do not call since/], shows: /^Copy it from/ },
+  'clearing do not call': {
+    path: flagged,
+    taps: ['House options', 'Clear do not call'],
+    shows: 'Clear do not call?',
+  },
+  'logging at a do not call': { path: flagged, taps: ['Log visit'], shows: 'Log anyway' },
+  'changing a do not call visit': {
+    path: '/street/elm',
+    taps: ['Answered, 1', 'Do not call', 'Mark do not call', 'Add notes', 'Not interested', 'Save'],
+    shows: 'Clear do not call as well?',
+  },
+  'do not call as the next door': {
+    path: '/street/unbuilt',
+    taps: ['Answered, 1', 'Do not call', 'Mark do not call'],
+    act: async (app) => {
+      await app.fill({ 'Next door': '1' });
+      await app.tap('Not at home, 1');
+    },
+    shows: 'Skip this door',
+  },
   'visit form': { path: '/visit/new?houseId=h1', shows: 'Call again' },
   'call again': {
     path: '/visit/new?houseId=Yew',
@@ -116,6 +136,17 @@ export const forms: Scenes = ({ territory, street, house, flagged, returnVisit }
   },
   'call form': { path: `${returnVisit}/call`, shows: 'Log call' },
   'visit form with drafts': { path: '/visit/old', shows: 'Earlier version' },
+  'discarding an earlier version': {
+    path: '/visit/old',
+    taps: ['Discard this version'],
+    shows: 'Discard the earlier version?',
+  },
+  'taking an earlier version': {
+    path: '/visit/old',
+    taps: ['Use this version'],
+    shows: 'Replace what you have typed?',
+  },
+  'deleting a visit': { path: '/visit/old', taps: ['Delete visit'], shows: 'Delete this visit?' },
   'visit form with an old time': {
     path: '/visit/new?houseId=h1',
     extra: conversations,
