@@ -1,4 +1,4 @@
-export interface Tone {
+interface Tone {
   text: string;
   fill: string;
   /** For bars and dots, which carry no text. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Menu } from '@/components/overlays/Menu';
 import { Button } from '@/components/ui/Button';
 import type { ListRowProps } from '@/components/ui/ListRow';
-import { OUTCOME_LOOKS } from '@/components/visits/outcomeLooks';
+import { outcomeLook } from '@/components/visits/outcomeLooks';
 import { usePeopleAt } from '@/hooks/doors/useDoor';
 import { goTo } from '@/hooks/navigation/go';
 import { OUTCOME_LABELS } from '@/lib/format/words';
@@ -26,7 +26,7 @@ function AnsweredSheet({ houseId, onOutcome, onForm }: AnsweredSheetProps): Reac
     onPress: () => goTo('/return-visit/[id]/call', { id }),
   }));
   const outcomes = ANSWERS.map((outcome): ListRowProps => ({
-    ...OUTCOME_LOOKS[outcome],
+    ...outcomeLook({ outcome }),
     label: OUTCOME_LABELS[outcome],
     onPress: () => onOutcome(outcome),
   }));

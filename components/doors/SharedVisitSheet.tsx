@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Menu } from '@/components/overlays/Menu';
 import { DateField } from '@/components/ui/DateField';
-import { OUTCOME_LOOKS } from '@/components/visits/outcomeLooks';
+import { outcomeLook } from '@/components/visits/outcomeLooks';
 import { useNow } from '@/hooks/clock/useClock';
 import { LETTER_SENT, type SharedVisit } from '@/lib/actions/doors';
 import { visitProblems } from '@/lib/actions/visits';
@@ -33,8 +33,7 @@ export function SharedVisitSheet({ campaignStartedAt, onLog }: SharedVisitSheetP
       ? 'This is before the campaign began, so it will not count in it.'
       : undefined;
   const outcomes = VISITS.map((visit) => ({
-    ...OUTCOME_LOOKS[visit.outcome],
-    ...(visit.byLetter && ({ glyph: 'letter' } as const)),
+    ...outcomeLook(visit),
     label: whatHappened(visit),
     onPress: () => onLog({ ...visit, at }),
   }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { OUTCOME_LOOKS } from '@/components/visits/outcomeLooks';
+import { outcomeLook } from '@/components/visits/outcomeLooks';
 import { goTo } from '@/hooks/navigation/go';
 import { useRecords } from '@/hooks/records/useRecords';
 import { openPerson } from '@/hooks/returnVisits/open';
@@ -9,15 +9,16 @@ import { formatTime } from '@/lib/format/dates';
 import { whatHappened } from '@/lib/format/doorWords';
 import { addressOf } from '@/lib/places/address';
 import type { Visit } from '@/lib/records/types';
+import { personCalledOn } from '@/lib/visits/target';
 
 /** Leads to the person called on, or else to the house. */
 export function VisitRow({ visit }: { visit: Visit }): ReactNode {
-  const { houseId, returnVisitId = '' } = visit;
+  const { houseId } = visit;
   const address = useRecords((records) => records.get('houses', houseId) && addressOf(records, houseId));
-  const person = useRecords((records) => records.get('returnVisits', returnVisitId));
+  const person = useRecords((records) => personCalledOn(records, visit));
   return (
     <ListRow
-      {...OUTCOME_LOOKS[visit.outcome]}
+      {...outcomeLook(visit)}
       label={person?.personLabel ?? address ?? ''}
       detail={`${formatTime(visit.at)} · ${whatHappened(visit)}`}
       onPress={() => (person ? openPerson(person.id) : goTo('/house/[id]', { id: houseId }))}

@@ -8,8 +8,8 @@ import { SPACE, TOUCH_TARGET, TYPE } from '@/constants/theme';
 import { useServices } from '@/hooks/phone/useServices';
 import { useLook } from '@/lib/theme/useLook';
 
-import { MoveBar } from './MoveBar';
 import { OrderRow, ROW_GAP } from './OrderRow';
+import { StepBar } from './StepBar';
 
 /** How long a dropped row takes to slide into its place. */
 const SETTLE_MS = 150;
@@ -101,7 +101,7 @@ export function OrderList({ items, onMove, header }: OrderListProps): ReactNode 
           />
         )}
       />
-      <MoveBar
+      <StepBar
         name={chosen?.name}
         canMove={(places) => !!chosen && items[items.indexOf(chosen) + places] !== undefined}
         onStep={(places) => chosen && step(chosen, places)}

@@ -5,7 +5,7 @@ import { DueLine } from '@/components/schedule/DueLine';
 import { ownDateTiles } from '@/components/schedule/ownDateTiles';
 import { useScheduling } from '@/components/schedule/useScheduling';
 import { Button } from '@/components/ui/Button';
-import { Folded } from '@/components/ui/LongText';
+import { Folded } from '@/components/ui/Folded';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';

@@ -1,86 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
-import { DueLine } from '@/components/schedule/DueLine';
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_CHROME_SCALE, RADIUS, SPACE } from '@/constants/theme';
-import { useNow } from '@/hooks/clock/useClock';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { openPerson } from '@/hooks/returnVisits/open';
-import { usePersonFacts } from '@/hooks/returnVisits/usePersonFacts';
-import { formatTime } from '@/lib/format/dates';
-import { STATUS_LABELS } from '@/lib/format/words';
-import type { ReturnVisit } from '@/lib/records/types';
 import { themedStyles } from '@/lib/theme/themedStyles';
-import { useLook } from '@/lib/theme/useLook';
 
-/** Room for "10:00" and for "10:00 AM", so that the names line up. */
-const TIME_WIDTHS = { digits: 46, withDayPeriod: 76 };
-
-interface PersonSummaryProps {
-  person: ReturnVisit;
-  /** Under a heading that gives the day, the time is enough. */
-  leadsWithTime?: boolean;
-  /** Two lines, for Home. */
-  isBrief?: boolean;
-  hidesAddress?: boolean;
-}
-
-export function PersonSummary({
-  person,
-  leadsWithTime,
-  isBrief,
-  hidesAddress,
-}: PersonSummaryProps): ReactNode {
-  const { personLabel, nextTopic, nextVisitAt, isStudy } = person;
-  const { address, isFlagged, contact } = usePersonFacts(person);
-  const { fontScale } = useLook();
-  const styles = useStyles();
-  const now = useNow();
-  const isStacked = fontScale > MAX_CHROME_SCALE;
-  const topic = isBrief ? [nextTopic, address].filter(Boolean).join(' · ') : nextTopic;
-
-  let time: ReactNode;
-  if (leadsWithTime && nextVisitAt) {
-    const text = formatTime(nextVisitAt);
-    const minWidth = TIME_WIDTHS[text.length > 5 ? 'withDayPeriod' : 'digits'] * fontScale;
-    time = (
-      <Text weight="bold" color={nextVisitAt <= now ? 'danger' : 'text'} style={{ minWidth, flexShrink: 0 }}>
-        {text}
-      </Text>
-    );
-  }
-
-  return (
-    <Row gap="md">
-      {!isStacked && time}
-      <Column fill style={styles.lines}>
-        {isStacked && time}
-        <Row wrap gap="xs">
-          <Text weight="semibold" numberOfLines={2}>
-            {personLabel}
-          </Text>
-          {isStudy && !isBrief && <Badge label="Study" tone="brand" />}
-          {isFlagged && !hidesAddress && <Badge label={STATUS_LABELS.do_not_call} tone="danger" />}
-        </Row>
-        {topic !== undefined && (
-          <Text size="small" color="secondary" numberOfLines={2}>
-            {topic}
-          </Text>
-        )}
-        {!isBrief && (
-          <Text size="caption" color="quiet" numberOfLines={4}>
-            {hidesAddress ? contact.replace(/^./, (first) => first.toUpperCase()) : `${address} · ${contact}`}
-          </Text>
-        )}
-        {!time && <DueLine person={person} />}
-      </Column>
-      {!isBrief && <Icon glyph="next" color="quiet" />}
-    </Row>
-  );
-}
+import { PersonSummary, type PersonSummaryProps } from './PersonSummary';
 
 interface PersonRowProps extends PersonSummaryProps {
   isChosen?: boolean;
@@ -102,7 +27,6 @@ export const PersonRow = memo(function PersonRow({
 });
 
 const useStyles = themedStyles((colors) => ({
-  lines: { gap: 2 },
   row: {
     marginHorizontal: -SPACE.sm,
     marginVertical: SPACE.xs,

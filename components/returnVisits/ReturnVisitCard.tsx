@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { openPerson } from '@/hooks/returnVisits/open';
 import type { ReturnVisit } from '@/lib/records/types';
 
-import { PersonSummary } from './PersonRow';
+import { PersonSummary } from './PersonSummary';
 
 interface ReturnVisitCardProps {
   person: ReturnVisit;

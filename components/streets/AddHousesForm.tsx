@@ -16,8 +16,6 @@ import { FlatsFields } from './FlatsFields';
 const METHODS = { range: 'Range', list: 'List', flats: 'Flats' };
 const STEPS = { '1': '1 · Every number', '2': '2 · One side' };
 
-export type { AddMethod } from '@/lib/batches/typedBatches';
-
 export function AddHousesForm({
   street,
   method: wanted,

@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Folded } from '@/components/ui/Folded';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Folded } from '@/components/ui/LongText';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,7 +22,7 @@ import { useLook } from '@/lib/theme/useLook';
 import { REPEATED_FIELDS } from '@/lib/visits/recentValues';
 import { personCalledOn } from '@/lib/visits/target';
 
-import { OUTCOME_LOOKS } from './outcomeLooks';
+import { outcomeLook } from './outcomeLooks';
 import { Wishes } from './Wishes';
 
 /** The scripture read, what was left, and any text of the visit's that is not saved in it. */
@@ -64,7 +64,7 @@ export const TimelineEntry = memo(function TimelineEntry({
   showsAll,
   onShowAll,
 }: TimelineEntryProps): ReactNode {
-  const { id, outcome, byLetter, notes } = visit;
+  const { id, notes } = visit;
   const personLabel = useRecords((records) => personCalledOn(records, visit)?.personLabel);
   const when = formatDateTime(visit.at, useToday());
   const what = whatHappened(visit);
@@ -82,7 +82,7 @@ export const TimelineEntry = memo(function TimelineEntry({
           onPress={() => goTo('/visit/[id]', { id })}
           style={styles.entry}
         >
-          <IconTile {...OUTCOME_LOOKS[outcome]} {...(byLetter && { glyph: 'letter' })} />
+          <IconTile {...outcomeLook(visit)} />
           <Column fill>
             <Row spread>
               <Text weight="semibold" isChrome>

@@ -25,7 +25,7 @@ import type { VisitTarget } from '@/lib/visits/target';
 import { CallAgain } from './CallAgain';
 import { LastNote } from './LastNote';
 import { RepeatedValueField } from './RepeatedValueField';
-import { VisitTime } from './VisitTime';
+import { VisitTimeField } from './VisitTimeField';
 
 const EXAMPLES = { scripture: 'Such as Ps 37:29', left: 'Such as a tract' };
 const WISH_WIDTH = 130;
@@ -64,7 +64,7 @@ export function VisitForm(target: VisitTarget): ReactNode {
     >
       <Column gap="md" style={styles.fields}>
         <Column gap="xs">
-          <VisitTime target={target} entry={entry} {...form.field('at')} />
+          <VisitTimeField target={target} entry={entry} {...form.field('at')} />
           <LastNote target={target} isCall={calledOn !== undefined} />
           <Field error={form.field('outcome').error}>
             <Choices label="Outcome" options={OUTCOME_LABELS} {...form.field('outcome')} />

@@ -3,17 +3,16 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import { FIELDS } from '@/lib/records/fields/table';
 import type { Visit } from '@/lib/records/types';
-
-const WISHES = ['interests', 'requests'] as const;
+import { WISH_NAMES, type WishName } from '@/lib/returnVisits/wishes';
 
 interface WishesProps {
-  of: Pick<Visit, (typeof WISHES)[number]>;
+  of: Pick<Visit, WishName>;
   shown: (text: string) => string;
 }
 
 /** A householder's interests and requests, where there are any. */
 export function Wishes({ of, shown }: WishesProps): ReactNode {
-  return WISHES.filter((field) => of[field] !== '').map((field) => (
+  return WISH_NAMES.filter((field) => of[field] !== '').map((field) => (
     <Text key={field} size="small" color="secondary">
       <Text size="small" weight="semibold" color="secondary">
         {FIELDS.visits[field].label}

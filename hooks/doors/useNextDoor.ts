@@ -16,11 +16,12 @@ import { textProblem } from '@/lib/records/limits';
 import type { Outcome, Street } from '@/lib/records/types';
 import { confirm } from '@/lib/stores/overlay.store';
 
-import { useQuickLog, useSaveVisit } from './useQuickLog';
+import { useQuickLog } from './useQuickLog';
+import { useSaveVisit } from './useSaveVisit';
 import type { StreetWalk } from './useStreetWalk';
 import { useUnlistedDoorForm } from './useUnlistedDoorForm';
 
-export interface NextDoor {
+interface NextDoor {
   text: string;
   setText: (text: string) => void;
   caption: Caption;

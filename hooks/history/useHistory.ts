@@ -9,7 +9,7 @@ import { historyMonth, type HistoryDay, type HistoryMonth } from '@/lib/history/
 import { newestFirst } from '@/lib/places/order';
 import type { Visit } from '@/lib/records/types';
 
-export type HistoryRow = { id: string } & (
+type HistoryRow = { id: string } & (
   | { kind: 'month'; month: HistoryMonth }
   | { kind: 'day'; day: HistoryDay; isOpen: boolean }
   | { kind: 'visit'; visit: Visit }

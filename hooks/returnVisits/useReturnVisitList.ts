@@ -9,7 +9,7 @@ import { useReturnVisitsStore } from '@/lib/stores/returnVisits.store';
 
 import { useDueGroups } from './useDueGroups';
 
-export interface ListedPerson {
+interface ListedPerson {
   id: string;
   person: ReturnVisit;
   section: Section;

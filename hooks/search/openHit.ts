@@ -5,6 +5,7 @@ import { goTo } from '@/hooks/navigation/go';
 import type { Destination } from '@/hooks/navigation/routes';
 import type { Records } from '@/lib/records/records';
 import type { Hit } from '@/lib/search/hits';
+import { personCalledOn } from '@/lib/visits/target';
 
 function destinationOf(records: Records, { collection, record }: Hit): Destination {
   const { id } = record;
@@ -18,7 +19,7 @@ function destinationOf(records: Records, { collection, record }: Hit): Destinati
     case 'returnVisits':
       return ['/return-visit/[id]', { id }];
     case 'visits': {
-      const person = records.get('returnVisits', record.returnVisitId ?? '');
+      const person = personCalledOn(records, record);
       return person ? ['/return-visit/[id]', { id: person.id }] : ['/house/[id]', { id: record.houseId }];
     }
     case 'drafts':

@@ -11,14 +11,14 @@ import { themedStyles } from '@/lib/theme/themedStyles';
 
 import { STEPS } from './steps';
 
-interface MoveBarProps {
+interface StepBarProps {
   /** Of the chosen row. */
   name: string | undefined;
   canMove: (places: number) => boolean;
   onStep: (places: number) => void;
 }
 
-export function MoveBar({ name, canMove, onStep }: MoveBarProps): ReactNode {
+export function StepBar({ name, canMove, onStep }: StepBarProps): ReactNode {
   const styles = useStyles();
   return (
     <BottomBar>

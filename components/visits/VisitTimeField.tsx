@@ -8,14 +8,14 @@ import { currentInstant, type Instant } from '@/lib/basics/instants';
 import { ignoreSecondTap } from '@/lib/stores/overlay.store';
 import type { VisitTarget } from '@/lib/visits/target';
 
-interface VisitTimeProps {
+interface VisitTimeFieldProps {
   target: VisitTarget;
   entry: VisitEntry;
   value: Instant;
   onChange: (at: Instant) => void;
 }
 
-export function VisitTime({ target, entry, value, onChange }: VisitTimeProps): ReactNode {
+export function VisitTimeField({ target, entry, value, onChange }: VisitTimeFieldProps): ReactNode {
   const { error, hint, stale } = useTimeAdvice(target, entry, value);
   // A time that has just been picked is meant, however old it is.
   const [picked, setPicked] = useState<Instant>();
