@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { bringIntoView } from '@/components/layout/bringIntoView';
 import { RecycledList, type RecycledListRef } from '@/components/layout/RecycledList';
-import { useToastRoom } from '@/components/overlays/ToastHost';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useRelay } from '@/hooks/layout/useRelay';
 import { useTextScale } from '@/hooks/layout/useTextScale';
+import { useToastRoom } from '@/hooks/layout/useToastRoom';
 import { layOutGrid } from '@/lib/doors/grid';
 import { unitLabel } from '@/lib/format/doorWords';
 import type { House } from '@/lib/records/types';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { BottomBar } from '@/components/layout/BottomBar';
 import { readable } from '@/components/layout/readable';
-import { useToastRoom } from '@/components/overlays/ToastHost';
 import { Column } from '@/components/ui/Stack';
+import { useToastRoom } from '@/hooks/layout/useToastRoom';
 
 /** The totals under a list of doors. It is as tall as a toast, which covers it and so never covers a door. */
 export function ToastDock({ children }: { children: ReactNode }): ReactNode {

@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { ShowMore } from '@/components/layout/ShowMore';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useTerritories } from '@/hooks/territories/useTerritories';
+import { RECORD_NOUNS } from '@/lib/format/words';
 import { territoryTitle } from '@/lib/places/address';
-import { orderedTerritories } from '@/lib/places/order';
+import type { Territory } from '@/lib/records/types';
 
 export const ALL_TERRITORIES = 'All territories';
 /** A sheet draws all of its rows before it opens, so a long list starts short. */
@@ -18,28 +19,23 @@ interface TerritoryOptionsProps {
 }
 
 export function TerritoryOptions({ chosenId, onChoose }: TerritoryOptionsProps): ReactNode {
-  const territories = useRecords(orderedTerritories);
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  const territories = useTerritories();
+  const option = (territory?: Territory): ReactNode => (
+    <ListRow
+      glyph={territory ? 'map' : 'territories'}
+      tone={territory?.id === chosenId ? 'brand' : 'neutral'}
+      label={territory ? territoryTitle(territory) : ALL_TERRITORIES}
+      detail={territory?.archived ? 'Archived' : undefined}
+      trailing={territory?.id === chosenId ? 'check' : undefined}
+      onPress={() => onChoose(territory?.id)}
+    />
+  );
   return (
     <View>
-      {[undefined, ...territories.slice(0, limit)].map((territory) => (
-        <ListRow
-          key={territory?.id ?? ''}
-          glyph={territory ? 'map' : 'territories'}
-          tone={territory?.id === chosenId ? 'brand' : 'neutral'}
-          label={territory ? territoryTitle(territory) : ALL_TERRITORIES}
-          detail={territory?.archived ? 'Archived' : undefined}
-          trailing={territory?.id === chosenId ? 'check' : undefined}
-          onPress={() => onChoose(territory?.id)}
-        />
-      ))}
-      {territories.length > limit && (
-        <Button
-          variant="bare"
-          label={`Show ${territories.length - limit} more`}
-          onPress={() => setLimit(Infinity)}
-        />
-      )}
+      {option()}
+      <ShowMore items={territories} atFirst={SHOWN_AT_FIRST} noun={RECORD_NOUNS.territories}>
+        {option}
+      </ShowMore>
     </View>
   );
 }

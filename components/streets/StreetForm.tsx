@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/hooks/forms/useForm';
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
 import { goBackTo, goOnTo } from '@/hooks/navigation/go';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useTerritory } from '@/hooks/territories/useTerritories';
 import { addStreet, editStreet } from '@/lib/actions/streets';
 import { typedTexts } from '@/lib/actions/texts';
 import { FIELDS } from '@/lib/records/fields/table';
@@ -21,7 +21,7 @@ interface StreetFormProps {
 
 /** Edits the street, or adds one to the territory and opens it. */
 export function StreetForm({ territoryId, street, startsAtNote }: StreetFormProps): ReactNode {
-  const territoryName = useRecords((records) => records.get('territories', territoryId)?.name);
+  const territoryName = useTerritory(territoryId)?.name;
   const form = useForm({
     form: 'street',
     ownerId: street?.id ?? territoryId,

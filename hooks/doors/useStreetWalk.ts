@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
+import { useTerritory } from '@/hooks/territories/useTerritories';
 import { rowsOf, type Building } from '@/lib/doors/buildings';
 import { recalledWalk } from '@/lib/doors/walkMemory';
 import { orderedHouses } from '@/lib/places/order';
@@ -24,7 +25,7 @@ export function useStreetWalk(street: Street, resumeAtId?: string): StreetWalk {
   const { id, territoryId } = street;
   const scope = { id, streetId: id };
   const { records } = useRepository();
-  const territory = useRecords(() => records.get('territories', territoryId));
+  const territory = useTerritory(territoryId);
   const houses = useRecords(() => orderedHouses(records, id));
   const walk = useWalk(scope, houses, resumeAtId);
   const memory = useWalkMemory(scope);

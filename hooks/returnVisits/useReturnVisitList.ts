@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useNow, useToday } from '@/hooks/clock/useClock';
 import { useRecords } from '@/hooks/records/useRecords';
+import { useTerritory } from '@/hooks/territories/useTerritories';
 import type { Instant } from '@/lib/basics/instants';
 import type { ReturnVisit, Territory } from '@/lib/records/types';
 import { sectionsOf, todaysCalls, type Section, type Segment } from '@/lib/returnVisits/lists';
@@ -29,8 +30,8 @@ export interface ReturnVisitList {
 }
 
 export function useReturnVisitList(): ReturnVisitList {
-  const { segment, onlyStudies = false, territoryId = '' } = useReturnVisitsStore();
-  const territory = useRecords((records) => records.get('territories', territoryId));
+  const { segment, onlyStudies = false, territoryId } = useReturnVisitsStore();
+  const territory = useTerritory(territoryId);
   const offers = useRecords((records) => {
     const everyone = records.list('returnVisits');
     return {
