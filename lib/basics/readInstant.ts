@@ -8,9 +8,12 @@ const WITH_OFFSET =
 /** Later years would need more digits once stamped, and would no longer sort as text. */
 const SORTABLE = /^[0-8]/;
 
+/** Most visits bear the same time twice: when they were made, and when they were logged. */
+let lastValid: Instant | undefined;
+
 /** An ISO 8601 time with any offset, in the app's own form. Undefined if there is no such time. */
 export function readInstant(text: string): Instant | undefined {
-  if (SURELY_VALID.test(text)) return text;
+  if (text === lastValid || SURELY_VALID.test(text)) return (lastValid = text);
   const match = WITH_OFFSET.exec(text);
   if (!match) return undefined;
   const [, day, minute, second = '00', fraction = '', sign, hours = 0, minutes = 0] = match;

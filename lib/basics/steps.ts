@@ -47,9 +47,14 @@ export function* mapInSteps<T, Result>(
 
 export const RECORDS_PER_STEP = 500;
 
-export function* forEachInSteps<T>(items: readonly T[], act: (item: T) => void): Steps<void> {
+export function* forEachInSteps<T>(items: readonly T[], act: (item: T, index: number) => void): Steps<void> {
+  // Apart, since Hermes runs a loop far slower inside a generator.
+  const step = (start: number): void => {
+    const end = Math.min(start + RECORDS_PER_STEP, items.length);
+    for (let index = start; index < end; index++) act(items[index] as T, index);
+  };
   for (let start = 0; start < items.length; start += RECORDS_PER_STEP) {
     yield start / items.length;
-    items.slice(start, start + RECORDS_PER_STEP).forEach(act);
+    step(start);
   }
 }

@@ -1,4 +1,5 @@
 const PLAIN_NUMBER = /^[1-9]\d{0,8}$/;
+const NOT_PLAIN = /\W/;
 
 /** Ascending: the zero of Arabic, Persian, N'Ko, India's scripts, Thai, Lao, Tibetan, Burmese, Khmer and full width. */
 const ZEROS = [
@@ -15,13 +16,21 @@ export function characterCount(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
 }
 
-/** Equal for names that differ only in case, spacing, the kind of apostrophe or dash, or an accent's encoding. */
-export function nameKey(...parts: (string | undefined)[]): string {
-  return parts
-    .map((part = '') => part.trim().replace(/\s+/g, ' ').normalize('NFC').toUpperCase())
-    .join('\u0000')
+function comparable(part = ''): string {
+  // Most house numbers need no more than this.
+  if (!NOT_PLAIN.test(part)) return part.toUpperCase();
+  return part
+    .trim()
+    .replace(/\s+/g, ' ')
+    .normalize('NFC')
+    .toUpperCase()
     .replace(/[’‘ʼ`´]/g, "'")
     .replace(/[‐-―−]/g, '-');
+}
+
+/** Equal for names that differ only in case, spacing, the kind of apostrophe or dash, or an accent's encoding. */
+export function nameKey(...parts: (string | undefined)[]): string {
+  return parts.map(comparable).join('\u0000');
 }
 
 /** With the digits of every script that a phone's keypad types, such as ١٢ and １２, as 0 to 9. */

@@ -2,93 +2,122 @@ import { toInstant } from '@/lib/basics/instants';
 import { forEachInSteps, within, type Steps } from '@/lib/basics/steps';
 import { houseLabel } from '@/lib/places/address';
 import { emptyTreeLists } from '@/lib/records/descendants';
-import type { TreeCollection } from '@/lib/records/tree';
-import type { RecordOf } from '@/lib/records/types';
+import {
+  PARENT_COLLECTION,
+  parentIdOf,
+  TREE_COLLECTIONS,
+  type TreeCollection,
+  type TreeRecord,
+} from '@/lib/records/tree';
 
-import { excerpt, refuse } from './checkRecord';
-import { childrenIn, entryReader } from './readEntry';
+import { describeFault, excerpt, refuse } from './checkRecord';
+import { entryReader, type EntryReader } from './readEntry';
 
-const READERS: { [C in TreeCollection]: ReturnType<typeof entryReader<C>> } = {
-  territories: entryReader('territories'),
-  streets: entryReader('streets'),
-  houses: entryReader('houses'),
-  returnVisits: entryReader('returnVisits'),
-  visits: entryReader('visits'),
-};
-
-/** A field of an entry that has not been checked yet, to say where a fault lies. */
+/** A field of an entry that may not have been checked yet. */
 function peek(entry: unknown, field: string): string {
   return excerpt((entry as Record<string, unknown> | null)?.[field]).trim();
+}
+
+/** A territory, then its street and house if there is one, each with its position in the file. */
+type Path = { entry: unknown; index: number }[];
+
+/** "North 4, Elm Street, house 3". */
+function describePath(path: Path): string {
+  const names = path.map(({ entry, index }, depth) => {
+    if (depth < 2) return peek(entry, 'name') || `${depth === 0 ? 'Territory' : 'street'} ${index + 1}`;
+    const label = houseLabel({ number: peek(entry, 'number'), unit: peek(entry, 'unit') });
+    return label ? `house ${label}` : 'a house';
+  });
+  return names.join(', ');
 }
 
 /** Checks a file's nested entries and flattens them into records. Nesting says whose child each is. */
 export class TreeReader {
   readonly lists = emptyTreeLists();
   private readonly ids: string[] = [];
-  private readonly places: string[] = [];
+  private readonly path: Path = [];
+  private readonly refuseHere = (cause: string): never => refuse(describePath(this.path), cause);
+  private readonly addTerritory = this.adderOf('territories');
+  private readonly addStreet = this.adderOf('streets');
+  private readonly addHouse = this.adderOf('houses');
+  private readonly addPerson = this.adderOf('returnVisits');
+  private readonly addVisit = this.adderOf('visits');
 
   *readTerritory(entry: unknown, index: number): Steps<void> {
-    const place = peek(entry, 'name') || `Territory ${index + 1}`;
-    const territory = this.add('territories', entry, place);
+    this.path.push({ entry, index });
+    const territory = this.addTerritory(entry);
     territory.createdAt ??= territory.updatedAt;
 
-    const streets = childrenIn(entry, 'streets', place);
+    const streets = this.childrenIn(entry, 'streets');
     for (const [streetIndex, streetEntry] of streets.entries()) {
-      const streetPlace = `${place}, ${peek(streetEntry, 'name') || `street ${streetIndex + 1}`}`;
-      const street = this.add('streets', streetEntry, streetPlace);
-      street.territoryId = territory.id;
+      this.path.push({ entry: streetEntry, index: streetIndex });
+      const street = this.addStreet(streetEntry, territory.id);
       street.createdAt ??= territory.createdAt;
-      // Houses without a time of their own keep the file's order.
-      let time = Date.parse(street.createdAt);
-      const houses = childrenIn(streetEntry, 'houses', streetPlace);
-      yield* within(
-        streetIndex / streets.length,
-        (streetIndex + 1) / streets.length,
-        forEachInSteps(houses, (house) => this.readHouse(house, street.id, time++, streetPlace)),
+      const streetTime = Date.parse(street.createdAt);
+      const reading = forEachInSteps(this.childrenIn(streetEntry, 'houses'), (house, houseIndex) =>
+        this.readHouse(house, houseIndex, street.id, streetTime),
       );
+      yield* within(streetIndex / streets.length, (streetIndex + 1) / streets.length, reading);
+      this.path.pop();
+    }
+    this.path.pop();
+  }
+
+  /** The set is made in one go, or its entries would leave holes all over Hermes's heap: see docs/performance.md. */
+  refuseRepeatedIds(): void {
+    const unmet = new Set(this.ids);
+    if (unmet.size === this.ids.length) return;
+    for (const collection of TREE_COLLECTIONS) {
+      for (const record of this.lists[collection])
+        if (!unmet.delete(record.id))
+          refuse(describePath(this.pathTo(collection, record)), `repeated id '${excerpt(record.id)}'`);
     }
   }
 
-  /** By sorting, since a set's entries would leave holes all over Hermes's heap: see docs/performance.md. */
-  refuseRepeatedIds(): void {
-    const repeated = this.ids
-      .slice()
-      .sort()
-      .find((id, index, sorted) => id === sorted[index + 1]);
-    if (repeated)
-      refuse(this.places[this.ids.lastIndexOf(repeated)] ?? '', `repeated id '${excerpt(repeated)}'`);
+  private pathTo(collection: TreeCollection, record: TreeRecord): Path {
+    const above = PARENT_COLLECTION[collection];
+    const parent = above && this.lists[above].find(({ id }) => id === parentIdOf(collection, record));
+    const path = parent ? this.pathTo(above, parent) : [];
+    return 'houseId' in record ? path : [...path, { entry: record, index: 0 }];
   }
 
-  private readHouse(entry: unknown, streetId: string, fallbackTime: number, streetPlace: string): void {
-    const label = houseLabel({ number: peek(entry, 'number'), unit: peek(entry, 'unit') });
-    const place = `${streetPlace}, ${label ? `house ${label}` : 'a house'}`;
-    const house = this.add('houses', entry, place);
-    house.streetId = streetId;
-    house.createdAt ??= toInstant(fallbackTime);
+  private readHouse(entry: unknown, index: number, streetId: string, streetTime: number): void {
+    this.path.push({ entry, index });
+    const house = this.addHouse(entry, streetId);
+    // Houses without a time of their own keep the file's order.
+    house.createdAt ??= toInstant(streetTime + index);
 
-    const personIds = childrenIn(entry, 'returnVisits', place).map((personEntry) => {
-      const person = this.add('returnVisits', personEntry, place);
-      person.houseId = house.id;
+    const personIds: string[] = [];
+    for (const personEntry of this.childrenIn(entry, 'returnVisits')) {
+      const person = this.addPerson(personEntry, house.id);
       person.createdAt ??= house.createdAt;
-      return person.id;
-    });
-    childrenIn(entry, 'visits', place).forEach((visitEntry) => {
-      const visit = this.add('visits', visitEntry, place);
-      visit.houseId = house.id;
+      personIds.push(person.id);
+    }
+    for (const visitEntry of this.childrenIn(entry, 'visits')) {
+      const visit = this.addVisit(visitEntry, house.id);
       visit.createdAt ??= visit.at;
-      if (visit.returnVisitId && !personIds.includes(visit.returnVisitId))
-        refuse(
-          place,
-          `a call names '${excerpt(visit.returnVisitId)}', which is no return visit of this house`,
-        );
-    });
+      const personId = visit.returnVisitId;
+      if (personId && !personIds.includes(personId))
+        this.refuseHere(`a call names '${excerpt(personId)}', which is no return visit of this house`);
+    }
+    this.path.pop();
   }
 
-  private add<C extends TreeCollection>(collection: C, entry: unknown, place: string): RecordOf[C] {
-    const record = READERS[collection](entry, place);
-    this.ids.push(record.id);
-    this.places.push(place);
-    this.lists[collection].push(record);
-    return record;
+  private childrenIn(entry: unknown, name: string): unknown[] {
+    const children = (entry as Record<string, unknown>)[name];
+    return Array.isArray(children)
+      ? children
+      : this.refuseHere(describeFault(name, children, 'must be a list'));
+  }
+
+  private adderOf<C extends TreeCollection>(collection: C): EntryReader<C> {
+    const read = entryReader(collection, this.refuseHere);
+    const list = this.lists[collection];
+    return (entry, parentId) => {
+      const record = read(entry, parentId);
+      this.ids.push(record.id);
+      list.push(record);
+      return record;
+    };
   }
 }

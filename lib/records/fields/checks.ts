@@ -24,10 +24,13 @@ function keptIf<T>(isSound: (value: unknown) => boolean, problem?: string): Chec
   };
 }
 
-const isId = (value: unknown): boolean =>
+const isId = (value: unknown): value is string =>
   typeof value === 'string' && value.length > 0 && value.length <= MAX_ID_LENGTH;
 
-export const ID = keptIf<string>(isId, `must be text of 1 to ${MAX_ID_LENGTH} characters`);
+export const ID: Check<string> = {
+  read: (value) => (isId(value) ? value : undefined),
+  problem: () => `must be text of 1 to ${MAX_ID_LENGTH} characters`,
+};
 export const IDS = keptIf((value) => Array.isArray(value) && value.every(isId), 'must be a list of ids');
 
 export const INSTANT: Check<string> = {
@@ -40,7 +43,7 @@ function textCheck(rule: TextRule): Check {
     read(value) {
       if (value === '' && !rule.required) return value;
       // Someone editing a file may well write house 12 without quotes.
-      const text = Number.isSafeInteger(value) ? String(value) : value;
+      const text = typeof value === 'number' && Number.isSafeInteger(value) ? String(value) : value;
       return typeof text === 'string' && !textProblem(rule, text) ? asStored(rule, text) : undefined;
     },
     problem(value) {
