@@ -37,18 +37,10 @@ export class RecordIndex implements Records {
     return new RecordIndex(perCollection((collection) => records.list(collection)));
   }
 
-  /** Only for filling a new index. It is one pass with no helper calls, since every launch waits for it. */
+  /** Only for filling a new index. */
   load(collection: Collection, records: readonly AnyRecord[]): void {
-    const { unindexed, byParent } = this.tables[collection];
-    const parentField = PARENT_FIELD[collection];
-    unindexed.push(records);
-    if (!parentField) return;
-    records.forEach((record) => {
-      const parentId = (record as object as Record<string, unknown>)[parentField] as string;
-      const siblings = byParent.get(parentId);
-      if (siblings) siblings.push(record);
-      else byParent.set(parentId, [record]);
-    });
+    this.tables[collection].unindexed.push(records);
+    this.putUnderParents(collection, records);
   }
 
   /** Does in pauses what the first lookup by id would otherwise do at once. */
@@ -82,10 +74,10 @@ export class RecordIndex implements Records {
     for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
       const table = this.indexed(collection);
       table.all = undefined;
-      own.forEach(({ id, after }) => {
+      for (const { id, after } of own) {
         if (after) table.byId.set(id, after);
         else table.byId.delete(id);
-      });
+      }
       if (PARENT_FIELD[collection]) this.regroup(collection, own);
     }
     if (changes.length > MANY_CHANGES) return this.derived.clear();
@@ -110,27 +102,35 @@ export class RecordIndex implements Records {
     return table;
   }
 
+  /** It is one pass with no helper calls, since every launch waits for it. */
+  private putUnderParents(collection: Collection, records: readonly AnyRecord[]): void {
+    const { byParent } = this.tables[collection];
+    const parentField = PARENT_FIELD[collection];
+    if (!parentField) return;
+    for (const record of records) {
+      const parentId = (record as object as Record<string, unknown>)[parentField] as string;
+      const siblings = byParent.get(parentId);
+      if (siblings) siblings.push(record);
+      else byParent.set(parentId, [record]);
+    }
+  }
+
   /** Gives each parent that the changes touch a new list, so screens can tell by identity. */
   private regroup(collection: Collection, changes: readonly Change[]): void {
     const { byId, byParent } = this.tables[collection];
-    const lists = new Map<string, AnyRecord[]>();
-    const siblingsOf = (record: AnyRecord): AnyRecord[] => {
-      const parentId = parentIdOf(collection, record);
-      let list = lists.get(parentId);
-      if (!list) {
-        list = (byParent.get(parentId) ?? NONE).filter((sibling) => byId.get(sibling.id) === sibling);
-        lists.set(parentId, list);
-      }
-      return list;
-    };
+    const touched = new Set<string>();
+    const arriving: AnyRecord[] = [];
     for (const { before, after } of changes) {
-      if (before) siblingsOf(before);
-      if (after) siblingsOf(after).push(after);
+      if (before) touched.add(parentIdOf(collection, before));
+      if (after) touched.add(parentIdOf(collection, after));
+      if (after) arriving.push(after);
     }
-    for (const [parentId, list] of lists) {
-      if (list.length > 0) byParent.set(parentId, list);
-      else byParent.delete(parentId);
-    }
+    touched.forEach((parentId) => {
+      const staying = byParent.get(parentId)?.filter((sibling) => byId.get(sibling.id) === sibling);
+      if (staying?.length) byParent.set(parentId, staying);
+      else if (staying) byParent.delete(parentId);
+    });
+    this.putUnderParents(collection, arriving);
   }
 
   private forget(id: string): void {

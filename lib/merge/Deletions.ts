@@ -1,10 +1,10 @@
 import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
 import { EPOCH, latestOf, strictlyAfter, type Instant } from '@/lib/basics/instants';
-import { everyIdOf, idsOf, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
+import { everyIdOf, idsOf, type TreeRecord } from '@/lib/records/tree';
 import type { Deletion, House, Visit } from '@/lib/records/types';
 
 import { findLocal } from './matching/byId';
-import { copiesOf, type Level, type Levels, type Match } from './matching/Level';
+import { copiesOf, matchesWhere, type Level, type Levels, type Match } from './matching/Level';
 import { choiceKey, type Merging } from './request';
 
 function laterOf(a: Deletion | undefined, b: Deletion | undefined): Deletion | undefined {
@@ -49,6 +49,10 @@ export class Deletions {
 
   incomingIds(): Iterable<string> {
     return this.incoming.keys();
+  }
+
+  names(id: string): boolean {
+    return !this.hasNone && (this.incoming.has(id) || this.here(id) !== undefined);
   }
 
   /** A side that holds a record has not deleted it, whatever it did to a place since joined to it. */
@@ -101,9 +105,7 @@ export class Deletions {
   entriesAfter(levels: Levels): Map<string, Deletion | undefined> {
     const entries = new Map<string, Deletion | undefined>();
     this.incoming.forEach((deletion, id) => entries.set(id, laterOf(this.here(id), deletion)));
-    const matches = TREE_COLLECTIONS.flatMap((collection) =>
-      levels[collection].matches().filter(({ fate, merged }) => fate !== 'stays' || merged.keptAt),
-    );
+    const matches = matchesWhere(levels, ({ fate, merged }) => fate !== 'stays' || merged.keptAt);
     for (const match of matches) {
       for (const entry of this.entriesFor(match, levels[match.collection]))
         entries.set(entry.id, laterOf(entries.get(entry.id), entry));

@@ -1,5 +1,6 @@
+import type { Instant } from '@/lib/basics/instants';
 import { isSameData } from '@/lib/basics/isSameData';
-import { placeOf } from '@/lib/places/address';
+import { placeOf, type Place } from '@/lib/places/address';
 import { isTypedFor } from '@/lib/places/householdDrafts';
 import type { Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
@@ -9,7 +10,7 @@ import { newlyForgottenAt } from './forgetting';
 import { findLocal } from './matching/byId';
 import type { Levels, Match } from './matching/Level';
 import type { Merging } from './request';
-import { comparable } from './settle';
+import { comparable, type Work } from './settle';
 import { losingText } from './values/typedText';
 
 /** A record that was unread has no local copy, and may still have drafts here. */
@@ -29,25 +30,29 @@ export function survivingDrafts(match: Match, records: Records): Draft[] {
     .map((draft) => (draft.ownerId === ownerId ? draft : { ...draft, ownerId }));
 }
 
-/** Whether a new return visit's draft is for a household that was forgotten after it was typed. */
-export function isForForgottenAddress(draft: Draft, levels: Levels): boolean {
-  return levels.houses
+interface ForgottenHousehold extends Pick<Place, 'house' | 'street'> {
+  forgottenAt: Instant;
+}
+
+export function forgottenInMerge({ houses }: Levels): ForgottenHousehold[] {
+  return houses
     .matches()
-    .some(
-      ({ forgottenAt = '', merged, parent }) =>
-        parent &&
-        draft.savedAt <= forgottenAt &&
-        isTypedFor(draft, { house: merged as House, street: parent.merged as Street }),
+    .flatMap(({ forgottenAt, merged, parent }) =>
+      forgottenAt && parent ? { forgottenAt, house: merged as House, street: parent.merged as Street } : [],
     );
 }
 
-/** The same, for the phone's houses that the merge does not reach. */
-function wasForgottenHere(draft: Draft, records: Records): boolean {
+function forgottenOnPhone(records: Records): ForgottenHousehold[] {
   return records
     .list('houses')
-    .some(
-      ({ id, forgottenAt = '' }) => draft.savedAt <= forgottenAt && isTypedFor(draft, placeOf(records, id)),
-    );
+    .flatMap(({ id, forgottenAt }) => (forgottenAt ? { forgottenAt, ...placeOf(records, id) } : []));
+}
+
+/** Whether a new return visit's draft is for a household that was forgotten after it was typed. */
+export function isForForgotten(draft: Draft, households: readonly ForgottenHousehold[]): boolean {
+  return households.some(
+    (household) => draft.savedAt <= household.forgottenAt && isTypedFor(draft, household),
+  );
 }
 
 /** Text typed on this phone that loses the merge. */
@@ -76,19 +81,19 @@ export function earlierVersions(
 }
 
 /** Those of a backup's or unread part's drafts whose record is still here. */
-export function restoredDrafts(drafts: readonly Draft[], levels: Levels, records: Records): Draft[] {
+export function restoredDrafts(drafts: readonly Draft[], { levels, newVisits, merging }: Work): Draft[] {
+  if (drafts.length === 0) return [];
+  const { records } = merging;
   const ownerIds = new Set(drafts.map(({ ownerId }) => ownerId));
-  const visits =
-    ownerIds.size > 0 ? levels.visits.matches().filter(({ merged }) => ownerIds.has(merged.id)) : [];
+  const newOwners = newVisits.filter(({ id }) => ownerIds.has(id));
   return drafts.flatMap((draft) => {
     if (records.get('drafts', draft.id)) return [];
     if (draft.ownerId === NO_PARENT)
-      return isForForgottenAddress(draft, levels) || wasForgottenHere(draft, records) ? [] : draft;
+      return isForForgotten(draft, [...forgottenInMerge(levels), ...forgottenOnPhone(records)]) ? [] : draft;
+    if (newOwners.some(({ id }) => id === draft.ownerId)) return draft;
     return TREE_COLLECTIONS.flatMap((collection) => {
       const own = findLocal(records, collection, draft.ownerId);
-      const match =
-        levels[collection].find(own?.id ?? draft.ownerId) ??
-        (collection === 'visits' ? visits.find(({ merged }) => merged.id === draft.ownerId) : undefined);
+      const match = levels[collection].find(own?.id ?? draft.ownerId);
       const owner = match ? match.fate === 'stays' && match.merged : own;
       const isWanted = owner && draft.savedAt > ((owner as Partial<House>).forgottenAt ?? '');
       return isWanted ? { ...draft, ownerId: owner.id } : [];

@@ -6,11 +6,12 @@ import { COLLECTIONS, PARENT_COLLECTION, TREE_COLLECTIONS } from '@/lib/records/
 import { Deletions } from './Deletions';
 import { dropEmptyStandIns } from './dropStandIns';
 import { inheritFlags } from './inheritFlags';
-import { isOnBothSides, Level, type Levels, type Match } from './matching/Level';
+import { isOnBothSides, Level, matchesWhere, type Levels, type Match } from './matching/Level';
 import { isUnchanged, mergedChanges } from './mergedChanges';
 import { mergeLevel } from './mergeLevel';
 import { previewOf, type Preview } from './preview/preview';
 import type { MergeRequest, Merging } from './request';
+import type { Work } from './settle';
 
 const MATCHING_SHARE = 0.8;
 
@@ -40,7 +41,7 @@ export function* mergeRecords(
   };
   const deletions = new Deletions(merging, source === 'others' ? [] : (incoming.deleted ?? []));
   const levels = {} as Levels;
-  const work = { levels, deletions, merging };
+  const work: Work = { levels, newVisits: [], deletions, merging };
 
   const total =
     TREE_COLLECTIONS.reduce((sum, name) => sum + (incoming[name]?.length ?? 0), 1) / MATCHING_SHARE;
@@ -57,7 +58,7 @@ export function* mergeRecords(
     done += arriving.length;
   }
   const passedOn = inheritFlags(levels, merging);
-  dropEmptyStandIns(levels, records);
+  dropEmptyStandIns(work);
 
   // An unread part's text was typed here, so its losing matters even where nothing else changes.
   const isNotable = (match: Match): unknown =>
@@ -65,11 +66,11 @@ export function* mergeRecords(
     match.deletedWith ||
     match.offers ||
     (source === 'unreadParts' && isOnBothSides(match));
-  const notable = TREE_COLLECTIONS.flatMap((collection) => levels[collection].matches().filter(isNotable));
+  const notable = matchesWhere(levels, isNotable);
   const isThisPhones = source === 'copy' || source === 'unreadParts';
   const changing = mergedChanges(notable, isThisPhones ? incoming : {}, work, newId);
   const changes = yield* within(MATCHING_SHARE, 0.9, changing);
-  const preview = yield* within(0.9, 1, previewOf({ levels, notable, passedOn, changes, merging }));
+  const preview = yield* within(0.9, 1, previewOf({ ...work, notable, passedOn, changes }));
   return { request, basis, changes, preview };
 }
 

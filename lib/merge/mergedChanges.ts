@@ -3,7 +3,14 @@ import { forEachInSteps, type Steps } from '@/lib/basics/steps';
 import type { Change } from '@/lib/changes/changeSet';
 import { NO_PARENT, type AnyRecord, type Collection, type RecordLists } from '@/lib/records/types';
 
-import { draftsOf, earlierVersions, isForForgottenAddress, restoredDrafts, survivingDrafts } from './drafts';
+import {
+  draftsOf,
+  earlierVersions,
+  forgottenInMerge,
+  isForForgotten,
+  restoredDrafts,
+  survivingDrafts,
+} from './drafts';
 import type { Match } from './matching/Level';
 import type { Work } from './settle';
 
@@ -15,9 +22,10 @@ export function isUnchanged({ fate, local, merged }: Match): boolean {
 export function* mergedChanges(
   changed: readonly Match[],
   { drafts = [], settings = [] }: Partial<RecordLists>,
-  { levels, deletions, merging }: Work,
+  work: Work,
   newId: () => string,
 ): Steps<Change[]> {
+  const { levels, newVisits, deletions, merging } = work;
   const { records } = merging;
   const changes: Change[] = [];
   const set = (collection: Collection, id: string, after: AnyRecord | undefined): void => {
@@ -36,10 +44,13 @@ export function* mergedChanges(
     if (fate === 'stays')
       for (const draft of earlierVersions(match, levels, merging, newId)) set('drafts', draft.id, draft);
   });
+  yield* forEachInSteps(newVisits, (after) => {
+    changes.push({ collection: 'visits', id: after.id, before: undefined, after });
+  });
   for (const draft of records.childrenOf('drafts', NO_PARENT))
-    if (isForForgottenAddress(draft, levels)) set('drafts', draft.id, undefined);
+    if (isForForgotten(draft, forgottenInMerge(levels))) set('drafts', draft.id, undefined);
   deletions.entriesAfter(levels).forEach((deletion, id) => set('deleted', id, deletion));
-  for (const draft of restoredDrafts(drafts, levels, records)) set('drafts', draft.id, draft);
+  for (const draft of restoredDrafts(drafts, work)) set('drafts', draft.id, draft);
   for (const record of settings) set('settings', record.id, record);
   return changes;
 }

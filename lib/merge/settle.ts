@@ -1,7 +1,7 @@
 import { strictlyAfter, type Instant } from '@/lib/basics/instants';
 import { withTimes } from '@/lib/changes/stamp';
 import { countedFrom, DATE_FIELD } from '@/lib/records/futureDates';
-import { fieldsOf, PARENT_FIELD, parentIdOf, type TreeRecord } from '@/lib/records/tree';
+import { fieldsOf, type TreeRecord } from '@/lib/records/tree';
 import type { House, ReturnVisit, Visit } from '@/lib/records/types';
 
 import type { Deletions } from './Deletions';
@@ -16,12 +16,10 @@ import { withImportedTextNoted } from './values/typedText';
 /** One merge, under way. */
 export interface Work {
   levels: Levels;
+  /** Those that are taken as they are, without a match. */
+  newVisits: Visit[];
   deletions: Deletions;
   merging: Merging;
-}
-
-function parentOf(level: Level, record: TreeRecord): Match | undefined {
-  return level.above?.find(parentIdOf(level.collection, record));
 }
 
 /** A copy under its parent's merged id, and without what has been forgotten. */
@@ -29,9 +27,9 @@ export function comparable(
   level: Level,
   match: Match,
   copy: TreeRecord,
-  parent = parentOf(level, copy),
+  parent = level.parentOf(copy),
 ): TreeRecord {
-  const field = PARENT_FIELD[level.collection];
+  const field = level.parentField;
   const parentId = parent?.merged.id;
   const placed =
     field && parentId && fieldsOf(copy)[field] !== parentId ? { ...copy, [field]: parentId } : copy;
@@ -41,21 +39,21 @@ export function comparable(
 function mergeValues(level: Level, match: Match, merging: Merging): void {
   let index = 0;
   for (const original of copiesOf(match)) {
-    match.parent = parentOf(level, original);
+    match.parent = level.parentOf(original);
     const copy = comparable(level, match, original, match.parent);
     if (index === 0) match.merged = copy;
     else if (merging.source !== 'others') match.merged = mergeOwnCopies(level.collection, match.merged, copy);
     if (index++ >= match.local.length && merging.source === 'others') addOthersCopy(match, copy, merging);
   }
-  if (index > 1) match.parent = parentOf(level, match.merged);
+  if (index > 1) match.parent = level.parentOf(match.merged);
 }
 
 /** A move into a place that the other side deleted is taken back, so that the record is not lost with it. */
 function avoidDeletedParent(level: Level, match: Match, now: Instant): void {
   const { merged } = match;
-  const field = PARENT_FIELD[level.collection];
-  const refuge = copiesOf(match).find((copy) => (parentOf(level, copy)?.fate ?? 'stays') === 'stays');
-  match.parent = parentOf(level, refuge ?? match.local[0] ?? merged);
+  const field = level.parentField;
+  const refuge = copiesOf(match).find((copy) => (level.parentOf(copy)?.fate ?? 'stays') === 'stays');
+  match.parent = level.parentOf(refuge ?? match.local[0] ?? merged);
   if (!field || !refuge) return;
   match.merged = {
     ...merged,
@@ -83,23 +81,22 @@ function followPerson(match: Match<Visit>, levels: Levels, { records, source }: 
 }
 
 /** A date that arrives from the future counts from its first arrival, on any of the user's devices. */
-function countFutureDate(match: Match, field: string, now: Instant): void {
+function countFutureDate(match: Match, now: Instant): void {
   const { collection, local, merged } = match;
-  const hasDate = (copy: TreeRecord): boolean => hasSameValues(copy, merged, [field]);
-  if (local.length > 0) {
-    const [countsFrom] = copiesOf(match)
-      .flatMap((copy) => (hasDate(copy) ? (copy.countsFrom ?? []) : []))
-      .sort();
+  const field = local.length > 0 && DATE_FIELD[collection];
+  if (field) {
+    const sameDate = copiesOf(match).filter((copy) => hasSameValues(copy, merged, [field]));
+    const [countsFrom] = sameDate.flatMap((copy) => copy.countsFrom ?? []).sort();
     if (countsFrom !== merged.countsFrom) match.merged = { ...merged, countsFrom };
+    if (local.some((own) => sameDate.includes(own))) return;
   }
-  if (!local.some(hasDate)) match.merged = countedFrom(collection, match.merged, now);
+  match.merged = countedFrom(collection, match.merged, now);
 }
 
 /** Works out one match's values and fate. The levels above it are already settled. */
-export function settle(match: Match, { levels, deletions, merging }: Work): void {
+export function settle(match: Match, level: Level, { levels, deletions, merging }: Work): void {
   const { collection } = match;
   const { source, now } = merging;
-  const level = levels[collection];
   if (collection === 'houses') match.forgottenAt = deletions.forgottenAt(match as Match<House>);
   mergeValues(level, match, merging);
   const isForgottenCall = collection === 'visits' && deletions.forgetsCall(match.merged as Visit);
@@ -112,8 +109,7 @@ export function settle(match: Match, { levels, deletions, merging }: Work): void
     match.fate = 'forgotten';
   if (match.fate !== 'stays' || (match.merged === match.local[0] && source !== 'unreadParts')) return;
 
-  const dateField = DATE_FIELD[collection];
-  if (dateField) countFutureDate(match, dateField, now);
+  countFutureDate(match, now);
   if (source === 'otherDevice' || (source !== 'others' && match.local.length > 0))
     match.merged = withImportedTextNoted(match, source);
 }

@@ -1,6 +1,12 @@
 import type { Instant } from '@/lib/basics/instants';
 import type { Records } from '@/lib/records/records';
-import type { TreeCollection, TreeRecord } from '@/lib/records/tree';
+import {
+  fieldsOf,
+  PARENT_FIELD,
+  TREE_COLLECTIONS,
+  type TreeCollection,
+  type TreeRecord,
+} from '@/lib/records/tree';
 
 /** `leftOut` was only in the file. `dropped` is an empty stand-in, which goes without being remembered. */
 export type Fate = 'stays' | 'leftOut' | 'deleted' | 'forgotten' | 'dropped';
@@ -34,6 +40,7 @@ const NONE: readonly never[] = [];
 
 /** The matches of one collection. It holds only the records that the merge can reach. */
 export class Level {
+  readonly parentField: string | undefined;
   private all: Match[] = [];
   private hasJoined = false;
   private readonly byId = new Map<string, Match>();
@@ -42,11 +49,17 @@ export class Level {
     private readonly records: Records,
     readonly collection: TreeCollection,
     readonly above: Level | undefined,
-  ) {}
+  ) {
+    this.parentField = PARENT_FIELD[collection];
+  }
 
   /** By the id of any of its copies. */
   find(id: string): Match | undefined {
     return this.byId.get(id);
+  }
+
+  parentOf(record: TreeRecord): Match | undefined {
+    return this.above?.find(fieldsOf(record)[this.parentField as string] as string);
   }
 
   matches(): readonly Match[] {
@@ -92,13 +105,20 @@ export class Level {
       parent: undefined,
     };
     this.all.push(match);
-    // New visits are most of a large file, and nothing lies beneath one to look it up.
-    if (local.length > 0 || this.collection !== 'visits') this.byId.set(merged.id, match);
+    this.byId.set(merged.id, match);
     return match;
   }
 }
 
 export type Levels = Record<TreeCollection, Level>;
+
+/** Parents first. */
+export function matchesWhere(levels: Levels, isWanted: (match: Match) => unknown): Match[] {
+  const wanted: Match[] = [];
+  for (const collection of TREE_COLLECTIONS)
+    for (const match of levels[collection].matches()) if (isWanted(match)) wanted.push(match);
+  return wanted;
+}
 
 export function copiesOf<T extends TreeRecord>({ local, incoming }: Match<T>): readonly T[] {
   return local.length === 0 ? incoming : local.concat(incoming);

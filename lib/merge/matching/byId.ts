@@ -1,7 +1,5 @@
 import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
-import { forEachInSteps, type Steps } from '@/lib/basics/steps';
 import { sortedBy } from '@/lib/basics/text';
-import type { Merging } from '@/lib/merge/request';
 import { isStandIn } from '@/lib/records/blanks';
 import type { Records } from '@/lib/records/records';
 import {
@@ -26,15 +24,18 @@ export function findLocal(records: Records, collection: TreeCollection, id: stri
 }
 
 /** Records that share an id are one. So two of the phone's become one if the other device has joined them. */
-export function matchById(level: Level, incoming: readonly TreeRecord[], { records }: Merging): Steps<void> {
-  const includeOwnerOf = (id: string): Match | undefined => {
-    const own = findLocal(records, level.collection, id);
-    return own && level.includeLocal(own);
-  };
-  return forEachInSteps(incoming, (record) => {
-    const match = level.addIncoming(record, includeOwnerOf(record.id));
-    record.formerIds?.forEach((id) => level.join(match, includeOwnerOf(id) ?? match));
-  });
+export function matchById(
+  level: Level,
+  record: TreeRecord,
+  own: TreeRecord | undefined,
+  records: Records,
+): void {
+  const match = level.addIncoming(record, own && level.includeLocal(own));
+  if (!record.formerIds) return;
+  for (const id of record.formerIds) {
+    const former = findLocal(records, level.collection, id);
+    if (former) level.join(match, level.includeLocal(former));
+  }
 }
 
 /**

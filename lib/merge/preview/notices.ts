@@ -31,17 +31,24 @@ function twinsAmong(
     matches.filter(({ fate }) => fate === 'stays'),
     ({ collection, merged }) => parentIdOf(collection, merged),
   );
-  return [...families.values()]
-    .filter((siblings) => siblings.length > 1 && siblings.some(({ local, merged }) => local[0] !== merged))
-    .flatMap((siblings) => [...groupBy(siblings, ({ merged }) => keyOf(merged))])
-    .filter(([key, twins]) => key !== undefined && twins.length > 1)
-    .flatMap(([key, twins]) => {
+  return [...families.values()].flatMap((siblings) => {
+    if (siblings.length === 1 || siblings.every(({ local, merged }) => local[0] === merged)) return [];
+    const byName = groupBy(siblings, ({ merged }) => keyOf(merged));
+    if (byName.size === siblings.length) return [];
+    return [...byName].flatMap(([key, twins]) => {
+      if (key === undefined || twins.length === 1) return [];
       const wasHere = ({ collection, local, merged }: Match): boolean =>
         local.some(
           (own) => keyOf(own) === key && parentIdOf(collection, own) === parentIdOf(collection, merged),
         );
       return twins.find((twin) => !wasHere(twin))?.merged ?? [];
     });
+  });
+}
+
+function isNewValue({ local, merged }: Match, field: string): boolean {
+  for (const own of local) if (hasSameValues(own, merged, [field])) return false;
+  return true;
 }
 
 /** For each thing that deserves a second look, the places where it happens. */
@@ -53,33 +60,30 @@ export function noticesOf(outcome: Outcome): Partial<Record<NoticeKind, Set<stri
   };
   const placeOf = (record: TreeRecord): TreeRecord =>
     'houseId' in record ? afterMerge(outcome, 'houses', record.houseId) : record;
-  const losers = new Set(
-    changes
-      .filter(({ collection, before }) => collection === 'drafts' && !before)
-      .flatMap(({ after }) => ((after as Draft).form === EARLIER_VERSION ? (after as Draft).ownerId : [])),
-  );
+  const losers = new Set<string>();
+  for (const { collection, before, after } of changes)
+    if (collection === 'drafts' && !before && (after as Draft).form === EARLIER_VERSION)
+      losers.add((after as Draft).ownerId);
 
-  notable.forEach((match) => {
+  for (const match of notable) {
     const { collection, local, merged, fate } = match;
     if (local.length > 0) {
       if (fate === 'forgotten' || newlyForgottenAt(match)) note('forgotten', placeOf(merged));
       if (losers.has(merged.id)) note('textReplaced', merged);
     }
     const dateField = DATE_FIELD[collection];
-    if (fate !== 'stays' || !dateField) return;
+    if (fate !== 'stays' || !dateField) continue;
     const date = fieldsOf(merged)[dateField] as string;
-    const isNewDate = local.length === 0 || !local.some((own) => hasSameValues(own, merged, [dateField]));
-    if (isNewDate && date > merging.now)
+    if (date > merging.now && isNewValue(match, dateField))
       note(
         'futureDate',
         placeOf(merged),
         `: ${'at' in merged ? 'visit' : 'campaign'} of ${formatDateTime(date)}`,
       );
-    if (!('archived' in merged)) return;
-    if (isNewDate && local.length > 0) note('campaignRestarted', merged);
-    if (merged.archived && !local.some((own) => hasSameValues(own, merged, ['archived'])))
-      note('archived', merged);
-  });
+    if (!('archived' in merged)) continue;
+    if (local.length > 0 && isNewValue(match, dateField)) note('campaignRestarted', merged);
+    if (merged.archived && isNewValue(match, 'archived')) note('archived', merged);
+  }
 
   const labelKey = (person: TreeRecord): string => nameKey(fieldsOf(person).personLabel as string);
   for (const person of twinsAmong(levels.returnVisits.matches(), labelKey)) note('sameLabel', person);

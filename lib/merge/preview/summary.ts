@@ -4,7 +4,7 @@ import { counted, describeCounts, listed, RECORD_NOUNS } from '@/lib/format/word
 import type { Match } from '@/lib/merge/matching/Level';
 import { hasSameValues } from '@/lib/merge/values/rank';
 import { fieldsWhere } from '@/lib/records/fields/table';
-import { parentIdOf, perCollection, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
+import { perCollection, TREE_COLLECTIONS, type TreeRecord } from '@/lib/records/tree';
 import type { Collection, Street, Territory } from '@/lib/records/types';
 
 import { afterMerge, type Outcome } from './outcome';
@@ -17,8 +17,7 @@ const VISIBLE_FIELDS = fieldsWhere(({ kind, reach }) => kind !== 'parent' && rea
 function isUpdated({ levels }: Outcome, { collection, local, merged, parent }: Match): boolean {
   return local.some(
     (own) =>
-      !hasSameValues(own, merged, VISIBLE_FIELDS[collection]) ||
-      levels[collection].above?.find(parentIdOf(collection, own)) !== parent,
+      !hasSameValues(own, merged, VISIBLE_FIELDS[collection]) || levels[collection].parentOf(own) !== parent,
   );
 }
 
@@ -43,20 +42,23 @@ function describeTally(tally: Tally): string {
 /** A line for each new territory, and for each street that changes in another. */
 export function* summaryOf(outcome: Outcome): Steps<string[]> {
   const tallies = new Map<Street | Territory, Tally>();
-  let last: { parent: Match | undefined; tally: Tally } | undefined;
-  const tallyFor = ({ parent, merged }: Match): Tally => {
-    // Siblings come one after another.
-    if (parent && last?.parent === parent) return last.tally;
-    const heading = headingOf(outcome, merged);
-    const tally = tallies.get(heading) ?? { new: perCollection(() => 0), updated: perCollection(() => 0) };
-    tallies.set(heading, tally);
-    last = { parent, tally };
+  const tallyFor = (record: TreeRecord): Tally => {
+    const heading = headingOf(outcome, record);
+    let tally = tallies.get(heading);
+    if (!tally)
+      tallies.set(heading, (tally = { new: perCollection(() => 0), updated: perCollection(() => 0) }));
     return tally;
   };
   yield* forEachInSteps(outcome.notable, (match) => {
     const isNew = match.local.length === 0;
     if (match.fate !== 'stays' || (!isNew && !isUpdated(outcome, match))) return;
-    tallyFor(match)[isNew ? 'new' : 'updated'][match.collection] += 1;
+    tallyFor(match.merged)[isNew ? 'new' : 'updated'][match.collection] += 1;
+  });
+  let last: { houseId: string; tally: Tally } | undefined;
+  yield* forEachInSteps(outcome.newVisits, (visit) => {
+    // A house's visits come one after another.
+    if (last?.houseId !== visit.houseId) last = { houseId: visit.houseId, tally: tallyFor(visit) };
+    last.tally.new.visits += 1;
   });
 
   return [...groupBy([...tallies], ([heading]) => headingOf(outcome, heading))].flatMap(
