@@ -8,7 +8,7 @@ import { isFollowUp } from '@/lib/doors/status';
 import { isPlaceholder } from '@/lib/places/otherCalls';
 import { cachedById, mustGet, type Derivation, type Records } from '@/lib/records/records';
 import type { Visit } from '@/lib/records/types';
-import { wasRefused, wasSpoken } from '@/lib/returnVisits/contact';
+import { wasStudy } from '@/lib/returnVisits/study';
 
 // The user's own visits are counted by street and day. After a change, only that street is counted again.
 
@@ -55,8 +55,7 @@ function streetDay(records: Records, street: string, date: number, visits: reado
     if (visit.outcome === 'conversation') day.conversations += 1;
     if (returnVisitId === undefined) return;
     if (isFollowUp(visit, records.childrenOf('returnVisits', houseId))) day.calls += 1;
-    if (wasSpoken(visit) && !wasRefused(visit) && records.get('returnVisits', returnVisitId)?.isStudy)
-      day.studyIds.push(returnVisitId);
+    if (wasStudy(visit, records.get('returnVisits', returnVisitId))) day.studyIds.push(returnVisitId);
   });
   return day;
 }

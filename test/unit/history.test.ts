@@ -1,5 +1,6 @@
 import { sampleRecords } from '@/dev/samples/sampleRecords';
 import { SAMPLES } from '@/dev/samples/shapes';
+import { editReturnVisit } from '@/lib/actions/returnVisits';
 import { deleteVisit, logVisit } from '@/lib/actions/visits';
 import { RecordIndex } from '@/lib/changes/RecordIndex';
 import { dayTally, historyMonth } from '@/lib/history/tally';
@@ -40,6 +41,22 @@ test('a month counts a study once, and only if they were in', async () => {
     studiedWith: 0,
     previousAt: undefined,
   });
+});
+
+test('a study that has ended stays in its months, and one turned on by a slip leaves no trace', async () => {
+  const { records, save } = await withTom({}, { visits });
+  const studiedWith = (day: string) => historyMonth(records, at(`${day} 12:00`)).studiedWith;
+  const turn = (isStudy: boolean, day: string) =>
+    save(editReturnVisit('tom', { isStudy }), at(`${day} 12:00`));
+  turn(true, '01-08');
+  turn(false, '01-09');
+  expect(studiedWith('01-07')).toBe(0);
+
+  turn(true, '01-10');
+  turn(false, '02-01');
+  save(logVisit('h3', STUDY), at('02-02 12:00'));
+  turn(false, '02-03');
+  expect([studiedWith('01-07'), studiedWith('02-02')]).toEqual([1, 0]);
 });
 
 test.each([1, 2, 3])('stepping back through the months misses no door (seed %i)', (seed) => {
