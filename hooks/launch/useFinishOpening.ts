@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useRepository } from '@/hooks/records/useRepository';
-import { finishGently } from '@/lib/basics/steps';
+import { finishUnnoticed } from '@/lib/basics/steps';
 
 const TIME_TO_DRAW_MS = 300;
 
@@ -9,7 +9,7 @@ const TIME_TO_DRAW_MS = 300;
 export function useFinishOpening(): void {
   const repository = useRepository();
   useEffect(() => {
-    const timer = setTimeout(() => finishGently(repository.finishOpening()), TIME_TO_DRAW_MS);
+    const timer = setTimeout(() => finishUnnoticed(repository.finishOpening()), TIME_TO_DRAW_MS);
     return () => clearTimeout(timer);
   }, [repository]);
 }

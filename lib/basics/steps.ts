@@ -2,6 +2,8 @@
 export type Steps<T> = Generator<number, T, void>;
 
 const LONGEST_STALL_MS = 80;
+/** Half a frame, so that neither a key nor a tap waits for it. */
+export const UNNOTICED_MS = 8;
 
 export function finish<T>(steps: Steps<T>): T {
   for (;;) {
@@ -10,17 +12,30 @@ export function finish<T>(steps: Steps<T>): T {
   }
 }
 
-/** Lets the screen draw between steps. Work that ends within a moment reports no progress at all. */
-export async function finishGently<T>(steps: Steps<T>, onProgress?: (done: number) => void): Promise<T> {
+async function finishInSlices<T>(
+  steps: Steps<T>,
+  sliceMs: number,
+  onProgress?: (done: number) => void,
+): Promise<T> {
   let resumedAt = Date.now();
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
-    if (Date.now() - resumedAt < LONGEST_STALL_MS) continue;
+    if (Date.now() - resumedAt < sliceMs) continue;
     onProgress?.(step.value);
     await new Promise((resolve) => setTimeout(resolve));
     resumedAt = Date.now();
   }
+}
+
+/** Lets the screen draw between steps. Work that ends within a moment reports no progress at all. */
+export function finishGently<T>(steps: Steps<T>, onProgress?: (done: number) => void): Promise<T> {
+  return finishInSlices(steps, LONGEST_STALL_MS, onProgress);
+}
+
+/** For work that goes on behind a screen in use. */
+export function finishUnnoticed<T>(steps: Steps<T>): Promise<T> {
+  return finishInSlices(steps, UNNOTICED_MS);
 }
 
 /** Runs `steps` as the stretch from `start` to `end` of a longer job. */

@@ -84,7 +84,7 @@ export async function readTexts(
   keys: readonly string[],
 ): ReturnType<KeyValueStore['multiGet']> {
   try {
-    return await store.multiGet(keys);
+    return keys.length > 0 ? await store.multiGet(keys) : [];
   } catch {
     // One bad value fails its whole batch. AsyncStorage also batches calls made together, so ask in turn.
     const entries = [];
@@ -112,10 +112,14 @@ async function readParts(
 ): Promise<{ parts: Part[]; losses: Loss[] }> {
   const parts: Part[] = [];
   const losses: Loss[] = [];
+  const batchAt = (start: number): PartName[] => names.slice(start, start + PARTS_PER_READ);
+  let coming = readTexts(store, batchAt(0).map(partKey));
   for (let start = 0; start < names.length; start += PARTS_PER_READ) {
-    const batch = names.slice(start, start + PARTS_PER_READ);
-    const texts = new Map(await readTexts(store, batch.map(partKey)));
-    for (const name of batch) {
+    const texts = new Map(await coming);
+    // The phone reads the next batch while this one is parsed. The pause lets the request out.
+    coming = readTexts(store, batchAt(start + PARTS_PER_READ).map(partKey));
+    await Promise.resolve();
+    for (const name of batchAt(start)) {
       const text = texts.get(partKey(name));
       const list = parsed(text);
       const entries: unknown[] = Array.isArray(list) ? list : [];
