@@ -9,7 +9,7 @@ import { houseSummary, isFollowUp, isInCampaign, isToDo, newerVisit } from './st
 
 export interface Progress {
   houses: number;
-  /** Contacted, or with a return visit. With the next three, it adds up to `houses`. */
+  /** Contacted, or with a return visit, and visited in the campaign. With the next three, it adds up to `houses`. */
   answered: number;
   notAtHome: number;
   unvisited: number;
@@ -47,7 +47,7 @@ export function progressOfHouses(records: Records, houses: readonly House[]): Pr
   const total: Progress = { ...NO_COUNTS, houses: houses.length, lastWorked: undefined };
   for (const house of houses) {
     const { status, visitedInCampaign, lastWorked } = houseSummary(records, house.id);
-    total[COUNTED_AS[status]] += 1;
+    total[visitedInCampaign || house.doNotCall ? COUNTED_AS[status] : 'unvisited'] += 1;
     if (visitedInCampaign) total.visited += 1;
     if (visitedInCampaign && status === 'do_not_call') total.visitedDoNotCall += 1;
     if (isToDo(status)) total.toDo += 1;

@@ -52,8 +52,14 @@ function expectProgress({ lastWorked, ...counts }: Progress, houses: ModelHouse[
     houses: houses.length,
     visited: all.filter(({ visitedInCampaign }) => visitedInCampaign).length,
     notAtHome: all.filter(({ status }) => status === 'not_at_home').length,
-    answered: all.filter(({ status }) => status === 'contacted' || status === 'return_visit').length,
-    unvisited: all.filter(({ status }) => status === 'unvisited').length,
+    answered: all.filter(
+      ({ status, visitedInCampaign }) =>
+        status === 'contacted' || (status === 'return_visit' && visitedInCampaign),
+    ).length,
+    unvisited: all.filter(
+      ({ status, visitedInCampaign }) =>
+        status === 'unvisited' || (status === 'return_visit' && !visitedInCampaign),
+    ).length,
     doNotCall: houses.filter(({ flagged }) => flagged).length,
     visitedDoNotCall: all.filter((house) => house.status === 'do_not_call' && house.visitedInCampaign).length,
     toDo: all.filter(({ status }) => status === 'not_at_home' || status === 'unvisited').length,
