@@ -29,10 +29,11 @@ function whenText(at: Instant, now: Instant): string {
   return `Due since ${daysLate > 1 && daysLate < 7 ? formatWeekday(at) : formatNearDate(at, now)}`;
 }
 
-function distanceText({ pin, metres }: Stop): string | undefined {
+function distanceText({ pin, metres, number }: Stop): string | undefined {
   if (!pin) return 'no pin';
   if (metres === undefined) return undefined;
-  return metres < SAME_PLACE_METRES ? 'same place' : formatDistance(metres);
+  if (metres >= SAME_PLACE_METRES) return formatDistance(metres);
+  return number === 1 ? 'where you are' : 'same place';
 }
 
 interface StopRowProps {

@@ -62,14 +62,13 @@ export function withoutEmptied(
   if (places.length === 0) return changes;
 
   const staged = new StagedRecords(records);
-  const stage = ({ collection, id, after }: Change): void => staged.set(collection, id, after);
-  const add = (changeSet: ChangeSet): void => resolveChanges(staged, changeSet, now).forEach(stage);
+  const add = (changeSet: ChangeSet): void => staged.apply(resolveChanges(staged, changeSet, now));
   // These are not remembered as deleted, since another device may meanwhile have filed someone there.
   const dropIfEmpty = (level: 'territories' | 'streets', id: string): void => {
     if (!keepsStreets && holdsNothing(staged, level, id))
       add({ kind: 'verbatim', remove: { [level]: [id] } });
   };
-  changes.forEach(stage);
+  staged.apply(changes);
   for (const { house, street, territory } of places) {
     if (!isEmptyHouse(staged, house.id)) continue;
     add({ remove: { houses: [house.id] } });

@@ -34,6 +34,10 @@ export class StagedRecords implements Records {
     else this.staged.set(collection, new Map([[id, record]]));
   }
 
+  apply(changes: readonly Change[]): void {
+    for (const { collection, id, after } of changes) this.set(collection, id, after);
+  }
+
   changes(): Change[] {
     const changes: Change[] = [];
     this.staged.forEach((own, collection) =>

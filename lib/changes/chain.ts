@@ -6,10 +6,8 @@ import { StagedRecords } from './StagedRecords';
 export function chain(...actions: (Action | false | undefined)[]): Action {
   return (records, context) => {
     const staged = new StagedRecords(records);
-    for (const action of actions) {
-      const changes = action ? resolveChanges(staged, action(staged, context), context.now) : [];
-      changes.forEach(({ collection, id, after }) => staged.set(collection, id, after));
-    }
+    for (const action of actions)
+      if (action) staged.apply(resolveChanges(staged, action(staged, context), context.now));
     return { resolved: staged.changes() };
   };
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@/lib/basics/instants';
-import { isOtherCalls } from '@/lib/places/otherCalls';
+import { isBeingWorked } from '@/lib/places/otherCalls';
 import { subtreeOf } from '@/lib/records/descendants';
 import { momentOf } from '@/lib/records/futureDates';
 import { cachedById, type Records } from '@/lib/records/records';
@@ -100,7 +100,7 @@ const lastOwnOnStreet = cachedById((records, streetId): Visit | null => {
 export function lastWorkedVisit(records: Records): Visit | undefined {
   let newest: Visit | undefined;
   for (const territory of records.list('territories')) {
-    if (territory.archived || isOtherCalls(territory)) continue;
+    if (!isBeingWorked(territory)) continue;
     for (const { id } of records.childrenOf('streets', territory.id))
       newest = newerVisit(lastOwnOnStreet(records, id) ?? undefined, newest);
   }

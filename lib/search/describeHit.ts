@@ -2,7 +2,7 @@ import type { Instant } from '@/lib/basics/instants';
 import { markOf } from '@/lib/drafts/looseNotes';
 import { formatDate } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
-import { placeOf, streetAddress, territoryTitle } from '@/lib/places/address';
+import { numberLabel, placeOf, streetAddress, territoryTitle } from '@/lib/places/address';
 import { orderedStreets } from '@/lib/places/order';
 import { mustGet, type Records } from '@/lib/records/records';
 import { TREE_COLLECTIONS } from '@/lib/records/tree';
@@ -55,7 +55,7 @@ function headingOf(
       const holds = street ? `Has ${street.name}` : counted(streets.length, 'street');
       return {
         title: record.name,
-        details: [record.number && `No. ${record.number}`, record.town, holds],
+        details: [numberLabel(record), record.town, holds],
         state: stateOf(record),
       };
     }

@@ -19,7 +19,7 @@ function summaryAfter(records: Records, houseId: string, action: Action, now: In
   let made = 0;
   const staged = new StagedRecords(records);
   const changes = resolveChanges(records, action(records, { now, newId: () => `trial ${made++}` }), now);
-  changes.forEach(({ collection, id, after }) => staged.set(collection, id, after));
+  staged.apply(changes);
   return houseSummary(staged, houseId);
 }
 
