@@ -3,21 +3,19 @@ import { View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useRepository } from '@/hooks/records/useRepository';
-import { sampleOf } from '@/lib/exchange/export/sample';
-import { describeScope, type ExportScope } from '@/lib/exchange/export/scope';
+import type { ExportSummary } from '@/hooks/sharing/useExportSummary';
 import { STATUS_LABELS } from '@/lib/format/words';
+import { OTHER_CALLS } from '@/lib/places/otherCalls';
 
 import { PreviewBox } from './PreviewBox';
 
-export function ExportPreview({ scope }: { scope: ExportScope }): ReactNode {
-  const { records } = useRepository();
+export function ExportPreview({ counts, sample, lacksOtherCalls }: ExportSummary): ReactNode {
   return (
     <PreviewBox>
       <Text size="small" weight="semibold">
-        {describeScope(records, scope)}
+        {counts}
       </Text>
-      {sampleOf(records, scope).map(({ id, address, status, note }) => (
+      {sample.map(({ id, address, status, note }) => (
         <View key={id}>
           <Row spread wrap gap="xs">
             <Text size="small" color="secondary">
@@ -34,6 +32,11 @@ export function ExportPreview({ scope }: { scope: ExportScope }): ReactNode {
           )}
         </View>
       ))}
+      {lacksOtherCalls && (
+        <Text size="caption" color="quiet">
+          “{OTHER_CALLS}” stays out while notes are off.
+        </Text>
+      )}
     </PreviewBox>
   );
 }

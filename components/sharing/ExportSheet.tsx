@@ -9,9 +9,8 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import { ValueBox } from '@/components/ui/ValueBox';
 import { useBackUp } from '@/hooks/backup/useBackUp';
-import { useRecords } from '@/hooks/records/useRecords';
 import { useExport } from '@/hooks/sharing/useExport';
-import { distinctName } from '@/lib/exchange/export/names';
+import { useExportSummary } from '@/hooks/sharing/useExportSummary';
 import { describePrivate } from '@/lib/exchange/export/privateKinds';
 import type { ExportScope } from '@/lib/exchange/export/scope';
 import type { FileFormat } from '@/lib/services/files';
@@ -32,13 +31,11 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
   const [isChoosing, setIsChoosing] = useState(false);
   const [format, setFormat] = useState<FileFormat>('csv');
   const [withNotes, setWithNotes] = useState(false);
-  const name = useRecords((records) => {
-    const territory = records.get('territories', territoryId ?? '');
-    return territory ? distinctName(records, territory) : ALL_TERRITORIES;
-  });
   const exportRecords = useExport();
   const backUp = useBackUp();
   const scope: ExportScope = { territoryId, contents: withNotes ? 'with_notes' : 'no_notes' };
+  const summary = useExportSummary(scope);
+  const name = summary.territoryName ?? ALL_TERRITORIES;
 
   const choose = (chosenId: string | undefined): void => {
     setTerritoryId(chosenId);
@@ -75,7 +72,7 @@ function ExportSheet({ openingId }: { openingId: string | undefined }): ReactNod
         isOn={withNotes}
         onChange={setWithNotes}
       />
-      <ExportPreview scope={scope} />
+      <ExportPreview {...summary} />
       {format === 'json' && !withNotes && (
         <Notice
           tone="neutral"

@@ -146,3 +146,19 @@ test('a file opened from elsewhere shows its preview over an open sheet, and wai
   expect(await app.storedCount('houses')).toBe(0);
   await expect(app.control('Include notes')).toHaveCount(0);
 });
+
+test('someone who lives outside every territory is in no export of them all until notes are on', async ({
+  app,
+}) => {
+  await app.open('/return-visit/new', elmStreet());
+  await app.fill({ 'Person label': 'Daniel', 'Street name': 'Station Approach', 'House number': '18' });
+  await app.tap('Save', 'Settings', 'Export');
+  await expect(app.part('preview')).toContainText(
+    /^1 territory, 5 houses, no notes.*“Other calls” stays out/,
+  );
+  expect((await app.shared('Share')).text).not.toMatch(/Other calls|Station Approach/);
+
+  await app.tap('Export', 'Include notes');
+  await expect(app.part('preview')).not.toContainText('stays out');
+  expect((await app.shared('Share')).text).toContain('Other calls,Station Approach,18');
+});
