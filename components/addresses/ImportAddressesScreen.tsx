@@ -23,7 +23,7 @@ function FilePreview({ file }: { file: ListFile }): ReactNode {
       <Refused reason={list.refusal ?? list.problems.doors} refusals={list.refusals} />
       {file.isWorkbook && (
         <Text size="small" color="secondary">
-          Colours, strike-through and comments are not read. If any marks a do-not-call, mark it yourself.
+          Colours and strike-through are not read. If either marks a do-not-call, mark it yourself.
         </Text>
       )}
       <ListPreviewBody list={list} />

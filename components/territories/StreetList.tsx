@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Row } from '@/components/ui/Stack';
 import { goTo } from '@/hooks/navigation/go';
+import { numberLabel } from '@/lib/places/address';
 import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Street, Territory } from '@/lib/records/types';
 
@@ -23,7 +24,7 @@ interface StreetListProps {
 }
 
 export function StreetList({ territory, streets, chosenId, onChoose }: StreetListProps): ReactNode {
-  const { id: territoryId, number, town } = territory;
+  const { id: territoryId, town } = territory;
   const hasStreetsToWork = streets.length > 0 && !isOtherCalls(territory);
   const adding: ButtonProps[] = [
     { glyph: 'add', label: 'Add street', onPress: () => goTo('/street/new', { territoryId }) },
@@ -33,7 +34,7 @@ export function StreetList({ territory, streets, chosenId, onChoose }: StreetLis
     <>
       <TopBar
         title={territory.name}
-        subtitle={[number && `No. ${number}`, town].filter(Boolean).join(' · ') || undefined}
+        subtitle={[numberLabel(territory), town].filter(Boolean).join(' · ') || undefined}
         action={<TerritoryMenu territory={territory} />}
       />
       <PageList

@@ -12,6 +12,7 @@ import { useTerritoryProgress } from '@/hooks/territories/useTerritoryProgress';
 import { percentVisited } from '@/lib/doors/progress';
 import { formatNearDate } from '@/lib/format/dates';
 import { counted, countedRecords, formatCount } from '@/lib/format/words';
+import { numberLabel } from '@/lib/places/address';
 import { isOtherCalls } from '@/lib/places/otherCalls';
 import type { Territory, Visit } from '@/lib/records/types';
 import { describeHolding, isOverdue } from '@/lib/territories/holding';
@@ -41,7 +42,8 @@ function Dates({
 }
 
 export const TerritoryCard = memo(function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
-  const { id, name, number, archived } = territory;
+  const { id, name, archived } = territory;
+  const number = numberLabel(territory);
   const progress = useTerritoryProgress(id);
   const isWorkable = !isOtherCalls(territory);
 
@@ -52,7 +54,7 @@ export const TerritoryCard = memo(function TerritoryCard({ territory }: { territ
           <Text size="heading" weight="semibold">
             {name}
           </Text>
-          {number !== undefined && <Badge label={`No. ${number}`} />}
+          {number !== undefined && <Badge label={number} />}
         </Row>
         <Row spread wrap gap="xs">
           <Text size="small" color="secondary">

@@ -3,7 +3,7 @@ import { useSave } from '@/hooks/records/useSave';
 import { startCampaign } from '@/lib/actions/territories';
 import { territoryProgress } from '@/lib/doors/progress';
 import { counted, countedRecords } from '@/lib/format/words';
-import { isOtherCalls } from '@/lib/places/otherCalls';
+import { isBeingWorked } from '@/lib/places/otherCalls';
 import { confirm, tell } from '@/lib/stores/overlay.store';
 
 /** Starts a campaign for one territory or, with no id, for all that are not archived. It asks first. */
@@ -14,9 +14,7 @@ export function useNewCampaign(): (territoryId?: string) => Promise<void> {
   return async (territoryId) => {
     const territories = records
       .list('territories')
-      .filter((territory) =>
-        territoryId ? territory.id === territoryId : !territory.archived && !isOtherCalls(territory),
-      );
+      .filter((territory) => (territoryId ? territory.id === territoryId : isBeingWorked(territory)));
     const [first] = territories;
     if (!first)
       return tell('No territories in use', 'Create or restore a territory before starting a campaign.');

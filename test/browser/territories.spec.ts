@@ -144,3 +144,15 @@ test('on a small phone, the way from a new territory to its streets has nothing 
   await app.tap('Save', /^Abbey/);
   expect(await top(app.control('Export'))).toBeGreaterThan(await top(app.control('Add street')));
 });
+
+test('a number that ends a territory’s name is not shown again', async ({ app }) => {
+  const records = elmStreet();
+  await app.open('/', {
+    ...records,
+    territories: [{ ...records.territories[0], name: 'Territory 27', number: '27' }],
+  });
+  await expect(app.control(/^Territory 27/)).not.toContainText('No. 27');
+  await app.tap(/^Territory 27/);
+  await expect(app.text('Streets')).toBeVisible();
+  await expect(app.text(/No\. 27/)).toHaveCount(0);
+});
