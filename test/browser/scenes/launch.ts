@@ -1,12 +1,17 @@
-import type { Scenes } from './stage';
+import type { Scene, Scenes } from './stage';
+
+const loseStreets: Scene['damage'] = ({ values }) =>
+  values.delete([...values.keys()].find((key) => key.startsWith('s:'))!);
 
 export const launch: Scenes = () => ({
   'deleted record': { path: '/house/gone', shows: 'This house has been deleted' },
   'unknown link': { path: '/nowhere', shows: 'This link leads nowhere' },
-  recovery: {
-    shows: 'Some records could not be read',
+  recovery: { path: '/', damage: loseStreets, shows: 'Some records could not be read' },
+  'recovery question': {
     path: '/',
-    damage: ({ values }) => values.delete([...values.keys()].find((key) => key.startsWith('s:'))!),
+    damage: loseStreets,
+    taps: ['Keep what was read'],
+    shows: 'Keep and carry on',
   },
   'newer version': {
     shows: 'Update Doorbook',

@@ -3,11 +3,16 @@ import type { Scenes } from './stage';
 
 const chooseFirstStreet = (app: App) => app.page.getByRole('checkbox').first().click();
 
-export const sharing: Scenes = ({ territory, returnVisit }) => ({
+export const sharing: Scenes = ({ territory, street, returnVisit }) => ({
   'not-at-homes message': {
     path: territory,
     taps: ['Territory options', 'Share not-at-homes'],
     shows: /^Not at home: /,
+  },
+  'addresses message': {
+    path: street,
+    taps: ['Street options', 'Select', 'All shown', 'Share addresses'],
+    shows: 'Share',
   },
   'return visit message': { path: returnVisit, taps: ['Share return visit'], shows: 'Include call notes' },
   'hand over': { path: returnVisit, taps: ['Return visit options', 'Hand over'], shows: 'Include calls' },
@@ -18,6 +23,7 @@ export const sharing: Scenes = ({ territory, returnVisit }) => ({
   },
   export: { path: territory, taps: ['Export'], shows: 'A spreadsheet, with one row for each house.' },
   'export json': { path: '/settings', taps: ['Export', 'JSON'], shows: 'This file is not a backup' },
+  'export territories': { path: territory, taps: ['Export', /^Territory: /], shows: 'All territories' },
   'partner unchosen': { path: `${territory}/partner`, shows: 'Choose a street to see what they will get.' },
   'partner message': {
     path: `${territory}/partner`,

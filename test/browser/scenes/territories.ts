@@ -3,6 +3,7 @@ import type { Scenes } from './stage';
 export const territories: Scenes = ({ territory }) => ({
   'home empty': { path: '/', empty: true, shows: 'No territories yet' },
   archived: { path: '/territory/archived', shows: 'Archived' },
+  'nothing archived': { path: '/territory/archived', empty: true, shows: 'Nothing is archived' },
   'territory form refused': { path: '/territory/new', taps: ['Save'], shows: 'Name required' },
   'territory form': {
     path: `${territory}/edit`,
@@ -22,6 +23,14 @@ export const territories: Scenes = ({ territory }) => ({
     path: territory,
     taps: ['Hand back', 'Share', 'Archive'],
     shows: 'Work it again',
+  },
+  'other calls': {
+    path: '/return-visit/new',
+    async act(app) {
+      await app.fill({ 'Person label': 'Daniel', 'Street name': 'Station Approach', 'House number': '18' });
+      await app.tap('Save', /^Other calls/);
+    },
+    shows: 'Station Approach',
   },
   'territory menu': { path: territory, taps: ['Territory options'], shows: 'Sort streets' },
   'campaign dialog': { path: '/settings', taps: ['Start a new campaign'], shows: 'Start campaign' },
