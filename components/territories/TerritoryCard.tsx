@@ -42,7 +42,7 @@ function Dates({
 }
 
 export const TerritoryCard = memo(function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
-  const { id, name, archived } = territory;
+  const { id, name } = territory;
   const number = numberLabel(territory);
   const progress = useTerritoryProgress(id);
   const isWorkable = !isOtherCalls(territory);
@@ -58,7 +58,6 @@ export const TerritoryCard = memo(function TerritoryCard({ territory }: { territ
         </Row>
         <Row spread wrap gap="xs">
           <Text size="small" color="secondary">
-            {archived && 'Archived · '}
             {isWorkable
               ? `${countedRecords(progress.streets, 'streets')} · ${formatCount(progress.notAtHome)} not at home`
               : `${counted(progress.houses, 'household')} outside your territories`}
