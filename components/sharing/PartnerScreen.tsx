@@ -52,7 +52,7 @@ function Afterwards({ territoryId }: { territoryId: string }): ReactNode {
 }
 
 export function PartnerScreen({ territory }: { territory: Territory }): ReactNode {
-  const { streets, options, choose, hasAnswered, preview, share } = usePartner(territory.id);
+  const { streets, options, choose, hasDoneDoors, preview, share } = usePartner(territory.id);
   return (
     <Screen>
       <TopBar title="Work with a partner" subtitle={territory.name} />
@@ -69,7 +69,7 @@ export function PartnerScreen({ territory }: { territory: Territory }): ReactNod
           value={options.side}
           onChange={(side) => choose({ side })}
         />
-        {(hasAnswered || options.onlyToDo) && (
+        {(hasDoneDoors || options.onlyToDo) && (
           <Toggle
             label="Only doors still to do"
             isOn={options.onlyToDo}

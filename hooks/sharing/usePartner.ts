@@ -19,8 +19,8 @@ interface Partner {
   streets: readonly Street[];
   options: PartnerOptions;
   choose: (change: Partial<PartnerOptions>) => void;
-  /** Whether anyone on the chosen streets has answered already. */
-  hasAnswered: boolean;
+  /** Whether "Only doors still to do" would leave any out of the chosen streets. */
+  hasDoneDoors: boolean;
   /** The message, or what the file holds. Undefined while no door is chosen. */
   preview: string | undefined;
   share: () => Promise<unknown>;
@@ -37,8 +37,10 @@ export function usePartner(territoryId: string): Partner {
     onlyToDo: false,
     sendAs: 'message',
   });
-  const hasAnswered = useRecords((records) =>
-    options.streetIds.some((id) => streetProgress(records, id).answered > 0),
+  const hasDoneDoors = useRecords((records) =>
+    options.streetIds
+      .map((id) => streetProgress(records, id))
+      .some(({ houses, doNotCall, toDo }) => toDo < houses - doNotCall),
   );
   const preview = useRecords((records) => {
     if (partnerDoors(records, options).length === 0) return undefined;
@@ -63,7 +65,7 @@ export function usePartner(territoryId: string): Partner {
     streets,
     options,
     choose: (change) => setOptions({ ...options, ...change }),
-    hasAnswered,
+    hasDoneDoors,
     preview,
     share,
   };
