@@ -17,8 +17,6 @@ import { themedStyles } from '@/lib/theme/themedStyles';
 const SHOWN_FOR_MS = 10_000;
 const CONFIG: ToastConfig = { success: () => <ToastCard /> };
 
-export { useToastRoom };
-
 function ToastCard(): ReactNode {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
