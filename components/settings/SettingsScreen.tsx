@@ -21,7 +21,7 @@ import { useChangeSettings, useSettings } from '@/hooks/settings/useSettings';
 import { useNewCampaign } from '@/hooks/territories/useNewCampaign';
 import { formatNearDate } from '@/lib/format/dates';
 import { LEAD_LABELS } from '@/lib/format/words';
-import type { Settings, ThemeChoice } from '@/lib/records/preferences';
+import type { ThemeChoice } from '@/lib/records/preferences';
 import type { LeadMinutes } from '@/lib/records/types';
 
 import { PublisherNameField } from './PublisherNameField';
