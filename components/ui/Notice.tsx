@@ -9,9 +9,6 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
-/** With less room than this, at normal text size, a title takes a line of its own. */
-const TITLE_WIDTH = 140;
-
 interface NoticeProps {
   tone?: ToneName;
   title: string;
@@ -23,14 +20,13 @@ interface NoticeProps {
 export function Notice({ tone = 'brand', title, message, maxLines, actions }: NoticeProps): ReactNode {
   const { colors, fontScale } = useLook();
   const box = [styles.box, { backgroundColor: colors.tones[tone].fill }];
-  const heading = { size: 'small', weight: 'semibold', tone } as const;
 
-  // A few words and one action make a single row, so that what they speak of stays in view.
-  const [link] = message === undefined && actions?.length === 1 ? actions : [];
+  // Where they fit, a few words and one action make a single row, so that what they speak of stays in view.
+  const [link] = message === undefined && actions?.length === 1 && fontScale <= 1 ? actions : [];
   if (link) {
     return (
-      <Row wrap style={[box, styles.brief]}>
-        <Text {...heading} style={[styles.briefTitle, { flexBasis: TITLE_WIDTH * fontScale }]}>
+      <Row style={[box, styles.brief]}>
+        <Text size="small" tone={tone} style={styles.briefTitle}>
           {title}
         </Text>
         <TextLink label={link.label} onPress={link.onPress} />
@@ -40,7 +36,9 @@ export function Notice({ tone = 'brand', title, message, maxLines, actions }: No
   return (
     <Row wrap spread style={box}>
       <View style={styles.words}>
-        <Text {...heading}>{title}</Text>
+        <Text size="small" weight="semibold" tone={tone}>
+          {title}
+        </Text>
         {message !== undefined && (
           <Text size="small" tone={tone} numberOfLines={maxLines}>
             {message}
@@ -60,7 +58,7 @@ export function Notice({ tone = 'brand', title, message, maxLines, actions }: No
 
 const styles = StyleSheet.create({
   box: { padding: SPACE.md, borderRadius: RADIUS.control },
-  brief: { paddingVertical: 0, rowGap: 0 },
-  briefTitle: { flexGrow: 1, paddingVertical: SPACE.sm },
+  brief: { paddingVertical: 0 },
+  briefTitle: { flex: 1, paddingVertical: SPACE.sm },
   words: { maxWidth: '100%' },
 });
