@@ -6,8 +6,7 @@ import { formatCount } from '@/lib/format/words';
 
 /** The campaign's work from the left, and the do-not-calls from the right, so that a finished street is full. */
 export function VisitedBar({ progress }: { progress: Progress }): ReactNode {
-  const { houses, visited, notAtHome, doNotCall, visitedDoNotCall } = progress;
-  const answered = visited - notAtHome - visitedDoNotCall;
+  const { answered, notAtHome, unvisited, doNotCall } = progress;
   return (
     <ProgressBar
       label="Visited"
@@ -15,7 +14,7 @@ export function VisitedBar({ progress }: { progress: Progress }): ReactNode {
       parts={[
         { tone: 'success', count: answered },
         { tone: 'warning', count: notAtHome },
-        { count: houses - answered - notAtHome - doNotCall },
+        { count: unvisited },
         { tone: 'neutral', count: doNotCall },
       ]}
       description={`${formatCount(answered)} answered, ${formatCount(notAtHome)} not at home, ${formatCount(doNotCall)} do not call`}
