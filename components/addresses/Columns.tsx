@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import type { ListImport } from '@/hooks/addresses/useListImport';
 import type { Question } from '@/lib/addresses/questions';
-import { columnName, filledColumns, sampleOf } from '@/lib/addresses/table/findTable';
+import { columnName, filledColumns, sampleOf } from '@/lib/addresses/table/columns';
 import { columnsWith, JOB_LABELS, JOBS, type Job } from '@/lib/addresses/table/jobs';
 import { answersGivingJob, layoutId, sheetAnswerId, type Layout } from '@/lib/addresses/table/layouts';
 import { clipped, quoted } from '@/lib/addresses/words/plain';

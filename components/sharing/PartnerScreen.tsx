@@ -14,9 +14,8 @@ import { Toggle } from '@/components/ui/Toggle';
 import { goTo } from '@/hooks/navigation/go';
 import { usePartner } from '@/hooks/sharing/usePartner';
 import { useSendTodaysDoors, useTodaysDoorCount } from '@/hooks/sharing/useTodaysDoors';
-import { counted } from '@/lib/format/words';
+import { counted, SIDE_LABELS } from '@/lib/format/words';
 import type { Territory } from '@/lib/records/types';
-import { SIDE_LABELS } from '@/lib/walks/walk';
 
 import { PreviewBox } from './PreviewBox';
 

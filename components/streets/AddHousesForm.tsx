@@ -6,7 +6,7 @@ import { ChoiceField, Choices } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useAddHousesForm } from '@/hooks/places/useAddHousesForm';
-import { BLANK_TEXTS, describeBatch, methodsFilledIn } from '@/lib/batches/typedBatches';
+import { BLANK_TEXTS, describeBatch, methodsFilledIn } from '@/lib/addresses/typedBatches';
 import { HOUSE_NUMBER_HINT } from '@/lib/format/words';
 import type { Street } from '@/lib/records/types';
 

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/forms/useForm';
-import type { ALL_BLANK, BatchValues } from '@/lib/batches/typedBatches';
+import type { ALL_BLANK, BatchValues } from '@/lib/addresses/typedBatches';
 import { useLook } from '@/lib/theme/useLook';
 
 const FIELD_WIDTH = 110;

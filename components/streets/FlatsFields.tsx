@@ -4,7 +4,7 @@ import { OnOffField } from '@/components/forms/OnOffField';
 import { ChoiceField } from '@/components/ui/Choices';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/forms/useForm';
-import type { BatchValues } from '@/lib/batches/typedBatches';
+import type { BatchValues } from '@/lib/addresses/typedBatches';
 import { BUILDING_RULE } from '@/lib/places/houseBatches';
 
 import { FieldPair } from './FieldPair';

@@ -4,8 +4,9 @@ import { FilterBar } from '@/components/doors/FilterBar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceField } from '@/components/ui/Choices';
+import { SIDE_LABELS } from '@/lib/format/words';
+import type { WalkingOrder } from '@/lib/records/walk';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
-import { SIDE_LABELS, type WalkingOrder } from '@/lib/walks/walk';
 
 const FILTERS: Record<WalkingOrder['filter'], string> = {
   all: 'All',

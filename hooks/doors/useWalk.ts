@@ -7,7 +7,7 @@ import { useRepository } from '@/hooks/records/useRepository';
 import { hiddenByFilter, housesToWalk, isOnSide, nearestShown, passesFilter } from '@/lib/doors/walking';
 import { openingWalk, type WalkScope } from '@/lib/doors/walkMemory';
 import type { House } from '@/lib/records/types';
-import type { WalkingOrder } from '@/lib/walks/walk';
+import type { WalkingOrder } from '@/lib/records/walk';
 
 import { useWalkMemory } from './useWalkMemory';
 

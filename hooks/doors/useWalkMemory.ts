@@ -3,8 +3,8 @@ import { useEffect, useMemo } from 'react';
 import { useRepository } from '@/hooks/records/useRepository';
 import { rememberWalk } from '@/lib/actions/walks';
 import type { WalkScope } from '@/lib/doors/walkMemory';
+import type { Walk } from '@/lib/records/walk';
 import type { Repository } from '@/lib/storage/repository';
-import type { Walk } from '@/lib/walks/walk';
 
 const SETTLE_MS = 400;
 

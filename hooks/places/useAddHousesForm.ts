@@ -10,7 +10,7 @@ import {
   withUnitsApart,
   type AddMethod,
   type BatchValues,
-} from '@/lib/batches/typedBatches';
+} from '@/lib/addresses/typedBatches';
 import { chain } from '@/lib/changes/chain';
 import { countedRecords } from '@/lib/format/words';
 import { refuseIfAny } from '@/lib/records/limits';

@@ -1,7 +1,7 @@
 import { isSameData } from '@/lib/basics/isSameData';
 import type { Action } from '@/lib/changes/changeSet';
 import { campaignOf, recalledWalk, rememberedWalks, type WalkScope } from '@/lib/doors/walkMemory';
-import type { Walk } from '@/lib/walks/walk';
+import type { Walk } from '@/lib/records/walk';
 
 import { changeSettings } from './settings';
 

@@ -3,7 +3,7 @@ import { placeOf, type Place } from '@/lib/places/address';
 import { mustGet, type Records } from '@/lib/records/records';
 import { settingsOf } from '@/lib/records/settings';
 import type { House } from '@/lib/records/types';
-import type { RememberedWalk, Walk, WalkingOrder } from '@/lib/walks/walk';
+import type { RememberedWalk, Walk, WalkingOrder } from '@/lib/records/walk';
 
 import { lastWorkedVisit, streetProgress } from './progress';
 import { isInCampaign } from './status';

@@ -1,7 +1,7 @@
 import { naturalKey } from '@/lib/basics/text';
 import type { Records } from '@/lib/records/records';
 import type { House } from '@/lib/records/types';
-import type { WalkingOrder } from '@/lib/walks/walk';
+import type { WalkingOrder } from '@/lib/records/walk';
 
 import { houseSummary, isToDo } from './status';
 

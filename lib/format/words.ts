@@ -1,6 +1,7 @@
 import type { HouseSummary } from '@/lib/doors/status';
 import { TREE_COLLECTIONS, type TreeCollection } from '@/lib/records/tree';
 import type { HouseStatus, LeadMinutes, Outcome } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/records/walk';
 
 export const OUTCOME_LABELS: Record<Outcome, string> = {
   conversation: 'Conversation',
@@ -16,6 +17,12 @@ export const STATUS_LABELS: Record<HouseStatus, string> = {
   contacted: 'Contacted',
   return_visit: 'Return visit',
   do_not_call: 'Do not call',
+};
+
+export const SIDE_LABELS: Record<WalkingOrder['side'], string> = {
+  both: 'Both sides',
+  odd: 'Odd',
+  even: 'Even',
 };
 
 export const LEAD_LABELS: Record<`${LeadMinutes}`, string> = {

@@ -1,7 +1,7 @@
 import type { Instant } from '@/lib/basics/instants';
-import type { WalkSettings } from '@/lib/walks/walk';
 
 import type { FIELDS } from './fields/table';
+import type { WalkSettings } from './walk';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];

@@ -1,7 +1,13 @@
 import { addHouses, addRange, editHouse, moveNamedHouse } from '@/lib/actions/houses';
 import { saveVisit } from '@/lib/actions/saveVisit';
 import { editStreet } from '@/lib/actions/streets';
-import { ALL_BLANK, batchOf, splitBatch, withUnitsApart, type BatchValues } from '@/lib/batches/typedBatches';
+import {
+  ALL_BLANK,
+  batchOf,
+  splitBatch,
+  withUnitsApart,
+  type BatchValues,
+} from '@/lib/addresses/typedBatches';
 import { houseLabel } from '@/lib/places/address';
 import { namedBuildings, orderedHouses } from '@/lib/places/order';
 import type { HouseNumber } from '@/lib/records/types';

@@ -7,7 +7,7 @@ import { hiddenByFilter, housesToWalk, WHOLE_STREET } from '@/lib/doors/walking'
 import { houseLabel } from '@/lib/places/address';
 import { orderedHouses } from '@/lib/places/order';
 import type { House } from '@/lib/records/types';
-import type { WalkingOrder } from '@/lib/walks/walk';
+import type { WalkingOrder } from '@/lib/records/walk';
 import { caseRecords, CASES_TEXT } from '@/test/support/fixtures';
 
 const records = new RecordIndex(caseRecords());

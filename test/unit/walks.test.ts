@@ -6,8 +6,8 @@ import { openingWalk, recalledWalk, rememberedWalks, resumePoint } from '@/lib/d
 import { orderedHouses } from '@/lib/places/order';
 import { DEFAULT_SETTINGS } from '@/lib/records/settings';
 import type { RecordLists } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/records/walk';
 import { asStepOfRun, hideToast, showToast, takeToastAction, useToastStore } from '@/lib/stores/toast.store';
-import type { WalkingOrder } from '@/lib/walks/walk';
 import { aVisit, elmStreet } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';
 import { nextId, openReady } from '@/test/support/repository';

@@ -3,7 +3,8 @@ import { mentionsDoNotCall, saysOnlyDoNotCall, STARRED, withoutDoNotCall } from 
 import { quoted, squashed, tidy } from '../words/plain';
 import { hintsAtRefusal } from '../words/refusals';
 import { remembering } from '../words/remembering';
-import { columnName, isOwnExport } from './findTable';
+import { columnName } from './columns';
+import { isOwnExport } from './findTable';
 import { senseOf } from './headings';
 import { columnsWith } from './jobs';
 import type { Layout } from './layouts';

@@ -1,7 +1,8 @@
 import { isHouseNumber } from '../words/addressParts';
 import { mentionsDoNotCall } from '../words/doNotCall';
 import { isStreetKind, looksLikeStreet } from '../words/streets';
-import { isOwnExport, most, sampleOf, type Table } from './findTable';
+import { most, sampleOf } from './columns';
+import { isOwnExport, type Table } from './findTable';
 import { senseOf, type Sense } from './headings';
 import { SHARED_JOBS, type Job } from './jobs';
 import { isTick, isTickOrNo, meaningOfStatus } from './meanings';

@@ -1,4 +1,4 @@
-import { most } from './findTable';
+import { most } from './columns';
 
 // What a column's first values say of it.
 

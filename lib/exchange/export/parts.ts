@@ -12,8 +12,8 @@ import { blankTerritory } from '@/lib/records/blanks';
 import { copier } from '@/lib/records/privacy';
 import { mustGet, type Records } from '@/lib/records/records';
 import type { House, Street, Territory, Visit } from '@/lib/records/types';
+import type { WalkingOrder } from '@/lib/records/walk';
 import { newestWishes } from '@/lib/returnVisits/wishes';
-import type { WalkingOrder } from '@/lib/walks/walk';
 
 // Parts of the records, each as an index of its own. What is not in the index cannot get into the file.
 

@@ -6,12 +6,6 @@ export interface WalkingOrder {
   reversed: boolean;
 }
 
-export const SIDE_LABELS: Record<WalkingOrder['side'], string> = {
-  both: 'Both sides',
-  odd: 'Odd',
-  even: 'Even',
-};
-
 /** How a street or a building was left. */
 export interface Walk {
   order: WalkingOrder;

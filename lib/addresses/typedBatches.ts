@@ -1,10 +1,11 @@
-import type { Answers } from '@/lib/addresses/questions';
-import { checkedHouseList } from '@/lib/addresses/readHouseList';
 import { plainDigits } from '@/lib/basics/text';
 import { counted, countedRecords } from '@/lib/format/words';
 import { floorsOfUnits, rangeOfHouses, rangeOfUnits } from '@/lib/places/houseBatches';
 import { InputError } from '@/lib/records/limits';
 import type { Draft, HouseNumber } from '@/lib/records/types';
+
+import type { Answers } from './questions';
+import { checkedHouseList } from './readHouseList';
 
 // The form for adding houses has three tabs. Each keeps its own text, and all that are filled in are added.
 
