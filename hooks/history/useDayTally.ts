@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useRecordsInView } from '@/hooks/records/useRecordsInView';
 import { useRepository } from '@/hooks/records/useRepository';
 import type { Instant } from '@/lib/basics/instants';
-import { finishGently } from '@/lib/basics/steps';
+import { finishUnnoticed } from '@/lib/basics/steps';
 import { countMonth, type Tally } from '@/lib/history/streetDays';
 import { dayTally } from '@/lib/history/tally';
 
@@ -12,7 +12,7 @@ export function useDayTally(day: Instant): Tally | undefined {
   const { records } = useRepository();
   const [countedDay, setCountedDay] = useState<Instant>();
   useEffect(() => {
-    const timer = setTimeout(() => finishGently(countMonth(records, day)).then(() => setCountedDay(day)));
+    const timer = setTimeout(() => finishUnnoticed(countMonth(records, day)).then(() => setCountedDay(day)));
     return () => clearTimeout(timer);
   }, [records, day]);
   return useRecordsInView(() => (countedDay === day ? dayTally(records, day) : undefined));

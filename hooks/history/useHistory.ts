@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useRepository } from '@/hooks/records/useRepository';
 import { currentInstant, type Instant } from '@/lib/basics/instants';
-import { finishGently } from '@/lib/basics/steps';
+import { finishUnnoticed } from '@/lib/basics/steps';
 import { countMonth } from '@/lib/history/streetDays';
 import { historyMonth, type HistoryDay, type HistoryMonth } from '@/lib/history/tally';
 import { newestFirst } from '@/lib/places/order';
@@ -52,7 +52,7 @@ export function useHistory(): History {
   );
 
   const addMonth = async (time: Instant): Promise<void> => {
-    await finishGently(countMonth(records, time));
+    await finishUnnoticed(countMonth(records, time));
     const month = historyMonth(records, time);
     setMonths((shown) => (shown.at(-1)?.previousAt === time ? [...shown, month] : shown));
   };

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
 import { useLooseNotes } from '@/hooks/drafts/useLooseNotes';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRepository } from '@/hooks/records/useRepository';
+import { UNNOTICED_MS } from '@/lib/basics/steps';
 import type { Records } from '@/lib/records/records';
 import { prepareCatalogue, territoryMarks } from '@/lib/search/catalogue';
 import {
@@ -14,8 +15,6 @@ import {
   type SectionKind,
 } from '@/lib/search/search';
 
-/** Half a frame, so that neither a key nor a tap waits for it. */
-const SLICE_MS = 8;
 /** Lets the screen that holds the search box finish opening. */
 const HEAD_START_MS = 200;
 const MORE_AT_ONCE = 50;
@@ -28,7 +27,7 @@ function prepareGently(records: Records, delay: number, onProgress?: () => void)
   const countPrepared = (): number => territoryMarks(records).filter(({ isListed }) => isListed).length;
   let reported = countPrepared();
   const work = (): void => {
-    if (prepareCatalogue(records, SLICE_MS)) return onProgress?.();
+    if (prepareCatalogue(records, UNNOTICED_MS)) return onProgress?.();
     timer = setTimeout(work);
     if (countPrepared() <= reported * 4) return;
     reported = countPrepared();
@@ -64,7 +63,7 @@ export function useSearch(query: string, first: SearchOptions['first']): SearchS
 
   const source = useMemo(() => ({ records, version, preparations }), [records, version, preparations]);
   const { sections, isPartial } = useMemo(() => {
-    const options = { drafts, limits, first, isPartial: !prepareCatalogue(source.records, SLICE_MS) };
+    const options = { drafts, limits, first, isPartial: !prepareCatalogue(source.records, UNNOTICED_MS) };
     return { sections: search(source.records, query, options), isPartial: options.isPartial };
   }, [source, query, drafts, limits, first]);
   useEffect(
