@@ -74,11 +74,16 @@ export class RecordIndex implements Records {
     for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
       const table = this.indexed(collection);
       table.all = undefined;
-      for (const { id, after } of own) {
+      const leaving: AnyRecord[] = [];
+      const arriving: AnyRecord[] = [];
+      for (const { id, before, after } of own) {
+        if (before) leaving.push(before);
+        if (after) arriving.push(after);
         if (after) table.byId.set(id, after);
         else table.byId.delete(id);
       }
-      if (PARENT_FIELD[collection]) this.regroup(collection, own);
+      this.takeFromParents(collection, leaving);
+      this.putUnderParents(collection, arriving);
     }
     if (changes.length > MANY_CHANGES) return this.derived.clear();
     const forgotten = new Set<string>();
@@ -102,35 +107,28 @@ export class RecordIndex implements Records {
     return table;
   }
 
-  /** It is one pass with no helper calls, since every launch waits for it. */
+  /** Each parent that gains a record gets a new list, so screens can tell by identity. Every launch waits for this. */
   private putUnderParents(collection: Collection, records: readonly AnyRecord[]): void {
     const { byParent } = this.tables[collection];
-    const parentField = PARENT_FIELD[collection];
-    if (!parentField) return;
-    for (const record of records) {
-      const parentId = (record as object as Record<string, unknown>)[parentField] as string;
-      const siblings = byParent.get(parentId);
-      if (siblings) siblings.push(record);
-      else byParent.set(parentId, [record]);
+    const field = PARENT_FIELD[collection];
+    if (!field) return;
+    const values = records as readonly object[] as readonly Record<string, string>[];
+    for (let start = 0, end = 1; start < records.length; start = end++) {
+      const parentId = values[start]?.[field] as string;
+      while (end < records.length && values[end]?.[field] === parentId) end++;
+      const siblings = records.slice(start, end);
+      byParent.set(parentId, byParent.get(parentId)?.concat(siblings) ?? siblings);
     }
   }
 
-  /** Gives each parent that the changes touch a new list, so screens can tell by identity. */
-  private regroup(collection: Collection, changes: readonly Change[]): void {
+  /** So does each parent that loses one. `byId` must already have lost them. */
+  private takeFromParents(collection: Collection, records: readonly AnyRecord[]): void {
     const { byId, byParent } = this.tables[collection];
-    const touched = new Set<string>();
-    const arriving: AnyRecord[] = [];
-    for (const { before, after } of changes) {
-      if (before) touched.add(parentIdOf(collection, before));
-      if (after) touched.add(parentIdOf(collection, after));
-      if (after) arriving.push(after);
-    }
-    touched.forEach((parentId) => {
+    for (const parentId of new Set(records.map((record) => parentIdOf(collection, record)))) {
       const staying = byParent.get(parentId)?.filter((sibling) => byId.get(sibling.id) === sibling);
       if (staying?.length) byParent.set(parentId, staying);
-      else if (staying) byParent.delete(parentId);
-    });
-    this.putUnderParents(collection, arriving);
+      else byParent.delete(parentId);
+    }
   }
 
   private forget(id: string): void {

@@ -11,6 +11,7 @@ import { partKey, partsAmong, serialAfter } from '@/lib/storage/layout';
 import { PartWriter, type StoredState } from '@/lib/storage/PartWriter';
 import { QueuedRepository } from '@/lib/storage/QueuedRepository';
 import { readStore, type DamagedStore, type Loss, type WholeStore } from '@/lib/storage/readStore';
+import { regathering } from '@/lib/storage/regathering';
 import type { Repository } from '@/lib/storage/repository';
 
 /** A store that did not open whole. Nothing is written until one of the two choices is made. */
@@ -37,21 +38,23 @@ export interface OpenOptions extends Sources {
 const BLANK: StoredState = { next: 1, parts: [], unread: [], leftovers: [] };
 
 export async function openRepository(options: OpenOptions): Promise<LaunchResult> {
-  const reading = await readStore(options.store);
+  const index = new RecordIndex();
+  const reading = await readStore(options.store, ({ collection, records }) =>
+    index.load(collection, records),
+  );
   if (reading.condition === 'newer') return { state: 'newer' };
   if (reading.condition === 'damaged') return offerRecovery(reading, options);
   if (reading.condition === 'blank') return startAfresh(options);
 
-  const index = new RecordIndex();
-  for (const { collection, records } of reading.parts) index.load(collection, records);
   const hasRevived = reading.revived.length > 0;
   if ((options.checksFields || hasRevived) && holdsDamage(index, contextOf(options)))
     return offerRecovery({ ...reading, losses: [] }, options);
   if (hasRevived) return takeBack(index, reading, options);
 
   const writer = new PartWriter(options.store, reading);
+  const moves = regathering(reading);
   // Writing the root again proves that it is the stored one, after which leftovers can go.
-  if (reading.leftovers.length > 0) await writer.write([]).catch(() => undefined);
+  if (moves.length + reading.leftovers.length > 0) await writer.write(moves).catch(() => undefined);
   return { state: 'ready', repository: repositoryOver(index, writer, options) };
 }
 

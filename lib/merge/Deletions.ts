@@ -68,6 +68,7 @@ export class Deletions {
     const times: (Instant | undefined)[] = [];
     for (const copy of copiesOf(house)) {
       times.push(copy.forgottenAt);
+      if (this.hasNone) continue;
       for (const id of everyIdOf(copy)) times.push(this.here(id)?.forgottenAt, this.there(id)?.forgottenAt);
     }
     return latestOf(times);

@@ -5,7 +5,7 @@ import type { Visit } from '@/lib/records/types';
 import type { Deletions } from './Deletions';
 import { findLocal, matchById, matchByOthersIds } from './matching/byId';
 import { matchByName } from './matching/byName';
-import type { Level, Levels } from './matching/Level';
+import type { Level, Levels, Match } from './matching/Level';
 import { addsNothing, hasNothingToSettle, isCall, isUndisturbed } from './plainVisits';
 import type { Merging } from './request';
 import { settle, type Work } from './settle';
@@ -33,6 +33,12 @@ function includeCalls({ returnVisits, visits }: Levels, { records }: Merging): v
   });
 }
 
+function hasUnmatchedOnBothSides(matches: readonly Match[]): boolean {
+  return (
+    matches.some(({ local }) => local.length === 0) && matches.some(({ incoming }) => incoming.length === 0)
+  );
+}
+
 /** Matches and settles one collection, once those above it are done. */
 export function* mergeLevel(level: Level, incoming: readonly TreeRecord[], work: Work): Steps<void> {
   const { levels, deletions, merging } = work;
@@ -52,7 +58,7 @@ export function* mergeLevel(level: Level, incoming: readonly TreeRecord[], work:
     else matchById(level, arriving, own, records);
   });
   yield* within(0.1, 0.8, matching);
-  if (isPlaceCollection(collection)) {
+  if (isPlaceCollection(collection) && hasUnmatchedOnBothSides(level.matches())) {
     matchByOthersIds(level);
     matchByName(level, (match) => deletions.against(match, level) !== undefined, merging);
   }

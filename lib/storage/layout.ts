@@ -1,10 +1,12 @@
 import { forEachInSteps, type Steps } from '@/lib/basics/steps';
 import { COLLECTIONS } from '@/lib/records/tree';
-import type { AnyRecord, Collection } from '@/lib/records/types';
+import type { AnyRecord, Collection, Visit } from '@/lib/records/types';
 
-// Storage version 1. Changing anything here needs a new version and a migration.
+import { asRowIfUsual } from './visitRows';
 
-export const STORAGE_VERSION = 1;
+// Changing anything here or in `visitRows.ts` needs a new version and a migration.
+
+export const STORAGE_VERSION = 2;
 export const ROOT_KEY = 'doorbook';
 export const MAX_PART_LENGTH = 32_768;
 /** At three bytes a character, still under the 2 MiB past which Android cannot read a value back. */
@@ -63,7 +65,11 @@ export interface PackedPart {
 }
 
 /** Fills parts in turn, starting with the room left in `start`, so only the last has room to spare. */
-export function* packIntoParts(records: readonly AnyRecord[], start?: PackedPart): Steps<PackedPart[]> {
+export function* packIntoParts(
+  collection: Collection,
+  records: readonly AnyRecord[],
+  start?: PackedPart,
+): Steps<PackedPart[]> {
   const parts: PackedPart[] = [];
   let members = start ? [...start.records] : [];
   let texts = start ? [start.text.slice(1, -1)] : [];
@@ -74,10 +80,19 @@ export function* packIntoParts(records: readonly AnyRecord[], start?: PackedPart
     texts = [];
     length = 1;
   };
+  const isVisits = collection === 'visits';
+  const textOf = (record: AnyRecord): string =>
+    JSON.stringify(
+      isVisits ? asRowIfUsual(record as Visit, members[members.length - 1] as Visit | undefined) : record,
+    );
   yield* forEachInSteps(records, (record) => {
-    const text = JSON.stringify(record);
+    let text = textOf(record);
     if (text.length > MAX_RECORD_LENGTH) throw new Error('The record is too large to store.');
-    if (length + text.length + 1 > MAX_PART_LENGTH) closePart();
+    if (length + text.length + 1 > MAX_PART_LENGTH) {
+      closePart();
+      // A part's first row must name its house.
+      text = textOf(record);
+    }
     members.push(record);
     texts.push(text);
     length += text.length + 1;

@@ -14,12 +14,13 @@ import {
   type PartName,
 } from './layout';
 import type { StoredState } from './PartWriter';
+import { expandRows } from './visitRows';
 
 const PARTS_PER_READ = 64;
 
 const NewerRootSchema = s.type({ version: s.min(s.number(), STORAGE_VERSION, { exclusive: true }) });
 const RootSchema = s.type({
-  version: s.literal(STORAGE_VERSION),
+  version: s.size(s.integer(), 1, STORAGE_VERSION),
   next: s.number(),
   parts: s.record(s.enums(COLLECTIONS), s.array(s.number())),
   unread: s.array(s.string()),
@@ -37,6 +38,7 @@ export interface DamagedStore extends Pick<StoredState, 'parts' | 'rootText' | '
 }
 
 export interface WholeStore extends StoredState {
+  version: number;
   /** Parts that an earlier recovery could not read, and that now can be. */
   revived: readonly Part[];
 }
@@ -47,8 +49,11 @@ export type StoreReading =
   | ({ condition: 'damaged' } & DamagedStore)
   | ({ condition: 'whole' } & WholeStore);
 
-/** Reads everything and writes nothing. Only a store with no root and no parts is blank. */
-export async function readStore(store: KeyValueStore): Promise<StoreReading> {
+/**
+ * Reads everything and writes nothing. Only a store with no root and no parts is blank.
+ * `onListed` gets each part that the root lists as soon as it is parsed, when working on it is quickest.
+ */
+export async function readStore(store: KeyValueStore, onListed: (part: Part) => void): Promise<StoreReading> {
   const keys = await store.getAllKeys().catch(() => undefined);
   const present = partsAmong(keys ?? []);
   const rootText = keys && (await readTexts(store, [ROOT_KEY]))[0]?.[1];
@@ -69,14 +74,14 @@ export async function readStore(store: KeyValueStore): Promise<StoreReading> {
   const listed = COLLECTIONS.flatMap((collection) =>
     (root.parts[collection] ?? []).map((serial) => ({ collection, serial })),
   );
-  const { parts, losses } = await readParts(store, listed);
+  const { parts, losses } = await readParts(store, listed, onListed);
   const found = { rootText, parts, next: serialAfter(present, root.next) };
   if (losses.length > 0) return { condition: 'damaged', ...found, losses };
 
   const needed = new Set([...listed.map(partKey), ...root.unread]);
   const leftovers = present.map(partKey).filter((key) => !needed.has(key));
   const { parts: revived } = await readParts(store, partsAmong(root.unread));
-  return { condition: 'whole', ...found, revived, unread: root.unread, leftovers };
+  return { condition: 'whole', ...found, version: root.version, revived, unread: root.unread, leftovers };
 }
 
 export async function readTexts(
@@ -106,9 +111,19 @@ function causeOf(text: string | null | undefined): Loss['cause'] {
   return text === null ? 'absent' : 'garbled';
 }
 
+function partIn(name: PartName, text: string | null | undefined): { part: Part; looksSound: boolean } {
+  const list = parsed(text);
+  const entries: unknown[] = Array.isArray(list) ? list : [];
+  if (name.collection === 'visits') expandRows(entries);
+  const looksSound = !entries.includes(null) && typeof (entries[0] as AnyRecord | undefined)?.id === 'string';
+  const records = looksSound ? entries : entries.filter((entry) => entry && typeof entry === 'object');
+  return { part: { ...name, records: records as AnyRecord[] }, looksSound };
+}
+
 async function readParts(
   store: KeyValueStore,
   names: readonly PartName[],
+  onPart?: (part: Part) => void,
 ): Promise<{ parts: Part[]; losses: Loss[] }> {
   const parts: Part[] = [];
   const losses: Loss[] = [];
@@ -121,13 +136,11 @@ async function readParts(
     await Promise.resolve();
     for (const name of batchAt(start)) {
       const text = texts.get(partKey(name));
-      const list = parsed(text);
-      const entries: unknown[] = Array.isArray(list) ? list : [];
-      const looksSound =
-        !entries.includes(null) && typeof (entries[0] as AnyRecord | undefined)?.id === 'string';
-      const records = looksSound ? entries : entries.filter((entry) => entry && typeof entry === 'object');
-      if (records.length > 0) parts.push({ ...name, records: records as AnyRecord[] });
+      const { part, looksSound } = partIn(name, text);
       if (!looksSound) losses.push({ collection: name.collection, cause: causeOf(text) });
+      if (part.records.length === 0) continue;
+      parts.push(part);
+      onPart?.(part);
     }
   }
   return { parts, losses };

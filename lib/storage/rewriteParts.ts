@@ -48,8 +48,8 @@ export function* rewriteParts(
   const held = ([] as AnyRecord[]).concat(...[...replaced].map(({ records }) => records));
   const packed =
     edits.size === 0 && lastText !== undefined
-      ? yield* packIntoParts(added, { records: held, text: lastText })
-      : yield* packIntoParts(held.flatMap((record) => edits.get(record) ?? record).concat(added));
+      ? yield* packIntoParts(collection, added, { records: held, text: lastText })
+      : yield* packIntoParts(collection, held.flatMap((record) => edits.get(record) ?? record).concat(added));
 
   const entries: Rewrite['entries'] = [];
   const kept = edits.size === 0 ? parts.slice(0, -1) : parts.filter((part) => !replaced.has(part));

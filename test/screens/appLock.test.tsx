@@ -86,7 +86,7 @@ test.each<[string, () => unknown, string | RegExp]>([
   ['records that cannot be read', damageStore, 'Export what can be read'],
   [
     'records of a newer version',
-    () => void system.store.values.set('doorbook', '{"version":2}'),
+    () => void system.store.values.set('doorbook', '{"version":3}'),
     'Update Doorbook',
   ],
   ['a secure store that cannot be read', () => void (security.secretsFail = true), 'North 4'],

@@ -45,9 +45,9 @@ async function recoveryOf(store: MemoryStore, options: Partial<OpenOptions> = {}
 }
 
 test('a newer storage version is left untouched', async () => {
-  const store = new MemoryStore(new Map([[ROOT_KEY, '{"version":2}']]));
+  const store = new MemoryStore(new Map([[ROOT_KEY, '{"version":3}']]));
   expect(await openRepository({ store, newId: nextId })).toEqual({ state: 'newer' });
-  expect([...store.values.values()]).toEqual(['{"version":2}']);
+  expect([...store.values.values()]).toEqual(['{"version":3}']);
 });
 
 test.each([undefined, '', '{"version":1', 'null'])(

@@ -31,9 +31,6 @@ function onlyCandidate(namesakes: readonly Named[] = [], wanted: Named): Named |
 /** Namesake places join only if each side has just one, and neither has nor deleted the other's. */
 export function matchByName(level: Level, isDeleted: (match: Match) => boolean, { chosen }: Merging): void {
   const living = level.matches().filter((match) => isOnBothSides(match) || !isDeleted(match));
-  if (living.every(({ local }) => local.length > 0) || living.every(({ incoming }) => incoming.length > 0))
-    return;
-
   const byAddress = (side: 'local' | 'incoming'): Map<string | undefined, Named[]> =>
     groupBy(
       living.flatMap((match) => match[side].slice(0, 1).map((copy) => ({ match, copy }))),

@@ -16,6 +16,6 @@ export const launch: Scenes = () => ({
   'newer version': {
     shows: 'Update Doorbook',
     path: '/',
-    damage: ({ values }) => values.set('doorbook', '{"version":2}'),
+    damage: ({ values }) => values.set('doorbook', '{"version":3}'),
   },
 });
