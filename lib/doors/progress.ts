@@ -16,8 +16,6 @@ export interface Progress {
   doNotCall: number;
   /** Houses with any visit in the campaign. */
   visited: number;
-  /** The do-not-calls among those visited. */
-  visitedDoNotCall: number;
   toDo: number;
   lastWorked: Visit | undefined;
 }
@@ -29,7 +27,6 @@ const NO_COUNTS = {
   unvisited: 0,
   doNotCall: 0,
   visited: 0,
-  visitedDoNotCall: 0,
   toDo: 0,
 };
 type Count = keyof typeof NO_COUNTS;
@@ -49,7 +46,6 @@ export function progressOfHouses(records: Records, houses: readonly House[]): Pr
     const { status, visitedInCampaign, lastWorked } = houseSummary(records, house.id);
     total[visitedInCampaign || house.doNotCall ? COUNTED_AS[status] : 'unvisited'] += 1;
     if (visitedInCampaign) total.visited += 1;
-    if (visitedInCampaign && status === 'do_not_call') total.visitedDoNotCall += 1;
     if (isToDo(status)) total.toDo += 1;
     total.lastWorked = newerVisit(lastWorked, total.lastWorked);
   }

@@ -61,7 +61,6 @@ function expectProgress({ lastWorked, ...counts }: Progress, houses: ModelHouse[
         status === 'unvisited' || (status === 'return_visit' && !visitedInCampaign),
     ).length,
     doNotCall: houses.filter(({ flagged }) => flagged).length,
-    visitedDoNotCall: all.filter((house) => house.status === 'do_not_call' && house.visitedInCampaign).length,
     toDo: all.filter(({ status }) => status === 'not_at_home' || status === 'unvisited').length,
     lastWorked: Math.max(...worked.map(({ at }) => at)),
   });
