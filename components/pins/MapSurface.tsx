@@ -25,6 +25,8 @@ const POSITION = {
   variant: 'position',
 } as const;
 const ROOM_FOR_ZOOM = 230;
+/** Until the map has been measured, its pins are in the wrong places anyway. */
+const FIRST_PINS = 1;
 
 interface MapSurfaceProps extends Pick<MapCanvasProps, 'pins' | 'route' | 'onPressPin' | 'onPressMap'> {
   view: MapView;
@@ -43,7 +45,10 @@ export function MapSurface({ view, position, buttons = [], ...canvas }: MapSurfa
   // Android makes a new renderer each time that a hidden map is shown again, and frees none.
   const isFocused = useIsFocused();
   const [trouble, setTrouble] = useState<MapTrouble>();
-  const pins = useFirstFew<MapPin>(position ? [{ ...POSITION, ...position }, ...canvas.pins] : canvas.pins);
+  const pins = useFirstFew<MapPin>(
+    position ? [{ ...POSITION, ...position }, ...canvas.pins] : canvas.pins,
+    FIRST_PINS,
+  );
   const shared = { ...canvas, pins, camera: view.camera, size: view.size };
   const zoomButtons: MapButton[] = [
     { glyph: 'add', label: 'Zoom in', onPress: () => view.zoomBy(1) },

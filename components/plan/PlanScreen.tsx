@@ -11,6 +11,7 @@ import { Rule } from '@/components/ui/CardSlice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/clock/useClock';
+import { useHasOpened } from '@/hooks/layout/useHasOpened';
 import { useIsSplit } from '@/hooks/layout/useIsSplit';
 import { useServices } from '@/hooks/phone/useServices';
 import { usePlan } from '@/hooks/plan/usePlan';
@@ -31,6 +32,7 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
   const styles = useStyles();
   const { day, stops, order, start, positionStatus, chooseOrder } = usePlan(askedDay);
   const title = dayTitle(day, useToday());
+  const hasOpened = useHasOpened();
   const isSplit = useIsSplit();
   const paddingBottom = useSafeAreaInsets().bottom;
   const hasMap = useServices().MapCanvas !== undefined && stops.some(({ pin }) => pin);
@@ -77,7 +79,7 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
       <Column fill style={isSplit && styles.sideBySide}>
         {hasMap && (isSplit || !chosen) && (
           <View style={styles.map}>
-            <PlanMap stops={stops} start={start} onPressStop={press} />
+            {hasOpened && <PlanMap stops={stops} start={start} onPressStop={press} />}
           </View>
         )}
         <View style={[styles.list, isSplit && hasMap ? styles.sidebar : styles.rest]}>
@@ -110,7 +112,7 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
 
 const useStyles = themedStyles((colors) => ({
   sideBySide: { flexDirection: 'row-reverse' },
-  map: { flex: 2 },
+  map: { flex: 2, backgroundColor: colors.sunken },
   list: { backgroundColor: colors.surface },
   sidebar: { width: LIST_WIDTH, borderRightWidth: 1, borderColor: colors.border },
   rest: { flex: 3 },

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
@@ -10,17 +10,20 @@ export function useOnAdded<T extends { id: string }>(
   onAdded: (first: T) => void,
   filter?: string,
 ): void {
-  const isFocused = useIsFocused();
+  const screen = useNavigation();
   const seen = useRef({ items, filter });
   const report = useEffectEvent(onAdded);
 
   useEffect(() => {
-    if (!isFocused) return;
-    const before = seen.current;
-    seen.current = { items, filter };
-    if (before.items === items || before.filter !== filter) return;
-    const known = new Set(before.items.map(({ id }) => id));
-    const first = items.find(({ id }) => !known.has(id));
-    if (first) report(first);
-  }, [items, filter, isFocused]);
+    const compare = (): void => {
+      const before = seen.current;
+      seen.current = { items, filter };
+      if (before.items === items || before.filter !== filter) return;
+      const known = new Set(before.items.map(({ id }) => id));
+      const first = items.find(({ id }) => !known.has(id));
+      if (first) report(first);
+    };
+    if (screen.isFocused()) compare();
+    return screen.addListener('focus', compare);
+  }, [items, filter, screen]);
 }
