@@ -2,7 +2,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 
 import { ShowMore } from '@/components/layout/ShowMore';
 import { Button } from '@/components/ui/Button';
-import { Rule } from '@/components/ui/CardSlice';
+import { Rule } from '@/components/ui/Rule';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import type { ListImport } from '@/hooks/addresses/useListImport';

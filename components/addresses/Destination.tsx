@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Rule } from '@/components/ui/CardSlice';
+import { Rule } from '@/components/ui/Rule';
 import { TextField } from '@/components/ui/TextField';
 import type { ListImport } from '@/hooks/addresses/useListImport';
 import { useTerritories } from '@/hooks/territories/useTerritories';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BarWord } from '@/components/doors/BarWord';
+import { BarWord } from '@/components/layout/BarWord';
 import { TopBar } from '@/components/layout/TopBar';
 import { MenuButton } from '@/components/overlays/Menu';
 import { WalkControls } from '@/components/streets/WalkControls';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { PersonRow } from '@/components/returnVisits/PersonRow';
 import { Card } from '@/components/ui/Card';
-import { Rule } from '@/components/ui/CardSlice';
 import { Icon, type Glyph } from '@/components/ui/Icon';
+import { Rule } from '@/components/ui/Rule';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Rule } from '@/components/ui/CardSlice';
+import { Rule } from '@/components/ui/Rule';
 import { counted } from '@/lib/format/words';
 
 const SHOWN_AT_A_TIME = 100;

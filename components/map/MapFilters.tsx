@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
 import { ShowMore } from '@/components/layout/ShowMore';
+import { TerritoryFilter } from '@/components/pickers/TerritoryFilter';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';

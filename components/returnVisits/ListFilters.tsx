@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TerritoryFilter } from '@/components/filters/TerritoryFilter';
+import { TerritoryFilter } from '@/components/pickers/TerritoryFilter';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { ReturnVisitList } from '@/hooks/returnVisits/useReturnVisitList';
 import { narrowReturnVisits } from '@/lib/stores/returnVisits.store';

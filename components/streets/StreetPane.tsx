@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BarWord } from '@/components/doors/BarWord';
 import { DoorList } from '@/components/doors/DoorList';
 import { SelectBar } from '@/components/doors/SelectBar';
+import { BarWord } from '@/components/layout/BarWord';
 import { Page } from '@/components/layout/Page';
 import { readable } from '@/components/layout/readable';
 import { TopBar } from '@/components/layout/TopBar';

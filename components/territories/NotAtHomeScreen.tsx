@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { BarWord } from '@/components/doors/BarWord';
 import { DoorList } from '@/components/doors/DoorList';
 import { FilterBar } from '@/components/doors/FilterBar';
 import { SelectBar } from '@/components/doors/SelectBar';
 import { ToastDock } from '@/components/doors/ToastDock';
+import { BarWord } from '@/components/layout/BarWord';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/lib/theme/themedStyles';
 
+import { Rule } from './Rule';
+
 interface CardSliceProps {
   isFirst: boolean;
   isLast: boolean;
@@ -19,10 +21,6 @@ export function CardSlice({ isFirst, isLast, children }: CardSliceProps): ReactN
       {children}
     </View>
   );
-}
-
-export function Rule(): ReactNode {
-  return <View style={useStyles().rule} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -45,5 +43,4 @@ const useStyles = themedStyles((colors) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  rule: { height: 1, backgroundColor: colors.border },
 }));

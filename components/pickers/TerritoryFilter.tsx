@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { ALL_TERRITORIES, TerritoryOptions } from '@/components/pickers/TerritoryOptions';
 import { Chip } from '@/components/ui/Chip';
 import type { Territory } from '@/lib/records/types';
 import { closeSheet, openSheet } from '@/lib/stores/overlay.store';
+
+import { ALL_TERRITORIES, TerritoryOptions } from './TerritoryOptions';
 
 interface TerritoryFilterProps {
   territory: Territory | undefined;
