@@ -46,7 +46,7 @@ test('on a full phone a tap and a note say that they were not saved, and the not
 
 test('a store with a part cut short is left as it is until the user chooses', async () => {
   await afterAMorningsWork();
-  const [key, text] = [...system.store.values].find(([, value]) => value.includes('"outcome"'))!;
+  const [key, text] = [...system.store.values].find(([name]) => name.startsWith('v:'))!;
   system.store.values.set(key, text.slice(0, 20));
   const damaged = new Map(system.store.values);
   await launch();

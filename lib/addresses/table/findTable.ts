@@ -1,5 +1,3 @@
-import { cachedByIdentity } from '@/lib/basics/cachedByIdentity';
-
 import { cellText, MAX_TOP_ROWS, type NumberedRow, type Row, type Sheet } from '../sheet';
 import { tidy } from '../words/plain';
 import { looksLikeStreet } from '../words/streets';
