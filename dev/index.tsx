@@ -15,8 +15,7 @@ import { standInServices } from './standIns/standInServices';
 const KEEP_SCREENS_LAID_OUT =
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
 /** A browser could otherwise reach what the lock hides, with the Tab key or its own search. */
-const HIDE_BEHIND_LOCK =
-  '[data-testid="behind-lock"][aria-hidden="true"] { visibility: hidden; content-visibility: hidden }';
+const HIDE_BEHIND_LOCK = '[data-testid="behind-lock"][aria-hidden="true"] { visibility: hidden }';
 
 function DevApp(): ReactNode {
   // The store has one writer at a time, so the app steps aside while a sample is written.
