@@ -24,6 +24,8 @@ interface PageListProps<T> {
   isJoined?: boolean;
   /** Scrolls to an item that has been added or restored. */
   revealsAdded?: boolean;
+  /** How many rows the screen waits for, if they are slow to draw. The rest follow at once. */
+  firstCount?: number;
   onEndReached?: () => void;
   header?: ReactNode;
   empty?: ReactNode;
@@ -36,13 +38,14 @@ export function PageList<T extends { id: string }>({
   getItemType,
   isJoined,
   revealsAdded,
+  firstCount,
   onEndReached,
   header,
   empty,
   footer,
 }: PageListProps<T>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + useToastRoom();
-  const shown = useFirstFew(items);
+  const shown = useFirstFew(items, firstCount);
   const list = useRef<RecycledListRef<T>>(null);
   useOnAdded(items, (added) => revealsAdded && bringIntoView(list.current, items.indexOf(added)));
   return (

@@ -27,6 +27,8 @@ import { PlanTopBar } from './PlanTopBar';
 import { StopRow } from './StopRow';
 
 const LIST_WIDTH = 380;
+/** The rest, and the map, are drawn while the screen slides in. */
+const FIRST_STOPS = 3;
 
 export function PlanScreen({ day: askedDay }: { day: string | undefined }): ReactNode {
   const styles = useStyles();
@@ -85,7 +87,7 @@ export function PlanScreen({ day: askedDay }: { day: string | undefined }): Reac
         <View style={[styles.list, isSplit && hasMap ? styles.sidebar : styles.rest]}>
           <RecycledList
             key={order}
-            data={stops}
+            data={hasOpened ? stops : stops.slice(0, FIRST_STOPS)}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom }}

@@ -20,6 +20,7 @@ import { ListFilters } from './ListFilters';
 import { NobodyListed } from './NobodyListed';
 import { PersonRow } from './PersonRow';
 
+const FIRST_PEOPLE = 4;
 const TITLES = { due: 'Due now', awaiting: 'Needs a date', no_date: 'No date', closed: 'Last closed first' };
 
 function SectionHeading({ section: { kind, day, people } }: { section: Section }): ReactNode {
@@ -47,6 +48,7 @@ export function PeopleList({ list, chosenId, onOpen }: PeopleListProps): ReactNo
   return (
     <PageList
       isJoined
+      firstCount={FIRST_PEOPLE}
       items={list.rows}
       header={
         <Column gap="sm" style={styles.top}>
