@@ -52,9 +52,11 @@ export async function openRepository(options: OpenOptions): Promise<LaunchResult
   if (hasRevived) return takeBack(index, reading, options);
 
   const writer = new PartWriter(options.store, reading);
-  const moves = regathering(reading);
   // Writing the root again proves that it is the stored one, after which leftovers can go.
-  if (moves.length + reading.leftovers.length > 0) await writer.write(moves).catch(() => undefined);
+  if (reading.leftovers.length > 0) await writer.write([]).catch(() => undefined);
+  // A write of its own, since it may need the room that they took.
+  const moves = regathering(reading);
+  if (moves.length > 0) await writer.write(moves).catch(() => undefined);
   return { state: 'ready', repository: repositoryOver(index, writer, options) };
 }
 

@@ -35,11 +35,11 @@ interface ForgottenHousehold extends Pick<Place, 'house' | 'street'> {
 }
 
 export function forgottenInMerge({ houses }: Levels): ForgottenHousehold[] {
-  return houses
-    .matches()
-    .flatMap(({ forgottenAt, merged, parent }) =>
-      forgottenAt && parent ? { forgottenAt, house: merged as House, street: parent.merged as Street } : [],
-    );
+  const households: ForgottenHousehold[] = [];
+  for (const { forgottenAt, merged, parent } of houses.matches())
+    if (forgottenAt && parent)
+      households.push({ forgottenAt, house: merged as House, street: parent.merged as Street });
+  return households;
 }
 
 function forgottenOnPhone(records: Records): ForgottenHousehold[] {
@@ -86,10 +86,10 @@ export function restoredDrafts(drafts: readonly Draft[], { levels, newVisits, me
   const { records } = merging;
   const ownerIds = new Set(drafts.map(({ ownerId }) => ownerId));
   const newOwners = newVisits.filter(({ id }) => ownerIds.has(id));
+  const forgotten = [...forgottenInMerge(levels), ...forgottenOnPhone(records)];
   return drafts.flatMap((draft) => {
     if (records.get('drafts', draft.id)) return [];
-    if (draft.ownerId === NO_PARENT)
-      return isForForgotten(draft, [...forgottenInMerge(levels), ...forgottenOnPhone(records)]) ? [] : draft;
+    if (draft.ownerId === NO_PARENT) return isForForgotten(draft, forgotten) ? [] : draft;
     if (newOwners.some(({ id }) => id === draft.ownerId)) return draft;
     return TREE_COLLECTIONS.flatMap((collection) => {
       const own = findLocal(records, collection, draft.ownerId);

@@ -47,8 +47,9 @@ export function* mergedChanges(
   yield* forEachInSteps(newVisits, (after) => {
     changes.push({ collection: 'visits', id: after.id, before: undefined, after });
   });
+  const forgotten = forgottenInMerge(levels);
   for (const draft of records.childrenOf('drafts', NO_PARENT))
-    if (isForForgotten(draft, forgottenInMerge(levels))) set('drafts', draft.id, undefined);
+    if (isForForgotten(draft, forgotten)) set('drafts', draft.id, undefined);
   deletions.entriesAfter(levels).forEach((deletion, id) => set('deleted', id, deletion));
   for (const draft of restoredDrafts(drafts, work)) set('drafts', draft.id, draft);
   for (const record of settings) set('settings', record.id, record);

@@ -12,7 +12,9 @@ const ROW_OUTCOMES: readonly Outcome[] = [
   'do_not_call',
 ];
 
-/** Its house is left empty if it is that of the visit before. */
+/** In place of a house's id: that of the visit before. */
+const SAME_HOUSE = '';
+
 type Tap = [id: string, houseId: string, at: string, outcome: number];
 type Row = Tap | [...Tap, notes: string, interests: string, requests: string, createdAt: string];
 
@@ -35,13 +37,13 @@ const ROW_FIELDS = visitOf(['', '', '', 0], '');
 /** A visit with any other field is stored as it is. */
 export function asRowIfUsual(visit: Visit, previous: Visit | undefined): Row | Visit {
   for (const name in visit) if (!(name in ROW_FIELDS) && fieldsOf(visit)[name] !== undefined) return visit;
-  const { id, at, createdAt, notes, interests, requests } = visit;
+  const { id, houseId, at, createdAt, notes, interests, requests } = visit;
   const outcome = ROW_OUTCOMES.indexOf(visit.outcome);
-  if (outcome < 0 || !visit.houseId) return visit;
-  const houseId = visit.houseId === previous?.houseId ? '' : visit.houseId;
-  return createdAt === at && notes === '' && interests === '' && requests === ''
-    ? [id, houseId, at, outcome]
-    : [id, houseId, at, outcome, notes, interests, requests, createdAt];
+  if (outcome < 0 || !houseId) return visit;
+  // Text always has its house beside it, so that forgetting finds it even in a garbled part.
+  if (createdAt !== at || notes !== '' || interests !== '' || requests !== '')
+    return [id, houseId, at, outcome, notes, interests, requests, createdAt];
+  return [id, houseId === previous?.houseId ? SAME_HOUSE : houseId, at, outcome];
 }
 
 /** In place, since every launch waits for it. */
@@ -50,6 +52,6 @@ export function expandRows(entries: unknown[]): void {
     const entry = entries[index];
     if (!Array.isArray(entry)) continue;
     const previous = entries[index - 1] as Visit | undefined;
-    entries[index] = visitOf(entry as Row, entry[1] === '' ? previous?.houseId : entry[1]);
+    entries[index] = visitOf(entry as Row, entry[1] === SAME_HOUSE ? previous?.houseId : entry[1]);
   }
 }

@@ -1,6 +1,9 @@
+import { forgetHousehold } from '@/lib/actions/forget';
 import { logVisit } from '@/lib/actions/visits';
 import { toInstant } from '@/lib/basics/instants';
 import { openRepository } from '@/lib/launch/openRepository';
+import { ROOT_KEY } from '@/lib/storage/layout';
+import { Device } from '@/test/support/devices';
 import { repositoryWith, treeOf } from '@/test/support/exchange';
 import { aVisit, elmStreet, testFile } from '@/test/support/fixtures';
 import { MemoryStore } from '@/test/support/MemoryStore';
@@ -15,6 +18,7 @@ async function storeAfter(visitCount: number) {
   return { store, whole: treeOf((await repositoryWith({ ...elmStreet(20), visits }, store)).records) };
 }
 
+const visitsPartOf = ({ values }: MemoryStore) => [...values].find(([key]) => key.startsWith('v:'))!;
 const lengthOf = ({ values }: MemoryStore) => [...values.values()].join('').length;
 
 test('a launch leaves a few scattered visits where they are', async () => {
@@ -58,11 +62,34 @@ test.each(['fail', 'fail-but-land', 'kill'] as const)(
   },
 );
 
+test('a full phone gets back the room that a killed launch took, even if it cannot gather', async () => {
+  const { store: killed } = await storeAfter(2100);
+  const keysBefore = [...killed.values.keys()];
+  killed.faultAt = ({ operation, key }) => (operation === 'set' && key === ROOT_KEY ? 'kill' : undefined);
+  await openReady(killed);
+  expect(killed.values.size).toBeGreaterThan(keysBefore.length);
+
+  const full = killed.afterRestart();
+  full.faultAt = ({ operation, key }) => (operation === 'set' && key !== ROOT_KEY ? 'fail' : undefined);
+  await openReady(full);
+  expect([...full.values.keys()]).toEqual(keysBefore);
+});
+
+test('forgetting finds a household’s notes in a part whose first row is garbled', async () => {
+  const visits = ['', 'Works nights'].map((notes) => aVisit('h1', '2026-06-01T10:00:00.000Z', { notes }));
+  const phone = await Device.with({ ...elmStreet(), visits });
+  const [key, text] = visitsPartOf(phone.store);
+  phone.store.values.set(key, text.slice(60));
+  await phone.relaunch('none');
+  await phone.repository.save(forgetHousehold('h1')).stored;
+  expect([...phone.store.values.values()].join()).not.toContain('Works nights');
+});
+
 test('a damaged row is found, and its neighbours keep their house', async () => {
   const store = new MemoryStore();
   const visits = ['a', 'b', 'c'].map((id) => aVisit('h1', '2026-06-01T10:00:00.000Z', { id }));
   await repositoryWith({ ...elmStreet(), visits }, store);
-  const [key, text] = [...store.values].find(([name]) => name.startsWith('v:'))!;
+  const [key, text] = visitsPartOf(store);
   const rows = JSON.parse(text);
   rows[1][3] = 99;
   store.values.set(key, JSON.stringify(rows));
