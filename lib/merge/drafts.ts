@@ -10,7 +10,7 @@ import { newlyForgottenAt } from './forgetting';
 import { findLocal } from './matching/byId';
 import type { Levels, Match } from './matching/Level';
 import type { Merging } from './request';
-import { comparable, type Work } from './settle';
+import { comparable } from './settle';
 import { losingText } from './values/typedText';
 
 /** A record that was unread has no local copy, and may still have drafts here. */
@@ -81,11 +81,12 @@ export function earlierVersions(
 }
 
 /** Those of a backup's or unread part's drafts whose record is still here. */
-export function restoredDrafts(drafts: readonly Draft[], { levels, newVisits, merging }: Work): Draft[] {
+export function restoredDrafts(drafts: readonly Draft[], levels: Levels, records: Records): Draft[] {
   if (drafts.length === 0) return [];
-  const { records } = merging;
   const ownerIds = new Set(drafts.map(({ ownerId }) => ownerId));
-  const newOwners = newVisits.filter(({ id }) => ownerIds.has(id));
+  const newOwners = levels.houses
+    .matches()
+    .flatMap(({ newVisits = [] }) => newVisits.filter(({ id }) => ownerIds.has(id)));
   const forgotten = [...forgottenInMerge(levels), ...forgottenOnPhone(records)];
   return drafts.flatMap((draft) => {
     if (records.get('drafts', draft.id)) return [];

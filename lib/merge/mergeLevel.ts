@@ -6,7 +6,7 @@ import type { Deletions } from './Deletions';
 import { findLocal, matchById, matchByOthersIds } from './matching/byId';
 import { matchByName } from './matching/byName';
 import type { Level, Levels, Match } from './matching/Level';
-import { addsNothing, hasNothingToSettle, isCall, isUndisturbed } from './plainVisits';
+import { addsNothing, isCall, isUndisturbed, takeAsItIs } from './plainVisits';
 import type { Merging } from './request';
 import { settle, type Work } from './settle';
 import { asOthers, isNamelessMarker } from './values/asOthers';
@@ -45,17 +45,16 @@ export function* mergeLevel(level: Level, incoming: readonly TreeRecord[], work:
   const { collection } = level;
   const { records, source } = merging;
   const isOthers = source === 'others';
+  const hasNone = records.list(collection).length === 0;
   const isVisits = collection === 'visits';
   yield* within(0, 0.1, includeLocals(level, deletions, merging));
   if (isVisits) includeCalls(levels, merging);
   const matching = forEachInSteps(incoming, (record) => {
-    const own = findLocal(records, collection, record.id);
+    const own = hasNone ? undefined : findLocal(records, collection, record.id);
     if (isVisits && own && addsNothing(record as Visit, own as Visit, work)) return;
     if (isOthers && isNamelessMarker(collection, record)) return;
     const arriving = isOthers ? asOthers(collection, record) : record;
-    if (isVisits && !own && hasNothingToSettle(arriving as Visit, work))
-      work.newVisits.push(arriving as Visit);
-    else matchById(level, arriving, own, records);
+    if (own || !isVisits || !takeAsItIs(arriving as Visit, work)) matchById(level, arriving, own, records);
   });
   yield* within(0.1, 0.8, matching);
   if (isPlaceCollection(collection) && hasUnmatchedOnBothSides(level.matches())) {

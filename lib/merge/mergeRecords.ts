@@ -11,7 +11,6 @@ import { isUnchanged, mergedChanges } from './mergedChanges';
 import { mergeLevel } from './mergeLevel';
 import { previewOf, type Preview } from './preview/preview';
 import type { MergeRequest, Merging } from './request';
-import type { Work } from './settle';
 
 const MATCHING_SHARE = 0.8;
 
@@ -41,7 +40,7 @@ export function* mergeRecords(
   };
   const deletions = new Deletions(merging, source === 'others' ? [] : (incoming.deleted ?? []));
   const levels = {} as Levels;
-  const work: Work = { levels, newVisits: [], deletions, merging };
+  const work = { levels, deletions, merging };
 
   const total =
     TREE_COLLECTIONS.reduce((sum, name) => sum + (incoming[name]?.length ?? 0), 1) / MATCHING_SHARE;
@@ -58,7 +57,7 @@ export function* mergeRecords(
     done += arriving.length;
   }
   const passedOn = inheritFlags(levels, merging);
-  dropEmptyStandIns(work);
+  dropEmptyStandIns(levels, records);
 
   // An unread part's text was typed here, so its losing matters even where nothing else changes.
   const isNotable = (match: Match): unknown =>
@@ -70,7 +69,7 @@ export function* mergeRecords(
   const isThisPhones = source === 'copy' || source === 'unreadParts';
   const changing = mergedChanges(notable, isThisPhones ? incoming : {}, work, newId);
   const changes = yield* within(MATCHING_SHARE, 0.9, changing);
-  const preview = yield* within(0.9, 1, previewOf({ ...work, notable, passedOn, changes }));
+  const preview = yield* within(0.9, 1, previewOf({ levels, notable, passedOn, changes, merging }));
   return { request, basis, changes, preview };
 }
 

@@ -22,10 +22,9 @@ export function isUnchanged({ fate, local, merged }: Match): boolean {
 export function* mergedChanges(
   changed: readonly Match[],
   { drafts = [], settings = [] }: Partial<RecordLists>,
-  work: Work,
+  { levels, deletions, merging }: Work,
   newId: () => string,
 ): Steps<Change[]> {
-  const { levels, newVisits, deletions, merging } = work;
   const { records } = merging;
   const changes: Change[] = [];
   const set = (collection: Collection, id: string, after: AnyRecord | undefined): void => {
@@ -44,14 +43,15 @@ export function* mergedChanges(
     if (fate === 'stays')
       for (const draft of earlierVersions(match, levels, merging, newId)) set('drafts', draft.id, draft);
   });
-  yield* forEachInSteps(newVisits, (after) => {
-    changes.push({ collection: 'visits', id: after.id, before: undefined, after });
+  yield* forEachInSteps(levels.houses.matches(), ({ newVisits = [] }) => {
+    for (const after of newVisits)
+      changes.push({ collection: 'visits', id: after.id, before: undefined, after });
   });
   const forgotten = forgottenInMerge(levels);
   for (const draft of records.childrenOf('drafts', NO_PARENT))
     if (isForForgotten(draft, forgotten)) set('drafts', draft.id, undefined);
   deletions.entriesAfter(levels).forEach((deletion, id) => set('deleted', id, deletion));
-  for (const draft of restoredDrafts(drafts, work)) set('drafts', draft.id, draft);
+  for (const draft of restoredDrafts(drafts, levels, records)) set('drafts', draft.id, draft);
   for (const record of settings) set('settings', record.id, record);
   return changes;
 }

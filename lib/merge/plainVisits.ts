@@ -29,10 +29,12 @@ export function addsNothing(visit: Visit, own: Visit, { levels, merging }: Work)
   return merging.source === 'others' ? hasSameValues(own, visit, VISIT_FIELDS) : isSameCopy(own, visit);
 }
 
-/** Whether a visit that only the file has is free of everything that `settle` looks at. */
-export function hasNothingToSettle(visit: Visit, { levels, deletions, merging }: Work): boolean {
+/** Gives a visit that only the file has straight to its house, if it is free of all that `settle` looks at. */
+export function takeAsItIs(visit: Visit, { levels, deletions, merging }: Work): boolean {
   if (isCall(visit) || visit.formerIds || visit.countsFrom || visit.at > merging.now) return false;
   if (deletions.names(visit.id) || (merging.source === 'otherDevice' && hasNotes(visit))) return false;
   const house = levels.houses.find(visit.houseId);
-  return house?.merged.id === visit.houseId && isLeftStanding(house);
+  if (house?.merged.id !== visit.houseId || !isLeftStanding(house)) return false;
+  (house.newVisits ??= []).push(visit);
+  return true;
 }

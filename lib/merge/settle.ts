@@ -16,8 +16,6 @@ import { withImportedTextNoted } from './values/typedText';
 /** One merge, under way. */
 export interface Work {
   levels: Levels;
-  /** Those that are taken as they are, without a match. */
-  newVisits: Visit[];
   deletions: Deletions;
   merging: Merging;
 }

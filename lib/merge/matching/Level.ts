@@ -7,6 +7,7 @@ import {
   type TreeCollection,
   type TreeRecord,
 } from '@/lib/records/tree';
+import type { Visit } from '@/lib/records/types';
 
 /** `leftOut` was only in the file. `dropped` is an empty stand-in, which goes without being remembered. */
 export type Fate = 'stays' | 'leftOut' | 'deleted' | 'forgotten' | 'dropped';
@@ -33,6 +34,8 @@ export interface Match<T extends TreeRecord = TreeRecord> {
   hasNamesake?: boolean;
   /** For a house, the latest forgetting that either side knows of, even one that has since deleted it. */
   forgottenAt?: Instant;
+  /** For a house, the visits that it takes as they are, without a match of their own. */
+  newVisits?: Visit[];
   offers?: Offer[];
 }
 

@@ -1,19 +1,21 @@
 import type { Change } from '@/lib/changes/changeSet';
 import { formatDate } from '@/lib/format/dates';
-import type { Match } from '@/lib/merge/matching/Level';
-import type { Work } from '@/lib/merge/settle';
+import type { Levels, Match } from '@/lib/merge/matching/Level';
+import type { Merging } from '@/lib/merge/request';
 import { streetAddress, territoryTitle } from '@/lib/places/address';
 import { mustGet } from '@/lib/records/records';
 import type { TreeCollection, TreeRecord } from '@/lib/records/tree';
 import type { RecordOf } from '@/lib/records/types';
 
 /** A settled merge, as the preview reads it. */
-export interface Outcome extends Work {
+export interface Outcome {
+  levels: Levels;
   /** The matches that change, or that the user has a say in, parents first. */
   notable: readonly Match[];
   /** Deleted houses whose do-not-call another house now bears. */
   passedOn: ReadonlySet<Match>;
   changes: readonly Change[];
+  merging: Merging;
 }
 
 export function afterMerge<C extends TreeCollection>(

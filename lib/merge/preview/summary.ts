@@ -42,24 +42,23 @@ function describeTally(tally: Tally): string {
 /** A line for each new territory, and for each street that changes in another. */
 export function* summaryOf(outcome: Outcome): Steps<string[]> {
   const tallies = new Map<Street | Territory, Tally>();
-  const tallyFor = (record: TreeRecord): Tally => {
-    const heading = headingOf(outcome, record);
-    let tally = tallies.get(heading);
-    if (!tally)
-      tallies.set(heading, (tally = { new: perCollection(() => 0), updated: perCollection(() => 0) }));
+  let last: { parent: Match | undefined; tally: Tally } | undefined;
+  const tallyFor = ({ parent, merged }: Match): Tally => {
+    // Siblings come one after another.
+    if (parent && last?.parent === parent) return last.tally;
+    const heading = headingOf(outcome, merged);
+    const tally = tallies.get(heading) ?? { new: perCollection(() => 0), updated: perCollection(() => 0) };
+    tallies.set(heading, tally);
+    last = { parent, tally };
     return tally;
   };
   yield* forEachInSteps(outcome.notable, (match) => {
     const isNew = match.local.length === 0;
     if (match.fate !== 'stays' || (!isNew && !isUpdated(outcome, match))) return;
-    tallyFor(match.merged)[isNew ? 'new' : 'updated'][match.collection] += 1;
+    tallyFor(match)[isNew ? 'new' : 'updated'][match.collection] += 1;
   });
-  let last: { houseId: string; tally: Tally } | undefined;
-  yield* forEachInSteps(outcome.newVisits, (visit) => {
-    // A house's visits come one after another.
-    if (last?.houseId !== visit.houseId) last = { houseId: visit.houseId, tally: tallyFor(visit) };
-    last.tally.new.visits += 1;
-  });
+  for (const house of outcome.levels.houses.matches())
+    if (house.newVisits) tallyFor(house).new.visits += house.newVisits.length;
 
   return [...groupBy([...tallies], ([heading]) => headingOf(outcome, heading))].flatMap(
     ([territory, own]) => {
