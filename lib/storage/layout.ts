@@ -1,8 +1,8 @@
-import { forEachInSteps, type Steps } from '@/lib/basics/steps';
+import type { Steps } from '@/lib/basics/steps';
 import { COLLECTIONS } from '@/lib/records/tree';
 import type { AnyRecord, Collection, Visit } from '@/lib/records/types';
 
-import { asRowIfUsual } from './visitRows';
+import { asRows } from './visitRows';
 
 // Changing anything here or in `visitRows.ts` needs a new version and a migration.
 
@@ -11,6 +11,9 @@ export const ROOT_KEY = 'doorbook';
 export const MAX_PART_LENGTH = 32_768;
 /** At three bytes a character, still under the 2 MiB past which Android cannot read a value back. */
 const MAX_RECORD_LENGTH = 600_000;
+
+/** Records encoded in one call. More would mean more to encode again at the end of each part. */
+const BATCH = 12;
 
 const KEY_PREFIX: Record<Collection, string> = {
   territories: 't',
@@ -80,23 +83,27 @@ export function* packIntoParts(
     texts = [];
     length = 1;
   };
-  const isVisits = collection === 'visits';
-  const textOf = (record: AnyRecord): string =>
+  const textOf = (batch: AnyRecord[]): string =>
     JSON.stringify(
-      isVisits ? asRowIfUsual(record as Visit, members[members.length - 1] as Visit | undefined) : record,
-    );
-  yield* forEachInSteps(records, (record) => {
-    let text = textOf(record);
-    if (text.length > MAX_RECORD_LENGTH) throw new Error('The record is too large to store.');
+      collection === 'visits' ? asRows(batch as Visit[], members.at(-1) as Visit | undefined) : batch,
+    ).slice(1, -1);
+  const pack = (batch: AnyRecord[]): void => {
+    let text = textOf(batch);
     if (length + text.length + 1 > MAX_PART_LENGTH) {
+      if (batch.length > 1) return batch.forEach((record) => pack([record]));
+      if (text.length > MAX_RECORD_LENGTH) throw new Error('The record is too large to store.');
       closePart();
       // A part's first row must name its house.
-      text = textOf(record);
+      text = textOf(batch);
     }
-    members.push(record);
+    members.push(...batch);
     texts.push(text);
     length += text.length + 1;
-  });
+  };
+  for (let at = 0; at < records.length; at += BATCH) {
+    pack(records.slice(at, at + BATCH));
+    yield at / records.length;
+  }
   closePart();
   return parts;
 }

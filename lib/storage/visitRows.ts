@@ -35,7 +35,7 @@ function visitOf(row: Row, houseId: string): Visit {
 const ROW_FIELDS = visitOf(['', '', '', 0], '');
 
 /** A visit with any other field is stored as it is. */
-export function asRowIfUsual(visit: Visit, previous: Visit | undefined): Row | Visit {
+function asRowIfUsual(visit: Visit, previous: Visit | undefined): Row | Visit {
   for (const name in visit) if (!(name in ROW_FIELDS) && fieldsOf(visit)[name] !== undefined) return visit;
   const { id, houseId, at, createdAt, notes, interests, requests } = visit;
   const outcome = ROW_OUTCOMES.indexOf(visit.outcome);
@@ -44,6 +44,11 @@ export function asRowIfUsual(visit: Visit, previous: Visit | undefined): Row | V
   if (createdAt !== at || notes !== '' || interests !== '' || requests !== '')
     return [id, houseId, at, outcome, notes, interests, requests, createdAt];
   return [id, houseId === previous?.houseId ? SAME_HOUSE : houseId, at, outcome];
+}
+
+/** `previous` is the visit that they follow in their part. */
+export function asRows(visits: readonly Visit[], previous: Visit | undefined): (Row | Visit)[] {
+  return visits.map((visit, index) => asRowIfUsual(visit, index > 0 ? visits[index - 1] : previous));
 }
 
 /** In place, since every launch waits for it. */
