@@ -1,4 +1,7 @@
+import { finishGently, type Steps } from '@/lib/basics/steps';
 import { NONCE_BYTES, type Cipher } from '@/lib/services/locks';
+
+const PIECE_LENGTH = 65_536;
 
 async function keyFor(code: string): Promise<CryptoKey> {
   const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(code));
@@ -14,11 +17,18 @@ function toBase64(blob: Blob): Promise<string> {
   });
 }
 
-function fromBase64(text: string): Uint8Array<ArrayBuffer> {
-  const binary = atob(text);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
-  return bytes;
+/** In pieces, since a phone does this natively and a long stall here would be the stand-in's own. */
+function* fromBase64(text: string): Steps<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(Math.ceil(text.length * 0.75));
+  let length = 0;
+  const append = (binary: string): void => {
+    for (let index = 0; index < binary.length; index++) bytes[length++] = binary.charCodeAt(index);
+  };
+  for (let start = 0; start < text.length; start += PIECE_LENGTH) {
+    append(atob(text.slice(start, start + PIECE_LENGTH)));
+    yield start / text.length;
+  }
+  return bytes.subarray(0, length);
 }
 
 const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(count));
@@ -32,7 +42,7 @@ export const browserCipher: Cipher = {
     return toBase64(new Blob([iv, encrypted]));
   },
   async open(sealed, code) {
-    const bytes = fromBase64(sealed);
+    const bytes = await finishGently(fromBase64(sealed));
     const method = { name: 'AES-GCM', iv: bytes.subarray(0, NONCE_BYTES) };
     return new Uint8Array(
       await crypto.subtle.decrypt(method, await keyFor(code), bytes.subarray(NONCE_BYTES)),
