@@ -37,10 +37,10 @@ export class RecordIndex implements Records {
     return new RecordIndex(perCollection((collection) => records.list(collection)));
   }
 
-  /** Only for filling a new index. */
-  load(collection: Collection, records: readonly AnyRecord[]): void {
+  /** Only for filling a new index. Gives how often, past its first record, the list returns to an earlier parent. */
+  load(collection: Collection, records: readonly AnyRecord[]): number {
     this.tables[collection].unindexed.push(records);
-    this.putUnderParents(collection, records);
+    return this.putUnderParents(collection, records);
   }
 
   /** Does in pauses what the first lookup by id would otherwise do at once. */
@@ -108,17 +108,21 @@ export class RecordIndex implements Records {
   }
 
   /** Each parent that gains a record gets a new list, so screens can tell by identity. Every launch waits for this. */
-  private putUnderParents(collection: Collection, records: readonly AnyRecord[]): void {
+  private putUnderParents(collection: Collection, records: readonly AnyRecord[]): number {
     const { byParent } = this.tables[collection];
     const field = PARENT_FIELD[collection];
-    if (!field) return;
+    if (!field) return 0;
+    let strays = 0;
     const values = records as readonly object[] as readonly Record<string, string>[];
     for (let start = 0, end = 1; start < records.length; start = end++) {
       const parentId = values[start]?.[field] as string;
       while (end < records.length && values[end]?.[field] === parentId) end++;
       const siblings = records.slice(start, end);
-      byParent.set(parentId, byParent.get(parentId)?.concat(siblings) ?? siblings);
+      const earlier = byParent.get(parentId);
+      if (earlier && start > 0) strays += 1;
+      byParent.set(parentId, earlier?.concat(siblings) ?? siblings);
     }
+    return strays;
   }
 
   /** So does each parent that loses one. `byId` must already have lost them. */

@@ -39,9 +39,11 @@ const BLANK: StoredState = { next: 1, parts: [], unread: [], leftovers: [] };
 
 export async function openRepository(options: OpenOptions): Promise<LaunchResult> {
   const index = new RecordIndex();
-  const reading = await readStore(options.store, ({ collection, records }) =>
-    index.load(collection, records),
-  );
+  let strayVisits = 0;
+  const reading = await readStore(options.store, ({ collection, records }) => {
+    const strays = index.load(collection, records);
+    if (collection === 'visits') strayVisits += strays;
+  });
   if (reading.condition === 'newer') return { state: 'newer' };
   if (reading.condition === 'damaged') return offerRecovery(reading, options);
   if (reading.condition === 'blank') return startAfresh(options);
@@ -55,7 +57,7 @@ export async function openRepository(options: OpenOptions): Promise<LaunchResult
   // Writing the root again proves that it is the stored one, after which leftovers can go.
   if (reading.leftovers.length > 0) await writer.write([]).catch(() => undefined);
   // A write of its own, since it may need the room that they took.
-  const moves = regathering(reading);
+  const moves = regathering(reading, strayVisits);
   if (moves.length > 0) await writer.write(moves).catch(() => undefined);
   return { state: 'ready', repository: repositoryOver(index, writer, options) };
 }

@@ -56,7 +56,9 @@ export function expandRows(entries: unknown[]): void {
   for (let index = 0; index < entries.length; index++) {
     const entry = entries[index];
     if (!Array.isArray(entry)) continue;
-    const previous = entries[index - 1] as Visit | undefined;
-    entries[index] = visitOf(entry as Row, entry[1] === SAME_HOUSE ? previous?.houseId : entry[1]);
+    const previousId = (entries[index - 1] as Visit | undefined)?.houseId;
+    // One string for all of a house's visits takes less memory, and less time to compare.
+    const isSameHouse = entry[1] === SAME_HOUSE || entry[1] === previousId;
+    entries[index] = visitOf(entry as Row, isSameHouse ? previousId : entry[1]);
   }
 }
